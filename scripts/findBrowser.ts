@@ -10,7 +10,7 @@ const USUAL_PLACES = [
 
 /** An installed Chrome or Chromium. Without one, Playwright uses its own download. */
 export function findBrowser(): string | undefined {
-  const folders = (process.env.PATH ?? '').split(delimiter);
+  const folders = String(process.env.PATH).split(delimiter);
   const onPath = COMMANDS.flatMap((command) => folders.map((folder) => join(folder, command)));
   return process.env.CHROME_PATH ?? [...onPath, ...USUAL_PLACES].find((path) => existsSync(path));
 }

@@ -1,0 +1,26 @@
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from '@/components/common/ToastHost';
+import { useStartup } from '@/hooks/useStartup';
+import '@/i18n';
+import { AppRoutes } from '@/navigation/AppRoutes';
+
+export default function App() {
+  const ready = useStartup();
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView style={styles.app}>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <AppRoutes />
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const typescript = require('typescript-eslint');
+
+const PLAIN = ['geometry', 'book', 'ink', 'notebook', 'viewport'];
+const SERVICES = ['canvas', 'storage', 'pdf', 'sync', 'tips'];
+/** Each layer may import only from itself and those after it. */
+const LAYERS = [['screens'], ['components'], ['hooks'], ['store'], SERVICES, PLAIN];
+const BOOK_SIDE = ['book', 'components/learn'];
+const NOTEBOOK_SIDE = ['ink', 'notebook', ...SERVICES, 'components/library', 'components/editor'];
+
+const inSource = (folders) => folders.map((folder) => `./src/${folder}`);
+const forbid = (target, from) => ({ target: inSource(target), from: inSource(from) });
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) => forbid(layer, LAYERS.slice(0, index + 1).flat())),
+  forbid(BOOK_SIDE, NOTEBOOK_SIDE),
+  forbid(NOTEBOOK_SIDE, BOOK_SIDE),
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'build', 'ios', 'android', '**/node_modules', '**/*.generated.*', '.expo'] },
+  expo,
+  { linterOptions: { reportUnusedDisableDirectives: 'error' } },
+  {
+    files: ['src/**/*.{ts,tsx}', 'App.tsx', 'index*.ts'],
+    languageOptions: { parserOptions: { projectService: true } },
+    plugins: { typed: typescript.plugin },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones }],
+      'typed/no-explicit-any': 'error',
+      'typed/no-floating-promises': 'error',
+    },
+  },
+  {
+    files: PLAIN.map((folder) => `src/${folder}/**`),
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@expo*', '@react*'] }],
+    },
+  },
+  {
+    files: ['__tests__/**'],
+    languageOptions: { globals: { jest: 'readonly' } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  // Playwright fixtures take a callback named `use`, which is no React hook.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+]);

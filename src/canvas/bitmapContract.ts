@@ -1,0 +1,20 @@
+import type { Box } from '@/geometry/box';
+import type { Painter, PixelArea } from '@/notebook/painter';
+
+/** Pixels in main memory that cover one area of the page. */
+export interface Bitmap<Image = unknown> {
+  readonly area: PixelArea;
+  /** Paints over what is there, inside `clip`. */
+  paint(clip: Box, draw: (painter: Painter) => void): void;
+  /** What the platform shows. It is valid until the next `paint`. */
+  image(): Image;
+  toPngBase64(): string;
+  dispose(): void;
+}
+
+/** Met by Skia on a device, and by the browser's own canvas on the web. */
+export interface BitmapMaker<Image> {
+  /** Resolves once typed text can be painted. */
+  loadFont(): Promise<void>;
+  create(area: PixelArea, backing: 'opaque' | 'clear'): Bitmap<Image>;
+}

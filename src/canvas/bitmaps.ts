@@ -1,0 +1,61 @@
+import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
+import { ClipOp, loadData, Skia, type SkFont, type SkImage } from '@shopify/react-native-skia';
+import type { Painter } from '@/notebook/painter';
+import type { PixelArea } from '@/notebook/painter';
+import type { BitmapMaker } from './bitmapContract';
+import { skiaPainter } from './skiaPainter';
+
+let pageFont: SkFont | null = null;
+
+export const pagePainter = (canvas: Parameters<typeof skiaPainter>[0], area: PixelArea): Painter =>
+  skiaPainter(canvas, area, pageFont);
+
+export const bitmaps: BitmapMaker<SkImage> = {
+  async loadFont() {
+    if (pageFont) return;
+    const typeface = await loadData(Literata_400Regular, (data) =>
+      Skia.Typeface.MakeFreeTypeFaceFromData(data),
+    );
+    if (!typeface) throw new Error('The page font could not be read.');
+    pageFont = Skia.Font(typeface);
+    // Unhinted advances, as the layout assumes.
+    pageFont.setLinearMetrics(true);
+  },
+  create(area) {
+    // A CPU surface: GPU contexts are per thread, and the UI thread draws these images.
+    const surface = Skia.Surface.Make(area.width, area.height);
+    if (!surface) throw new Error('No memory for a bitmap.');
+    const canvas = surface.getCanvas();
+    const painter = pagePainter(canvas, area);
+    const toPixels = (length: number) => Math.round(length * area.density);
+    let snapshot: SkImage | null = null;
+    const image = () => (snapshot ??= surface.makeImageSnapshot());
+    // A picture that is still on screen holds its own reference to the pixels.
+    const dropSnapshot = () => {
+      snapshot?.dispose();
+      snapshot = null;
+    };
+    return {
+      area,
+      paint({ left, top, right, bottom }, draw) {
+        dropSnapshot();
+        const clip = {
+          x: toPixels(left - area.origin.x),
+          y: toPixels(top - area.origin.y),
+          width: toPixels(right - left),
+          height: toPixels(bottom - top),
+        };
+        canvas.save();
+        canvas.clipRect(clip, ClipOp.Intersect, false);
+        draw(painter);
+        canvas.restore();
+      },
+      image,
+      toPngBase64: () => image().encodeToBase64(),
+      dispose() {
+        dropSnapshot();
+        surface.dispose();
+      },
+    };
+  },
+};

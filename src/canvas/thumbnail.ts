@@ -1,0 +1,33 @@
+import type { Draft } from '@/notebook/draft';
+import { paintMarks, paintPaper, type PageStyle } from '@/notebook/paintPage';
+import { SHEET_HEIGHT, SHEET_WIDTH, sheetBox } from '@/notebook/paper';
+import { bitmaps } from './bitmaps';
+
+const DENSITY = 2 / 3;
+
+/** The first sheet as a PNG, in base64. */
+export async function drawThumbnail(draft: Draft, style: PageStyle): Promise<string> {
+  await bitmaps.loadFont();
+  const sheet = sheetBox(0);
+  const bitmap = bitmaps.create(
+    {
+      origin: { x: 0, y: 0 },
+      density: DENSITY,
+      width: Math.round(SHEET_WIDTH * DENSITY),
+      height: Math.round(SHEET_HEIGHT * DENSITY),
+    },
+    'opaque',
+  );
+  bitmap.paint(sheet, (painter) => {
+    paintPaper(painter, sheet, style);
+    paintMarks(
+      painter,
+      sheet,
+      draft.marksIn({ ...sheet, bottom: sheet.bottom - 1 }),
+      style.pageColor,
+    );
+  });
+  const png = bitmap.toPngBase64();
+  bitmap.dispose();
+  return png;
+}

@@ -1,0 +1,57 @@
+import { getStroke } from 'perfect-freehand';
+import { FULL_PRESSURE, GRID, type Stroke } from './stroke';
+
+/**
+ * A stroke's edge, as x and y pairs in points from the stroke's own origin. The edge is the closed
+ * curve through the midpoints of neighbouring pairs, filled by the non-zero rule.
+ */
+export type Outline = Float32Array;
+
+// Keyed by the points, which a moved stroke shares with its original.
+const outlines = new WeakMap<Int32Array, Outline>();
+
+function traceOutline({ points, width, nib }: Stroke): Outline {
+  // Grid units, because perfect-freehand's fixed tolerances mangle stroke ends in points.
+  const samples: number[][] = [];
+  for (let at = 0; at < points.length; at += 3) {
+    samples.push([points[at]!, points[at + 1]!, points[at + 2]! / FULL_PRESSURE]);
+  }
+  // Given only two samples it drops their pressure.
+  if (samples.length === 2) samples.push(samples[1]!);
+  const edge = getStroke(samples, {
+    size: width * GRID,
+    thinning: nib === 'pen' ? 0.45 : 0,
+    smoothing: 0.3,
+    streamline: 0,
+    simulatePressure: false,
+    last: true,
+  });
+  const outline = new Float32Array(edge.length * 2);
+  edge.forEach(([x, y], index) => {
+    outline[index * 2] = x / GRID;
+    outline[index * 2 + 1] = y / GRID;
+  });
+  return outline;
+}
+
+export function outlineOf(stroke: Stroke): Outline {
+  let outline = outlines.get(stroke.points);
+  if (!outline) outlines.set(stroke.points, (outline = traceOutline(stroke)));
+  return outline;
+}
+
+export interface CurvePath {
+  moveTo(x: number, y: number): unknown;
+  quadTo(controlX: number, controlY: number, x: number, y: number): unknown;
+}
+
+export function followOutline(outline: Outline, path: CurvePath): void {
+  const { length } = outline;
+  path.moveTo((outline[length - 2]! + outline[0]!) / 2, (outline[length - 1]! + outline[1]!) / 2);
+  for (let at = 0; at < length; at += 2) {
+    const next = (at + 2) % length;
+    const x = outline[at]!;
+    const y = outline[at + 1]!;
+    path.quadTo(x, y, (x + outline[next]!) / 2, (y + outline[next + 1]!) / 2);
+  }
+}

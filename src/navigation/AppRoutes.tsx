@@ -1,0 +1,55 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { ChapterScreen } from '@/screens/ChapterScreen';
+import { EditorScreen } from '@/screens/EditorScreen';
+import { HomeScreen } from '@/screens/HomeScreen';
+import { LibraryScreen } from '@/screens/LibraryScreen';
+import { PreferencesScreen } from '@/screens/PreferencesScreen';
+import { ShelvesScreen } from '@/screens/ShelvesScreen';
+import { useSettings } from '@/store/settings';
+import { usePalette, useScheme } from '@/theme/usePalette';
+import { deepLinks, type Routes } from './routes';
+
+const Screens = createNativeStackNavigator<Routes>();
+
+const remember = (lastSection: 'learn' | 'write') => ({
+  focus: () => useSettings.setState({ lastSection }),
+});
+
+export function AppRoutes() {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const colors = {
+    ...base.colors,
+    primary: palette.accent,
+    background: palette.ground,
+    card: palette.card,
+    text: palette.text,
+    border: palette.line,
+  };
+  return (
+    <NavigationContainer
+      linking={deepLinks}
+      theme={{ ...base, colors }}
+      // Browsers sync their history to a cloud, so a tab never bears a document's title.
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Screens.Navigator screenOptions={{ headerShown: false }}>
+        <Screens.Screen name="Home" component={HomeScreen} />
+        <Screens.Screen name="Shelves" component={ShelvesScreen} listeners={remember('learn')} />
+        <Screens.Screen name="Chapter" component={ChapterScreen} listeners={remember('learn')} />
+        <Screens.Screen name="Library" component={LibraryScreen} listeners={remember('write')} />
+        <Screens.Screen
+          name="Editor"
+          component={EditorScreen}
+          listeners={remember('write')}
+          // iOS swipes back from anywhere on the screen, which a stroke would set off.
+          options={{ gestureEnabled: false }}
+        />
+        <Screens.Screen name="Settings" component={PreferencesScreen} />
+      </Screens.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,24 @@
+import type { Box, PagePoint } from '@/geometry/box';
+import type { Outline } from '@/ink/outline';
+import type { Paint } from './pageColors';
+import type { TextRun } from './text/layout';
+
+/** Draws in page coordinates. */
+export interface Painter {
+  /** Device pixels to a point. */
+  readonly density: number;
+  fillBox(box: Box, color: string): void;
+  fillOutline(outline: Outline, origin: PagePoint, paint: Paint): void;
+  /** `start` is the left end of the run's baseline. */
+  drawRun(run: TextRun, start: PagePoint, fontSize: number, color: string): void;
+  dashLoop(points: readonly PagePoint[], width: number, color: string): void;
+}
+
+/** A grid of device pixels laid over the page. */
+export interface PixelArea {
+  /** The page point at its top left corner. */
+  origin: PagePoint;
+  density: number;
+  width: number;
+  height: number;
+}

@@ -1,0 +1,3 @@
+export function ChapterScreen() {
+  return null;
+}

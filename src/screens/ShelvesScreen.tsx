@@ -1,0 +1,3 @@
+export function ShelvesScreen() {
+  return null;
+}
