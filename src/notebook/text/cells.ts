@@ -1,0 +1,80 @@
+import { graphemeSegments } from 'unicode-segmenter/grapheme';
+import { ADVANCES } from './advances.generated';
+
+/** One character as a reader counts them, which a line never splits. */
+export interface Cell {
+  typed: string;
+  /** What is drawn for it: nothing, for tabs and control characters. */
+  shown: string;
+  /** In ems. A tab's depends on where it stands, and is 0 here. */
+  width: number;
+  bundled: boolean;
+}
+
+const UNSEEN = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
+const LONE_SURROGATE = /\p{Cs}/gu;
+const EMOJI = /\p{Emoji_Presentation}|\p{Emoji}[\ufe0f\u20e3]/u;
+const TAKES_NO_ROOM = /[\p{Mn}\p{Me}\p{Cf}]/u;
+
+/** Characters that the font lacks, and its own that look the same. */
+const LOOKALIKES: Record<string, string> = { '\u2011': '\u2010', '\u202f': '\u2009' };
+
+const EMOJI_WIDTH = 1.25;
+const USUAL_WIDTH = 0.62;
+/** Typical advances of scripts that the font lacks. */
+const SCRIPT_WIDTHS: [RegExp, number][] = [
+  [/[\u2001\u2003\u2e80-\ud7ff\uf900-\ufaff\ufe30-\ufe4f\uff00-\uff60\u{20000}-\u{3ffff}]/u, 1],
+  [/\p{Script=Arabic}/u, 0.46],
+  [/\p{Script=Hebrew}/u, 0.54],
+  [/\p{Mc}/u, 0.3],
+  [/\p{Zs}/u, 0.4],
+  [/\p{So}/u, 0.85],
+];
+
+function estimateWidth(grapheme: string): number {
+  let width = 0;
+  for (const character of grapheme) {
+    if (TAKES_NO_ROOM.test(character)) continue;
+    width +=
+      ADVANCES[character.codePointAt(0)!] ??
+      SCRIPT_WIDTHS.find(([script]) => script.test(character))?.[1] ??
+      USUAL_WIDTH;
+  }
+  // An accent with no letter under it still needs room to be seen.
+  return width || USUAL_WIDTH;
+}
+
+function measure(typed: string): Cell {
+  if (EMOJI.test(typed)) return { typed, shown: typed, width: EMOJI_WIDTH, bundled: false };
+  const shown = LOOKALIKES[typed] ?? typed.replace(UNSEEN, '');
+  if (!shown) return { typed, shown, width: 0, bundled: true };
+  // Accents that do not compose must be placed by a shaper, so they are left to the platform.
+  const advance = shown.length === 1 && ADVANCES[shown.charCodeAt(0)];
+  if (advance) return { typed, shown, width: advance, bundled: true };
+  // Joiners stay, since Persian and Indic spelling depend on them.
+  const whole = typed.replace(LONE_SURROGATE, '\ufffd');
+  return { typed, shown: whole, width: estimateWidth(shown), bundled: false };
+}
+
+const measured = new Map<string, Cell>();
+
+export function cellOf(grapheme: string): Cell {
+  let cell = measured.get(grapheme);
+  if (!cell) measured.set(grapheme, (cell = measure(grapheme)));
+  return cell;
+}
+
+export const cellsOf = (paragraph: string): Cell[] =>
+  Array.from(graphemeSegments(paragraph.normalize('NFC')), ({ segment }) => cellOf(segment));
+
+export const isSpace = ({ typed }: Cell) => typed === ' ' || typed === '\t' || typed === '\u3000';
+
+const SPACE_WIDTH = cellOf(' ').width;
+const TAB_STOP = 8 * SPACE_WIDTH;
+
+/** Where a cell that starts at `x` ends, in ems from the start of its line. */
+export function endOf(cell: Cell, x: number): number {
+  if (cell.typed !== '\t') return x + cell.width;
+  // A stop that is nearer than half a space is skipped.
+  return (Math.floor((x + SPACE_WIDTH / 2) / TAB_STOP) + 1) * TAB_STOP;
+}
