@@ -3,28 +3,30 @@ import { Button } from './Button';
 import { Label } from './Label';
 import { Sheet } from './Sheet';
 
-interface ConfirmSheetProps {
-  title: string;
+interface ConfirmationProps {
   message: string;
   confirmLabel: string;
   onConfirm: () => void;
   onClose: () => void;
 }
 
-/** Asks before something is destroyed. */
-export function ConfirmSheet({
-  title,
-  message,
-  confirmLabel,
-  onConfirm,
-  onClose,
-}: ConfirmSheetProps) {
+/** The question alone, as a step of a sheet that is already open. */
+export function Confirmation({ message, confirmLabel, onConfirm, onClose }: ConfirmationProps) {
   const { t } = useTranslation();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <>
       <Label color="quietText">{message}</Label>
       <Button label={t('common.cancel')} testID="confirm-cancel" onPress={onClose} />
       <Button look="destructive" label={confirmLabel} testID="confirm-accept" onPress={onConfirm} />
+    </>
+  );
+}
+
+/** Asks before something is destroyed. */
+export function ConfirmSheet({ title, ...question }: ConfirmationProps & { title: string }) {
+  return (
+    <Sheet title={title} onClose={question.onClose}>
+      <Confirmation {...question} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -20,11 +21,13 @@ interface SheetProps {
   onClose: () => void;
   /** On a wide window, makes it a popover this far below the safe area, at the right. */
   popoverTop?: number;
+  /** A tap outside then puts the keyboard away, and does not throw away what was typed. */
+  holdsTyping?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet, or a card on a wide window. It is open while it is mounted. */
-export function Sheet({ title, onClose, popoverTop, children }: SheetProps) {
+export function Sheet({ title, onClose, popoverTop, holdsTyping, children }: SheetProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -53,7 +56,7 @@ export function Sheet({ title, onClose, popoverTop, children }: SheetProps) {
           tabIndex={-1}
           testID="sheet-backdrop"
           style={StyleSheet.absoluteFill}
-          onPress={onClose}
+          onPress={holdsTyping ? Keyboard.dismiss : onClose}
         />
         <View
           style={[
