@@ -8,6 +8,9 @@ export function shortenTo(limit: number, text: string): string {
 
 const oneLine = (typed: string) => typed.normalize('NFC').replace(/\s+/g, ' ').trim();
 
+/** The length that a limit is held against. */
+export const nameLength = (typed: string) => Array.from(oneLine(typed)).length;
+
 export const cleanTitle = (typed: string) => shortenTo(TITLE_LIMIT, oneLine(typed)) || 'Untitled';
 
 /** Empty when no name was typed. */

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { SORT_ORDERS } from '@/notebook/listing';
 import { PAPERS } from '@/notebook/paper';
 import { persistedStore } from './persistedStore';
 
@@ -12,6 +13,6 @@ export const useSettings = persistedStore(
     fingerDrawChosen: z.catch(z.boolean(), false),
     stylusSeen: z.catch(z.boolean(), false),
     lastSection: z.catch(z.nullable(z.enum(['learn', 'write'])), null),
-    sortBy: z.catch(z.enum(['modified', 'title']), 'modified'),
+    sortBy: z.catch(z.enum(SORT_ORDERS), 'modified'),
   }),
 );

@@ -8,6 +8,9 @@ import { MenuRow } from '@/components/common/MenuRow';
 import { TOUCH_TARGET, typeScale } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
+/** Half a row is cut off, which shows that a longer list scrolls. */
+const LIST_HEIGHT = 208;
+
 interface DropdownProps<Value extends string> {
   label: string;
   choices: { value: Value; label: string; icon: IconName }[];
@@ -76,9 +79,6 @@ export function Dropdown<Value extends string>({
     </View>
   );
 }
-
-/** Half a row is cut off, which shows that a longer list scrolls. */
-const LIST_HEIGHT = 208;
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
