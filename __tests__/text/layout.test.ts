@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { blockBounds, layOutText } from '@/notebook/text/layout';
 
 const block = (text, width = 300, fontSize = 14) => ({
