@@ -3,7 +3,7 @@ import { outlineOf } from '@/ink/outline';
 import type { DocumentDetails } from './document';
 import type { Marks, TextBlock } from './edit';
 import { inkPaint, PAGE_LOOKS, type PageColor } from './pageColors';
-import type { Painter } from './painter';
+import type { PagePainter } from './painter';
 import { PAPER_LINES, ROW_BASELINE, ROW_HEIGHT, SHEET_HEIGHT, sheetsUnder } from './paper';
 import { layOutText } from './text/layout';
 
@@ -12,7 +12,11 @@ export type PageStyle = Pick<DocumentDetails, 'paper' | 'pageColor'>;
 const RULE_WIDTH = 0.5;
 const SHEET_EDGE_WIDTH = 1.5;
 
-export function paintPaper(painter: Painter, region: Box, { paper, pageColor }: PageStyle): void {
+export function paintPaper(
+  painter: PagePainter,
+  region: Box,
+  { paper, pageColor }: PageStyle,
+): void {
   const look = PAGE_LOOKS[pageColor];
   const { density } = painter;
   // Whole device pixels, so that every line is as sharp and as thick as the next.
@@ -40,7 +44,7 @@ export function paintPaper(painter: Painter, region: Box, { paper, pageColor }: 
   }
 }
 
-function paintBlock(painter: Painter, region: Box, block: TextBlock, color: string): void {
+function paintBlock(painter: PagePainter, region: Box, block: TextBlock, color: string): void {
   const lines = layOutText(block);
   // One row more each way, for accents and descenders that leave their own.
   const first = Math.max(0, Math.floor((region.top - block.y) / ROW_HEIGHT) - 1);
@@ -54,7 +58,7 @@ function paintBlock(painter: Painter, region: Box, block: TextBlock, color: stri
 
 /** Text first, so that ink lies over it. */
 export function paintMarks(
-  painter: Painter,
+  painter: PagePainter,
   region: Box,
   marks: Marks,
   pageColor: PageColor,

@@ -4,13 +4,17 @@ import type { Paint } from './pageColors';
 import type { TextRun } from './text/layout';
 
 /** Draws in page coordinates. */
-export interface Painter {
+export interface PagePainter {
   /** Device pixels to a point. */
   readonly density: number;
   fillBox(box: Box, color: string): void;
   fillOutline(outline: Outline, origin: PagePoint, paint: Paint): void;
   /** `start` is the left end of the run's baseline. */
   drawRun(run: TextRun, start: PagePoint, fontSize: number, color: string): void;
+}
+
+/** Also draws what only the screen shows. */
+export interface Painter extends PagePainter {
   dashLoop(points: readonly PagePoint[], width: number, color: string): void;
 }
 
