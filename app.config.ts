@@ -1,4 +1,17 @@
+// Expo compiles only this file; tsx compiles the TypeScript that it and the plugins import.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { palettes } from './src/theme/palette';
+
+const { light, dark } = palettes;
+
+/** Apple's reason codes, for the calls that React Native and Expo make on our behalf. */
+const API_REASONS = {
+  FileTimestamp: ['C617.1', '3B52.1'], // our own files, and those that the writer picks
+  DiskSpace: ['E174.1'], // whether there is room to write
+  UserDefaults: ['CA92.1'], // our own preferences
+  SystemBootTime: ['35F9.1'], // time between events in the app
+};
 
 const config: ExpoConfig = {
   name: 'Essay Notebook',
@@ -7,9 +20,41 @@ const config: ExpoConfig = {
   version: '1.0.0',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.essaynotebook', supportsTablet: true },
-  android: { package: 'app.essaynotebook' },
-  web: { bundler: 'metro', output: 'single' },
+  icon: './assets/icon.png',
+  updates: { enabled: false, checkAutomatically: 'NEVER' },
+  ios: {
+    bundleIdentifier: 'app.essaynotebook',
+    supportsTablet: true,
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
+  android: {
+    package: 'app.essaynotebook',
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: light.accent },
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './public/icons/rounded-192.png' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 128,
+        backgroundColor: light.ground,
+        dark: { image: './assets/splash-icon.png', backgroundColor: dark.ground },
+      },
+    ],
+    ['expo-dev-client', { addGeneratedScheme: false }],
+    './plugins/withOfflineRelease.ts',
+    './plugins/withoutCloudBackup.ts',
+    './plugins/withPointerEvents.ts',
+  ],
 };
 
 export default config;

@@ -1,15 +1,22 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { persistedStoresLoaded } from '@/store/persistedStore';
 import { bundledFonts } from '@/theme/fonts';
 
-/** True once the first screen can be drawn as it will stay. */
+void SplashScreen.preventAutoHideAsync();
+
+/** True once the first screen can be drawn as it will stay. The splash shows until then. */
 export function useStartup(): boolean {
   const [fontsLoaded, fontError] = useFonts({ ...bundledFonts, ...Ionicons.font });
   const [storesLoaded, setStoresLoaded] = useState(false);
   useEffect(() => {
     void persistedStoresLoaded().then(() => setStoresLoaded(true));
   }, []);
-  return storesLoaded && (fontsLoaded || fontError !== null);
+  const ready = storesLoaded && (fontsLoaded || fontError !== null);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+  return ready;
 }
