@@ -14,6 +14,8 @@ export default defineConfig({
     baseURL: `http://127.0.0.1:${port}`,
     viewport: { width: 1024, height: 1366 },
     hasTouch: true,
+    // Each test would otherwise cache the whole app. The tests of working offline allow it.
+    serviceWorkers: 'block',
     launchOptions: { executablePath: findBrowser() },
   },
   webServer: { command: 'npm run serve', port },

@@ -2,11 +2,9 @@ import { createServer } from 'node:http';
 import handler from 'serve-handler';
 
 const port = Number(process.env.PORT ?? 4173);
-const rewrites = ['/learn/*', '/write/*', '/learn', '/write', '/settings'].map((source) => ({
-  source,
-  destination: '/index.html',
-}));
+// The one route that has no file. On a server without it, 404.html and the worker stand in.
+const rewrites = [{ source: '/write/:documentId', destination: '/index.html' }];
 
 createServer((request, response) => {
-  void handler(request, response, { public: 'dist', rewrites });
+  void handler(request, response, { public: 'dist', rewrites, directoryListing: false });
 }).listen(port, '127.0.0.1', () => console.log(`Serving dist/ at http://127.0.0.1:${port}`));

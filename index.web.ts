@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import App from './App';
+
+registerRootComponent(App);
+
+// Only the built app has a worker, and browsers offer workers only over HTTPS or on localhost.
+if (!__DEV__ && 'serviceWorker' in navigator) {
+  addEventListener('load', () => void navigator.serviceWorker.register('/sw.js'));
+}
