@@ -17,6 +17,48 @@ const zones = [
   forbid(NOTEBOOK_SIDE, BOOK_SIDE),
 ];
 
+const NETWORK_GLOBALS = [
+  'fetch',
+  'XMLHttpRequest',
+  'WebSocket',
+  'WebTransport',
+  'EventSource',
+  'RTCPeerConnection',
+];
+/** Those of `navigator`, of expo-file-system, and of React Native's `Linking`. */
+const NETWORK_METHODS = [
+  'sendBeacon',
+  'downloadFileAsync',
+  'createDownloadTask',
+  'upload',
+  'createUploadTask',
+  'openURL',
+];
+const message = 'Writing stays on the device: see docs/privacy.md.';
+const onDeviceRules = {
+  'no-console': 'error',
+  'no-restricted-globals': ['error', ...NETWORK_GLOBALS.map((name) => ({ name, message }))],
+  'no-restricted-properties': [
+    'error',
+    ...[...NETWORK_GLOBALS, ...NETWORK_METHODS, 'console'].map((property) => ({
+      property,
+      message,
+    })),
+    { object: 'window', property: 'open', message },
+  ],
+  'no-restricted-syntax': [
+    'error',
+    ...[
+      'ImportSpecifier[imported.name=/^(Upload|Download)Task$/]',
+      'Literal[value=/^expo.fetch$|^expo-file-system.legacy$/]',
+      // An address is enough to make an image or a font call out. XML namespaces are only names.
+      ':matches(Literal[value=/^(http|ws)s?:..(?!www.w3.org)./], TemplateElement[value.raw=/^(http|ws)s?:..(?!www.w3.org)/])',
+    ].map((selector) => ({ selector, message })),
+  ],
+  // Only what is in `dependencies` has been reviewed.
+  'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', 'build', 'ios', 'android', '**/node_modules', '**/*.generated.*', '.expo'] },
   expo,
@@ -32,6 +74,7 @@ module.exports = defineConfig([
       'typed/no-floating-promises': 'error',
     },
   },
+  { files: ['src/**', 'App.tsx', 'index*.ts'], rules: onDeviceRules },
   {
     files: PLAIN.map((folder) => `src/${folder}/**`),
     rules: {
@@ -41,7 +84,10 @@ module.exports = defineConfig([
   {
     files: ['__tests__/**'],
     languageOptions: { globals: { jest: 'readonly' } },
-    rules: { '@typescript-eslint/no-require-imports': 'off' },
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
   },
   // Playwright fixtures take a callback named `use`, which is no React hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
