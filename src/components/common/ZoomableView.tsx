@@ -1,0 +1,76 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { usePagePlacement } from '@/components/viewport/usePagePlacement';
+import { ViewportFrame } from '@/components/viewport/ViewportFrame';
+import { ZoomControl } from '@/components/viewport/ZoomControl';
+import { createViewport } from '@/gestures/viewport';
+import { openingSteering } from '@/viewport/steeringState';
+
+interface ZoomableViewProps {
+  contentWidth: number;
+  /** `sheet` opens on the whole content, and `fit` on its full width. */
+  opening?: 'sheet' | 'fit';
+  testID: string;
+  children: ReactNode;
+}
+
+/** Fills its parent with content that pinches and scrolls under the editor's own camera. */
+export function ZoomableView({
+  contentWidth,
+  opening = 'sheet',
+  testID,
+  children,
+}: ZoomableViewProps) {
+  const { t } = useTranslation();
+  const [viewport] = useState(() =>
+    createViewport(
+      openingSteering(
+        { content: { width: contentWidth, height: 100_000 }, footroom: 0 },
+        { zoomMode: opening, zoomScale: 1, left: 0, top: -1 },
+      ),
+    ),
+  );
+  const [measured, setMeasured] = useState(false);
+  const placement = usePagePlacement(viewport, 0, 0);
+  const measure = ({ nativeEvent }: LayoutChangeEvent) => {
+    const { height } = nativeEvent.layout;
+    if (height === 0) return;
+    viewport.send({ type: 'restage', change: { content: { width: contentWidth, height } } });
+    setMeasured(true);
+  };
+  return (
+    <ViewportFrame
+      viewport={viewport}
+      testID={testID}
+      controls={
+        <View style={styles.corner}>
+          <ZoomControl
+            viewport={viewport}
+            testID={`${testID}-zoom`}
+            wholeLabel={t('common.zoom.wholePicture')}
+          />
+        </View>
+      }
+    >
+      <Animated.View
+        onLayout={measure}
+        style={[styles.content, { width: contentWidth, opacity: measured ? 1 : 0 }, placement]}
+      >
+        {children}
+      </Animated.View>
+    </ViewportFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    transformOrigin: '0px 0px',
+    pointerEvents: 'none',
+  },
+  corner: { position: 'absolute', top: 4, right: 16, flexDirection: 'row', alignItems: 'center' },
+});

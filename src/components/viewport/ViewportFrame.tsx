@@ -1,0 +1,69 @@
+import { useEffect } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { PointerSurfaceProps } from '@/gestures/contracts';
+import { PointerSurface } from '@/gestures/PointerSurface';
+import { useShortcuts } from '@/gestures/useShortcuts';
+import { ScrollThumb } from './ScrollThumb';
+
+const ARROW_STEP = 60;
+
+interface ViewportFrameProps extends PointerSurfaceProps {
+  testID: string;
+  label?: string;
+}
+
+/** The window of a camera: it tells the camera its size, and takes pointers and keys. */
+export function ViewportFrame({ testID, label, controls, ...surface }: ViewportFrameProps) {
+  const { viewport } = surface;
+  const reducedMotion = useReducedMotion();
+  useEffect(
+    () => viewport.send({ type: 'setRules', change: { reducedMotion } }),
+    [viewport, reducedMotion],
+  );
+
+  const zoom = (direction: 1 | -1) => () => viewport.send({ type: 'zoomByStep', direction });
+  const scroll = (screenY: number) =>
+    viewport.send({ type: 'scrollBy', by: { screenX: 0, screenY } });
+  const screenful = () => viewport.state.get().stage.window.height - ARROW_STEP;
+  useShortcuts({
+    'mod+=': zoom(1),
+    'mod++': zoom(1),
+    'mod+-': zoom(-1),
+    'mod+0': () => viewport.send({ type: 'showView', mode: 'actual' }),
+    ArrowDown: () => scroll(ARROW_STEP),
+    ArrowUp: () => scroll(-ARROW_STEP),
+    PageDown: () => scroll(screenful()),
+    PageUp: () => scroll(-screenful()),
+  });
+
+  const resize = ({ nativeEvent }: LayoutChangeEvent) => {
+    const { width, height } = nativeEvent.layout;
+    // A screen that is covered by another has no size, and must not lose its place.
+    if (width > 0 && height > 0)
+      viewport.send({ type: 'restage', change: { window: { width, height } } });
+  };
+  return (
+    <View
+      testID={testID}
+      role={label ? 'group' : undefined}
+      aria-label={label}
+      style={styles.frame}
+      onLayout={resize}
+    >
+      <PointerSurface
+        {...surface}
+        controls={
+          <>
+            <ScrollThumb viewport={viewport} />
+            {controls}
+          </>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+});

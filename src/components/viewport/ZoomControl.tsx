@@ -1,0 +1,124 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Label } from '@/components/common/Label';
+import { MenuRow } from '@/components/common/MenuRow';
+import { Sheet } from '@/components/common/Sheet';
+import { Tappable } from '@/components/common/Tappable';
+import { useViewportValue } from '@/gestures/useViewportValue';
+import type { Viewport } from '@/gestures/viewport';
+import { usePalette } from '@/theme/usePalette';
+import { Icon } from '@/components/common/Icon';
+import type { ScreenPoint } from '@/viewport/camera';
+
+const VIEWS = [
+  { mode: 'fit', icon: 'swap-horizontal' },
+  { mode: 'actual', icon: 'scan-outline' },
+  { mode: 'sheet', icon: 'document-outline' },
+] as const;
+
+interface ZoomControlProps {
+  viewport: Viewport;
+  testID: string;
+  wholeLabel: string;
+  /** The place to keep still, where the caller knows it better than the camera. */
+  focus?: () => ScreenPoint | undefined;
+}
+
+function LivePercentage({ viewport }: Pick<ZoomControlProps, 'viewport'>) {
+  const percent = useViewportValue(viewport, (state) => Math.round(state.camera.scale * 100), 100);
+  return (
+    <Label
+      variant="small"
+      maxFontSizeMultiplier={1.2}
+      numberOfLines={1}
+      style={styles.percentage}
+    >{`${percent}%`}</Label>
+  );
+}
+
+/** The live percentage, and the menu of views that it opens. */
+export function ZoomControl({ viewport, testID, wholeLabel, focus }: ZoomControlProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const [open, setOpen] = useState(false);
+  const [zoomLocked, setZoomLocked] = useState(false);
+  const current = useViewportValue(viewport, (state) => state.mode, 'fit');
+  useEffect(
+    () => viewport.send({ type: 'setRules', change: { zoomLocked } }),
+    [viewport, zoomLocked],
+  );
+  const step = (direction: 1 | -1) =>
+    viewport.send({ type: 'zoomByStep', direction, about: focus?.() });
+  return (
+    <>
+      <Tappable
+        testID={testID}
+        aria-label={t('common.zoom.title')}
+        aria-haspopup="dialog"
+        style={styles.button}
+        onPress={() => setOpen(true)}
+      >
+        <View style={[styles.pill, { borderColor: palette.line, backgroundColor: palette.card }]}>
+          <LivePercentage viewport={viewport} />
+        </View>
+      </Tappable>
+      {zoomLocked && (
+        <View style={styles.lock}>
+          <Icon name="lock-closed" size={14} color="accentText" />
+        </View>
+      )}
+      {open && (
+        <Sheet title={t('common.zoom.title')} popoverTop={60} onClose={() => setOpen(false)}>
+          <View role="radiogroup" aria-label={t('common.zoom.view')}>
+            {VIEWS.map(({ mode, icon }) => (
+              <MenuRow
+                key={mode}
+                testID={`zoom-${mode}`}
+                role="radio"
+                icon={icon}
+                label={mode === 'sheet' ? wholeLabel : t(`common.zoom.${mode}`)}
+                ticked={mode === current}
+                onPress={() => {
+                  viewport.send({ type: 'showView', mode, about: focus?.() });
+                  setOpen(false);
+                }}
+              />
+            ))}
+          </View>
+          <View style={[styles.group, { borderColor: palette.line }]}>
+            <MenuRow
+              testID="zoom-in"
+              icon="add"
+              label={t('common.zoom.in')}
+              onPress={() => step(1)}
+            />
+            <MenuRow
+              testID="zoom-out"
+              icon="remove"
+              label={t('common.zoom.out')}
+              onPress={() => step(-1)}
+            />
+            <MenuRow
+              testID="zoom-lock"
+              role="checkbox"
+              icon="lock-closed-outline"
+              label={t('common.zoom.lock')}
+              ticked={zoomLocked}
+              onPress={() => setZoomLocked(!zoomLocked)}
+            />
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { justifyContent: 'center' },
+  // A fixed size, so that a changing number lays nothing else out again.
+  pill: { width: 60, height: 34, justifyContent: 'center', borderWidth: 1, borderRadius: 17 },
+  percentage: { textAlign: 'center', fontWeight: '600', fontVariant: ['tabular-nums'] },
+  lock: { width: 0, left: -14, top: -14, pointerEvents: 'none' },
+  group: { borderTopWidth: 1, paddingTop: 12 },
+});

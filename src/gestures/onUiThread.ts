@@ -1,0 +1,4 @@
+import { scheduleOnUI } from 'react-native-worklets';
+import type { OnUiThread } from './contracts';
+
+export const onUiThread: OnUiThread = (worklet, argument) => scheduleOnUI(worklet, argument);
