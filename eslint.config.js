@@ -5,7 +5,7 @@ const typescript = require('typescript-eslint');
 const PLAIN = ['geometry', 'book', 'ink', 'notebook', 'viewport'];
 const SERVICES = ['canvas', 'storage', 'pdf', 'sync', 'tips'];
 /** Each layer may import only from itself and those after it. */
-const LAYERS = [['screens'], ['components'], ['hooks'], ['store'], SERVICES, PLAIN];
+const LAYERS = [['screens'], ['components'], ['hooks'], ['store'], SERVICES, ['gestures'], PLAIN];
 const BOOK_SIDE = ['book', 'components/learn'];
 const NOTEBOOK_SIDE = ['ink', 'notebook', ...SERVICES, 'components/library', 'components/editor'];
 
