@@ -30,7 +30,7 @@ export const boundsOfEach = ({ strokes, blocks }: Marks): Box[] => [
   ...blocks.map(blockBounds),
 ];
 
-function groupBySheet(strokes: readonly Stroke[]): Map<number, Stroke[]> {
+export function groupBySheet(strokes: readonly Stroke[]): Map<number, Stroke[]> {
   const groups = new Map<number, Stroke[]>();
   for (const stroke of strokes) {
     for (const sheet of sheetsUnder(stroke.bounds)) {

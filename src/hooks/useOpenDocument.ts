@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { reasonOf, type RefusalReason } from '@/storage/refusal';
+import { openDocument, type OpenDocument } from '@/store/openDocument';
+
+export type { OpenDocument };
+
+export type Opening =
+  | { status: 'opening' }
+  | { status: 'unavailable'; reason: RefusalReason; retry: () => void }
+  | { status: 'open'; document: OpenDocument };
+
+const OPENING: Opening = { status: 'opening' };
+
+/** The editor that is leaving, which must let go of its document before the next can open it. */
+let lastClosed: Promise<unknown> = Promise.resolve();
+
+/** Opens a document, and closes it on unmount. */
+export function useOpenDocument(id: string): Opening {
+  const [attempt, setAttempt] = useState(0);
+  const [outcome, setOutcome] = useState<{ key: string; opening: Opening }>();
+  const key = `${id} ${attempt}`;
+  useEffect(() => {
+    let mounted = true;
+    const settle = (opening: Opening) => mounted && setOutcome({ key, opening });
+    const retry = () => setAttempt((count) => count + 1);
+    const opened = lastClosed.then(() => openDocument(id));
+    opened.then(
+      (document) => settle({ status: 'open', document }),
+      (error: unknown) => settle({ status: 'unavailable', reason: reasonOf(error), retry }),
+    );
+    return () => {
+      mounted = false;
+      lastClosed = opened.then((document) => document.close()).catch(() => {});
+    };
+  }, [id, key]);
+  return outcome?.key === key ? outcome.opening : OPENING;
+}

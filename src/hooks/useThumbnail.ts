@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+import type { DocumentInfo } from '@/notebook/document';
+import { useLibrary } from '@/store/library';
+import { loadThumbnail } from '@/store/thumbnails';
+
+/** An image URI for the document's first sheet, or null until there is one. */
+export function useThumbnail({ id, updatedAt }: DocumentInfo): string | null {
+  const [shown, setShown] = useState<{ id: string; uri: string }>();
+  // The library stays mounted under the editor, where drawing its cards would only slow the pen.
+  const hidden = useLibrary((library) => library.editing);
+  useEffect(() => {
+    if (hidden) return;
+    const request = new AbortController();
+    void loadThumbnail(id, updatedAt, request.signal, (uri) => setShown({ id, uri }));
+    return () => request.abort();
+  }, [id, updatedAt, hidden]);
+  return shown?.id === id ? shown.uri : null;
+}

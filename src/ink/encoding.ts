@@ -1,0 +1,46 @@
+import { PbfReader, PbfWriter } from 'pbf';
+import { GRID, INK_COLORS, NIBS, withBounds, type Stroke } from './stroke';
+
+/** Each point is stored as its step from the one before, which mostly fits in three bytes. */
+export function encodeStrokes(strokes: readonly Stroke[]): Uint8Array {
+  const writer = new PbfWriter();
+  for (const { id, order, nib, color, width, x, y, points } of strokes) {
+    writer.writeVarint(id);
+    writer.writeSVarint(id - order);
+    writer.writeVarint(NIBS.indexOf(nib));
+    writer.writeVarint(INK_COLORS.indexOf(color));
+    writer.writeVarint(Math.round(width * GRID));
+    writer.writeSVarint(Math.round(x * GRID));
+    writer.writeSVarint(Math.round(y * GRID));
+    writer.writeVarint(points.length / 3);
+    points.forEach((value, at) => writer.writeSVarint(at < 3 ? value : value - points[at - 3]!));
+  }
+  return writer.finish();
+}
+
+function readStroke(reader: PbfReader): Stroke {
+  const id = reader.readVarint();
+  const order = id - reader.readSVarint();
+  const nib = NIBS[reader.readVarint()];
+  const color = INK_COLORS[reader.readVarint()];
+  const width = reader.readVarint() / GRID;
+  const x = reader.readSVarint() / GRID;
+  const y = reader.readSVarint() / GRID;
+  const length = reader.readVarint() * 3;
+  if (!nib || !color || length === 0 || length > reader.length - reader.pos) {
+    throw new Error('Malformed stroke');
+  }
+  const points = new Int32Array(length);
+  for (let at = 0; at < length; at++) {
+    points[at] = reader.readSVarint() + (at < 3 ? 0 : points[at - 3]!);
+  }
+  return withBounds({ id, order, nib, color, width, x, y, points });
+}
+
+/** Throws on bytes that are not strokes. */
+export function decodeStrokes(bytes: Uint8Array): Stroke[] {
+  const reader = new PbfReader(bytes);
+  const strokes: Stroke[] = [];
+  while (reader.pos < reader.length) strokes.push(readStroke(reader));
+  return strokes;
+}

@@ -1,0 +1,131 @@
+import { create } from 'zustand';
+import { i18n } from '@/i18n';
+import type { DocumentDetails, DocumentInfo, Folder } from '@/notebook/document';
+import { host } from '@/storage/host';
+import { scan, sweep } from '@/storage/libraryIndex';
+import { listingOf } from '@/storage/listing';
+import { changeItem, createItem, deleteItem } from '@/storage/organise';
+import { reasonOf } from '@/storage/refusal';
+import { Turns } from '@/storage/turns';
+import { deviceLibrary } from './deviceLibrary';
+import { indexUpkeep, watchSaving } from './saving';
+import { useSettings } from './settings';
+import { showToast } from './toast';
+import { deferred } from './upkeep';
+
+/** Changes that come in a burst, from a restore or another window, are shown together. */
+const BURST_MS = 100;
+
+interface LibraryState {
+  status: 'loading' | 'ready' | 'failed';
+  documents: DocumentInfo[];
+  folders: Folder[];
+  /** The documents whose damage the writer has yet to acknowledge. */
+  damagedIds: string[];
+  /** Whether an editor is open. */
+  editing: boolean;
+}
+
+export const useLibrary = create<LibraryState>(() => ({
+  status: 'loading',
+  documents: [],
+  folders: [],
+  damagedIds: [],
+  editing: false,
+}));
+
+/** Keeps the objects that did not change, so that their cards do not render again. */
+function reusing<Item extends { id: string }>(old: Item[], fresh: Item[]): Item[] {
+  const known = new Map(old.map((item) => [item.id, item]));
+  const items = fresh.map((item) => {
+    const before = known.get(item.id);
+    const keys = Object.keys(item) as (keyof Item)[];
+    return before && keys.every((key) => before[key] === item[key]) ? before : item;
+  });
+  return items.length === old.length && items.every((item, at) => item === old[at]) ? old : items;
+}
+
+export function showLibrary(): void {
+  const { entries } = deviceLibrary;
+  const { documents, folders } = listingOf(entries, useSettings.getState().syncEnabled);
+  useLibrary.setState((shown) => ({
+    documents: reusing(shown.documents, documents),
+    folders: reusing(shown.folders, folders),
+    editing: deviceLibrary.opened.size > 0,
+    damagedIds: documents.map(({ id }) => id).filter((id) => entries.get(id)?.damage.untold),
+  }));
+}
+
+const scans = new Turns();
+const rescan = () => scans.take(() => scan(deviceLibrary));
+let isWatching = false;
+
+function watchLibrary(): void {
+  isWatching = true;
+  watchSaving();
+  deviceLibrary.onChange(deferred(BURST_MS, showLibrary).request);
+  host.onAnnouncement(deferred(BURST_MS, () => rescan().catch(() => {})).request);
+  useSettings.subscribe((now, before) => now.syncEnabled !== before.syncEnabled && showLibrary());
+}
+
+let loading: Promise<void> | null = null;
+
+async function load(): Promise<void> {
+  if (!isWatching) watchLibrary();
+  useLibrary.setState({ status: 'loading' });
+  try {
+    await rescan();
+    showLibrary();
+    useLibrary.setState({ status: 'ready' });
+    // A deletion that a kill cut short may have left its title in the index.
+    indexUpkeep.request();
+    sweep(deviceLibrary).catch(() => {});
+  } catch {
+    loading = null;
+    useLibrary.setState({ status: 'failed' });
+  }
+}
+
+/** Loads once. After a failure, calling it tries again. */
+export const loadLibrary = () => (loading ??= load());
+
+/** A failed write is retried and shown by the notice. Anything else that goes wrong is told here. */
+async function attempt<Result>(action: () => Promise<Result>): Promise<Result | undefined> {
+  await loadLibrary();
+  try {
+    return await action();
+  } catch (error) {
+    showToast(i18n.t(`data.refusals.${reasonOf(error)}`));
+    return undefined;
+  } finally {
+    showLibrary();
+  }
+}
+
+export async function createDocument(details: DocumentDetails): Promise<string> {
+  const { title, folderId, paper, pageColor } = details;
+  const subject = { kind: 'document', title, folderId, paper, pageColor } as const;
+  // Browsers that ask the writer do so now, when there is first something to keep.
+  host.askToKeepFiles().catch(() => {});
+  return (await attempt(() => createItem(deviceLibrary, subject))) ?? '';
+}
+
+export const changeDocument = (id: string, change: Partial<DocumentDetails>) =>
+  attempt(() => changeItem(deviceLibrary, id, change));
+
+export const deleteDocument = (id: string) => attempt(() => deleteItem(deviceLibrary, id));
+
+export const createFolder = async (name: string) =>
+  (await attempt(() => createItem(deviceLibrary, { kind: 'folder', name }))) ?? '';
+
+export const renameFolder = (id: string, name: string) =>
+  attempt(() => changeItem(deviceLibrary, id, { name }));
+
+export const deleteFolder = deleteDocument;
+
+export const acknowledgeDamage = (id: string) =>
+  attempt(() =>
+    deviceLibrary.use(id, (journal) => {
+      if (journal.contents) journal.note({ damage: { ...journal.contents.damage, untold: false } });
+    }),
+  );
