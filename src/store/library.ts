@@ -102,6 +102,9 @@ async function attempt<Result>(action: () => Promise<Result>): Promise<Result | 
   }
 }
 
+const succeeds = async (action: () => Promise<void>) =>
+  (await attempt(() => action().then(() => true))) ?? false;
+
 export async function createDocument(details: DocumentDetails): Promise<string> {
   const { title, folderId, paper, pageColor } = details;
   const subject = { kind: 'document', title, folderId, paper, pageColor } as const;
@@ -111,15 +114,15 @@ export async function createDocument(details: DocumentDetails): Promise<string> 
 }
 
 export const changeDocument = (id: string, change: Partial<DocumentDetails>) =>
-  attempt(() => changeItem(deviceLibrary, id, change));
+  succeeds(() => changeItem(deviceLibrary, id, change));
 
-export const deleteDocument = (id: string) => attempt(() => deleteItem(deviceLibrary, id));
+export const deleteDocument = (id: string) => succeeds(() => deleteItem(deviceLibrary, id));
 
 export const createFolder = async (name: string) =>
   (await attempt(() => createItem(deviceLibrary, { kind: 'folder', name }))) ?? '';
 
 export const renameFolder = (id: string, name: string) =>
-  attempt(() => changeItem(deviceLibrary, id, { name }));
+  succeeds(() => changeItem(deviceLibrary, id, { name }));
 
 export const deleteFolder = deleteDocument;
 
