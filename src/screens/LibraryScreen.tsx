@@ -1,3 +1,47 @@
-export function LibraryScreen() {
-  return null;
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Page } from '@/components/common/Page';
+import { SavingNotice } from '@/components/data/SavingNotice';
+import { LibraryBrowser } from '@/components/library/LibraryBrowser';
+import { NewFolderButton } from '@/components/library/NewFolderButton';
+import type { ScreenProps } from '@/navigation/routes';
+import { loadLibrary, useLibrary } from '@/store/library';
+
+export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
+  const { t } = useTranslation();
+  const status = useLibrary((library) => library.status);
+  useEffect(() => {
+    void loadLibrary();
+  }, []);
+  const open = useCallback(
+    (documentId: string) => navigation.navigate('Editor', { documentId }),
+    [navigation],
+  );
+  return (
+    <Page
+      title={t('common.write')}
+      backTestID="library-back"
+      onBack={() => navigation.popTo('Home')}
+      actions={status === 'ready' && <NewFolderButton />}
+    >
+      <SavingNotice />
+      {status === 'failed' ? (
+        <EmptyState icon="alert-circle-outline" message={t('library.loadFailed')}>
+          <Button
+            label={t('library.retry')}
+            testID="library-retry"
+            onPress={() => void loadLibrary()}
+          />
+        </EmptyState>
+      ) : (
+        <LibraryBrowser
+          loading={status === 'loading'}
+          onOpen={open}
+          onBackUp={() => navigation.navigate('Settings')}
+        />
+      )}
+    </Page>
+  );
 }

@@ -1,0 +1,184 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+import { addDocument, addFolder } from './support/notebook';
+
+const titles = (page: Page) => page.getByTestId('document-title');
+const actionsFor = (page: Page, name: string) =>
+  page.getByRole('button', { name: `Actions for ${name}`, exact: true }).click();
+
+test.beforeEach(({ page }) => page.goto('/write'));
+
+test('check 1: a fresh install has no documents and says how to start', async ({ page }) => {
+  await page.goto('/');
+  await page.getByTestId('home-write').click();
+  await expect(page.getByText('No documents yet — tap New to start.')).toBeVisible();
+  await expect(page.getByTestId('document-card')).toHaveCount(0);
+});
+
+test('check 6: deleting a folder leaves its two documents under Unfiled', async ({ page }) => {
+  await addFolder(page, 'History');
+  await addDocument(page, 'Rome', { folder: 'History' });
+  await page.getByTestId('folder-chip').click();
+  // The open folder is already chosen in the sheet.
+  await addDocument(page, 'Carthage');
+  await expect(titles(page)).toHaveText(['Carthage', 'Rome']);
+
+  await actionsFor(page, 'History');
+  await page.getByTestId('folder-delete').click();
+  await page.getByTestId('confirm-accept').click();
+  await expect(page.getByTestId('folder-unfiled')).toBeChecked();
+  await expect(titles(page)).toHaveText(['Carthage', 'Rome']);
+
+  await page.reload();
+  await page.getByTestId('folder-unfiled').click();
+  await expect(titles(page)).toHaveText(['Carthage', 'Rome']);
+  await expect(page.getByTestId('folder-chip')).toHaveCount(0);
+});
+
+test('a card opens its document, and a blank title becomes Untitled', async ({ page }) => {
+  await addDocument(page, '   ');
+  await expect(titles(page)).toHaveText(['Untitled']);
+  await page.getByTestId('document-card').click();
+  await expect(page).toHaveURL(/\/write\/[\da-f-]{36}$/);
+});
+
+test('a document is renamed, and any characters stay as typed', async ({ page }) => {
+  const odd = '../<b>“Ça”</b> {{name}} $t(library.all) 作文 😀';
+  await addDocument(page, 'First');
+  await actionsFor(page, 'First');
+  await page.getByTestId('document-rename').click();
+  await expect(page.getByTestId('rename-title')).toBeFocused();
+  await page.keyboard.insertText(odd);
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.reload();
+  await expect(titles(page)).toHaveText([odd]);
+  await actionsFor(page, odd);
+  await page.getByTestId('document-delete').click();
+  await expect(page.getByText(`Delete “${odd}”?`)).toBeVisible();
+});
+
+test('a document moves into a folder and out again', async ({ page }) => {
+  await addFolder(page, 'Biology');
+  await addDocument(page, 'Cells');
+  const moveTo = async (name: string) => {
+    await actionsFor(page, 'Cells');
+    await page.getByTestId('document-move').click();
+    await page.getByTestId('move-target').filter({ hasText: name }).click();
+    await expect(page.getByTestId('toast')).toHaveText(`Moved to ${name}`);
+  };
+  await moveTo('Biology');
+  await page.getByTestId('folder-unfiled').click();
+  await expect(titles(page)).toHaveCount(0);
+  await page.getByTestId('folder-chip').click();
+  await moveTo('Unfiled');
+  await expect(titles(page)).toHaveCount(0);
+  await page.getByTestId('folder-unfiled').click();
+  await expect(titles(page)).toHaveText(['Cells']);
+});
+
+test('a document is deleted only once that is confirmed', async ({ page }) => {
+  await addDocument(page, 'Keep');
+  await addDocument(page, 'Drop');
+  const askToDelete = async () => {
+    await actionsFor(page, 'Drop');
+    await page.getByTestId('document-delete').click();
+  };
+  await askToDelete();
+  await page.getByTestId('confirm-cancel').click();
+  await expect(titles(page)).toHaveText(['Drop', 'Keep']);
+  await askToDelete();
+  await page.getByTestId('confirm-accept').click();
+  await expect(page.getByTestId('toast')).toHaveText('Deleted “Drop”');
+  await page.reload();
+  await expect(titles(page)).toHaveText(['Keep']);
+});
+
+test('a folder needs a name of at most 60 characters, and can be renamed', async ({ page }) => {
+  await addFolder(page, 'Englsh');
+  await page.getByTestId('folder-chip').click();
+  await actionsFor(page, 'Englsh');
+  await page.getByTestId('folder-rename').click();
+  const submit = async (name: string) => {
+    await page.getByTestId('folder-title').fill(name);
+    await page.getByTestId('folder-confirm').click();
+  };
+  await submit(' ');
+  await expect(page.getByRole('alert')).toHaveText('Type a name for the folder.');
+  await submit('x'.repeat(61));
+  await expect(page.getByRole('alert')).toHaveText('Use at most 60 characters. This has 61.');
+  await submit('English');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.reload();
+  await expect(page.getByTestId('folder-chip')).toHaveAccessibleName('English');
+});
+
+test('a long title is refused, and a tap outside the sheet does not lose it', async ({ page }) => {
+  const long = 'x'.repeat(121);
+  await page.getByTestId('library-new').click();
+  await page.getByTestId('new-title').fill(long);
+  await page.getByTestId('new-confirm').click();
+  await expect(page.getByRole('alert')).toHaveText('Use at most 120 characters. This has 121.');
+  await page.getByTestId('sheet-backdrop').click({ position: { x: 5, y: 5 } });
+  await expect(page.getByTestId('new-title')).toHaveValue(long);
+  await page.getByTestId('sheet-close').click();
+  await expect(page.getByTestId('empty-state')).toBeVisible();
+});
+
+test('the sort order is remembered', async ({ page }) => {
+  for (const title of ['Draft 2', 'apple', 'Draft 10']) await addDocument(page, title);
+  await expect(titles(page)).toHaveText(['Draft 10', 'apple', 'Draft 2']);
+  await page.getByTestId('library-sort').click();
+  await page.getByTestId('sort-title').click();
+  await page.reload();
+  await expect(titles(page)).toHaveText(['apple', 'Draft 2', 'Draft 10']);
+});
+
+test('search ignores case and accents, and can be widened to all folders', async ({ page }) => {
+  await addFolder(page, 'French');
+  await addDocument(page, 'Café society', { folder: 'French' });
+  await addDocument(page, 'Tea');
+  await page.getByTestId('folder-unfiled').click();
+  await page.getByTestId('library-search').fill('CAFE');
+  await expect(page.getByText('No title here matches “CAFE”.')).toBeVisible();
+  await page.getByTestId('library-search-all').click();
+  await expect(titles(page)).toHaveText(['Café society']);
+  await page.getByTestId('library-search-clear').click();
+  await expect(titles(page)).toHaveCount(2);
+});
+
+test('the line about the only copy leads to Settings, and Back retraces the way', async ({
+  page,
+}) => {
+  await page.getByText('This device holds the only copy.').click();
+  await expect(page.getByTestId('settings-sync')).toBeVisible();
+  await page.getByTestId('settings-back').click();
+  await page.getByTestId('library-back').click();
+  await expect(page.getByTestId('home-write')).toBeVisible();
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`the Library and its sheets are accessible on a phone, ${colorScheme}`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width: 320, height: 568 });
+    const expectAccessible = async () => {
+      const { violations } = await new AxeBuilder({ page })
+        .withTags(['wcag2a', 'wcag2aa'])
+        .analyze();
+      expect(violations).toEqual([]);
+    };
+    await addFolder(page, 'Essays');
+    await addDocument(page, 'Draft', { paper: 'grid', pageColor: 'white', folder: 'Essays' });
+    await expectAccessible();
+    await actionsFor(page, 'Draft');
+    await page.getByTestId('document-move').click();
+    await expectAccessible();
+    await page.getByTestId('sheet-close').click();
+    await page.getByTestId('library-new').click();
+    await page.getByTestId('new-paper').click();
+    await expectAccessible();
+    await page.goto('/settings');
+    await page.getByTestId('settings-sync').click();
+    await expectAccessible();
+  });
+}

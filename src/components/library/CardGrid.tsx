@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '@/theme/metrics';
+import { NEW_BUTTON_CLEARANCE } from './NewButton';
+import { useGridColumns } from './useGridColumns';
+
+interface CardGridProps<Item> extends Pick<
+  FlatListProps<Item>,
+  'data' | 'testID' | 'ListEmptyComponent' | 'ListHeaderComponent'
+> {
+  renderCard: (item: Item) => ReactElement;
+}
+
+/** Only the rows near the window are mounted, so only their thumbnails are read. */
+export function CardGrid<Item extends { id: string }>({
+  renderCard,
+  ...list
+}: CardGridProps<Item>) {
+  const columns = useGridColumns();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <FlatList
+      {...list}
+      // A FlatList cannot change its number of columns.
+      key={columns}
+      numColumns={columns}
+      initialNumToRender={5}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={[styles.rows, { paddingBottom: bottom + NEW_BUTTON_CLEARANCE }]}
+      renderItem={({ item }) => (
+        <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+          <View style={styles.fill}>{renderCard(item)}</View>
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { flexGrow: 1, paddingHorizontal: SPACING / 2 },
+  cell: { paddingHorizontal: SPACING / 2, paddingBottom: SPACING },
+  fill: { flexGrow: 1 },
+});

@@ -1,0 +1,103 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Confirmation } from '@/components/common/ConfirmSheet';
+import { Label } from '@/components/common/Label';
+import { MenuRow } from '@/components/common/MenuRow';
+import { Sheet } from '@/components/common/Sheet';
+import type { DocumentInfo } from '@/notebook/document';
+import { changeDocument, deleteDocument } from '@/store/library';
+import { showToast } from '@/store/toast';
+import { RenameForm } from './RenameSheet';
+import { useFolderChoices, type FolderChoice } from './useFolderChoices';
+
+interface DocumentActionsProps {
+  document: DocumentInfo;
+  onClose: () => void;
+}
+
+/** Every step is in one sheet, since iOS may refuse to present one while another is leaving. */
+export function DocumentActions({ document, onClose }: DocumentActionsProps) {
+  const { t } = useTranslation();
+  const choices = useFolderChoices();
+  const [step, setStep] = useState<'menu' | 'rename' | 'move' | 'delete'>('menu');
+  const titles = {
+    menu: document.title,
+    rename: t('library.renameDocument'),
+    move: t('library.move'),
+    delete: t('library.deleteQuestion', { name: document.title }),
+  };
+
+  async function move({ folderId, label }: FolderChoice) {
+    onClose();
+    if (folderId === document.folderId) return;
+    if (await changeDocument(document.id, { folderId })) {
+      showToast(t('library.moved', { name: label }));
+    }
+  }
+
+  async function remove() {
+    onClose();
+    if (!(await deleteDocument(document.id))) return;
+    showToast(t('library.deleted', { name: document.title }));
+    await impactAsync(ImpactFeedbackStyle.Light);
+  }
+
+  return (
+    <Sheet title={titles[step]} holdsTyping={step === 'rename'} onClose={onClose}>
+      {step === 'menu' && (
+        <View>
+          <MenuRow
+            icon="pencil-outline"
+            label={t('library.rename')}
+            testID="document-rename"
+            onPress={() => setStep('rename')}
+          />
+          <MenuRow
+            icon="folder-outline"
+            label={t('library.move')}
+            testID="document-move"
+            onPress={() => setStep('move')}
+          />
+          <MenuRow
+            destructive
+            icon="trash-outline"
+            label={t('library.deleteDocument')}
+            testID="document-delete"
+            onPress={() => setStep('delete')}
+          />
+        </View>
+      )}
+      {step === 'rename' && <RenameForm document={document} onClose={onClose} />}
+      {step === 'move' && (
+        <View role="radiogroup" aria-label={t('library.folders')}>
+          {choices.map((choice) => (
+            <MenuRow
+              key={choice.value}
+              role="radio"
+              icon={choice.icon}
+              label={choice.label}
+              testID="move-target"
+              ticked={choice.folderId === document.folderId}
+              onPress={() => void move(choice)}
+            />
+          ))}
+        </View>
+      )}
+      {step === 'move' && choices.length === 1 && (
+        <Label variant="small" color="quietText">
+          {t('library.noFolders')}
+        </Label>
+      )}
+      {step === 'delete' && (
+        <Confirmation
+          message={t('library.deleteDocumentWarning')}
+          confirmLabel={t('library.deleteDocument')}
+          onClose={onClose}
+          onConfirm={() => void remove()}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,98 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/common/IconButton';
+import { Label } from '@/components/common/Label';
+import { Tappable } from '@/components/common/Tappable';
+import { useCardStyle } from '@/components/common/useCardStyle';
+import { useThumbnail } from '@/hooks/useThumbnail';
+import type { DocumentInfo } from '@/notebook/document';
+import { PAGE_LOOKS } from '@/notebook/pageColors';
+import { SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
+import { RADIUS, TOUCH_TARGET } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+
+/** A card shows the top of the first sheet, where writing starts. */
+export const PREVIEW_ASPECT = 6 / 5;
+
+const dates = new Intl.DateTimeFormat(undefined, {
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+});
+
+interface DocumentCardProps {
+  document: DocumentInfo;
+  onOpen: (documentId: string) => void;
+  onActions: (documentId: string) => void;
+}
+
+export const DocumentCard = memo(function DocumentCard({
+  document,
+  onOpen,
+  onActions,
+}: DocumentCardProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const card = useCardStyle();
+  const thumbnail = useThumbnail(document);
+  const { id, title, pageColor } = document;
+  const date = dates.format(document.updatedAt);
+  return (
+    <>
+      <Tappable
+        aria-label={t('library.cardLabel', { title, date })}
+        testID="document-card"
+        style={[card, styles.card]}
+        onPress={() => onOpen(id)}
+        onLongPress={() => onActions(id)}
+      >
+        <View
+          style={[
+            styles.preview,
+            { backgroundColor: PAGE_LOOKS[pageColor].page, borderColor: palette.line },
+          ]}
+        >
+          {thumbnail ? (
+            <Image
+              aria-hidden
+              testID="document-thumbnail"
+              source={{ uri: thumbnail }}
+              style={styles.sheet}
+            />
+          ) : null}
+        </View>
+        <View style={styles.words}>
+          <Label variant="strong" numberOfLines={2} testID="document-title">
+            {title}
+          </Label>
+          <Label variant="small" color="quietText" style={styles.date}>
+            {date}
+          </Label>
+        </View>
+      </Tappable>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('library.actionsFor', { name: title })}
+        testID="document-actions"
+        style={styles.actions}
+        onPress={() => onActions(id)}
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  preview: {
+    aspectRatio: PREVIEW_ASPECT,
+    overflow: 'hidden',
+    borderBottomWidth: 1,
+    borderTopLeftRadius: RADIUS - 1,
+    borderTopRightRadius: RADIUS - 1,
+  },
+  sheet: { position: 'absolute', width: '100%', aspectRatio: SHEET_WIDTH / SHEET_HEIGHT },
+  words: { flexGrow: 1, justifyContent: 'space-between', gap: 6, padding: 12 },
+  date: { marginRight: TOUCH_TARGET - 16 },
+  actions: { position: 'absolute', right: 0, bottom: 0 },
+});

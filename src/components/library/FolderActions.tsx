@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Confirmation } from '@/components/common/ConfirmSheet';
+import { MenuRow } from '@/components/common/MenuRow';
+import { Sheet } from '@/components/common/Sheet';
+import type { Folder } from '@/notebook/document';
+import { deleteFolder, renameFolder } from '@/store/library';
+import { NameForm } from './NameForm';
+
+interface FolderActionsProps {
+  folder: Folder;
+  onClose: () => void;
+}
+
+export function FolderActions({ folder: { id, name }, onClose }: FolderActionsProps) {
+  const { t } = useTranslation();
+  const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
+  const titles = {
+    menu: name,
+    rename: t('library.renameFolder'),
+    delete: t('library.deleteQuestion', { name }),
+  };
+  return (
+    <Sheet title={titles[step]} holdsTyping={step === 'rename'} onClose={onClose}>
+      {step === 'menu' && (
+        <View>
+          <MenuRow
+            icon="pencil-outline"
+            label={t('library.renameFolder')}
+            testID="folder-rename"
+            onPress={() => setStep('rename')}
+          />
+          <MenuRow
+            destructive
+            icon="trash-outline"
+            label={t('library.deleteFolder')}
+            testID="folder-delete"
+            onPress={() => setStep('delete')}
+          />
+        </View>
+      )}
+      {step === 'rename' && (
+        <NameForm
+          kind="folder"
+          testID="folder"
+          current={name}
+          onSubmit={async (typed) => {
+            if (await renameFolder(id, typed)) onClose();
+          }}
+        />
+      )}
+      {step === 'delete' && (
+        <Confirmation
+          message={t('library.deleteFolderWarning')}
+          confirmLabel={t('library.deleteFolder')}
+          onClose={onClose}
+          onConfirm={() => {
+            onClose();
+            void deleteFolder(id);
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

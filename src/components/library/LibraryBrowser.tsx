@@ -1,0 +1,108 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { filterDocuments, sortFolders, type FolderScope } from '@/notebook/listing';
+import { useLibrary } from '@/store/library';
+import { SPACING } from '@/theme/metrics';
+import { CardGrid } from './CardGrid';
+import { DocumentActions } from './DocumentActions';
+import { DocumentCard } from './DocumentCard';
+import { FolderActions } from './FolderActions';
+import { FolderStrip } from './FolderStrip';
+import { LoadingCards } from './LoadingCards';
+import { NewButton } from './NewButton';
+import { NewDocumentSheet } from './NewDocumentSheet';
+import { NothingListed } from './NothingListed';
+import { OnlyCopyLine } from './OnlyCopyLine';
+import { SearchPill } from './SearchPill';
+import { SortButton } from './SortButton';
+import { useSortedDocuments } from './useSortedDocuments';
+
+interface LibraryBrowserProps {
+  loading: boolean;
+  onOpen: (documentId: string) => void;
+  onBackUp: () => void;
+}
+
+export function LibraryBrowser({ loading, onOpen, onBackUp }: LibraryBrowserProps) {
+  const documents = useSortedDocuments();
+  const folders = useLibrary((library) => library.folders);
+  const [chosenScope, setScope] = useState<FolderScope>();
+  const [query, setQuery] = useState('');
+  const [creating, setCreating] = useState(false);
+  /** The id of the document or folder whose actions are open. */
+  const [actingOn, setActingOn] = useState<string>();
+
+  // When the open folder is deleted, the view follows its documents to Unfiled.
+  const scope = chosenScope && (folders.find(({ id }) => id === chosenScope)?.id ?? null);
+  const listed = useMemo(() => filterDocuments(documents, scope, query), [documents, scope, query]);
+  const document = documents.find(({ id }) => id === actingOn);
+  const folder = folders.find(({ id }) => id === actingOn);
+  const closeActions = () => setActingOn(undefined);
+
+  function openCreated(documentId: string) {
+    setCreating(false);
+    // Otherwise a search would hide the new document on the way back.
+    setQuery('');
+    onOpen(documentId);
+  }
+
+  return (
+    <>
+      <View style={styles.tools}>
+        <SearchPill query={query} onChange={setQuery} />
+        <SortButton />
+      </View>
+      <FolderStrip
+        folders={sortFolders(folders)}
+        scope={scope}
+        onChoose={setScope}
+        onActions={setActingOn}
+      />
+      {loading ? (
+        <LoadingCards />
+      ) : (
+        <>
+          <CardGrid
+            // Another folder starts at its top.
+            key={String(scope)}
+            testID="library-grid"
+            data={listed}
+            renderCard={(item) => (
+              <DocumentCard document={item} onOpen={onOpen} onActions={setActingOn} />
+            )}
+            ListHeaderComponent={<OnlyCopyLine onPress={onBackUp} />}
+            ListEmptyComponent={
+              <NothingListed
+                query={query}
+                othersHidden={
+                  scope !== undefined && documents.some(({ folderId }) => folderId !== scope)
+                }
+                onShowAll={() => setScope(undefined)}
+              />
+            }
+          />
+          <NewButton onPress={() => setCreating(true)} />
+        </>
+      )}
+      {creating && (
+        <NewDocumentSheet
+          folderId={scope ?? null}
+          onCreated={openCreated}
+          onClose={() => setCreating(false)}
+        />
+      )}
+      {document && <DocumentActions document={document} onClose={closeActions} />}
+      {folder && <FolderActions folder={folder} onClose={closeActions} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: SPACING,
+    paddingTop: 4,
+  },
+});

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '@/components/common/Sheet';
+import type { PageStyle } from '@/notebook/paintPage';
+import { createDocument } from '@/store/library';
+import { useSettings } from '@/store/settings';
+import { Dropdown } from './Dropdown';
+import { NameForm } from './NameForm';
+import { PageStyleFields } from './PageStyleFields';
+import { UNFILED, useFolderChoices } from './useFolderChoices';
+
+interface NewDocumentSheetProps {
+  /** The folder that starts out chosen. */
+  folderId: string | null;
+  onCreated: (documentId: string) => void;
+  onClose: () => void;
+}
+
+export function NewDocumentSheet({ folderId, onCreated, onClose }: NewDocumentSheetProps) {
+  const { t } = useTranslation();
+  const paper = useSettings((settings) => settings.defaultPaper);
+  const [style, setStyle] = useState<PageStyle>({ paper, pageColor: 'black' });
+  const [picked, setPicked] = useState(folderId ?? UNFILED);
+  const choices = useFolderChoices();
+  const folder = choices.find(({ value }) => value === picked);
+
+  async function create(title: string) {
+    const id = await createDocument({ ...style, title, folderId: folder?.folderId ?? null });
+    if (id) onCreated(id);
+  }
+
+  return (
+    <Sheet holdsTyping title={t('library.newDocument')} onClose={onClose}>
+      <NameForm kind="title" testID="new" onSubmit={create}>
+        <PageStyleFields
+          testID="new"
+          value={style}
+          onChange={(change) => setStyle((before) => ({ ...before, ...change }))}
+        />
+        <Dropdown
+          label={t('library.folder')}
+          testID="new-folder"
+          choices={choices}
+          value={folder?.value ?? UNFILED}
+          onChange={setPicked}
+        />
+      </NameForm>
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/common/Chip';
+import { Sheet } from '@/components/common/Sheet';
+import { cleanFolderName } from '@/notebook/names';
+import { createFolder } from '@/store/library';
+import { showToast } from '@/store/toast';
+import { NameForm } from './NameForm';
+
+export function NewFolderButton() {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+
+  async function create(name: string) {
+    if (!(await createFolder(name))) return;
+    setOpen(false);
+    showToast(t('library.folderCreated', { name: cleanFolderName(name) }));
+  }
+
+  return (
+    <>
+      <Chip
+        icon="folder-outline"
+        label={t('library.newFolder')}
+        testID="library-new-folder"
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet holdsTyping title={t('library.newFolder')} onClose={() => setOpen(false)}>
+          <NameForm kind="folder" testID="folder" onSubmit={create} />
+        </Sheet>
+      )}
+    </>
+  );
+}
