@@ -85,7 +85,7 @@ arrangements:
             detail: Names the one pattern behind the separate findings.
           - name: Put it to use
             detail: Says who should choose which, or what one could learn from the other.
-        breakingMistake: Ending on “each has pros and cons,” which leaves the findings in a heap.
+        breakingMistake: Ending on “each has pros and cons,” which leaves the findings unconnected.
   - id: block
     name: Block
     chooseWhen: The essay is short, or each subject makes sense only when it is seen whole.
