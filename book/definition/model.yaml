@@ -2,70 +2,65 @@ title: Ten Inches Away
 note: An invented essay. Its building and people are made up.
 paragraphs:
   - text: >-
-      {1|A neighbor, most of us would say, is anyone who lives close by.} By that measure nobody is
-      more my neighbor than the man in 2B. {2|His bed is ten inches from mine, with a wall between,
-      and I could not pick him out of a line at the bus stop.} This never bothered me until my knee
-      surgery last winter, when a nurse asked whether I had a neighbor who would know if I fell.
-      {3|My answer would decide whether I could go home that night}, and she was clearly asking about
-      more than a wall.
+      {1|A neighbor, most of us would say, is anyone who lives close by.} By that measure nobody is more my
+      neighbor than the man in 2B. {2|His bed is ten inches from mine, with a wall between, and I could not
+      pick him out of a line at the bus stop.} This never bothered me until my knee surgery last winter, when
+      a nurse asked whether I had a neighbor who would know if I fell. {3|My answer would decide whether I
+      could go home that night}, and she was clearly asking about more than a wall.
     broken: The dictionary says that a neighbor is someone who lives near you. This is true, and I have several neighbors myself.
     sound: His bed is ten inches from mine, with a wall between, and I could not pick him out of a line at the bus stop.
     reason: If the usual meaning works, the essay is finished in its first sentence. One case that it gets wrong gives the next five paragraphs a problem to solve.
   - text: >-
-      I have had time since then to work out what she meant. {1|A neighbor is a person who shares
-      your street or building} and {2|who notices how you are doing and acts on it unasked}. The
-      address only makes a person eligible. {3|I am leaving aside the religious sense, in which every
-      human being is my neighbor.} I respect that as a way to live, but the nurse had one line on her
-      form, and she needed a name.
+      I have had time since then to work out what she meant. {1|A neighbor is a person who shares your street
+      or building} and {2|who notices how you are doing and acts on it unasked}. The address only makes a
+      person eligible. {3|I am leaving aside the religious sense, in which every human being is my neighbor.}
+      I respect that as a way to live, but the nurse had one line on her form, and she needed a name.
     broken: A neighbor is anyone who touches our lives in some way, large or small.
     sound: A neighbor is a person who shares your street or building and who notices how you are doing and acts on it unasked.
     reason: The broken meaning takes in dentists, cousins and singers on the radio. With nobody left outside, there can be no near miss and no hard case.
   - text: >-
-      {1|The meaning has three parts: sharing a place, noticing and acting unasked.} None of them can
-      be spared. {2|Take away the shared place and you have my friend Yesenia, who can hear in one
-      “hello” that something is wrong, but who lives two buses away and will never smell smoke in my
-      hallway. Take away the noticing and you have a well-meaning nuisance, like the couple who once
-      left me a plate of walnut cookies after I had twice mentioned my allergy. Take away the acting
-      and you have a spectator, the face at the window that knows exactly how long your car has had a
-      flat tire.} People often want to add a fourth part, friendliness. They picture waving, and long
-      talks by the mailboxes. {3|Friendliness is pleasant, but a neighbor can do the whole job
-      without it.} I know this because of the woman upstairs.
+      {1|The meaning has three parts: sharing a place, noticing and acting unasked.} None of them can be
+      spared. {2|Take away the shared place and you have my friend Yesenia, who can hear in one “hello” that
+      something is wrong, but who lives two buses away and will never smell smoke in my hallway. Take away the
+      noticing and you have a well-meaning nuisance, like the couple who once left me a plate of walnut
+      cookies after I had twice mentioned my allergy. Take away the acting and you have a spectator, the face
+      at the window that knows exactly how long your car has had a flat tire.} People often want to add a
+      fourth part, friendliness. They picture waving, and long talks by the mailboxes. {3|Friendliness is
+      pleasant, but a neighbor can do the whole job without it.} I know this because of the woman upstairs.
     broken: A neighbor must also be cheerful, keep a tidy doorway and have lived in the area for years.
     sound: 'The meaning has three parts: sharing a place, noticing and acting unasked.'
     reason: None of these new traits was in the proposed meaning. The reader now holds two definitions and cannot tell which one the cases must pass.
   - text: >-
-      {1|Mrs. Dragan has lived in 3A for twenty-six years, and she does not like me.} She has
-      complained about my music, my bicycle and my onions. But on my third morning home from the
-      hospital, {2|she came down and banged on the door because she had not heard my shower run. I was
-      on the bathroom floor, unhurt and unable to get up. She fetched the spare key, hauled me onto a
-      chair and told me that the place was filthy.} {3|She shares my building so closely that she
-      knows its pipes. She noticed a silence, and she acted when nobody had asked her to.} Hers was
-      the name I had given the nurse.
+      {1|Mrs. Dragan has lived in 3A for twenty-six years, and she does not like me.} She has complained about
+      my music, my bicycle and my onions. But on my third morning home from the hospital, {2|she came down and
+      banged on the door because she had not heard my shower run. I was on the bathroom floor, unhurt and
+      unable to get up. She fetched the landlord’s key, hauled me onto a chair and told me that the place was
+      filthy.} {3|She shares my building so closely that she knows its pipes. She noticed a silence, and she
+      acted when nobody had asked her to.} I had given the nurse her name, guessing that anyone who could hear
+      my music would hear me fall.
     broken: Mrs. Dragan is a wonderful person with a heart of gold. Everyone should have a neighbor like her.
     sound: She shares my building so closely that she knows its pipes. She noticed a silence, and she acted when nobody had asked her to.
     reason: The praise would fit an aunt or a teacher equally well. The case marks the center of the word only when the reader can see each trait in it.
   - text: >-
-      {1|My landlord, Mr. Pruitt, looks like a better candidate.} He is far nicer than Mrs. Dragan,
-      and he always remembers my name. {2|He lives on the ground floor, and he notices everything.} He
-      saw my crutches on the first day and said that he hoped the front steps would not be too much
-      for me, with all the ice. Then he went inside. When I sent a written request, he salted the
-      steps within the hour, as the lease requires. {3|Mr. Pruitt will do whatever he is properly
-      asked to do, and he does nothing unasked. That makes him a good landlord, and it stops him just
-      short of being a neighbor.}
+      {1|My landlord, Mr. Pruitt, looks like a better candidate.} He is far nicer than Mrs. Dragan, and he
+      always remembers my name. {2|He lives on the ground floor, and he notices everything.} He saw my
+      crutches on the first day and said that he hoped the front steps would not be too much for me, with all
+      the ice. Then he went inside. When I sent a written request, he salted the steps within the hour, as the
+      lease requires. {3|Mr. Pruitt will do whatever he is properly asked to do, and he does nothing unasked.
+      That makes him a good landlord, and it stops him just short of being a neighbor.}
     broken: A stranger in another country is not my neighbor, since we have never met and live thousands of miles apart.
     sound: Mr. Pruitt will do whatever he is properly asked to do, and he does nothing unasked.
     reason: The stranger lacks all three traits, so ruling him out teaches nothing about the edge. The landlord lacks exactly one.
   - text: >-
-      The hard case is Lorne, our mail carrier. {1|He saw my letters piling up and began bringing them
-      to the second floor, which is no part of his job. Yet he sleeps in another town, and he comes
-      here only because he is paid to.} Does he share our street? He has walked it five days a week
-      for eleven years, and he knows which gate sticks and whose dog has died. {2|I count him in.
-      Sharing a place means spending your days where another person’s troubles can be seen, and Lorne
-      has seen more of this street than I have.} But if a man can become a neighbor without living
-      here, then I can live here without becoming one. {3|The word names something I would have to do,
-      and so far the man in 2B has no neighbor on my side of the wall.} He has been coughing since
-      Tuesday. This morning I bought lemons and honey, and when I hear him get up, I am going to
-      knock.
-    broken: Is Lorne a neighbor? It is hard to say. In the end, the word means something different to everyone.
-    sound: I count him in. Sharing a place means spending your days where another person’s troubles can be seen
+      The hard case is Amos, our mail carrier. {1|He saw my letters piling up and began bringing them to the
+      second floor, which is no part of his job. Yet he sleeps in another town, and he comes here only because
+      he is paid to.} Does he share our street? He has walked it five days a week for eleven years, and he
+      knows which gate sticks and whose dog has died. {2|I count him in. Sharing a place means spending your
+      days where another person’s troubles can be seen, and Amos has seen more of this street than I have.}
+      But if a man can become a neighbor without living here, then I can live here without becoming one.
+      {3|The word names something I would have to do, and so far the man in 2B has no neighbor on my side of
+      the wall.} He has been coughing since Tuesday. This morning I bought lemons and honey, and when I hear
+      him get up, I am going to knock.
+    broken: Is Amos a neighbor? It is hard to say. The word means something different to everyone.
+    sound: I count him in. Sharing a place means spending your days where another person’s troubles can be seen, and Amos has seen more of this street than I have.
     reason: The essay spent five paragraphs building a test. Refusing to use it on the one hard case tells the reader that it does not work.

@@ -21,8 +21,8 @@ arrangements:
         weight: 2
         purpose: Puts your own meaning into words that can be tested against cases.
         moves:
-          - name: Name the family
-            detail: Places the thing in a larger group that the reader already knows.
+          - name: Name the larger group
+            detail: Places the thing in a class that the reader already knows.
           - name: State the difference
             detail: Says what sets it apart from the rest of that group.
           - name: Set other uses aside
@@ -125,7 +125,7 @@ arrangements:
           - name: Gather the clues
             detail: Sets the traits saved from each rejection side by side.
           - name: State the meaning
-            detail: Gives the family and the difference in one sentence, without the word “not.”
+            detail: Gives the larger group and the difference in one sentence, without the word “not.”
         breakingMistake: Never saying what the thing is, so the reader holds only a list of what it is not.
       - role: The meaning at work
         job: close
