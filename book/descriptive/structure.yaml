@@ -60,7 +60,7 @@ arrangements:
             detail: Moves away, or lets the hour change, until the whole is in view.
           - name: Leave a last image
             detail: Ends on something seen or felt that deepens the first impression.
-        breakingMistake: Ending on a general life lesson that none of the details prepared.
+        breakingMistake: Following the writer into the next event, so the place is never seen whole again.
   - id: walking-tour
     name: Walking tour
     chooseWhen: No single spot shows the whole place, or its character changes as you go through it.
