@@ -2,70 +2,70 @@ title: The Rest of the Cloth
 note: An invented essay. Its family, doctor and clinic are made up.
 paragraphs:
   - text: >-
-      {1|In Room 4 of the county eye clinic, my father was turning up the hem of the doctor’s spare coat} to see
-      how it had been sewn. “Glue,” he said in Armenian, and let it drop. The clinic’s telephone interpreter had
-      not picked up, so {2|I was there, thirteen years old and missing gym, to be his English}. He was a
-      tailor, and he had come straight from the shop. {3|His yellow tape measure still hung around his neck}, and when I pointed at it he
-      only straightened the ends.
+      {1|In Room 4 of the county eye clinic, my father was turning up the hem of the doctor’s spare coat} to
+      see how it had been sewn. “Glue,” he said in Armenian, and let it drop. The clinic’s telephone
+      interpreter had not picked up, so {2|I was there, thirteen years old and missing gym, to be his
+      English}. He was a tailor, and he had come straight from the shop. {3|His yellow tape measure still hung
+      around his neck}, and when I pointed at it he only straightened the ends.
     broken: >-
-      The day I went to the eye clinic with my father taught me that hiding the truth from people does not protect
-      them.
+      The day I went to the eye clinic with my father taught me that hiding the truth from people does not
+      protect them.
     sound: In Room 4 of the county eye clinic, my father was turning up the hem of the doctor’s spare coat to see how it had been sewn.
-    reason: The last paragraph has been moved to the front. The reader knows that she will hide something and regret it, so the climb has nowhere to lead.
+    reason: The last paragraph has been moved to the front. The reader knows that she will hide something and regret it, so the scenes can only confirm what has been announced.
   - text: >-
-      {1|I had been interpreting for him since I was nine, and I had learned to make alterations.} When the
-      landlord said, “Pay by Friday or get out,” my father heard that Friday would be convenient. I thought I was
-      very good at it. But since winter he had been asking me to thread his needles, and twice a customer had
-      brought back a crooked seam. {2|Four of us lived on what his eyes could do.} That was what I was thinking
-      about when the door opened.
+      {1|I had been interpreting for him since I was nine, and like him I had learned to trim things to fit.}
+      When the landlord said, “Pay by Friday or get out,” my father heard that Friday would be convenient. I
+      thought I was very good at it. But since winter he had been asking me to thread his needles, and twice a
+      customer had brought back a crooked seam. {2|Four of us lived on what his eyes could do. That was what I
+      was thinking about when the door opened.}
     broken: >-
-      My father was born in Gyumri, the youngest of five. He served in the army, met my mother at a wedding and
-      tried two other cities before this one.
-    sound: I had been interpreting for him since I was nine, and I had learned to make alterations.
+      My father was born in Gyumri, the youngest of five. He served in the army, met my mother at a wedding
+      and tried two other cities before this one.
+    sound: I had been interpreting for him since I was nine, and like him I had learned to trim things to fit.
     reason: Nothing later depends on the army or the wedding. The scene stands waiting, and the one habit that explains the turning moment goes unmentioned.
   - text: >-
-      Dr. Whitlock rolled her stool up close and showed us two printed circles, one of them nearly half black. She
-      spoke to me. {1|“The sight he has lost in the right eye is not coming back,” she said.} “The drops can’t
-      repair it. They are to protect what he has left, and he will need them every night for the rest of his life,
-      even though he won’t feel them doing anything.” I understood every word. {2|I wanted him to take the drops,
-      and I wanted him to go on looking the way he looked right then}, with one ankle up on his knee. {3|I turned
-      to him and said, “She has some drops that will help.”}
+      Dr. Whitlock rolled her stool up close and showed us two printed circles, one of them nearly half black.
+      She spoke to me. {1|“The sight he has lost in the right eye is not coming back,” she said.} “The drops
+      can’t repair it. They are to protect what he has left, and he will need them every night for the rest of
+      his life, even though he won’t feel them doing anything.” I understood every word. {2|I wanted him to
+      take the drops, and I wanted him to go on looking the way he looked right then}, with one ankle up on
+      his knee. {3|I turned to him and said, “She has some drops that will help.”}
     broken: >-
-      Then the printer jammed, and we had to wait in the hall. Then the snack machine took my dollar and gave me
-      nothing.
+      Then the printer jammed, and we had to wait in the hall. Then the snack machine took my dollar and gave
+      me nothing.
     sound: “The sight he has lost in the right eye is not coming back,” she said.
     reason: The printer and the snack machine are annoying, but they ask nothing of her. Time passes and the pressure stays where it was.
   - text: >-
       He did not answer. {1|The stool creaked. He looked at the doctor, whose pen had stopped, and then at the
-      black half of the circle. He lifted the tape measure off his neck} and drew it out between his hands until
-      his arms were wide. {2|“She gave you this much,” he said.} He slid his thumbs together until only a few
-      numbers showed between them. “You gave me this much. Ani, where is the rest of my cloth?” His voice was the
-      quiet one he used with pins in his mouth. {3|I thought that if I said it in Armenian it would become true.
-      In English it was only something a doctor had said}, and we could leave it in the building. I looked for a
-      smaller way to say it and could not find one in either language. The tape hung there between his thumbs.
-      {4|I asked Dr. Whitlock to start again, one sentence at a time, and I gave him each sentence whole.} When I
-      came to “not coming back,” my voice cracked, and I said it a second time to be sure he had it. He took his
-      ankle down from his knee. Then he turned to the doctor and asked her his first question of the day: “How do I
-      keep the other one?”
+      black half of the circle. He lifted the tape measure off his neck} and drew it out between his hands
+      until his arms were wide. {2|“She gave you this much,” he said.} He slid his thumbs together until only
+      a few numbers showed between them. “You gave me this much. Ani, where is the rest of my cloth?” His
+      voice was the quiet one he used with pins in his mouth. {3|I thought that if I said it in Armenian it
+      would become true. In English it was only something a doctor had said}, and we could leave it in the
+      building. I looked for a smaller way to say it and could not find one in either language. The tape hung
+      there between his thumbs. {4|I asked Dr. Whitlock to start again, one sentence at a time, and I gave him
+      each sentence whole.} When I came to “not coming back,” my voice cracked, and I said it a second time to
+      be sure he had it. He took his ankle down from his knee. Then he turned to the doctor and asked her his
+      first question of the day: “How do I keep the other one?”
     broken: My father noticed that I had left some things out, so I told him the rest. It was a very emotional moment.
     sound: “She gave you this much,” he said. He slid his thumbs together until only a few numbers showed between them.
-    reason: The minute that the whole essay was written for gets less room than the landlord. The peak is flattened, and the reader is told about a feeling without seeing its cause.
+    reason: The minute that the whole essay was written for gets about as much room as the landlord. The reader is told about a feeling without seeing its cause.
   - text: >-
-      {1|That night} he stood the little bottle beside the alarm clock and made my mother watch him put the drops
-      in. By Sunday he had moved his worktable so that the window was on his good side. The next time the landlord
-      came, {2|I translated all of it, including a word I was not allowed to say}. My father listened, nodded, and
-      gave me a long answer about the broken radiator. I translated all of that too.
+      {1|That night} he stood the little bottle beside the alarm clock and made my mother watch him put the
+      drops in. By Sunday he had moved his worktable so that the window was on his good side. The next time
+      the landlord came, {2|I translated all of it, including a word I was not allowed to say}. My father
+      listened, nodded, and gave me a long answer about the broken radiator. I translated all of that too.
     broken: >-
-      On the way home our bus hit a parked van, and the driver began shouting at a passenger. What happened next
-      was the most frightening hour of my life.
+      On the way home our bus hit a parked van, and the driver began shouting at a passenger. What happened
+      next was the most frightening hour of my life.
     sound: The next time the landlord came, I translated all of it, including a word I was not allowed to say.
-    reason: A second mountain rises just as the reader is coming down from the first. We never see what the clinic changed.
+    reason: A new story begins before the first has settled. We never see what the clinic changed.
   - text: >-
-      {1|I am twenty-four now}, and he still sews, slowly, with one good eye. I know that no child should have been
-      given that job, and I book him a trained interpreter. I also know what I did with the job while I had it.
-      {2|I believed I was sparing him pain, but each thing I cut was a decision he never got to make.} Sometimes I
-      wonder how many years he had been listening to long English and short Armenian before he said so. {3|He had
-      the tape around his neck the whole time.}
+      {1|I am twenty-four now}, and he still sews, slowly, with one good eye. I know that no child should have
+      been given that job, and I book him a trained interpreter. I also know what I did with the job while I
+      had it. {2|I believed I was sparing him pain, but each thing I cut was a decision he never got to make.}
+      Sometimes I wonder how many years he had been listening to long English and short Armenian before he
+      said so. {3|He had the tape around his neck the whole time.}
     broken: That day I learned that honesty is the best policy and that family is the most important thing in life.
     sound: I believed I was sparing him pain, but each thing I cut was a decision he never got to make.
     reason: The same moral could end a story about a broken vase. It is stuck on after the events and owes nothing to them.

@@ -48,7 +48,7 @@ arrangements:
             detail: Records small sights and sounds, one at a time.
           - name: Let people speak
             detail: Quotes the words that make the old way impossible.
-          - name: Stay in that mind
+          - name: Think as you did then
             detail: Reports only what you thought and knew then.
           - name: Show the choice
             detail: Puts the change into an act that an onlooker could see.
