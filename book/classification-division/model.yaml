@@ -3,61 +3,62 @@ note: An invented essay. Its store, customers and figures are made up.
 paragraphs:
   - text: >-
       On a Saturday, {1|about two hundred customers come through my lane at Brandt’s Market}. I was trained to
-      treat them all alike, and for a month I annoyed most of them. Things improved when I began asking myself one
-      question as each cart rolled up: {2|what does this person most want from me?} I have found only three
-      answers. {3|Sprinters want speed, Auditors want accuracy, and Visitors want company}, and good service for
-      one is bad service for the other two.
+      treat them all alike, and for a month I annoyed most of them. Things improved when I began asking myself
+      one question as each cart rolled up: {2|what does this person most want from me?} I have found only
+      three answers. {3|Sprinters want speed, Auditors want accuracy, and Visitors want company}, and good
+      service for one is bad service for the other two.
     broken: There are many kinds of customers. Three of them are Sprinters, Auditors and Visitors.
     sound: "Things improved when I began asking myself one question as each cart rolled up: what does this person most want from me?"
-    reason: The tree has branches and no trunk. With no sorting question, the reader cannot tell why there are three types or whether any are missing.
+    reason: With no sorting question, the reader cannot tell why there are three types or whether any are missing.
   - text: >-
-      {1|Sprinters want me to take as little of their day as possible.} You can spot them by their hands and eyes.
-      {2|The card is out before the first item is scanned, and they are looking at the door.} My fastest is {3|a
-      nurse who comes in at ten to seven with a yogurt and a banana, bar codes already facing me}. In a year she
-      has said perhaps forty words, all of them “thanks.” I once asked how her morning was going, and she looked at
-      me as if I had stepped in front of her car. {4|The kind thing to do for a Sprinter is to keep quiet and move
-      my hands.}
+      {1|Sprinters want me to take as little of their day as possible.} You can spot them by their hands and
+      eyes. {2|The card is out before the first item is scanned, and they are looking at the door.} My fastest
+      is {3|a nurse who comes in at ten to seven with a yogurt and a banana, bar codes already facing me}. In
+      a year she has said perhaps forty words, all of them “thanks.” I once asked how her morning was going,
+      and she looked at me as if I had stepped in front of her car. {4|The kind thing to do for a Sprinter is
+      to keep quiet and move my hands.}
     broken: Sprinters are customers who want good service and would like to get home at some point.
     sound: Sprinters want me to take as little of their day as possible.
-    reason: Everyone in the store fits this definition. The first bin takes the whole crowd, and the other two stand empty.
+    reason: Everyone in the store fits this definition. The first type takes the whole crowd, and nobody is left for the other two.
   - text: >-
       {1|Auditors will gladly give up speed, because what they want is the right total.} {2|Their hands hold
       coupons or a list, and their eyes never leave my screen.} {3|Mrs. Adeyemi, who feeds five people on one
-      paycheck, adds up her cart as she shops} and knows the answer before I do. When the register charged her full
-      price for sale rice, she caught it before the bag had reached the end of the belt. I used to take this
-      watching as an insult. Then I worked out that her two dollars was somebody’s lunch. {4|For an Auditor I slow
-      down, turn the screen outward and say each discount aloud.}
+      paycheck, adds up her cart as she shops} and knows the answer before I do. When the register charged her
+      full price for sale rice, she caught it before the bag had reached the end of the belt. I was a little
+      insulted, until she explained that the two dollars was somebody’s lunch. {4|For an Auditor I slow down,
+      turn the screen outward and say each discount aloud.}
     broken: The second type is parents with small children, who have the fullest carts.
     sound: Auditors will gladly give up speed, because what they want is the right total.
     reason: The question has changed from what people want to whom they bring. A father in a hurry now belongs in two paragraphs.
   - text: >-
-      {1|Visitors want a minute of being known}, and the groceries are partly an excuse. {2|Their hands are empty,
-      since the wallet will not appear until I ask for it, and their eyes are on my face.} They will pass an open
-      lane to wait in mine. {3|Teo, who drives a tow truck alone all night, buys one can of cat food every morning}
-      when a case would be cheaper. I have followed that cat through two operations. If I ring him up in ten
-      seconds, he leaves looking as though he has been shortchanged. {4|With a Visitor I ask one real question, and
-      I try to remember the answer until next time.}
+      {1|Visitors want a minute of being known}, and the groceries are partly an excuse. {2|Their hands are
+      empty, since the wallet will not appear until I ask for it, and their eyes are on my face.} They will
+      pass an open lane to wait in mine. {3|Teo, who drives a tow truck alone all night, buys one can of cat
+      food every morning} when a case would be cheaper. I have followed that cat through two operations. If I
+      ring him up in ten seconds, he leaves looking as though he has been shortchanged. {4|With a Visitor I
+      ask one real question, and I try to remember the answer until next time.}
     broken: Last come the Others, who include chatty people, tourists, shoplifters and anyone buying a balloon.
     sound: Visitors want a minute of being known, and the groceries are partly an excuse.
     reason: These people give no shared answer to the sorting question. The paragraph matches the other two in position only, and nothing true can be said of all its members.
   - text: >-
-      For a long time I could not place Mr. Halloran. {1|He brings coupons and disputes a price on every trip, like
-      an Auditor, yet he waits for my lane, like a Visitor.} I considered giving him a category of his own. Then
-      one Tuesday he questioned the price of tea, and to save time I took off the fifty cents without checking. An
-      Auditor would have been satisfied. Mr. Halloran looked so let down that {2|I went back to my question. What
-      did he want? He had won fifty cents and lost the conversation.} Later he told me that his wife used to clip
-      the coupons, and that they had argued happily about prices for forty-four years. {3|He is a Visitor who knows
-      only one way to start talking. My signs can mislead, and when they disagree I go by what disappoints a
-      person.} These days I defend the price of tea for a full minute before I give in.
-    broken: Mr. Halloran seems to be both an Auditor and a Visitor. Some people just don’t fit into categories.
+      For a long time I could not place Mr. Finch. {1|He brings coupons and disputes a price on every trip,
+      like an Auditor, yet he waits for my lane, like a Visitor.} I considered giving him a category of his
+      own. Then one Tuesday he questioned the price of tea, and to save time I took off the fifty cents
+      without checking. An Auditor would have been satisfied. Mr. Finch looked so let down that {2|I went back
+      to my question. What did he want? He had won fifty cents and lost the conversation.} Later he told me
+      that his wife used to clip the coupons, and that they had argued happily about prices for forty-four
+      years. {3|He is a Visitor who knows only one way to start talking. My signs can mislead, and when they
+      disagree I go by what disappoints a person.} These days I defend the price of tea for a full minute
+      before I give in.
+    broken: Mr. Finch seems to be both an Auditor and a Visitor. Some people just don’t fit into categories.
     sound: He is a Visitor who knows only one way to start talking.
     reason: The system meets its one test and gives up. The reader reaches the conclusion doubting the three paragraphs that it rests on.
   - text: >-
-      Side by side, my three types show something I missed when they were a crowd. {1|Each is guarding whatever
-      they have least of: time, money or company.} That is why people change type; the nurse may be a Visitor when
-      she retires. Brandt’s posts one number for each cashier, items scanned per minute, and so it counts only what
-      I do for Sprinters. Next spring it will replace four lanes with machines. {2|Before deciding how many of us
-      to keep, someone should stand at lane six and see who walks past the open register.}
-    broken: In conclusion, the three kinds of customers are Sprinters, Auditors and Visitors, and each is different.
+      Side by side, the three types show a pattern. {1|Each is guarding whatever they have least of: time,
+      money or company.} Brandt’s posts one number for each cashier, items scanned per minute, and so it
+      counts only what I do for Sprinters. Next spring it will replace four lanes with machines. {2|The store
+      should keep enough of us to do the work that its number misses.} A machine may suit the nurse, and Mrs.
+      Adeyemi can watch its screen as well as mine, but it will not argue with Mr. Finch about tea.
+    broken: Of the three types, I like Visitors best. If more people were like Teo, the store would be a happier place.
     sound: "Each is guarding whatever they have least of: time, money or company."
-    reason: The reader had this list in the first paragraph. The bins have been filled and nobody has looked across them.
+    reason: This ending needs only one of the types. The sound one needs all three, because the pattern shows only when they are side by side.

@@ -80,7 +80,7 @@ arrangements:
             detail: States a pattern that no single type shows.
           - name: Put it to use
             detail: Names a decision or judgment that should change.
-        breakingMistake: Counting off the types again and drawing nothing from them.
+        breakingMistake: Picking a favorite type, so that the others were sorted for nothing.
   - id: division
     name: Division
     chooseWhen: You have one thing, and the reader needs to see how its parts make it work.
