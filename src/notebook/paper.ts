@@ -42,3 +42,7 @@ export function sheetBox(sheet: number): Box {
     bottom: (sheet + 1) * SHEET_HEIGHT,
   };
 }
+
+export function pageBox(sheetCount: number): Box {
+  return { ...sheetBox(0), bottom: sheetCount * SHEET_HEIGHT };
+}

@@ -10,6 +10,7 @@ import {
   leftRange,
   scaleOfView,
   scaleRange,
+  sheetInView,
   within,
   type Stage,
 } from './stage';
@@ -78,10 +79,7 @@ export function showView(
   const { stage } = state;
   const focus = about ?? readingPoint(state);
   let goal = zoomedAbout(state, scaleOfView(stage, mode), focus);
-  if (mode === 'sheet' && stage.sheetHeight) {
-    const y = clamp(toPage(state.camera, focus).y, 0, stage.content.height - 1);
-    goal = sheetCamera(stage, Math.floor(y / stage.sheetHeight), goal);
-  }
+  if (mode === 'sheet') goal = sheetCamera(stage, sheetInView(stage, state.camera), goal);
   return easeTo({ ...state, mode }, goal, focus, SETTLE_MS);
 }
 

@@ -52,7 +52,8 @@ export function topRange(stage: Stage, scale: number): Range {
     return { from: spare / 2, to: spare / 2 };
   }
   const from = -GUTTER / scale;
-  return { from, to: Math.max(from, spare + (GUTTER + stage.footroom) / scale) };
+  const lastSheetAtTop = from + stage.content.height - (stage.sheetHeight ?? stage.content.height);
+  return { from, to: Math.max(lastSheetAtTop, spare + (GUTTER + stage.footroom) / scale) };
 }
 
 export function within(value: number, range: Range): number {
@@ -67,4 +68,11 @@ export function confine(stage: Stage, camera: Camera): Camera {
     top: within(camera.top, topRange(stage, scale)),
     scale,
   };
+}
+
+/** The sheet being read: the one at the middle of the window, or near its top when several show. */
+export function sheetInView(stage: Stage, camera: Camera): number {
+  const sheetHeight = stage.sheetHeight ?? stage.content.height;
+  const y = camera.top + Math.min(stage.window.height / camera.scale, sheetHeight) / 2;
+  return Math.floor(clamp(y, 0, stage.content.height - 1) / sheetHeight);
 }

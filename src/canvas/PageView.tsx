@@ -1,0 +1,77 @@
+import { Canvas, Fill, Group, Picture, type SkImage } from '@shopify/react-native-skia';
+import { useRef, useState } from 'react';
+import { PixelRatio, StyleSheet } from 'react-native';
+import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import type { Viewport } from '@/gestures/viewport';
+import { PAGE_LOOKS } from '@/notebook/pageColors';
+import { bitmaps } from './bitmaps';
+import type { Frame, PageViewProps } from './pageViewContract';
+import { pageOnScreen, pixelAligned } from './placement';
+import { emptyPicture, overlayPicture, tilesPicture, type PinnedPicture } from './skiaPictures';
+import { usePageRenderer } from './usePageRenderer';
+
+/** A replaced picture keeps tiles alive, and the UI thread may draw it for a frame or two more. */
+const RETIRE_MS = 1000;
+
+interface LayerProps {
+  viewport: Viewport;
+  pinned: SharedValue<PinnedPicture>;
+}
+
+function Layer({ viewport: { state }, pinned }: LayerProps) {
+  const pixelRatio = PixelRatio.get();
+  const picture = useDerivedValue(() => pinned.get().picture);
+  const transform = useDerivedValue(() => {
+    const { camera } = state.get();
+    const { screenX, screenY } = pixelAligned(camera, pinned.get().origin, pixelRatio);
+    return [{ translateX: screenX }, { translateY: screenY }, { scale: camera.scale }];
+  });
+  return (
+    <Group transform={transform}>
+      <Picture picture={picture} />
+    </Group>
+  );
+}
+
+/** The camera moves recorded pictures on the UI thread, whatever React Native's thread is doing. */
+export function PageView(props: PageViewProps) {
+  const { viewport } = props.source;
+  const { state } = viewport;
+  const pixelRatio = PixelRatio.get();
+  const [nothing] = useState(emptyPicture);
+  const tiles = useSharedValue(nothing);
+  const overlay = useSharedValue(nothing);
+  const page = useDerivedValue(() => pageOnScreen(state.get(), pixelRatio));
+  const shown = useRef({ frame: null as Frame<SkImage> | null, tiles: nothing, overlay: nothing });
+
+  const replace = (layer: 'tiles' | 'overlay', next: PinnedPicture) => {
+    const old = shown.current[layer];
+    if (old !== nothing) setTimeout(() => old.picture.dispose(), RETIRE_MS);
+    return (shown.current[layer] = next);
+  };
+  usePageRenderer(props, bitmaps, (frame) => {
+    const last = shown.current.frame;
+    shown.current.frame = frame;
+    if (frame.levels !== last?.levels) tiles.set(replace('tiles', tilesPicture(frame.levels, state.get().camera.top)));
+    if (frame.overlay === last?.overlay) return;
+    if (frame.overlay?.paint !== last?.overlay?.paint) replace('overlay', frame.overlay ? overlayPicture(frame.overlay, frame.pageColor) : nothing);
+    const { picture, origin } = shown.current.overlay;
+    const { x, y } = frame.overlay?.shift ?? { x: 0, y: 0 };
+    overlay.set({ picture, origin: { x: origin.x + x, y: origin.y + y } });
+  });
+
+  return (
+    <Canvas style={styles.canvas}>
+      <Fill color={props.deskColor} />
+      <Group clip={page}>
+        <Fill color={PAGE_LOOKS[props.pageColor].page} />
+        <Layer viewport={viewport} pinned={tiles} />
+      </Group>
+      <Layer viewport={viewport} pinned={overlay} />
+    </Canvas>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, pointerEvents: 'none' },
+});

@@ -1,0 +1,135 @@
+import { commonBox, growBox, type Box } from '@/geometry/box';
+import { boundsOfEach } from '@/notebook/draft';
+import { isBlank, type Edit } from '@/notebook/edit';
+import { paintMarks, paintPaper, type PageStyle } from '@/notebook/paintPage';
+import { pageBox } from '@/notebook/paper';
+import type { ShownPage } from '@/notebook/shownPage';
+import { visibleBox, type Camera, type Size } from '@/viewport/camera';
+import { LOWEST_SCALE } from '@/viewport/stage';
+import type { BitmapMaker } from './bitmapContract';
+import { TileLevel, type PaintRegion } from './tileLevel';
+
+const TILE_PIXELS = 512;
+const OVERVIEW_DENSITY = 1;
+const OVERVIEW_TILE_PIXELS = 306;
+/** Room for the softened edge of ink, and for accents and descenders that leave their row. */
+const SPILL = 6;
+/** The sharp level is still extended while the zoom is within this ratio of it. */
+const USEFUL_RATIO = 1.3;
+
+/** Painting time in a frame, in ms. At least one tile is always painted. */
+const BUDGETS = { sharpening: 40, moving: 3, idle: 5 };
+
+export interface Look {
+  camera: Camera;
+  window: Size;
+  pixelRatio: number;
+  /** `zooming` keeps the pixels there are; `writing` paints only what shows. */
+  activity: 'zooming' | 'moving' | 'writing' | 'idle';
+}
+
+/**
+ * Pixels of the page near the camera. A coarse overview lies under the sharp level, so that a
+ * gesture only moves pixels and never uncovers a blank.
+ */
+export class TileCache<Image> {
+  private readonly overview: TileLevel<Image>;
+  private sharp: TileLevel<Image> | null = null;
+  /** The sharp level of the last zoom, shown until the new one covers the window. */
+  private outgoing: TileLevel<Image> | null = null;
+  private readonly paintRegion: PaintRegion = (painter, region) => {
+    paintPaper(painter, region, this.style);
+    paintMarks(painter, region, this.page.marksIn(growBox(region, SPILL)), this.style.pageColor);
+  };
+
+  constructor(
+    private readonly page: ShownPage,
+    private style: PageStyle,
+    private readonly maker: BitmapMaker<Image>,
+  ) {
+    this.overview = new TileLevel(OVERVIEW_DENSITY, OVERVIEW_TILE_PIXELS, maker, this.paintRegion);
+  }
+
+  /** From the bottom up. */
+  get levels(): TileLevel<Image>[] {
+    return [this.overview, this.outgoing, this.sharp].filter((level) => level !== null);
+  }
+
+  restyle(style: PageStyle): void {
+    this.style = style;
+    for (const level of this.levels) level.outdate(pageBox(this.page.draft.sheetCount + 2));
+  }
+
+  change({ removed, added }: Edit): void {
+    const newest = this.page.draft.nextStrokeId - 1;
+    const onTop = isBlank(removed) && added.blocks.length === 0 && added.strokes.every((stroke) => stroke.order === newest);
+    const draw: PaintRegion = (painter, region) => paintMarks(painter, region, added, this.style.pageColor);
+    const regions = [...boundsOfEach(removed), ...boundsOfEach(added)].map((box) => growBox(box, SPILL));
+    for (const level of this.levels) {
+      if (onTop && regions.length === 1) level.paintOver(regions[0]!, draw);
+      else for (const region of regions) level.outdate(region);
+    }
+  }
+
+  /** Does one frame's share of painting. */
+  advance({ camera, window, pixelRatio, activity }: Look): { sharp: boolean; done: boolean } {
+    const page = pageBox(this.page.draft.sheetCount);
+    const seen = visibleBox(camera, window);
+    const around = (across: number, down: number) =>
+      commonBox(page, { left: seen.left - across, top: seen.top - down, right: seen.right + across, bottom: seen.bottom + down });
+    const visible = around(0, 0);
+    const density = camera.scale * pixelRatio;
+    const sharp = activity === 'zooming' && this.sharp ? this.sharp : this.levelFor(density);
+    const span = TILE_PIXELS / sharp.density;
+    const useful = Math.abs(Math.log(density / sharp.density)) < Math.log(USEFUL_RATIO);
+    // As far as the widest zoom could show.
+    const far = around(Infinity, window.height / LOWEST_SCALE);
+
+    this.outgoing?.refresh(visible);
+    sharp.refresh(visible);
+    const moving = activity === 'moving' || activity === 'zooming';
+    const showing = useful && sharp.wantedIn(visible).length > 0;
+    const plan: [TileLevel<Image>, Box][] = [];
+    if (moving) plan.push([this.overview, around(Infinity, span)]);
+    if (useful) plan.push([sharp, visible]);
+    if (activity === 'moving' || (activity === 'idle' && !showing)) plan.push([this.overview, far], [sharp, around(span / 2, span)]);
+    const done = this.follow(plan, moving ? BUDGETS.moving : showing ? BUDGETS.sharpening : BUDGETS.idle);
+
+    const covered = density === sharp.density && sharp.wantedIn(visible).length === 0;
+    if (covered) this.dropOutgoing();
+    this.overview.keepOnly(growBox(far, window.height));
+    if (useful) sharp.keepOnly(around(span, 2 * span));
+    return { sharp: covered, done: done && !showing };
+  }
+
+  dispose(): void {
+    for (const level of this.levels) level.keepOnly(null);
+  }
+
+  private levelFor(density: number): TileLevel<Image> {
+    if (this.sharp?.density === density) return this.sharp;
+    // A level that never came to cover the window is worth less than the one it was replacing.
+    if (this.outgoing) this.sharp?.keepOnly(null);
+    else this.outgoing = this.sharp;
+    return (this.sharp = new TileLevel(density, TILE_PIXELS, this.maker, this.paintRegion));
+  }
+
+  private dropOutgoing(): void {
+    this.outgoing?.keepOnly(null);
+    this.outgoing = null;
+  }
+
+  /** Returns whether the whole plan was painted. */
+  private follow(plan: [TileLevel<Image>, Box][], budget: number): boolean {
+    const deadline = performance.now() + budget;
+    let painted = false;
+    for (const [level, region] of plan) {
+      for (const slot of level.wantedIn(region)) {
+        if (painted && performance.now() > deadline) return false;
+        level.fill(slot);
+        painted = true;
+      }
+    }
+    return true;
+  }
+}

@@ -1,0 +1,109 @@
+import { boxesOverlap, commonBox, joinBoxes, type Box } from '@/geometry/box';
+import type { Painter } from '@/notebook/painter';
+import { SHEET_WIDTH } from '@/notebook/paper';
+import type { Bitmap, BitmapMaker } from './bitmapContract';
+
+export type PaintRegion = (painter: Painter, region: Box) => void;
+
+interface Slot {
+  key: number;
+  box: Box;
+}
+
+interface Tile<Image> extends Slot {
+  bitmap: Bitmap<Image>;
+  outdated: Box | null;
+}
+
+/** More than any row has, so that a row and a column make one number. */
+const KEYS_PER_ROW = 1024;
+
+/** The page at one density, as a sparse grid of bitmaps. */
+export class TileLevel<Image> {
+  /** Rises whenever a tile comes, goes or is painted. */
+  version = 0;
+  private readonly tiles = new Map<number, Tile<Image>>();
+
+  constructor(
+    readonly density: number,
+    private readonly tilePixels: number,
+    private readonly maker: BitmapMaker<Image>,
+    private readonly paintRegion: PaintRegion,
+  ) {}
+
+  get bitmaps(): Bitmap<Image>[] {
+    return Array.from(this.tiles.values(), (tile) => tile.bitmap);
+  }
+
+  /** The slots in a region that are missing or outdated, nearest its middle first. */
+  wantedIn(region: Box): Slot[] {
+    const span = this.tilePixels / this.density;
+    const rightEdge = Math.round(SHEET_WIDTH * this.density) / this.density;
+    const slots: Slot[] = [];
+    for (let row = Math.floor(region.top / span); row * span < region.bottom; row++) {
+      for (let column = Math.floor(region.left / span); column * span < Math.min(region.right, rightEdge - 1e-6); column++) {
+        const key = row * KEYS_PER_ROW + column;
+        if (this.tiles.get(key)?.outdated === null) continue;
+        const [left, top] = [column * span, row * span];
+        slots.push({ key, box: { left, top, right: Math.min(left + span, rightEdge), bottom: top + span } });
+      }
+    }
+    const offCentre = ({ box }: Slot) => Math.abs(box.top + box.bottom - region.top - region.bottom);
+    return slots.sort((a, b) => offCentre(a) - offCentre(b));
+  }
+
+  fill(slot: Slot): void {
+    const tile = this.tiles.get(slot.key) ?? this.addTile(slot);
+    const region = tile.outdated;
+    tile.outdated = null;
+    if (region) this.paint(tile, region, this.paintRegion);
+  }
+
+  /** Repaints what is outdated in a region, and adds no tiles. */
+  refresh(region: Box): void {
+    for (const tile of this.tilesIn(region)) this.fill(tile);
+  }
+
+  paintOver(region: Box, draw: PaintRegion): void {
+    for (const tile of this.tilesIn(region)) this.paint(tile, tile.box, draw);
+  }
+
+  outdate(region: Box): void {
+    const { density } = this;
+    // Out to whole pixels and one more, so that no softened edge is left behind.
+    const before = (edge: number) => (Math.floor(edge * density) - 1) / density;
+    const after = (edge: number) => (Math.ceil(edge * density) + 1) / density;
+    const padded = { left: before(region.left), top: before(region.top), right: after(region.right), bottom: after(region.bottom) };
+    for (const tile of this.tilesIn(padded)) {
+      const part = commonBox(tile.box, padded);
+      tile.outdated = tile.outdated ? joinBoxes([tile.outdated, part]) : part;
+    }
+  }
+
+  /** Frees every tile outside a region, or all of them. */
+  keepOnly(region: Box | null): void {
+    for (const tile of this.tiles.values()) {
+      if (region && boxesOverlap(tile.box, region)) continue;
+      tile.bitmap.dispose();
+      this.tiles.delete(tile.key);
+      this.version++;
+    }
+  }
+
+  private tilesIn(region: Box): Tile<Image>[] {
+    return [...this.tiles.values()].filter((tile) => boxesOverlap(tile.box, region));
+  }
+
+  private addTile({ key, box }: Slot): Tile<Image> {
+    const { density, tilePixels } = this;
+    const area = { origin: { x: box.left, y: box.top }, density, width: Math.round((box.right - box.left) * density), height: tilePixels };
+    const tile = { key, box, bitmap: this.maker.create(area, 'opaque'), outdated: box };
+    this.tiles.set(key, tile);
+    return tile;
+  }
+
+  private paint(tile: Tile<Image>, region: Box, draw: PaintRegion): void {
+    tile.bitmap.paint(region, (painter) => draw(painter, region));
+    this.version++;
+  }
+}

@@ -1,0 +1,52 @@
+import type { Box, PagePoint } from '@/geometry/box';
+import { clamp } from '@/geometry/clamp';
+import type { TextBlock } from './edit';
+import { ROW_HEIGHT, SHEET_WIDTH } from './paper';
+import { layOutText } from './text/layout';
+import { PAGE_FONT_SIZE } from './text/pageFont';
+
+const MARGIN = 36;
+const NARROWEST = 60;
+const NARROWEST_NEW = 120;
+
+export const hasWords = (block: TextBlock) => block.text.trim() !== '';
+
+/** An empty block on the tapped row, reaching to the right margin. */
+export function blockAt({ x, y }: PagePoint, id: string): TextBlock {
+  const left = Math.round(clamp(x, MARGIN, SHEET_WIDTH - MARGIN - NARROWEST_NEW));
+  return { id, x: left, y: Math.floor(y / ROW_HEIGHT) * ROW_HEIGHT, width: SHEET_WIDTH - MARGIN - left, text: '', fontSize: PAGE_FONT_SIZE };
+}
+
+/** Moved by whole rows, and narrowed rather than pushed off the sheet. */
+export function movedBlock(block: TextBlock, by: PagePoint): TextBlock {
+  const x = Math.round(clamp(block.x + by.x, 0, SHEET_WIDTH - NARROWEST));
+  const y = Math.max(0, block.y + Math.round(by.y / ROW_HEIGHT) * ROW_HEIGHT);
+  return { ...block, x, y, width: Math.min(block.width, SHEET_WIDTH - x) };
+}
+
+export function widenedBlock(block: TextBlock, by: PagePoint): TextBlock {
+  return { ...block, width: Math.round(clamp(block.width + by.x, NARROWEST, SHEET_WIDTH - block.x)) };
+}
+
+/** The row and place of the caret after `offset` characters. */
+export function caretBox(block: TextBlock, offset: number): Box {
+  const lines = layOutText(offset >= block.text.length ? block : { ...block, text: block.text.slice(0, offset) });
+  const run = lines[lines.length - 1]!.at(-1);
+  const x = block.x + (run ? run.x + run.width : 0);
+  const bottom = block.y + lines.length * ROW_HEIGHT;
+  return { left: x, top: bottom - ROW_HEIGHT, right: x, bottom };
+}
+
+/** The caret for a tap: after the tapped word, or at the end of the tapped row. */
+export function caretOffsetAt(block: TextBlock, point: PagePoint): number {
+  const stops = [...Array.from(block.text.matchAll(/\s/g), (space) => space.index), block.text.length];
+  let [low, high] = [0, stops.length - 1];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const caret = caretBox(block, stops[middle]!);
+    if (caret.top > point.y || (caret.bottom > point.y && caret.left >= point.x)) high = middle;
+    else low = middle + 1;
+  }
+  const pastTheRow = low > 0 && caretBox(block, stops[low]!).top > point.y;
+  return stops[pastTheRow ? low - 1 : low]!;
+}

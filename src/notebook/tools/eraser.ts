@@ -1,0 +1,35 @@
+import { boxAround, growBox, type PagePoint } from '@/geometry/box';
+import type { Segment } from '@/geometry/segments';
+import { piecesLeft, sweepTouches } from '@/ink/erase';
+import { strokeThrough, type Stroke } from '@/ink/stroke';
+import { editOf } from '../edit';
+import { dashedLoop } from './dashedLoop';
+import type { ToolContext, ToolRun } from './toolRun';
+
+export const ERASER_MODES = ['stroke', 'part'] as const;
+export type EraserMode = (typeof ERASER_MODES)[number];
+
+/** In layout points. */
+const RADII: Record<EraserMode, number> = { stroke: 6, part: 10 };
+
+export function startEraser({ page, start, screenUnit }: ToolContext, mode: EraserMode): ToolRun {
+  const radius = RADII[mode] * screenUnit;
+  let at: PagePoint = start;
+  const extend = (point: PagePoint) => {
+    const sweep: Segment = [at, point];
+    at = point;
+    const touched = page.marksIn(growBox(boxAround(sweep), radius)).strokes.filter((stroke) => sweepTouches(stroke, sweep, radius));
+    const cut = (stroke: Stroke) => piecesLeft(stroke, sweep, radius).map((path) => strokeThrough(path, stroke, page.draft.takeStrokeId(), stroke.order));
+    page.preview(editOf({ removed: { strokes: touched }, added: { strokes: mode === 'part' ? touched.flatMap(cut) : [] } }));
+  };
+  extend(start);
+  return {
+    extend,
+    finish: () => null,
+    overlay: () =>
+      dashedLoop(
+        Array.from({ length: 24 }, (_, step) => ({ x: at.x + radius * Math.cos((step * Math.PI) / 12), y: at.y + radius * Math.sin((step * Math.PI) / 12) })),
+        screenUnit,
+      ),
+  };
+}

@@ -1,0 +1,62 @@
+import { boxAround, growBox, joinBoxes, type Box, type PagePoint } from '@/geometry/box';
+import { clamp } from '@/geometry/clamp';
+import { moveStroke, snapToGrid } from '@/ink/stroke';
+import { boundsOfEach } from '../draft';
+import { editOf, type Marks, type TextBlock } from '../edit';
+import { paintMarks } from '../paintPage';
+import { ROW_HEIGHT, SHEET_WIDTH } from '../paper';
+import { blockBounds, layOutText } from '../text/layout';
+import { dashedLoop } from './dashedLoop';
+import type { Overlay, ToolContext, ToolRun } from './toolRun';
+
+const FRAME_MARGIN = 6;
+
+/** A block's width is room to wrap in, which may reach well past its words. */
+function wordsBounds(block: TextBlock): Box {
+  const ends = layOutText(block).flatMap((line) => line.map((run) => ({ x: run.x + run.width, y: 0 })));
+  return { ...blockBounds(block), right: block.x + Math.max(0, boxAround(ends).right) };
+}
+
+const boundsOf = ({ strokes, blocks }: Marks) => joinBoxes([...boundsOfEach({ strokes, blocks: [] }), ...blocks.map(wordsBounds)]);
+
+export const selectionFrame = (selection: Marks) => growBox(boundsOf(selection), FRAME_MARGIN);
+
+export function frameOverlay(selection: Marks, screenUnit: number): Overlay {
+  const { left, top, right, bottom } = selectionFrame(selection);
+  return dashedLoop([{ x: left, y: top }, { x: right, y: top }, { x: right, y: bottom }, { x: left, y: bottom }], screenUnit);
+}
+
+/** Drags the selection, which stays on the page and all of a piece. */
+export function startMove({ page, start, screenUnit }: ToolContext, selection: Marks): ToolRun {
+  const bounds = boundsOf(selection);
+  const frame = frameOverlay(selection, screenUnit);
+  const paint: Overlay['paint'] = (painter, pageColor) => {
+    paintMarks(painter, bounds, selection, pageColor);
+    frame.paint(painter, pageColor);
+  };
+  // Text keeps to its rows, and ink that moves with it must too, or a circle would leave its word.
+  const snapDown = selection.blocks.length > 0 ? (y: number) => Math.round(y / ROW_HEIGHT) * ROW_HEIGHT : snapToGrid;
+  let shift: PagePoint = { x: 0, y: 0 };
+  page.preview(editOf({ removed: selection }));
+  return {
+    extend({ x, y }) {
+      shift = {
+        x: snapToGrid(clamp(x - start.x, Math.min(0, -bounds.left), Math.max(0, SHEET_WIDTH - bounds.right))),
+        y: snapDown(Math.max(y - start.y, Math.min(0, -bounds.top))),
+      };
+    },
+    finish() {
+      if (shift.x === 0 && shift.y === 0) {
+        page.dropPreview();
+        return selection;
+      }
+      const moved = {
+        strokes: selection.strokes.map((stroke) => moveStroke(stroke, shift)),
+        blocks: selection.blocks.map((block) => ({ ...block, x: block.x + shift.x, y: block.y + shift.y, width: Math.min(block.width, SHEET_WIDTH - block.x - shift.x) })),
+      };
+      page.preview(editOf({ added: moved }));
+      return moved;
+    },
+    overlay: () => ({ bounds: frame.bounds, paint, shift }),
+  };
+}

@@ -1,0 +1,32 @@
+import type { Box, PagePoint } from '@/geometry/box';
+import type { InkPoint } from '@/ink/stroke';
+import type { Marks } from '../edit';
+import type { PageColor } from '../pageColors';
+import type { Painter } from '../painter';
+import type { ShownPage } from '../shownPage';
+
+/** Something drawn over the page for a moment, such as the stroke under the pen. */
+export interface Overlay {
+  bounds: Box;
+  /** While this stays the same function, its pixels are reused. */
+  paint(painter: Painter, pageColor: PageColor): void;
+  shift?: PagePoint;
+}
+
+export interface ToolContext {
+  page: ShownPage;
+  start: InkPoint;
+  /** The size of a layout point on the page, so that tools feel alike at every zoom. */
+  screenUnit: number;
+}
+
+/**
+ * One use of a tool, from landing to lifting. It changes the page only by previews, which the
+ * editor then keeps as one edit, or drops if the run is cancelled.
+ */
+export interface ToolRun {
+  extend(point: InkPoint): void;
+  /** Returns what is selected afterwards. */
+  finish(): Marks | null;
+  overlay(): Overlay;
+}
