@@ -5,7 +5,7 @@ import type { Draft } from './draft';
 import { editOf, isBlank, reversed, type Edit, type Marks, type TextBlock } from './edit';
 import { pageBox } from './paper';
 import { ShownPage } from './shownPage';
-import { blockAt, caretOffsetAt } from './textBlocks';
+import { blockAt, caretOffsetAt, hasWords } from './textBlocks';
 import { startEraser, type EraserMode } from './tools/eraser';
 import { startLasso } from './tools/lasso';
 import { startPen } from './tools/pen';
@@ -115,6 +115,13 @@ export class Editor {
     const block = { ...typing.block, ...change };
     this.typing?.change(block);
     this.status.setState({ typing: { ...typing, block }, canUndo: true });
+  }
+
+  /** Two undo steps, so that undoing the deletion brings back what was just typed. */
+  deleteBlock(): void {
+    const block = this.status.getState().typing?.block;
+    this.settle();
+    if (block && hasWords(block)) this.perform(editOf({ removed: { blocks: [block] } }));
   }
 
   /** Puts the latest keystrokes in the draft, and leaves the field open. */

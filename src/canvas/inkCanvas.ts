@@ -1,0 +1,157 @@
+import { createViewport, type Viewport } from '@/gestures/viewport';
+import type { Draft } from '@/notebook/draft';
+import { Editor, type Tool } from '@/notebook/editor';
+import { SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
+import { toPage, toScreen, type Camera, type ScreenPoint } from '@/viewport/camera';
+import { PointerRouter, type DrawingTarget, type PointerJob, type PointerKind, type PointerSample, type PressedPoint } from '@/viewport/pointerRouter';
+import { openingSteering } from '@/viewport/steeringState';
+import { restHand } from '@/viewport/touches';
+import type { ViewPlace } from '@/viewport/views';
+import type { PageSource } from './pageViewContract';
+import { rulerOnPage, type RulerPose } from './rulerPose';
+
+const FOOTROOM = 48;
+
+/** What the canvas asks of, and tells, the screen around it. */
+export interface CanvasHost {
+  newBlockId(): string;
+  tool(): Tool;
+  ruler(): RulerPose | null;
+  stylusSeen(): void;
+  /** True from a stroke's start to its end. */
+  drawing(active: boolean): void;
+  strokeDrawn(kind: PointerKind): void;
+}
+
+/** `offered` lets one finger draw a stroke, though not a dot, until the writer's way is known. */
+export type FingerDraw = boolean | 'offered';
+
+const contentOf = (draft: Draft) => ({ width: SHEET_WIDTH, height: draft.sheetCount * SHEET_HEIGHT });
+
+/** Joins pointers, camera and editor: samples go in at `route`, and come out as edits. */
+export class InkCanvas implements PageSource {
+  readonly editor: Editor;
+  readonly viewport: Viewport;
+  private readonly router: PointerRouter;
+  private readonly overlayListeners = new Set<() => void>();
+  private fingerDraw: FingerDraw = false;
+  private tapsType = false;
+  /** The camera of the stroke in hand, fixed when its pointer landed. */
+  private camera: Camera | null = null;
+  private lastWritten: { x: number; y: number } | null = null;
+
+  constructor(
+    private readonly draft: Draft,
+    place: ViewPlace,
+    private readonly host: CanvasHost,
+  ) {
+    this.editor = new Editor(draft, () => host.newBlockId());
+    this.viewport = createViewport(openingSteering({ content: contentOf(draft), sheetHeight: SHEET_HEIGHT, footroom: FOOTROOM }, place));
+    this.router = new PointerRouter(this.drawingTarget());
+    this.editor.status.subscribe(() => this.overlayChanged());
+    let { sheetCount } = draft;
+    draft.onEdit(() => {
+      if (draft.sheetCount === sheetCount) return;
+      sheetCount = draft.sheetCount;
+      this.viewport.send({ type: 'restage', change: { content: contentOf(draft) } });
+    });
+  }
+
+  readonly route = (sample: PointerSample): void => {
+    if (sample.kind === 'pen') this.host.stylusSeen();
+    this.router.route(sample);
+  };
+
+  /** Calls `listener` after each change to the drawing, until the returned function is called. */
+  onStrokeChanged(listener: () => void): () => void {
+    return this.draft.onEdit(listener);
+  }
+
+  onOverlayChange(listener: () => void): () => void {
+    this.overlayListeners.add(listener);
+    return () => this.overlayListeners.delete(listener);
+  }
+
+  setFingerDraw(fingerDraw: FingerDraw): void {
+    this.fingerDraw = fingerDraw;
+    this.sendRules();
+  }
+
+  setKeyboardMode(on: boolean): void {
+    this.tapsType = on;
+    if (!on && this.editor.status.getState().typing) this.editor.settle();
+    this.sendRules();
+  }
+
+  /** Where the writer last wrote, if that is in view: the place that a change of zoom keeps. */
+  writingSpot(): ScreenPoint | undefined {
+    const { camera, stage } = this.viewport.state.get();
+    const spot = this.lastWritten && toScreen(camera, this.lastWritten);
+    const inView = spot && spot.screenX > 0 && spot.screenX < stage.window.width && spot.screenY > 0 && spot.screenY < stage.window.height;
+    return inView ? spot : undefined;
+  }
+
+  /** Puts whatever is in hand into the draft, as the app is about to stop. */
+  flush(): void {
+    this.router.interrupt();
+    this.editor.saveTyping();
+  }
+
+  private jobOf(kind: PointerKind): PointerJob {
+    if (kind !== 'touch' || this.fingerDraw === true) return this.tapsType ? 'drawOrTap' : 'draw';
+    return this.fingerDraw && !this.tapsType ? 'drawOrTap' : 'tap';
+  }
+
+  private sendRules(): void {
+    const oneFingerScrolls = this.jobOf('touch') === 'tap';
+    const doubleTapZooms = this.fingerDraw !== true && !this.tapsType;
+    this.viewport.send({ type: 'setRules', change: { oneFingerScrolls, doubleTapZooms } });
+  }
+
+  private overlayChanged(): void {
+    this.overlayListeners.forEach((listener) => listener());
+  }
+
+  private drawingTarget(): DrawingTarget {
+    const { editor, viewport, host } = this;
+    const camera = () => this.camera ?? viewport.state.get().camera;
+    const inkPoint = (point: PressedPoint) => ({ ...(this.lastWritten = toPage(camera(), point)), pressure: point.pressure });
+    return {
+      jobOf: (kind) => this.jobOf(kind),
+      penNear: (time) => viewport.send({ type: 'penNear', time }),
+      landed: (kind) => {
+        if (kind === 'touch') return;
+        const { camera, mode } = restHand(viewport.state.get());
+        this.camera = camera;
+        viewport.send({ type: 'hold', pose: { camera, mode } });
+      },
+      lifted: (kind) => {
+        this.camera = null;
+        if (kind !== 'touch') viewport.send({ type: 'letGo' });
+        host.drawing(false);
+        this.overlayChanged();
+      },
+      begin: (point) => {
+        host.drawing(true);
+        const ruler = host.ruler();
+        editor.begin(host.tool(), inkPoint(point), 1 / camera().scale, ruler && rulerOnPage(ruler, camera()));
+        this.overlayChanged();
+      },
+      extend: (point) => {
+        editor.extend(inkPoint(point));
+        this.overlayChanged();
+      },
+      finish: (kind) => {
+        editor.finish();
+        host.strokeDrawn(kind);
+      },
+      abandon: () => {
+        this.lastWritten = null;
+        editor.abandon();
+      },
+      tap: (point) => {
+        if (this.tapsType) editor.typeAt((this.lastWritten = toPage(camera(), point)));
+      },
+    };
+  }
+}

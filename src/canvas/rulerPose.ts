@@ -1,0 +1,14 @@
+import type { Ruler } from '@/notebook/tools/ruler';
+import { toPage, type Camera, type ScreenPoint } from '@/viewport/camera';
+
+export const RULER_BREADTH = 64;
+
+/** The ruler lies on the glass, so the page can move and zoom under it. */
+export interface RulerPose extends ScreenPoint {
+  angle: number;
+  length: number;
+}
+
+export function rulerOnPage(pose: RulerPose, camera: Camera): Ruler {
+  return { centre: toPage(camera, pose), angle: pose.angle, length: pose.length / camera.scale, breadth: RULER_BREADTH / camera.scale };
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { InkCanvas } from '@/canvas/inkCanvas';
+import { Icon, type IconName } from '@/components/common/Icon';
+import type { PagePoint } from '@/geometry/box';
+import type { TextBlock } from '@/notebook/edit';
+import { TOUCH_TARGET } from '@/theme/metrics';
+
+interface BlockHandleProps {
+  canvas: InkCanvas;
+  icon: IconName;
+  label: string;
+  testID: string;
+  reshape: (block: TextBlock, by: PagePoint) => TextBlock;
+}
+
+/** Dragged to move or resize the block that is being typed. */
+export function BlockHandle({ canvas: { editor, viewport }, icon, label, testID, reshape }: BlockHandleProps) {
+  const [drag] = useState(() => {
+    const grabbed: { block?: TextBlock; x: number; y: number } = { x: 0, y: 0 };
+    return Gesture.Pan()
+      .runOnJS(true)
+      .minDistance(0)
+      .onBegin(({ absoluteX, absoluteY }) => {
+        Object.assign(grabbed, { block: editor.status.getState().typing?.block, x: absoluteX, y: absoluteY });
+      })
+      .onUpdate(({ absoluteX, absoluteY }) => {
+        if (!grabbed.block) return;
+        const { scale } = viewport.state.get().camera;
+        const { x, y, width } = reshape(grabbed.block, { x: (absoluteX - grabbed.x) / scale, y: (absoluteY - grabbed.y) / scale });
+        editor.changeBlock({ x, y, width });
+      });
+  });
+  return (
+    <GestureDetector gesture={drag}>
+      <View testID={testID} role="img" aria-label={label} collapsable={false} style={styles.handle}>
+        <Icon name={icon} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { Box } from '@/geometry/box';
+import { clamp } from '@/geometry/clamp';
+import type { Viewport } from '@/gestures/viewport';
+import { RAISED_SHADOW, TOUCH_TARGET } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+import { toScreen } from '@/viewport/camera';
+
+const GAP = 12;
+
+interface PinnedControlsProps {
+  viewport: Viewport;
+  /** The region that the controls act on. */
+  beside: Box;
+  count: number;
+  children: ReactNode;
+}
+
+/** A pill of round controls that follows a region of the page, and never leaves the window. */
+export function PinnedControls({ viewport: { state }, beside, count, children }: PinnedControlsProps) {
+  const palette = usePalette();
+  const { top, right, bottom } = beside;
+  const placement = useAnimatedStyle(() => {
+    const { camera, stage } = state.get();
+    const corner = toScreen(camera, { x: right, y: top });
+    const above = corner.screenY - TOUCH_TARGET - GAP;
+    const below = toScreen(camera, { x: right, y: bottom }).screenY + GAP;
+    const lowest = stage.window.height - TOUCH_TARGET - GAP;
+    const width = count * TOUCH_TARGET;
+    return {
+      transform: [
+        { translateX: clamp(corner.screenX - width, GAP, stage.window.width - width - GAP) },
+        { translateY: clamp(above < 0 && below < lowest ? below : above, 0, lowest) },
+      ],
+    };
+  });
+  return <Animated.View style={[styles.pill, { backgroundColor: palette.card }, placement]}>{children}</Animated.View>;
+}
+
+const styles = StyleSheet.create({
+  pill: { position: 'absolute', left: 0, top: 0, flexDirection: 'row', borderRadius: TOUCH_TARGET / 2, boxShadow: RAISED_SHADOW },
+});

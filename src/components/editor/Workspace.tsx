@@ -1,0 +1,87 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { DamageNotice } from '@/components/data/DamageNotice';
+import { SavingNotice } from '@/components/data/SavingNotice';
+import { useInkCanvas } from '@/hooks/useInkCanvas';
+import { usePdfExport } from '@/hooks/usePdfExport';
+import type { DocumentInfo } from '@/notebook/document';
+import type { OpenDocument } from '@/store/openDocument';
+import { usePalette } from '@/theme/usePalette';
+import { DocumentBar } from './DocumentBar';
+import { ExportProgress } from './ExportProgress';
+import { HistoryButtons } from './HistoryButtons';
+import { SheetPosition } from './SheetPosition';
+import { SidePanel } from './SidePanel';
+import { ToolTray } from './ToolTray';
+import { WritingArea } from './WritingArea';
+
+/** From this width every control fits the toolbar, and the panel fits beside the page. */
+const ROOMY_WINDOW = 720;
+
+interface WorkspaceProps {
+  document: OpenDocument;
+  info: DocumentInfo;
+  /** The book's diagram, which the notebook knows nothing about. */
+  structure: ReactNode;
+  onBack: () => void;
+}
+
+export function Workspace({ document, info, structure, onBack }: WorkspaceProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const roomy = useWindowDimensions().width >= ROOMY_WINDOW;
+  const { canvas, ruler } = useInkCanvas(document);
+  const [structureShown, setStructureShown] = useState(false);
+  const pdf = usePdfExport(() => {
+    canvas.flush();
+    return { info, draft: document.draft };
+  });
+  const rule = { borderColor: palette.line };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.card }]}>
+      <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+        <DocumentBar
+          info={info}
+          canvas={canvas}
+          roomy={roomy}
+          structureShown={structureShown}
+          onBack={onBack}
+          actions={{ structure: () => setStructureShown(!structureShown), share: pdf.share, export: pdf.save }}
+        />
+        <ToolTray pageColor={info.pageColor} roomy={roomy} />
+        <View style={[styles.desk, rule]}>
+          <View style={styles.fill}>
+            <WritingArea canvas={canvas} ruler={ruler} paper={info.paper} pageColor={info.pageColor} />
+            {/* Over the page, so that a banner never moves it under the pen. */}
+            <View style={styles.banners}>
+              <SavingNotice />
+              <DamageNotice documentId={info.id} />
+              <ExportProgress job={pdf.job} />
+            </View>
+          </View>
+          {structureShown && (
+            <SidePanel title={t('editor.actions.structure')} roomy={roomy} onClose={() => setStructureShown(false)}>
+              {structure}
+            </SidePanel>
+          )}
+        </View>
+        {!roomy && (
+          <SafeAreaView edges={['bottom']} style={[styles.footer, rule]}>
+            <SheetPosition viewport={canvas.viewport} />
+            <View style={styles.fill} />
+            <HistoryButtons editor={canvas.editor} />
+          </SafeAreaView>
+        )}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  desk: { flex: 1, flexDirection: 'row', borderTopWidth: 1 },
+  banners: { position: 'absolute', top: 0, left: 0, right: 0 },
+  footer: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6, borderTopWidth: 1 },
+});

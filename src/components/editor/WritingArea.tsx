@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import type { SharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import type { InkCanvas } from '@/canvas/inkCanvas';
+import { PageView } from '@/canvas/PageView';
+import type { RulerPose } from '@/canvas/rulerPose';
+import { ViewportFrame } from '@/components/viewport/ViewportFrame';
+import type { PageStyle } from '@/notebook/paintPage';
+import { useHand } from '@/store/tools';
+import { usePalette } from '@/theme/usePalette';
+import { BlockField } from './BlockField';
+import { MarkControls } from './MarkControls';
+import { RulerView } from './RulerView';
+
+interface WritingAreaProps extends PageStyle {
+  canvas: InkCanvas;
+  ruler: SharedValue<RulerPose>;
+}
+
+function OpenBlock({ canvas, pageColor }: Pick<WritingAreaProps, 'canvas' | 'pageColor'>) {
+  const typing = useStore(canvas.editor.status, (status) => status.typing);
+  return typing && <BlockField key={typing.block.id} canvas={canvas} typing={typing} pageColor={pageColor} />;
+}
+
+export function WritingArea({ canvas, ruler, paper, pageColor }: WritingAreaProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const rulerShown = useHand((hand) => hand.ruler);
+  return (
+    <ViewportFrame
+      testID="editor-canvas"
+      label={t('editor.page')}
+      viewport={canvas.viewport}
+      onPointer={canvas.route}
+      controls={
+        <>
+          {rulerShown && <RulerView viewport={canvas.viewport} pose={ruler} />}
+          <MarkControls canvas={canvas} />
+        </>
+      }
+    >
+      <PageView source={canvas} paper={paper} pageColor={pageColor} deskColor={palette.desk} />
+      <OpenBlock canvas={canvas} pageColor={pageColor} />
+    </ViewportFrame>
+  );
+}

@@ -1,0 +1,64 @@
+import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { makeMutable } from 'react-native-reanimated';
+import { InkCanvas } from '@/canvas/inkCanvas';
+import type { RulerPose } from '@/canvas/rulerPose';
+import { fingerDrawOf, noticeFingerStroke, noticeStylus } from '@/store/fingerDraw';
+import type { OpenDocument } from '@/store/openDocument';
+import { useSettings } from '@/store/settings';
+import { putToolsAway, toolInHand, useHand } from '@/store/tools';
+import { placeOf } from '@/viewport/steeringState';
+
+function openCanvas(document: OpenDocument) {
+  const ruler = makeMutable<RulerPose>({ screenX: 0, screenY: 0, angle: 0, length: 0 });
+  const canvas = new InkCanvas(document.draft, document.view, {
+    newBlockId: randomUUID,
+    tool: toolInHand,
+    ruler: () => (useHand.getState().ruler ? ruler.get() : null),
+    stylusSeen: noticeStylus,
+    drawing: (active) => document.holdUpkeep(active),
+    strokeDrawn(kind) {
+      if (kind === 'touch') noticeFingerStroke();
+      // Back to ink, so that the next tap dots an i and starts no text block.
+      if (useHand.getState().keyboard) useHand.setState({ keyboard: false });
+    },
+  });
+  return { canvas, ruler };
+}
+
+/** Runs a canvas on an open document, in step with the tools, the settings and storage. */
+export function useInkCanvas(document: OpenDocument) {
+  const [opened] = useState(() => openCanvas(document));
+  const { canvas } = opened;
+  const fingerDraw = useSettings(fingerDrawOf);
+  useEffect(() => canvas.setFingerDraw(fingerDraw), [canvas, fingerDraw]);
+
+  useEffect(() => {
+    const { draft } = document;
+    let { sheetCount } = draft;
+    const appState = AppState.addEventListener('change', (status) => status !== 'active' && canvas.flush());
+    const subscriptions = [
+      useHand.subscribe((hand, before) => {
+        canvas.setKeyboardMode(hand.keyboard);
+        if (hand.tool !== before.tool) canvas.editor.deselect();
+      }),
+      canvas.onStrokeChanged(() => {
+        if (draft.sheetCount > sheetCount) void impactAsync(ImpactFeedbackStyle.Light);
+        sheetCount = draft.sheetCount;
+      }),
+      canvas.viewport.subscribe(() => {
+        const state = canvas.viewport.state.get();
+        if (!state.grip && !state.held && state.stage.window.width > 0) document.saveView(placeOf(state));
+      }),
+    ];
+    return () => {
+      canvas.flush();
+      appState.remove();
+      for (const unsubscribe of subscriptions) unsubscribe();
+      putToolsAway();
+    };
+  }, [canvas, document]);
+  return opened;
+}

@@ -1,0 +1,42 @@
+import * as z from 'zod/mini';
+import { create } from 'zustand';
+import { INK_COLORS, type InkColor, type Nib } from '@/ink/stroke';
+import type { Tool } from '@/notebook/editor';
+import { ERASER_MODES } from '@/notebook/tools/eraser';
+import { persistedStore } from './persistedStore';
+
+export const TOOL_NAMES = ['pen', 'marker', 'eraser', 'lasso'] as const;
+export const NIB_SIZES = ['fine', 'medium', 'broad'] as const;
+
+export const NIB_COLORS: Record<Nib, readonly InkColor[]> = {
+  pen: ['default', 'blue', 'red', 'green', 'orange'],
+  marker: ['yellow', 'blue', 'red', 'green', 'orange'],
+};
+
+const NIB_WIDTHS = {
+  pen: { fine: 1, medium: 1.75, broad: 3 },
+  marker: { fine: 8, medium: 14, broad: 20 },
+};
+
+const nibChoice = (color: InkColor) => z.catch(z.object({ color: z.enum(INK_COLORS), size: z.enum(NIB_SIZES) }), { color, size: 'medium' });
+
+export const useToolChoices = persistedStore(
+  'tools',
+  z.object({ pen: nibChoice('default'), marker: nibChoice('yellow'), eraser: z.catch(z.enum(ERASER_MODES), 'stroke') }),
+);
+
+const PEN_IN_HAND = { tool: 'pen' as (typeof TOOL_NAMES)[number], ruler: false, keyboard: false };
+
+/** What is in hand. Every document opens with the pen, never the eraser. */
+export const useHand = create(() => PEN_IN_HAND);
+
+export const putToolsAway = () => useHand.setState(PEN_IN_HAND);
+
+export function toolInHand(): Tool {
+  const { tool } = useHand.getState();
+  const choices = useToolChoices.getState();
+  if (tool === 'lasso') return { name: 'lasso' };
+  if (tool === 'eraser') return { name: 'eraser', mode: choices.eraser };
+  const { color, size } = choices[tool];
+  return { name: 'ink', style: { nib: tool, color, width: NIB_WIDTHS[tool][size] } };
+}
