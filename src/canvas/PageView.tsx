@@ -52,9 +52,11 @@ export function PageView(props: PageViewProps) {
   usePageRenderer(props, bitmaps, (frame) => {
     const last = shown.current.frame;
     shown.current.frame = frame;
-    if (frame.levels !== last?.levels) tiles.set(replace('tiles', tilesPicture(frame.levels, state.get().camera.top)));
+    if (frame.levels !== last?.levels)
+      tiles.set(replace('tiles', tilesPicture(frame.levels, state.get().camera.top)));
     if (frame.overlay === last?.overlay) return;
-    if (frame.overlay?.paint !== last?.overlay?.paint) replace('overlay', frame.overlay ? overlayPicture(frame.overlay, frame.pageColor) : nothing);
+    if (frame.overlay?.paint !== last?.overlay?.paint)
+      replace('overlay', frame.overlay ? overlayPicture(frame.overlay, frame.pageColor) : nothing);
     const { picture, origin } = shown.current.overlay;
     const { x, y } = frame.overlay?.shift ?? { x: 0, y: 0 };
     overlay.set({ picture, origin: { x: origin.x + x, y: origin.y + y } });

@@ -23,4 +23,10 @@ export function PageView(props: PageViewProps) {
   return <div ref={root} aria-hidden style={{ ...DESK, ...colors }} />;
 }
 
-const DESK: CSSProperties = { position: 'absolute', inset: 0, contain: 'strict', pointerEvents: 'none', background: 'var(--desk)' };
+const DESK: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  contain: 'strict',
+  pointerEvents: 'none',
+  background: 'var(--desk)',
+};

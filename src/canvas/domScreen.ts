@@ -23,7 +23,12 @@ interface Layer {
 const MOVABLE = 'position:absolute;left:0;top:0;transform-origin:0 0;will-change:transform';
 
 function boxOf({ origin, density, width, height }: PixelArea): Box {
-  return { left: origin.x, top: origin.y, right: origin.x + width / density, bottom: origin.y + height / density };
+  return {
+    left: origin.x,
+    top: origin.y,
+    right: origin.x + width / density,
+    bottom: origin.y + height / density,
+  };
 }
 
 /** Shows tiles as canvases that the browser's compositor moves, at no cost to the main thread. */
@@ -85,41 +90,65 @@ export class DomScreen {
     }
     for (const level of levels) {
       const { density } = level;
-      const element = this.layers.get(level)?.element ?? this.root.insertBefore(this.append(MOVABLE), this.foot);
+      const element =
+        this.layers.get(level)?.element ?? this.root.insertBefore(this.append(MOVABLE), this.foot);
       const anchor = Math.floor((camera.top * density) / ANCHOR_PIXELS) * ANCHOR_PIXELS;
       this.layers.set(level, { element, density, origin: { x: 0, y: anchor / density } });
       for (const bitmap of level.bitmaps) {
         const canvas = bitmap.image();
         const { x, y } = bitmap.area.origin;
-        Object.assign(canvas.style, { position: 'absolute', left: `${Math.round(x * density)}px`, top: `${Math.round(y * density) - anchor}px` });
+        Object.assign(canvas.style, {
+          position: 'absolute',
+          left: `${Math.round(x * density)}px`,
+          top: `${Math.round(y * density) - anchor}px`,
+        });
         if (!canvas.parentNode) element.append(canvas);
       }
     }
   }
 
-  private showOverlay({ overlay, pageColor }: Frame<HTMLCanvasElement>, { camera, stage }: Steering): void {
+  private showOverlay(
+    { overlay, pageColor }: Frame<HTMLCanvasElement>,
+    { camera, stage }: Steering,
+  ): void {
     const { x, y } = overlay?.shift ?? { x: 0, y: 0 };
-    const needed = overlay && commonBox(overlay.bounds, shiftBox(visibleBox(camera, stage.window), { x: -x, y: -y }));
+    const needed =
+      overlay &&
+      commonBox(overlay.bounds, shiftBox(visibleBox(camera, stage.window), { x: -x, y: -y }));
     const density = camera.scale * devicePixelRatio;
     const shows = needed !== null && needed.left < needed.right && needed.top < needed.bottom;
     const area = this.overlay?.bitmap.area;
-    const fits = shows && area?.density === density && boxHolds(boxOf(area), { x: needed.left, y: needed.top }) && boxHolds(boxOf(area), { x: needed.right, y: needed.bottom });
+    const fits =
+      shows &&
+      area?.density === density &&
+      boxHolds(boxOf(area), { x: needed.left, y: needed.top }) &&
+      boxHolds(boxOf(area), { x: needed.right, y: needed.bottom });
     if (!fits) {
       this.overlay?.bitmap.dispose();
       this.overlay = null;
     }
-    if (!shows) return;
-    const bitmap = this.overlay?.bitmap ?? this.newOverlayBitmap(growBox(needed, OVERLAY_SLACK / density), density);
+    if (!overlay || !shows) return;
+    const bitmap =
+      this.overlay?.bitmap ??
+      this.newOverlayBitmap(growBox(needed, OVERLAY_SLACK / density), density);
     if (this.overlay?.painted.paint !== overlay.paint) {
       bitmap.image().getContext('2d')!.clearRect(0, 0, bitmap.area.width, bitmap.area.height);
-      bitmap.paint(commonBox(boxOf(bitmap.area), overlay.bounds), (painter) => overlay.paint(painter, pageColor));
+      bitmap.paint(commonBox(boxOf(bitmap.area), overlay.bounds), (painter) =>
+        overlay.paint(painter, pageColor),
+      );
     }
     this.overlay = { bitmap, painted: overlay };
   }
 
   private newOverlayBitmap({ left, top, right, bottom }: Box, density: number) {
-    const origin = { x: Math.floor(left * density) / density, y: Math.floor(top * density) / density };
-    const size = { width: Math.ceil((right - left) * density), height: Math.ceil((bottom - top) * density) };
+    const origin = {
+      x: Math.floor(left * density) / density,
+      y: Math.floor(top * density) / density,
+    };
+    const size = {
+      width: Math.ceil((right - left) * density),
+      height: Math.ceil((bottom - top) * density),
+    };
     const bitmap = bitmaps.create({ origin, density, ...size }, 'clear');
     bitmap.image().style.cssText = MOVABLE;
     this.root.append(bitmap.image());

@@ -1,9 +1,18 @@
 import { createViewport, type Viewport } from '@/gestures/viewport';
+import { decodeStrokes, encodeStrokes } from '@/ink/encoding';
 import type { Draft } from '@/notebook/draft';
+import { editOf } from '@/notebook/edit';
 import { Editor, type Tool } from '@/notebook/editor';
-import { SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
+import { pageBox, SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
 import { toPage, toScreen, type Camera, type ScreenPoint } from '@/viewport/camera';
-import { PointerRouter, type DrawingTarget, type PointerJob, type PointerKind, type PointerSample, type PressedPoint } from '@/viewport/pointerRouter';
+import {
+  PointerRouter,
+  type DrawingTarget,
+  type PointerJob,
+  type PointerKind,
+  type PointerSample,
+  type PressedPoint,
+} from '@/viewport/pointerRouter';
 import { openingSteering } from '@/viewport/steeringState';
 import { restHand } from '@/viewport/touches';
 import type { ViewPlace } from '@/viewport/views';
@@ -26,7 +35,10 @@ export interface CanvasHost {
 /** `offered` lets one finger draw a stroke, though not a dot, until the writer's way is known. */
 export type FingerDraw = boolean | 'offered';
 
-const contentOf = (draft: Draft) => ({ width: SHEET_WIDTH, height: draft.sheetCount * SHEET_HEIGHT });
+const contentOf = (draft: Draft) => ({
+  width: SHEET_WIDTH,
+  height: draft.sheetCount * SHEET_HEIGHT,
+});
 
 /** Joins pointers, camera and editor: samples go in at `route`, and come out as edits. */
 export class InkCanvas implements PageSource {
@@ -46,7 +58,12 @@ export class InkCanvas implements PageSource {
     private readonly host: CanvasHost,
   ) {
     this.editor = new Editor(draft, () => host.newBlockId());
-    this.viewport = createViewport(openingSteering({ content: contentOf(draft), sheetHeight: SHEET_HEIGHT, footroom: FOOTROOM }, place));
+    this.viewport = createViewport(
+      openingSteering(
+        { content: contentOf(draft), sheetHeight: SHEET_HEIGHT, footroom: FOOTROOM },
+        place,
+      ),
+    );
     this.router = new PointerRouter(this.drawingTarget());
     this.editor.status.subscribe(() => this.overlayChanged());
     let { sheetCount } = draft;
@@ -61,6 +78,17 @@ export class InkCanvas implements PageSource {
     if (sample.kind === 'pen') this.host.stylusSeen();
     this.router.route(sample);
   };
+
+  /** The whole drawing's ink. Saving does not use it: that goes by edit, and opening by sheet. */
+  getData(): Uint8Array {
+    return encodeStrokes(this.allStrokes());
+  }
+
+  /** Replaces all ink, as one undo step. Throws on a bad blob, and then changes nothing. */
+  setData(blob: Uint8Array): void {
+    const strokes = decodeStrokes(blob);
+    this.editor.perform(editOf({ removed: { strokes: this.allStrokes() }, added: { strokes } }));
+  }
 
   /** Calls `listener` after each change to the drawing, until the returned function is called. */
   onStrokeChanged(listener: () => void): () => void {
@@ -87,7 +115,12 @@ export class InkCanvas implements PageSource {
   writingSpot(): ScreenPoint | undefined {
     const { camera, stage } = this.viewport.state.get();
     const spot = this.lastWritten && toScreen(camera, this.lastWritten);
-    const inView = spot && spot.screenX > 0 && spot.screenX < stage.window.width && spot.screenY > 0 && spot.screenY < stage.window.height;
+    const inView =
+      spot &&
+      spot.screenX > 0 &&
+      spot.screenX < stage.window.width &&
+      spot.screenY > 0 &&
+      spot.screenY < stage.window.height;
     return inView ? spot : undefined;
   }
 
@@ -95,6 +128,10 @@ export class InkCanvas implements PageSource {
   flush(): void {
     this.router.interrupt();
     this.editor.saveTyping();
+  }
+
+  private allStrokes() {
+    return this.draft.marksIn(pageBox(this.draft.sheetCount)).strokes;
   }
 
   private jobOf(kind: PointerKind): PointerJob {
@@ -115,7 +152,10 @@ export class InkCanvas implements PageSource {
   private drawingTarget(): DrawingTarget {
     const { editor, viewport, host } = this;
     const camera = () => this.camera ?? viewport.state.get().camera;
-    const inkPoint = (point: PressedPoint) => ({ ...(this.lastWritten = toPage(camera(), point)), pressure: point.pressure });
+    const inkPoint = (point: PressedPoint) => ({
+      ...(this.lastWritten = toPage(camera(), point)),
+      pressure: point.pressure,
+    });
     return {
       jobOf: (kind) => this.jobOf(kind),
       penNear: (time) => viewport.send({ type: 'penNear', time }),
@@ -134,7 +174,12 @@ export class InkCanvas implements PageSource {
       begin: (point) => {
         host.drawing(true);
         const ruler = host.ruler();
-        editor.begin(host.tool(), inkPoint(point), 1 / camera().scale, ruler && rulerOnPage(ruler, camera()));
+        editor.begin(
+          host.tool(),
+          inkPoint(point),
+          1 / camera().scale,
+          ruler && rulerOnPage(ruler, camera()),
+        );
         this.overlayChanged();
       },
       extend: (point) => {

@@ -68,7 +68,8 @@ export class PageRenderer<Image> {
   }
 
   private wake(): void {
-    if (this.running && !this.disposed) this.request ??= requestAnimationFrame(() => this.paintFrame());
+    if (this.running && !this.disposed)
+      this.request ??= requestAnimationFrame(() => this.paintFrame());
   }
 
   private activityOf({ camera, grip, motion, held }: Steering): Look['activity'] {
@@ -91,16 +92,29 @@ export class PageRenderer<Image> {
     const { camera, stage } = state;
     if (stage.window.width === 0) return;
     const activity = this.activityOf(state);
-    const { sharp, done } = this.tiles.advance({ camera, window: stage.window, pixelRatio: PixelRatio.get(), activity });
+    const { sharp, done } = this.tiles.advance({
+      camera,
+      window: stage.window,
+      pixelRatio: PixelRatio.get(),
+      activity,
+    });
     if (this.overlayOutdated) {
       const overlay = this.source.editor.overlay(1 / camera.scale);
-      this.overlay = overlay && { ...overlay, bounds: commonBox(overlay.bounds, pageBox(Infinity)) };
+      this.overlay = overlay && {
+        ...overlay,
+        bounds: commonBox(overlay.bounds, pageBox(Infinity)),
+      };
       this.overlayOutdated = false;
     }
     const { levels } = this.tiles;
     const version = levels.map((level) => `${level.density}:${level.version}`).join();
     if (version !== this.shown.version) this.shown = { version, levels };
-    this.show({ levels: this.shown.levels, overlay: this.overlay, pageColor: this.style.pageColor, sharp: sharp && !state.motion && !state.grip });
+    this.show({
+      levels: this.shown.levels,
+      overlay: this.overlay,
+      pageColor: this.style.pageColor,
+      sharp: sharp && !state.motion && !state.grip,
+    });
     if (!done || activity === 'zooming') this.wake();
   }
 }

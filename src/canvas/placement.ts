@@ -7,7 +7,10 @@ import type { Steering } from '@/viewport/steeringState';
 /** Where pixels that start at `origin` go: on a whole device pixel, so that they stay sharp. */
 export function pixelAligned(camera: Camera, origin: PagePoint, pixelRatio: number): ScreenPoint {
   const { screenX, screenY } = toScreen(camera, origin);
-  return { screenX: Math.round(screenX * pixelRatio) / pixelRatio, screenY: Math.round(screenY * pixelRatio) / pixelRatio };
+  return {
+    screenX: Math.round(screenX * pixelRatio) / pixelRatio,
+    screenY: Math.round(screenY * pixelRatio) / pixelRatio,
+  };
 }
 
 /** The part of the window that the page fills. */

@@ -10,5 +10,10 @@ export interface RulerPose extends ScreenPoint {
 }
 
 export function rulerOnPage(pose: RulerPose, camera: Camera): Ruler {
-  return { centre: toPage(camera, pose), angle: pose.angle, length: pose.length / camera.scale, breadth: RULER_BREADTH / camera.scale };
+  return {
+    centre: toPage(camera, pose),
+    angle: pose.angle,
+    length: pose.length / camera.scale,
+    breadth: RULER_BREADTH / camera.scale,
+  };
 }

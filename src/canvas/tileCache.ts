@@ -62,9 +62,15 @@ export class TileCache<Image> {
 
   change({ removed, added }: Edit): void {
     const newest = this.page.draft.nextStrokeId - 1;
-    const onTop = isBlank(removed) && added.blocks.length === 0 && added.strokes.every((stroke) => stroke.order === newest);
-    const draw: PaintRegion = (painter, region) => paintMarks(painter, region, added, this.style.pageColor);
-    const regions = [...boundsOfEach(removed), ...boundsOfEach(added)].map((box) => growBox(box, SPILL));
+    const onTop =
+      isBlank(removed) &&
+      added.blocks.length === 0 &&
+      added.strokes.every((stroke) => stroke.order === newest);
+    const draw: PaintRegion = (painter, region) =>
+      paintMarks(painter, region, added, this.style.pageColor);
+    const regions = [...boundsOfEach(removed), ...boundsOfEach(added)].map((box) =>
+      growBox(box, SPILL),
+    );
     for (const level of this.levels) {
       if (onTop && regions.length === 1) level.paintOver(regions[0]!, draw);
       else for (const region of regions) level.outdate(region);
@@ -76,7 +82,12 @@ export class TileCache<Image> {
     const page = pageBox(this.page.draft.sheetCount);
     const seen = visibleBox(camera, window);
     const around = (across: number, down: number) =>
-      commonBox(page, { left: seen.left - across, top: seen.top - down, right: seen.right + across, bottom: seen.bottom + down });
+      commonBox(page, {
+        left: seen.left - across,
+        top: seen.top - down,
+        right: seen.right + across,
+        bottom: seen.bottom + down,
+      });
     const visible = around(0, 0);
     const density = camera.scale * pixelRatio;
     const sharp = activity === 'zooming' && this.sharp ? this.sharp : this.levelFor(density);
@@ -92,8 +103,12 @@ export class TileCache<Image> {
     const plan: [TileLevel<Image>, Box][] = [];
     if (moving) plan.push([this.overview, around(Infinity, span)]);
     if (useful) plan.push([sharp, visible]);
-    if (activity === 'moving' || (activity === 'idle' && !showing)) plan.push([this.overview, far], [sharp, around(span / 2, span)]);
-    const done = this.follow(plan, moving ? BUDGETS.moving : showing ? BUDGETS.sharpening : BUDGETS.idle);
+    if (activity === 'moving' || (activity === 'idle' && !showing))
+      plan.push([this.overview, far], [sharp, around(span / 2, span)]);
+    const done = this.follow(
+      plan,
+      moving ? BUDGETS.moving : showing ? BUDGETS.sharpening : BUDGETS.idle,
+    );
 
     const covered = density === sharp.density && sharp.wantedIn(visible).length === 0;
     if (covered) this.dropOutgoing();

@@ -41,14 +41,22 @@ export class TileLevel<Image> {
     const rightEdge = Math.round(SHEET_WIDTH * this.density) / this.density;
     const slots: Slot[] = [];
     for (let row = Math.floor(region.top / span); row * span < region.bottom; row++) {
-      for (let column = Math.floor(region.left / span); column * span < Math.min(region.right, rightEdge - 1e-6); column++) {
+      for (
+        let column = Math.floor(region.left / span);
+        column * span < Math.min(region.right, rightEdge - 1e-6);
+        column++
+      ) {
         const key = row * KEYS_PER_ROW + column;
         if (this.tiles.get(key)?.outdated === null) continue;
         const [left, top] = [column * span, row * span];
-        slots.push({ key, box: { left, top, right: Math.min(left + span, rightEdge), bottom: top + span } });
+        slots.push({
+          key,
+          box: { left, top, right: Math.min(left + span, rightEdge), bottom: top + span },
+        });
       }
     }
-    const offCentre = ({ box }: Slot) => Math.abs(box.top + box.bottom - region.top - region.bottom);
+    const offCentre = ({ box }: Slot) =>
+      Math.abs(box.top + box.bottom - region.top - region.bottom);
     return slots.sort((a, b) => offCentre(a) - offCentre(b));
   }
 
@@ -73,7 +81,12 @@ export class TileLevel<Image> {
     // Out to whole pixels and one more, so that no softened edge is left behind.
     const before = (edge: number) => (Math.floor(edge * density) - 1) / density;
     const after = (edge: number) => (Math.ceil(edge * density) + 1) / density;
-    const padded = { left: before(region.left), top: before(region.top), right: after(region.right), bottom: after(region.bottom) };
+    const padded = {
+      left: before(region.left),
+      top: before(region.top),
+      right: after(region.right),
+      bottom: after(region.bottom),
+    };
     for (const tile of this.tilesIn(padded)) {
       const part = commonBox(tile.box, padded);
       tile.outdated = tile.outdated ? joinBoxes([tile.outdated, part]) : part;
@@ -96,7 +109,12 @@ export class TileLevel<Image> {
 
   private addTile({ key, box }: Slot): Tile<Image> {
     const { density, tilePixels } = this;
-    const area = { origin: { x: box.left, y: box.top }, density, width: Math.round((box.right - box.left) * density), height: tilePixels };
+    const area = {
+      origin: { x: box.left, y: box.top },
+      density,
+      width: Math.round((box.right - box.left) * density),
+      height: tilePixels,
+    };
     const tile = { key, box, bitmap: this.maker.create(area, 'opaque'), outdated: box };
     this.tiles.set(key, tile);
     return tile;

@@ -4,7 +4,11 @@ import { PageRenderer } from './pageRenderer';
 import type { Frame, PageViewProps } from './pageViewContract';
 
 /** Runs a renderer for as long as its view is mounted. */
-export function usePageRenderer<Image>({ source, paper, pageColor }: PageViewProps, maker: BitmapMaker<Image>, show: (frame: Frame<Image>) => void): void {
+export function usePageRenderer<Image>(
+  { source, paper, pageColor }: PageViewProps,
+  maker: BitmapMaker<Image>,
+  show: (frame: Frame<Image>) => void,
+): void {
   const renderer = useRef<PageRenderer<Image>>(null);
   const showFrame = useEffectEvent(show);
   const currentStyle = useEffectEvent(() => ({ paper, pageColor }));

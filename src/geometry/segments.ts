@@ -7,16 +7,26 @@ export const distanceBetween = (a: PagePoint, b: PagePoint) => Math.hypot(a.x - 
 
 export function distanceToSegment(point: PagePoint, [from, to]: Segment): number {
   const [dx, dy] = [to.x - from.x, to.y - from.y];
-  const along = clamp(((point.x - from.x) * dx + (point.y - from.y) * dy) / (dx * dx + dy * dy || 1), 0, 1);
+  const along = clamp(
+    ((point.x - from.x) * dx + (point.y - from.y) * dy) / (dx * dx + dy * dy || 1),
+    0,
+    1,
+  );
   return Math.hypot(from.x + along * dx - point.x, from.y + along * dy - point.y);
 }
 
-const sideOf = (point: PagePoint, [from, to]: Segment) => Math.sign((to.x - from.x) * (point.y - from.y) - (to.y - from.y) * (point.x - from.x));
+const sideOf = (point: PagePoint, [from, to]: Segment) =>
+  Math.sign((to.x - from.x) * (point.y - from.y) - (to.y - from.y) * (point.x - from.x));
 
 export function segmentGap(a: Segment, b: Segment): number {
   const cross = sideOf(a[0], b) * sideOf(a[1], b) < 0 && sideOf(b[0], a) * sideOf(b[1], a) < 0;
   if (cross) return 0;
-  return Math.min(distanceToSegment(a[0], b), distanceToSegment(a[1], b), distanceToSegment(b[0], a), distanceToSegment(b[1], a));
+  return Math.min(
+    distanceToSegment(a[0], b),
+    distanceToSegment(a[1], b),
+    distanceToSegment(b[0], a),
+    distanceToSegment(b[1], a),
+  );
 }
 
 /** By winding, so that a loop which overlaps its own start still holds what it circles. */
@@ -25,7 +35,8 @@ export function loopHolds(loop: readonly PagePoint[], point: PagePoint): boolean
   let from = loop[loop.length - 1]!;
   for (const to of loop) {
     const downwards = to.y > point.y;
-    if (from.y > point.y !== downwards && sideOf(point, [from, to]) === (downwards ? 1 : -1)) turns += downwards ? 1 : -1;
+    if (from.y > point.y !== downwards && sideOf(point, [from, to]) === (downwards ? 1 : -1))
+      turns += downwards ? 1 : -1;
     from = to;
   }
   return turns !== 0;

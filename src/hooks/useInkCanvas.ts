@@ -38,7 +38,10 @@ export function useInkCanvas(document: OpenDocument) {
   useEffect(() => {
     const { draft } = document;
     let { sheetCount } = draft;
-    const appState = AppState.addEventListener('change', (status) => status !== 'active' && canvas.flush());
+    const appState = AppState.addEventListener(
+      'change',
+      (status) => status !== 'active' && canvas.flush(),
+    );
     const subscriptions = [
       useHand.subscribe((hand, before) => {
         canvas.setKeyboardMode(hand.keyboard);
@@ -50,7 +53,8 @@ export function useInkCanvas(document: OpenDocument) {
       }),
       canvas.viewport.subscribe(() => {
         const state = canvas.viewport.state.get();
-        if (!state.grip && !state.held && state.stage.window.width > 0) document.saveView(placeOf(state));
+        if (!state.grip && !state.held && state.stage.window.width > 0)
+          document.saveView(placeOf(state));
       }),
     ];
     return () => {

@@ -11,7 +11,9 @@ const reachOf = (stroke: Stroke, radius: number) => radius + stroke.width / 2;
 /** Whether an eraser of this radius, drawn along `sweep`, touches the stroke. */
 export function sweepTouches(stroke: Stroke, sweep: Segment, radius: number): boolean {
   const reach = reachOf(stroke, radius);
-  return pathOf(stroke).some((point, index, path) => segmentGap([path[index - 1] ?? point, point], sweep) < reach);
+  return pathOf(stroke).some(
+    (point, index, path) => segmentGap([path[index - 1] ?? point, point], sweep) < reach,
+  );
 }
 
 function between(from: InkPoint, to: InkPoint, share: number): InkPoint {
@@ -20,7 +22,12 @@ function between(from: InkPoint, to: InkPoint, share: number): InkPoint {
 }
 
 /** Where a segment enters and leaves the swept area. That is convex, so it does each only once. */
-function crossing(from: InkPoint, to: InkPoint, sweep: Segment, reach: number): [InkPoint, InkPoint] {
+function crossing(
+  from: InkPoint,
+  to: InkPoint,
+  sweep: Segment,
+  reach: number,
+): [InkPoint, InkPoint] {
   const gapAt = (share: number) => distanceToSegment(between(from, to, share), sweep);
   let [low, high] = [0, 1];
   for (let step = 0; step < SEARCH_STEPS; step++) {
@@ -54,5 +61,7 @@ export function piecesLeft(stroke: Stroke, sweep: Segment, radius: number): InkP
     }
     pieces[pieces.length - 1]!.push(to);
   }
-  return pieces.filter((piece) => piece.some((point) => distanceBetween(point, piece[0]!) >= SHORTEST_PIECE));
+  return pieces.filter((piece) =>
+    piece.some((point) => distanceBetween(point, piece[0]!) >= SHORTEST_PIECE),
+  );
 }

@@ -14,7 +14,8 @@ import { frameOverlay, selectionFrame, startMove } from './tools/selection';
 import type { Overlay, ToolContext, ToolRun } from './tools/toolRun';
 import { Typing } from './typing';
 
-export type Tool = { name: 'ink'; style: InkStyle } | { name: 'eraser'; mode: EraserMode } | { name: 'lasso' };
+export type Tool =
+  { name: 'ink'; style: InkStyle } | { name: 'eraser'; mode: EraserMode } | { name: 'lasso' };
 
 export interface EditorStatus {
   canUndo: boolean;
@@ -27,7 +28,12 @@ export interface EditorStatus {
 /** The notebook's editing rules, with no screen: tools, typing, selection and undo. */
 export class Editor {
   readonly page: ShownPage;
-  readonly status = createStore<EditorStatus>(() => ({ canUndo: false, canRedo: false, selection: null, typing: null }));
+  readonly status = createStore<EditorStatus>(() => ({
+    canUndo: false,
+    canRedo: false,
+    selection: null,
+    typing: null,
+  }));
   private readonly done: Edit[] = [];
   private undone: Edit[] = [];
   private run: ToolRun | null = null;
@@ -100,7 +106,9 @@ export class Editor {
   typeAt(point: PagePoint): void {
     const current = this.status.getState().typing?.block;
     this.typing?.save();
-    const tapped = this.draft.marksIn(growBox({ left: point.x, top: point.y, right: point.x, bottom: point.y }, 0.01)).blocks.at(-1);
+    const tapped = this.draft
+      .marksIn(growBox({ left: point.x, top: point.y, right: point.x, bottom: point.y }, 0.01))
+      .blocks.at(-1);
     if (tapped && tapped.id === current?.id) return;
     this.deselect();
     if (!boxHolds(pageBox(this.draft.sheetCount), point)) return;
@@ -143,7 +151,9 @@ export class Editor {
     if (tool.name === 'ink') return startPen(context, tool.style, ruler);
     if (tool.name === 'eraser') return startEraser(context, tool.mode);
     const { selection } = this.status.getState();
-    return selection && boxHolds(selectionFrame(selection), context.start) ? startMove(context, selection) : startLasso(context);
+    return selection && boxHolds(selectionFrame(selection), context.start)
+      ? startMove(context, selection)
+      : startLasso(context);
   }
 
   private keepPreview(): void {
@@ -171,6 +181,10 @@ export class Editor {
   }
 
   private publish(change: Partial<EditorStatus>): void {
-    this.status.setState({ canUndo: this.done.length > 0, canRedo: this.undone.length > 0, ...change });
+    this.status.setState({
+      canUndo: this.done.length > 0,
+      canRedo: this.undone.length > 0,
+      ...change,
+    });
   }
 }

@@ -15,7 +15,10 @@ class NetChange<Mark extends Stroke | TextBlock> {
   }
 
   over(marks: readonly Mark[], isInRegion: (mark: Mark) => boolean): Mark[] {
-    return [...marks.filter((mark) => !this.removed.has(mark.id)), ...[...this.added.values()].filter(isInRegion)];
+    return [
+      ...marks.filter((mark) => !this.removed.has(mark.id)),
+      ...[...this.added.values()].filter(isInRegion),
+    ];
   }
 }
 
@@ -30,7 +33,9 @@ export class ShownPage {
   marksIn(region: Box): Marks {
     const { strokes, blocks } = this.draft.marksIn(region);
     return {
-      strokes: this.strokes.over(strokes, (stroke) => boxesOverlap(stroke.bounds, region)).sort(byOrder),
+      strokes: this.strokes
+        .over(strokes, (stroke) => boxesOverlap(stroke.bounds, region))
+        .sort(byOrder),
       blocks: this.blocks.over(blocks, (block) => boxesOverlap(blockBounds(block), region)),
     };
   }
@@ -43,7 +48,10 @@ export class ShownPage {
 
   /** Hands over all that was previewed, as one edit that the caller must apply to the draft. */
   takePreview(): Edit {
-    const side = (name: 'removed' | 'added') => ({ strokes: [...this.strokes[name].values()], blocks: [...this.blocks[name].values()] });
+    const side = (name: 'removed' | 'added') => ({
+      strokes: [...this.strokes[name].values()],
+      blocks: [...this.blocks[name].values()],
+    });
     const edit = { removed: side('removed'), added: side('added') };
     this.strokes = new NetChange();
     this.blocks = new NetChange();

@@ -14,7 +14,14 @@ export const hasWords = (block: TextBlock) => block.text.trim() !== '';
 /** An empty block on the tapped row, reaching to the right margin. */
 export function blockAt({ x, y }: PagePoint, id: string): TextBlock {
   const left = Math.round(clamp(x, MARGIN, SHEET_WIDTH - MARGIN - NARROWEST_NEW));
-  return { id, x: left, y: Math.floor(y / ROW_HEIGHT) * ROW_HEIGHT, width: SHEET_WIDTH - MARGIN - left, text: '', fontSize: PAGE_FONT_SIZE };
+  return {
+    id,
+    x: left,
+    y: Math.floor(y / ROW_HEIGHT) * ROW_HEIGHT,
+    width: SHEET_WIDTH - MARGIN - left,
+    text: '',
+    fontSize: PAGE_FONT_SIZE,
+  };
 }
 
 /** Moved by whole rows, and narrowed rather than pushed off the sheet. */
@@ -25,12 +32,17 @@ export function movedBlock(block: TextBlock, by: PagePoint): TextBlock {
 }
 
 export function widenedBlock(block: TextBlock, by: PagePoint): TextBlock {
-  return { ...block, width: Math.round(clamp(block.width + by.x, NARROWEST, SHEET_WIDTH - block.x)) };
+  return {
+    ...block,
+    width: Math.round(clamp(block.width + by.x, NARROWEST, SHEET_WIDTH - block.x)),
+  };
 }
 
 /** The row and place of the caret after `offset` characters. */
 export function caretBox(block: TextBlock, offset: number): Box {
-  const lines = layOutText(offset >= block.text.length ? block : { ...block, text: block.text.slice(0, offset) });
+  const lines = layOutText(
+    offset >= block.text.length ? block : { ...block, text: block.text.slice(0, offset) },
+  );
   const run = lines[lines.length - 1]!.at(-1);
   const x = block.x + (run ? run.x + run.width : 0);
   const bottom = block.y + lines.length * ROW_HEIGHT;
@@ -39,7 +51,10 @@ export function caretBox(block: TextBlock, offset: number): Box {
 
 /** The caret for a tap: after the tapped word, or at the end of the tapped row. */
 export function caretOffsetAt(block: TextBlock, point: PagePoint): number {
-  const stops = [...Array.from(block.text.matchAll(/\s/g), (space) => space.index), block.text.length];
+  const stops = [
+    ...Array.from(block.text.matchAll(/\s/g), (space) => space.index),
+    block.text.length,
+  ];
   let [low, high] = [0, stops.length - 1];
   while (low < high) {
     const middle = Math.floor((low + high) / 2);

@@ -14,15 +14,23 @@ export const NIB_COLORS: Record<Nib, readonly InkColor[]> = {
 };
 
 const NIB_WIDTHS = {
-  pen: { fine: 1, medium: 1.75, broad: 3 },
+  pen: { fine: 1, medium: 1.5, broad: 3 },
   marker: { fine: 8, medium: 14, broad: 20 },
 };
 
-const nibChoice = (color: InkColor) => z.catch(z.object({ color: z.enum(INK_COLORS), size: z.enum(NIB_SIZES) }), { color, size: 'medium' });
+const nibChoice = (color: InkColor) =>
+  z.catch(z.object({ color: z.enum(INK_COLORS), size: z.enum(NIB_SIZES) }), {
+    color,
+    size: 'medium',
+  });
 
 export const useToolChoices = persistedStore(
   'tools',
-  z.object({ pen: nibChoice('default'), marker: nibChoice('yellow'), eraser: z.catch(z.enum(ERASER_MODES), 'stroke') }),
+  z.object({
+    pen: nibChoice('default'),
+    marker: nibChoice('yellow'),
+    eraser: z.catch(z.enum(ERASER_MODES), 'stroke'),
+  }),
 );
 
 const PEN_IN_HAND = { tool: 'pen' as (typeof TOOL_NAMES)[number], ruler: false, keyboard: false };

@@ -19,12 +19,19 @@ interface BlockFieldProps {
 }
 
 /** The platform's text field, lying exactly where the page will paint the block. */
-export function BlockField({ canvas: { editor, viewport }, typing: { block, firstCaret }, pageColor }: BlockFieldProps) {
+export function BlockField({
+  canvas: { editor, viewport },
+  typing: { block, firstCaret },
+  pageColor,
+}: BlockFieldProps) {
   const { t } = useTranslation();
   const placement = usePagePlacement(viewport, block.x, block.y);
   const caret = useRef(firstCaret);
   // Controlled only until it takes hold, since a controlled selection breaks input methods.
-  const [selection, setSelection] = useState<{ start: number; end: number } | undefined>({ start: firstCaret, end: firstCaret });
+  const [selection, setSelection] = useState<{ start: number; end: number } | undefined>({
+    start: firstCaret,
+    end: firstCaret,
+  });
   // A system font may wrap other scripts onto more rows than the layout estimates.
   const [contentHeight, setContentHeight] = useState(0);
   const windowHeight = useViewportValue(viewport, (state) => state.stage.window.height, 0);
@@ -65,18 +72,46 @@ export function BlockField({ canvas: { editor, viewport }, typing: { block, firs
           if (start === end) showCaret();
         }}
         onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
-        style={[styles.field, AS_THE_PAGE_LAYS_IT_OUT, { width: block.width, height, fontSize: block.fontSize, color: look.ink.default }]}
+        style={[
+          styles.field,
+          AS_THE_PAGE_LAYS_IT_OUT,
+          { width: block.width, height, fontSize: block.fontSize, color: look.ink.default },
+        ]}
       />
     </Animated.View>
   );
 }
 
 const AS_THE_PAGE_LAYS_IT_OUT = Platform.select({
-  web: { fontKerning: 'none', fontVariantLigatures: 'none', textRendering: 'geometricPrecision', overflow: 'hidden', touchAction: 'none', userSelect: 'text', outlineStyle: 'none' } as unknown as TextStyle,
+  web: {
+    fontKerning: 'none',
+    fontVariantLigatures: 'none',
+    textRendering: 'geometricPrecision',
+    overflow: 'hidden',
+    touchAction: 'none',
+    userSelect: 'text',
+    outlineStyle: 'none',
+  } as unknown as TextStyle,
   default: { fontVariant: ['no-common-ligatures'] },
 } satisfies Record<string, TextStyle>);
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', left: 0, top: 0, transformOrigin: '0px 0px', outlineWidth: 1, outlineStyle: 'dashed', outlineOffset: 3 },
-  field: { padding: 0, paddingTop: 0, fontFamily: PAGE_FONT, lineHeight: ROW_HEIGHT, textAlign: 'left', textAlignVertical: 'top', includeFontPadding: false },
+  frame: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    transformOrigin: '0px 0px',
+    outlineWidth: 1,
+    outlineStyle: 'dashed',
+    outlineOffset: 3,
+  },
+  field: {
+    padding: 0,
+    paddingTop: 0,
+    fontFamily: PAGE_FONT,
+    lineHeight: ROW_HEIGHT,
+    textAlign: 'left',
+    textAlignVertical: 'top',
+    includeFontPadding: false,
+  },
 });

@@ -16,19 +16,32 @@ interface BlockHandleProps {
 }
 
 /** Dragged to move or resize the block that is being typed. */
-export function BlockHandle({ canvas: { editor, viewport }, icon, label, testID, reshape }: BlockHandleProps) {
+export function BlockHandle({
+  canvas: { editor, viewport },
+  icon,
+  label,
+  testID,
+  reshape,
+}: BlockHandleProps) {
   const [drag] = useState(() => {
     const grabbed: { block?: TextBlock; x: number; y: number } = { x: 0, y: 0 };
     return Gesture.Pan()
       .runOnJS(true)
       .minDistance(0)
       .onBegin(({ absoluteX, absoluteY }) => {
-        Object.assign(grabbed, { block: editor.status.getState().typing?.block, x: absoluteX, y: absoluteY });
+        Object.assign(grabbed, {
+          block: editor.status.getState().typing?.block,
+          x: absoluteX,
+          y: absoluteY,
+        });
       })
       .onUpdate(({ absoluteX, absoluteY }) => {
         if (!grabbed.block) return;
         const { scale } = viewport.state.get().camera;
-        const { x, y, width } = reshape(grabbed.block, { x: (absoluteX - grabbed.x) / scale, y: (absoluteY - grabbed.y) / scale });
+        const { x, y, width } = reshape(grabbed.block, {
+          x: (absoluteX - grabbed.x) / scale,
+          y: (absoluteY - grabbed.y) / scale,
+        });
         editor.changeBlock({ x, y, width });
       });
   });
@@ -42,5 +55,10 @@ export function BlockHandle({ canvas: { editor, viewport }, icon, label, testID,
 }
 
 const styles = StyleSheet.create({
-  handle: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -15,7 +15,12 @@ import { changeDocument } from '@/store/library';
 import { HistoryButtons } from './HistoryButtons';
 import { SheetPosition } from './SheetPosition';
 
-const ICONS = { structure: 'git-network-outline', settings: 'options-outline', share: 'share-outline', export: 'download-outline' } as const;
+const ICONS = {
+  structure: 'git-network-outline',
+  settings: 'options-outline',
+  share: 'share-outline',
+  export: 'download-outline',
+} as const;
 type Action = keyof typeof ICONS;
 /** On a narrow window these move into a menu. */
 const LESSER_ACTIONS: Action[] = ['structure', 'settings', 'share'];
@@ -29,7 +34,14 @@ interface DocumentBarProps {
   actions: Record<Exclude<Action, 'settings'>, () => void>;
 }
 
-export function DocumentBar({ info, canvas, roomy, structureShown, onBack, actions }: DocumentBarProps) {
+export function DocumentBar({
+  info,
+  canvas,
+  roomy,
+  structureShown,
+  onBack,
+  actions,
+}: DocumentBarProps) {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'rename' | 'settings' | 'more' | null>(null);
   const close = () => setSheet(null);
@@ -44,23 +56,56 @@ export function DocumentBar({ info, canvas, roomy, structureShown, onBack, actio
   });
   return (
     <View style={styles.bar}>
-      <IconButton icon="chevron-back" testID="editor-back" label={t('common.back')} onPress={onBack} />
-      <Tappable testID="editor-title" aria-label={t('editor.rename', { title: info.title })} style={styles.title} onPress={() => setSheet('rename')}>
+      <IconButton
+        icon="chevron-back"
+        testID="editor-back"
+        label={t('common.back')}
+        onPress={onBack}
+      />
+      <Tappable
+        testID="editor-title"
+        aria-label={t('editor.rename', { title: info.title })}
+        style={styles.title}
+        onPress={() => setSheet('rename')}
+      >
         <Label variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.6}>
           {info.title}
         </Label>
       </Tappable>
       {roomy && <HistoryButtons editor={canvas.editor} />}
       {roomy && <SheetPosition viewport={canvas.viewport} />}
-      <ZoomControl viewport={canvas.viewport} testID="editor-zoom" wholeLabel={t('editor.wholeSheet')} focus={() => canvas.writingSpot()} />
-      {roomy && LESSER_ACTIONS.map((action) => <IconButton key={action} {...controlFor(action)} highlighted={action === 'structure' && structureShown} />)}
+      <ZoomControl
+        viewport={canvas.viewport}
+        testID="editor-zoom"
+        wholeLabel={t('editor.wholeSheet')}
+        focus={() => canvas.writingSpot()}
+      />
+      {roomy &&
+        LESSER_ACTIONS.map((action) => (
+          <IconButton
+            key={action}
+            {...controlFor(action)}
+            highlighted={action === 'structure' && structureShown}
+          />
+        ))}
       <IconButton {...controlFor('export')} />
-      {!roomy && <IconButton icon="ellipsis-horizontal" testID="editor-more" label={t('editor.more')} onPress={() => setSheet('more')} />}
+      {!roomy && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          testID="editor-more"
+          label={t('editor.more')}
+          onPress={() => setSheet('more')}
+        />
+      )}
 
       {sheet === 'rename' && <RenameSheet document={info} onClose={close} />}
       {(sheet === 'settings' || sheet === 'more') && (
         // One sheet serves both, as iOS cannot present a modal while it dismisses another.
-        <Sheet title={sheet === 'more' ? info.title : t('editor.actions.settings')} popoverTop={60} onClose={close}>
+        <Sheet
+          title={sheet === 'more' ? info.title : t('editor.actions.settings')}
+          popoverTop={60}
+          onClose={close}
+        >
           {sheet === 'more' ? (
             <View>
               {LESSER_ACTIONS.map((action) => (
@@ -68,7 +113,11 @@ export function DocumentBar({ info, canvas, roomy, structureShown, onBack, actio
               ))}
             </View>
           ) : (
-            <PageStyleFields testID="document" value={info} onChange={(change) => void changeDocument(info.id, change)} />
+            <PageStyleFields
+              testID="document"
+              value={info}
+              onChange={(change) => void changeDocument(info.id, change)}
+            />
           )}
         </Sheet>
       )}
@@ -77,6 +126,12 @@ export function DocumentBar({ info, canvas, roomy, structureShown, onBack, actio
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: 6, paddingVertical: 4 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 6,
+    paddingVertical: 4,
+  },
   title: { flex: 1, justifyContent: 'center' },
 });

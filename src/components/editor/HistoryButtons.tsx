@@ -17,8 +17,20 @@ export function HistoryButtons({ editor }: HistoryButtonsProps) {
   useShortcuts({ 'mod+z': undo, 'mod+shift+z': redo, 'mod+y': redo });
   return (
     <>
-      <IconButton icon="arrow-undo-outline" testID="editor-undo" label={t('editor.undo')} disabled={!canUndo} onPress={undo} />
-      <IconButton icon="arrow-redo-outline" testID="editor-redo" label={t('editor.redo')} disabled={!canRedo} onPress={redo} />
+      <IconButton
+        icon="arrow-undo-outline"
+        testID="editor-undo"
+        label={t('editor.undo')}
+        disabled={!canUndo}
+        onPress={undo}
+      />
+      <IconButton
+        icon="arrow-redo-outline"
+        testID="editor-redo"
+        label={t('editor.redo')}
+        disabled={!canRedo}
+        onPress={redo}
+      />
     </>
   );
 }

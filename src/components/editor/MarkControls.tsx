@@ -25,16 +25,38 @@ export function MarkControls({ canvas }: MarkControlsProps) {
   if (block) {
     return (
       <PinnedControls viewport={viewport} beside={blockBounds(block)} count={3}>
-        <IconButton icon="trash-outline" testID="text-delete" label={t('editor.deleteText')} onPress={() => editor.deleteBlock()} />
-        <BlockHandle canvas={canvas} icon="move" testID="text-move" label={t('editor.moveText')} reshape={movedBlock} />
-        <BlockHandle canvas={canvas} icon="code" testID="text-resize" label={t('editor.resizeText')} reshape={widenedBlock} />
+        <IconButton
+          icon="trash-outline"
+          testID="text-delete"
+          label={t('editor.deleteText')}
+          onPress={() => editor.deleteBlock()}
+        />
+        <BlockHandle
+          canvas={canvas}
+          icon="move"
+          testID="text-move"
+          label={t('editor.moveText')}
+          reshape={movedBlock}
+        />
+        <BlockHandle
+          canvas={canvas}
+          icon="code"
+          testID="text-resize"
+          label={t('editor.resizeText')}
+          reshape={widenedBlock}
+        />
       </PinnedControls>
     );
   }
   return (
     selection && (
       <PinnedControls viewport={viewport} beside={selectionFrame(selection)} count={1}>
-        <IconButton icon="trash-outline" testID="selection-delete" label={t('editor.deleteSelection')} onPress={deleteSelection} />
+        <IconButton
+          icon="trash-outline"
+          testID="selection-delete"
+          label={t('editor.deleteSelection')}
+          onPress={deleteSelection}
+        />
       </PinnedControls>
     )
   );

@@ -19,7 +19,12 @@ interface PinnedControlsProps {
 }
 
 /** A pill of round controls that follows a region of the page, and never leaves the window. */
-export function PinnedControls({ viewport: { state }, beside, count, children }: PinnedControlsProps) {
+export function PinnedControls({
+  viewport: { state },
+  beside,
+  count,
+  children,
+}: PinnedControlsProps) {
   const palette = usePalette();
   const { top, right, bottom } = beside;
   const placement = useAnimatedStyle(() => {
@@ -36,9 +41,20 @@ export function PinnedControls({ viewport: { state }, beside, count, children }:
       ],
     };
   });
-  return <Animated.View style={[styles.pill, { backgroundColor: palette.card }, placement]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[styles.pill, { backgroundColor: palette.card }, placement]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 const styles = StyleSheet.create({
-  pill: { position: 'absolute', left: 0, top: 0, flexDirection: 'row', borderRadius: TOUCH_TARGET / 2, boxShadow: RAISED_SHADOW },
+  pill: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    flexDirection: 'row',
+    borderRadius: TOUCH_TARGET / 2,
+    boxShadow: RAISED_SHADOW,
+  },
 });

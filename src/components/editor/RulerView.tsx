@@ -2,7 +2,11 @@ import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { RULER_BREADTH, type RulerPose } from '@/canvas/rulerPose';
 import { Icon } from '@/components/common/Icon';
@@ -35,8 +39,15 @@ export function RulerView({ viewport, pose }: RulerViewProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { state } = viewport;
-  const length = useViewportValue(viewport, ({ stage }) => Math.min(LONGEST, Math.round(stage.window.width) - 48), LONGEST);
-  useLayoutEffect(() => pose.set({ ...middleOf(state.get().stage.window), angle: 0, length }), [pose, state, length]);
+  const length = useViewportValue(
+    viewport,
+    ({ stage }) => Math.min(LONGEST, Math.round(stage.window.width) - 48),
+    LONGEST,
+  );
+  useLayoutEffect(
+    () => pose.set({ ...middleOf(state.get().stage.window), angle: 0, length }),
+    [pose, state, length],
+  );
   const grabbed = useSharedValue({ screenX: 0, screenY: 0, angle: 0, length: 0 });
 
   const [gestures] = useState(() => {
@@ -54,39 +65,69 @@ export function RulerView({ viewport, pose }: RulerViewProps) {
       const detent = (Math.round(angle / (Math.PI / 4)) * Math.PI) / 4;
       place({ angle: Math.abs(angle - detent) < DETENT ? detent : angle });
     };
-    const slide = Gesture.Pan().minDistance(2).averageTouches(true).onBegin(grab).onChange(({ changeX, changeY }) => {
-      'worklet';
-      const { width, height } = state.get().stage.window;
-      place({ screenX: clamp(pose.get().screenX + changeX, 0, width), screenY: clamp(pose.get().screenY + changeY, 0, height) });
-    });
+    const slide = Gesture.Pan()
+      .minDistance(2)
+      .averageTouches(true)
+      .onBegin(grab)
+      .onChange(({ changeX, changeY }) => {
+        'worklet';
+        const { width, height } = state.get().stage.window;
+        place({
+          screenX: clamp(pose.get().screenX + changeX, 0, width),
+          screenY: clamp(pose.get().screenY + changeY, 0, height),
+        });
+      });
     const twist = Gesture.Rotation().onUpdate(({ rotation }) => {
       'worklet';
       turnTo(grabbed.get().angle + rotation);
     });
-    const knob = Gesture.Pan().minDistance(0).onBegin(grab).onUpdate(({ translationX, translationY }) => {
-      'worklet';
-      const { angle, length: span } = grabbed.get();
-      const arm = (span - RULER_BREADTH) / 2;
-      turnTo(Math.atan2(arm * Math.sin(angle) + translationY, arm * Math.cos(angle) + translationX));
-    });
+    const knob = Gesture.Pan()
+      .minDistance(0)
+      .onBegin(grab)
+      .onUpdate(({ translationX, translationY }) => {
+        'worklet';
+        const { angle, length: span } = grabbed.get();
+        const arm = (span - RULER_BREADTH) / 2;
+        turnTo(
+          Math.atan2(arm * Math.sin(angle) + translationY, arm * Math.cos(angle) + translationX),
+        );
+      });
     return { body: Gesture.Simultaneous(slide, twist), knob };
   });
   const placement = useAnimatedStyle(() => {
     const { screenX, screenY, angle } = pose.get();
-    return { transform: [{ translateX: screenX - length / 2 }, { translateY: screenY - RULER_BREADTH / 2 }, { rotate: `${angle}rad` }] };
+    return {
+      transform: [
+        { translateX: screenX - length / 2 },
+        { translateY: screenY - RULER_BREADTH / 2 },
+        { rotate: `${angle}rad` },
+      ],
+    };
   });
 
   return (
     <Animated.View style={[styles.ruler, { width: length }, placement]}>
       <GestureDetector gesture={gestures.body}>
-        <View testID="ruler" role="img" aria-label={t('editor.moveRuler')} collapsable={false} style={[styles.body, { backgroundColor: palette.card, borderColor: palette.strongLine }]}>
+        <View
+          testID="ruler"
+          role="img"
+          aria-label={t('editor.moveRuler')}
+          collapsable={false}
+          style={[styles.body, { backgroundColor: palette.card, borderColor: palette.strongLine }]}
+        >
           <Svg width={length} height={RULER_BREADTH} style={styles.ticks}>
             <Path d={ticksAlong(length)} stroke={palette.quietText} />
           </Svg>
         </View>
       </GestureDetector>
       <GestureDetector gesture={gestures.knob}>
-        <View testID="ruler-knob" role="img" aria-label={t('editor.turnRuler')} collapsable={false} style={[styles.knob, { backgroundColor: palette.accent }]}>
+        <View
+          testID="ruler-knob"
+          role="img"
+          aria-label={t('editor.turnRuler')}
+          collapsable={false}
+          style={[styles.knob, { backgroundColor: palette.accent }]}
+        >
           <Icon name="sync" color="onAccent" />
         </View>
       </GestureDetector>
@@ -100,5 +141,14 @@ const styles = StyleSheet.create({
   ruler: { position: 'absolute', left: 0, top: 0, height: RULER_BREADTH },
   body: { flex: 1, borderWidth: 1, borderRadius: 4, opacity: 0.82, overflow: 'hidden' },
   ticks: { margin: -1, pointerEvents: 'none' },
-  knob: { position: 'absolute', top: KNOB_INSET, right: KNOB_INSET, width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, alignItems: 'center', justifyContent: 'center' },
+  knob: {
+    position: 'absolute',
+    top: KNOB_INSET,
+    right: KNOB_INSET,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

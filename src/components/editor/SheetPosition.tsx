@@ -24,7 +24,8 @@ function SheetChooser({ count, onChoose, onClose }: SheetChooserProps) {
   const [refused, setRefused] = useState(false);
   const go = () => {
     const sheetNumber = Number(typed.normalize('NFKC'));
-    if (Number.isInteger(sheetNumber) && sheetNumber >= 1 && sheetNumber <= count) onChoose(sheetNumber);
+    if (Number.isInteger(sheetNumber) && sheetNumber >= 1 && sheetNumber <= count)
+      onChoose(sheetNumber);
     else setRefused(true);
   };
   return (
@@ -54,11 +55,20 @@ interface SheetPositionProps {
 export function SheetPosition({ viewport }: SheetPositionProps) {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
-  const sheet = useViewportValue(viewport, ({ stage, camera }) => sheetInView(stage, camera) + 1, 1);
+  const sheet = useViewportValue(
+    viewport,
+    ({ stage, camera }) => sheetInView(stage, camera) + 1,
+    1,
+  );
   const count = useViewportValue(viewport, ({ stage }) => stage.content.height / SHEET_HEIGHT, 1);
   return (
     <>
-      <Tappable testID="editor-position" accessibilityHint={t('editor.goToSheet')} style={styles.position} onPress={() => setChoosing(true)}>
+      <Tappable
+        testID="editor-position"
+        accessibilityHint={t('editor.goToSheet')}
+        style={styles.position}
+        onPress={() => setChoosing(true)}
+      >
         <Label variant="small" color="quietText" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {t('editor.position', { sheet, count })}
         </Label>

@@ -28,7 +28,14 @@ export function SidePanel({ title, roomy, onClose, children }: SidePanelProps) {
     );
   }
   return (
-    <View role="complementary" aria-label={title} style={[styles.panel, { width: Math.round(clamp(width * 0.35, 320, 400)), borderColor: palette.line }]}>
+    <View
+      role="complementary"
+      aria-label={title}
+      style={[
+        styles.panel,
+        { width: Math.round(clamp(width * 0.35, 320, 400)), borderColor: palette.line },
+      ]}
+    >
       <View style={styles.heading}>
         <Label variant="strong" role="heading">
           {title}
@@ -42,6 +49,12 @@ export function SidePanel({ title, roomy, onClose, children }: SidePanelProps) {
 
 const styles = StyleSheet.create({
   panel: { borderLeftWidth: 1 },
-  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingLeft: SPACING, paddingRight: 6 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: SPACING,
+    paddingRight: 6,
+  },
   edgeToEdge: { marginHorizontal: -SPACING, marginBottom: -SPACING },
 });

@@ -19,8 +19,13 @@ function NibOptions({ nib, pageColor }: ToolOptionsProps & { nib: Nib }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const choice = useToolChoices((choices) => choices[nib]);
-  const choose = (change: Partial<typeof choice>) => useToolChoices.setState({ [nib]: { ...choice, ...change } });
-  const radio = (chosen: boolean) => ({ role: 'radio' as const, 'aria-checked': chosen, highlighted: chosen });
+  const choose = (change: Partial<typeof choice>) =>
+    useToolChoices.setState({ [nib]: { ...choice, ...change } });
+  const radio = (chosen: boolean) => ({
+    role: 'radio' as const,
+    'aria-checked': chosen,
+    highlighted: chosen,
+  });
   return (
     <View style={styles.groups}>
       <View role="radiogroup" aria-label={t('editor.color')} style={styles.row}>
@@ -46,7 +51,14 @@ function NibOptions({ nib, pageColor }: ToolOptionsProps & { nib: Nib }) {
             {...radio(size === choice.size)}
             testID={`width-${size}`}
             label={t(`editor.sizes.${size}`)}
-            icon={<View style={[styles.sample, { height: SAMPLE_HEIGHTS[size], backgroundColor: palette.text }]} />}
+            icon={
+              <View
+                style={[
+                  styles.sample,
+                  { height: SAMPLE_HEIGHTS[size], backgroundColor: palette.text },
+                ]}
+              />
+            }
             onPress={() => choose({ size })}
           />
         ))}
@@ -71,7 +83,13 @@ export function ToolOptions({ pageColor }: ToolOptionsProps) {
   return (
     <View role="radiogroup" aria-label={t('editor.tools.eraser')} style={styles.groups}>
       {ERASER_MODES.map((mode) => (
-        <Chip key={mode} testID={`eraser-${mode}`} label={t(`editor.eraserModes.${mode}`)} chosen={mode === eraser} onPress={() => useToolChoices.setState({ eraser: mode })} />
+        <Chip
+          key={mode}
+          testID={`eraser-${mode}`}
+          label={t(`editor.eraserModes.${mode}`)}
+          chosen={mode === eraser}
+          onPress={() => useToolChoices.setState({ eraser: mode })}
+        />
       ))}
     </View>
   );

@@ -19,7 +19,16 @@ interface ToolSwitchProps {
 }
 
 function ToolSwitch({ icon, on, onChange, ...button }: ToolSwitchProps) {
-  return <IconButton {...button} role="switch" aria-checked={on} highlighted={on} icon={<ToolIcon name={icon} active={on} />} onPress={() => onChange(!on)} />;
+  return (
+    <IconButton
+      {...button}
+      role="switch"
+      aria-checked={on}
+      highlighted={on}
+      icon={<ToolIcon name={icon} active={on} />}
+      onPress={() => onChange(!on)}
+    />
+  );
 }
 
 interface ToolTrayProps {
@@ -47,15 +56,35 @@ export function ToolTray({ pageColor, roomy }: ToolTrayProps) {
               highlighted={inHand}
               label={t(`editor.tools.${tool}`)}
               icon={<ToolIcon name={tool} active={inHand} />}
-              onPress={() => (inHand ? setOptionsOpen(!roomy) : useHand.setState({ tool, keyboard: false }))}
+              onPress={() =>
+                inHand ? setOptionsOpen(!roomy) : useHand.setState({ tool, keyboard: false })
+              }
             />
           );
         })}
       </View>
-      <ToolSwitch icon="ruler" testID="tool-ruler" label={t('editor.ruler')} on={hand.ruler} onChange={(ruler) => useHand.setState({ ruler })} />
-      <ToolSwitch icon="keyboard" testID="editor-keyboard" label={t('editor.keyboard')} on={hand.keyboard} onChange={(keyboard) => useHand.setState({ keyboard })} />
+      <ToolSwitch
+        icon="ruler"
+        testID="tool-ruler"
+        label={t('editor.ruler')}
+        on={hand.ruler}
+        onChange={(ruler) => useHand.setState({ ruler })}
+      />
+      <ToolSwitch
+        icon="keyboard"
+        testID="editor-keyboard"
+        label={t('editor.keyboard')}
+        on={hand.keyboard}
+        onChange={(keyboard) => useHand.setState({ keyboard })}
+      />
       <View style={styles.options}>{roomy && <ToolOptions pageColor={pageColor} />}</View>
-      <ToolSwitch icon="finger" testID="editor-finger" label={t('editor.fingerDraw')} on={fingerDraw} onChange={chooseFingerDraw} />
+      <ToolSwitch
+        icon="finger"
+        testID="editor-finger"
+        label={t('editor.fingerDraw')}
+        on={fingerDraw}
+        onChange={chooseFingerDraw}
+      />
       {optionsOpen && (
         <Sheet title={t(`editor.tools.${hand.tool}`)} onClose={() => setOptionsOpen(false)}>
           <ToolOptions pageColor={pageColor} />

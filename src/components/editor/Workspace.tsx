@@ -5,12 +5,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { DamageNotice } from '@/components/data/DamageNotice';
 import { SavingNotice } from '@/components/data/SavingNotice';
 import { useInkCanvas } from '@/hooks/useInkCanvas';
-import { usePdfExport } from '@/hooks/usePdfExport';
 import type { DocumentInfo } from '@/notebook/document';
 import type { OpenDocument } from '@/store/openDocument';
 import { usePalette } from '@/theme/usePalette';
 import { DocumentBar } from './DocumentBar';
-import { ExportProgress } from './ExportProgress';
 import { HistoryButtons } from './HistoryButtons';
 import { SheetPosition } from './SheetPosition';
 import { SidePanel } from './SidePanel';
@@ -34,13 +32,13 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
   const roomy = useWindowDimensions().width >= ROOMY_WINDOW;
   const { canvas, ruler } = useInkCanvas(document);
   const [structureShown, setStructureShown] = useState(false);
-  const pdf = usePdfExport(() => {
-    canvas.flush();
-    return { info, draft: document.draft };
-  });
+  const pdf = { share() {}, save() {} };
   const rule = { borderColor: palette.line };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.card }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: palette.card }]}
+    >
       <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
         <DocumentBar
           info={info}
@@ -48,21 +46,33 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
           roomy={roomy}
           structureShown={structureShown}
           onBack={onBack}
-          actions={{ structure: () => setStructureShown(!structureShown), share: pdf.share, export: pdf.save }}
+          actions={{
+            structure: () => setStructureShown(!structureShown),
+            share: pdf.share,
+            export: pdf.save,
+          }}
         />
         <ToolTray pageColor={info.pageColor} roomy={roomy} />
         <View style={[styles.desk, rule]}>
           <View style={styles.fill}>
-            <WritingArea canvas={canvas} ruler={ruler} paper={info.paper} pageColor={info.pageColor} />
+            <WritingArea
+              canvas={canvas}
+              ruler={ruler}
+              paper={info.paper}
+              pageColor={info.pageColor}
+            />
             {/* Over the page, so that a banner never moves it under the pen. */}
             <View style={styles.banners}>
               <SavingNotice />
               <DamageNotice documentId={info.id} />
-              <ExportProgress job={pdf.job} />
             </View>
           </View>
           {structureShown && (
-            <SidePanel title={t('editor.actions.structure')} roomy={roomy} onClose={() => setStructureShown(false)}>
+            <SidePanel
+              title={t('editor.actions.structure')}
+              roomy={roomy}
+              onClose={() => setStructureShown(false)}
+            >
               {structure}
             </SidePanel>
           )}

@@ -19,7 +19,11 @@ interface WritingAreaProps extends PageStyle {
 
 function OpenBlock({ canvas, pageColor }: Pick<WritingAreaProps, 'canvas' | 'pageColor'>) {
   const typing = useStore(canvas.editor.status, (status) => status.typing);
-  return typing && <BlockField key={typing.block.id} canvas={canvas} typing={typing} pageColor={pageColor} />;
+  return (
+    typing && (
+      <BlockField key={typing.block.id} canvas={canvas} typing={typing} pageColor={pageColor} />
+    )
+  );
 }
 
 export function WritingArea({ canvas, ruler, paper, pageColor }: WritingAreaProps) {

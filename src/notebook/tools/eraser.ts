@@ -18,9 +18,19 @@ export function startEraser({ page, start, screenUnit }: ToolContext, mode: Eras
   const extend = (point: PagePoint) => {
     const sweep: Segment = [at, point];
     at = point;
-    const touched = page.marksIn(growBox(boxAround(sweep), radius)).strokes.filter((stroke) => sweepTouches(stroke, sweep, radius));
-    const cut = (stroke: Stroke) => piecesLeft(stroke, sweep, radius).map((path) => strokeThrough(path, stroke, page.draft.takeStrokeId(), stroke.order));
-    page.preview(editOf({ removed: { strokes: touched }, added: { strokes: mode === 'part' ? touched.flatMap(cut) : [] } }));
+    const touched = page
+      .marksIn(growBox(boxAround(sweep), radius))
+      .strokes.filter((stroke) => sweepTouches(stroke, sweep, radius));
+    const cut = (stroke: Stroke) =>
+      piecesLeft(stroke, sweep, radius).map((path) =>
+        strokeThrough(path, stroke, page.draft.takeStrokeId(), stroke.order),
+      );
+    page.preview(
+      editOf({
+        removed: { strokes: touched },
+        added: { strokes: mode === 'part' ? touched.flatMap(cut) : [] },
+      }),
+    );
   };
   extend(start);
   return {
@@ -28,7 +38,10 @@ export function startEraser({ page, start, screenUnit }: ToolContext, mode: Eras
     finish: () => null,
     overlay: () =>
       dashedLoop(
-        Array.from({ length: 24 }, (_, step) => ({ x: at.x + radius * Math.cos((step * Math.PI) / 12), y: at.y + radius * Math.sin((step * Math.PI) / 12) })),
+        Array.from({ length: 24 }, (_, step) => ({
+          x: at.x + radius * Math.cos((step * Math.PI) / 12),
+          y: at.y + radius * Math.sin((step * Math.PI) / 12),
+        })),
         screenUnit,
       ),
   };

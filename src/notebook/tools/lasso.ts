@@ -11,7 +11,12 @@ import type { ToolContext, ToolRun } from './toolRun';
 const LOOP_STEP = 4;
 
 function middlesOfRuns(block: TextBlock): PagePoint[] {
-  return layOutText(block).flatMap((line, row) => line.map((run) => ({ x: block.x + run.x + run.width / 2, y: block.y + (row + 0.5) * ROW_HEIGHT })));
+  return layOutText(block).flatMap((line, row) =>
+    line.map((run) => ({
+      x: block.x + run.x + run.width / 2,
+      y: block.y + (row + 0.5) * ROW_HEIGHT,
+    })),
+  );
 }
 
 /** Selects each stroke and text block that lies mostly inside the loop. */
@@ -19,11 +24,14 @@ export function startLasso({ page, start, screenUnit }: ToolContext): ToolRun {
   const loop: PagePoint[] = [start];
   return {
     extend(point) {
-      if (distanceBetween(loop[loop.length - 1]!, point) >= LOOP_STEP * screenUnit) loop.push(point);
+      if (distanceBetween(loop[loop.length - 1]!, point) >= LOOP_STEP * screenUnit)
+        loop.push(point);
     },
     finish() {
       const region = boxAround(loop);
-      const mostlyInside = (points: readonly PagePoint[]) => points.filter((point) => boxHolds(region, point) && loopHolds(loop, point)).length > points.length / 2;
+      const mostlyInside = (points: readonly PagePoint[]) =>
+        points.filter((point) => boxHolds(region, point) && loopHolds(loop, point)).length >
+        points.length / 2;
       const { strokes, blocks } = page.marksIn(region);
       const caught = {
         strokes: strokes.filter((stroke) => mostlyInside(pathOf(stroke))),

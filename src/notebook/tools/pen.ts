@@ -10,7 +10,11 @@ import type { ToolContext, ToolRun } from './toolRun';
 /** Samples closer than this, in layout points, add only jitter. */
 const FINEST_STEP = 0.7;
 
-export function startPen({ page, start, screenUnit }: ToolContext, style: InkStyle, ruler: Ruler | null): ToolRun {
+export function startPen(
+  { page, start, screenUnit }: ToolContext,
+  style: InkStyle,
+  ruler: Ruler | null,
+): ToolRun {
   const follow = edgeFollower(ruler, start, style.width, screenUnit);
   const path = [follow(start)];
   return {
@@ -23,14 +27,16 @@ export function startPen({ page, start, screenUnit }: ToolContext, style: InkSty
     },
     finish() {
       const stroke = strokeThrough(path, style, page.draft.takeStrokeId());
-      if (boxesOverlap(stroke.bounds, pageBox(page.draft.sheetCount))) page.preview(editOf({ added: { strokes: [stroke] } }));
+      if (boxesOverlap(stroke.bounds, pageBox(page.draft.sheetCount)))
+        page.preview(editOf({ added: { strokes: [stroke] } }));
       return null;
     },
     overlay() {
       const stroke = strokeThrough(path, style, 0);
       return {
         bounds: stroke.bounds,
-        paint: (painter, pageColor) => paintMarks(painter, stroke.bounds, { strokes: [stroke], blocks: [] }, pageColor),
+        paint: (painter, pageColor) =>
+          paintMarks(painter, stroke.bounds, { strokes: [stroke], blocks: [] }, pageColor),
       };
     },
   };

@@ -13,7 +13,12 @@ export interface Ruler {
 }
 
 /** Moves each point of a stroke onto the edge that it started by, or copies it if there is none. */
-export function edgeFollower(ruler: Ruler | null, start: PagePoint, inkWidth: number, screenUnit: number): (point: InkPoint) => InkPoint {
+export function edgeFollower(
+  ruler: Ruler | null,
+  start: PagePoint,
+  inkWidth: number,
+  screenUnit: number,
+): (point: InkPoint) => InkPoint {
   const freehand = (point: InkPoint) => ({ ...point });
   if (!ruler) return freehand;
   const { centre, angle, length, breadth } = ruler;
@@ -21,7 +26,12 @@ export function edgeFollower(ruler: Ruler | null, start: PagePoint, inkWidth: nu
   const along = ({ x, y }: PagePoint) => (x - centre.x) * cos + (y - centre.y) * sin;
   const across = (start.y - centre.y) * cos - (start.x - centre.x) * sin;
   const pull = PULL * screenUnit;
-  if (Math.abs(along(start)) > length / 2 + pull || Math.abs(across) > breadth / 2 + pull) return freehand;
+  if (Math.abs(along(start)) > length / 2 + pull || Math.abs(across) > breadth / 2 + pull)
+    return freehand;
   const offset = ((across < 0 ? -1 : 1) * (breadth + inkWidth)) / 2;
-  return (point) => ({ x: centre.x + along(point) * cos - offset * sin, y: centre.y + along(point) * sin + offset * cos, pressure: 0.5 });
+  return (point) => ({
+    x: centre.x + along(point) * cos - offset * sin,
+    y: centre.y + along(point) * sin + offset * cos,
+    pressure: 0.5,
+  });
 }

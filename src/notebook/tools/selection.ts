@@ -13,17 +13,28 @@ const FRAME_MARGIN = 6;
 
 /** A block's width is room to wrap in, which may reach well past its words. */
 function wordsBounds(block: TextBlock): Box {
-  const ends = layOutText(block).flatMap((line) => line.map((run) => ({ x: run.x + run.width, y: 0 })));
+  const ends = layOutText(block).flatMap((line) =>
+    line.map((run) => ({ x: run.x + run.width, y: 0 })),
+  );
   return { ...blockBounds(block), right: block.x + Math.max(0, boxAround(ends).right) };
 }
 
-const boundsOf = ({ strokes, blocks }: Marks) => joinBoxes([...boundsOfEach({ strokes, blocks: [] }), ...blocks.map(wordsBounds)]);
+const boundsOf = ({ strokes, blocks }: Marks) =>
+  joinBoxes([...boundsOfEach({ strokes, blocks: [] }), ...blocks.map(wordsBounds)]);
 
 export const selectionFrame = (selection: Marks) => growBox(boundsOf(selection), FRAME_MARGIN);
 
 export function frameOverlay(selection: Marks, screenUnit: number): Overlay {
   const { left, top, right, bottom } = selectionFrame(selection);
-  return dashedLoop([{ x: left, y: top }, { x: right, y: top }, { x: right, y: bottom }, { x: left, y: bottom }], screenUnit);
+  return dashedLoop(
+    [
+      { x: left, y: top },
+      { x: right, y: top },
+      { x: right, y: bottom },
+      { x: left, y: bottom },
+    ],
+    screenUnit,
+  );
 }
 
 /** Drags the selection, which stays on the page and all of a piece. */
@@ -35,13 +46,18 @@ export function startMove({ page, start, screenUnit }: ToolContext, selection: M
     frame.paint(painter, pageColor);
   };
   // Text keeps to its rows, and ink that moves with it must too, or a circle would leave its word.
-  const snapDown = selection.blocks.length > 0 ? (y: number) => Math.round(y / ROW_HEIGHT) * ROW_HEIGHT : snapToGrid;
+  const snapDown =
+    selection.blocks.length > 0
+      ? (y: number) => Math.round(y / ROW_HEIGHT) * ROW_HEIGHT
+      : snapToGrid;
   let shift: PagePoint = { x: 0, y: 0 };
   page.preview(editOf({ removed: selection }));
   return {
     extend({ x, y }) {
       shift = {
-        x: snapToGrid(clamp(x - start.x, Math.min(0, -bounds.left), Math.max(0, SHEET_WIDTH - bounds.right))),
+        x: snapToGrid(
+          clamp(x - start.x, Math.min(0, -bounds.left), Math.max(0, SHEET_WIDTH - bounds.right)),
+        ),
         y: snapDown(Math.max(y - start.y, Math.min(0, -bounds.top))),
       };
     },
@@ -52,7 +68,12 @@ export function startMove({ page, start, screenUnit }: ToolContext, selection: M
       }
       const moved = {
         strokes: selection.strokes.map((stroke) => moveStroke(stroke, shift)),
-        blocks: selection.blocks.map((block) => ({ ...block, x: block.x + shift.x, y: block.y + shift.y, width: Math.min(block.width, SHEET_WIDTH - block.x - shift.x) })),
+        blocks: selection.blocks.map((block) => ({
+          ...block,
+          x: block.x + shift.x,
+          y: block.y + shift.y,
+          width: Math.min(block.width, SHEET_WIDTH - block.x - shift.x),
+        })),
       };
       page.preview(editOf({ added: moved }));
       return moved;
