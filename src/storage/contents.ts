@@ -90,9 +90,7 @@ export class Contents {
   }
 
   /** A copy that later changes leave alone. It shares the encoded ink. */
-  copy(
-    differences: Partial<Pick<Contents, 'subject' | 'view' | 'sync' | 'damage'>> = {},
-  ): Contents {
+  copy(differences: Pick<Notes, 'subject' | 'view' | 'sync' | 'damage'> = {}): Contents {
     return Object.assign(new Contents(this.subject, this.updatedAt), this, differences, {
       blocks: new Map(this.blocks),
       sheets: new Map([...this.sheets].map(([sheet, changes]) => [sheet, [...changes]])),

@@ -1,5 +1,6 @@
 import { Draft } from '@/notebook/draft';
 import type { Edit } from '@/notebook/edit';
+import type { Pause } from './checkpoint';
 import type { Journal } from './journal';
 import type { Library } from './library';
 import { Refusal } from './refusal';
@@ -39,7 +40,7 @@ export class Editing {
   }
 
   /** Renews the library's entry, and compacts a long log, awaiting `pause` between slices. */
-  upkeep(pause: () => Promise<void>): Promise<void> {
+  upkeep(pause: Pause): Promise<void> {
     return this.library.use(this.journal.id, async (journal) => {
       await this.library.save(journal);
       if (journal.isDueForCompaction) await journal.compact(pause);

@@ -9,9 +9,12 @@ export interface Windows {
   onAnnouncement(listener: () => void): void;
 }
 
+/** A browser may clear `evictable` files to make room. */
+export type Keeping = 'device' | 'persistent' | 'evictable';
+
 /** What the app runs in. */
 export interface Host extends Windows {
   warnBeforeClosing(hasUnsavedWork: () => boolean): void;
   /** Asks that the files are never cleared to make room, and tells how they are kept. */
-  askToKeepFiles(): Promise<'device' | 'persistent' | 'evictable'>;
+  askToKeepFiles(): Promise<Keeping>;
 }

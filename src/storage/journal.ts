@@ -1,5 +1,5 @@
 import { encodeChange, type Change } from './change';
-import { checkpointOf } from './checkpoint';
+import { checkpointOf, type Pause } from './checkpoint';
 import type { Contents } from './contents';
 import type { Files } from './filesContract';
 import { framed } from './frames';
@@ -9,8 +9,6 @@ import type { JournalEnd, Recovered } from './recovery';
 import type { Notes } from './schema';
 import { Turns } from './turns';
 
-/** A checkpoint is written in slices of about this size, with room for the pen between them. */
-const SLICE_SIZE = 1 << 18;
 /** Compaction waits for a log of this size, and of this share of its checkpoint. */
 const SMALLEST_LOG = 1 << 17;
 const LOG_SHARE = 1 / 8;
@@ -110,7 +108,7 @@ export class Journal {
    * until the next `tidy`, because a device gives no way to know when the new one is safe from a
    * power cut.
    */
-  async compact(pause: () => Promise<void>): Promise<void> {
+  async compact(pause: Pause): Promise<void> {
     const meanwhile: Uint8Array[] = (this.meanwhile = []);
     const copy = this.contents!.copy();
     try {
@@ -168,13 +166,12 @@ export class Journal {
     await this.tidy(contents);
   }
 
-  private async writePart(contents: Contents, pause?: () => Promise<void>): Promise<JournalEnd> {
+  private async writePart(contents: Contents, pause?: Pause): Promise<JournalEnd> {
     const { subject, view, sync, damage } = contents;
-    const about =
-      subject.kind === 'document' ? { subject, view, sync, damage } : { subject, sync, damage };
+    const extras = subject.kind === 'document' ? { view, sync, damage } : { sync, damage };
     let end = { ...NO_FILE, generation: this.end.generation + 1 };
     await this.files.remove(partPath(this.id));
-    for (const slice of inSlices(checkpointOf(contents, about))) {
+    for (const slice of checkpointOf(contents, extras)) {
       const bytes = framed(slice, end.nextNumber);
       await this.files.append(partPath(this.id), bytes);
       end = advanced(end, bytes, slice.length);
@@ -197,17 +194,4 @@ export class Journal {
 
 function advanced(end: JournalEnd, bytes: Uint8Array, frames: number): JournalEnd {
   return { ...end, size: end.size + bytes.length, nextNumber: end.nextNumber + frames };
-}
-
-function* inSlices(bodies: Iterable<Uint8Array>): Generator<Uint8Array[]> {
-  let slice: Uint8Array[] = [];
-  let size = 0;
-  for (const body of bodies) {
-    slice.push(body);
-    size += body.length;
-    if (size < SLICE_SIZE) continue;
-    yield slice;
-    [slice, size] = [[], 0];
-  }
-  if (slice.length > 0) yield slice;
 }

@@ -29,7 +29,8 @@ export async function scan(library: Library): Promise<void> {
   for (const id of stale) {
     // An item that cannot be read stays listed, and opening it tells why.
     await library.read(id).catch(() => {
-      if (!library.entries.has(id)) library.adopt(unknownEntry(id, 0, 'Unreadable document'));
+      if (!library.entries.has(id))
+        library.adopt(unknownEntry(id, library.dateAfter(null), 'Unreadable document'));
     });
   }
 }

@@ -13,7 +13,7 @@ export interface OpenDocument {
   view: DocumentView;
   /** May be called often. It is no edit, so it changes neither the date nor the sync state. */
   saveView(change: Partial<DocumentView>): void;
-  /** While the pen is down, nothing is written but edits. */
+  /** Holds compaction and thumbnails while the pen is down. */
   holdUpkeep(penDown: boolean): void;
   close(): Promise<void>;
 }

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 const hydrations: Promise<void>[] = [];
+const resets: (() => void)[] = [];
 
 /**
  * A store kept in AsyncStorage, for preferences and never for writing. Every field of `schema`
@@ -20,9 +21,15 @@ export function persistedStore<State>(name: string, schema: ZodMiniType<State>) 
     }),
   );
   hydrations.push(Promise.resolve(store.persist.rehydrate()));
+  resets.push(() => store.setState(schema.parse({}), true));
   return store;
 }
 
 export async function persistedStoresLoaded(): Promise<void> {
   await Promise.all(hydrations);
+}
+
+export async function clearPersistedStores(): Promise<void> {
+  resets.forEach((reset) => reset());
+  await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
 }

@@ -46,5 +46,5 @@ export function watchSaving(): void {
   AppState.addEventListener('change', (state) => {
     void deviceLibrary.saveAll().then(state === 'background' ? writeIndex : null);
   });
-  host.warnBeforeClosing(() => deviceLibrary.failure !== null);
+  host.warnBeforeClosing(() => deviceLibrary.hasUnsavedWork);
 }

@@ -1,5 +1,6 @@
 /** Work that can wait is done this long after it is first asked for. */
 export const UPKEEP_DELAY_MS = 2000;
+const WORK_SLICE_MS = 12;
 
 let penUp = Promise.resolve();
 let liftPen: (() => void) | null = null;
@@ -13,9 +14,14 @@ export function holdUpkeep(penDown: boolean): void {
   }
 }
 
-/** Lets waiting input through, then waits for the pen to lift, since devices write on the JS thread. */
+let gaveWayAt = 0;
+
+/** Lets input through now and then, and waits while the pen is down: devices write on the JS thread. */
 export async function giveWayToPen(): Promise<void> {
-  await new Promise((resolve) => setTimeout(resolve));
+  if (Math.abs(Date.now() - gaveWayAt) >= WORK_SLICE_MS) {
+    await new Promise((resolve) => setTimeout(resolve));
+    gaveWayAt = Date.now();
+  }
   await penUp;
 }
 

@@ -1,0 +1,171 @@
+import * as fc from 'fast-check';
+import { BACKUP_LIMITS, backupOf, itemsIn } from '../../src/storage/backupFile';
+import { framed, wholeFrames } from '../../src/storage/frames';
+import { changeItem, createItem, deleteItem } from '../../src/storage/organise';
+import { checkBackup } from '../../src/storage/restore';
+import { MemoryDisk } from '../support/memoryDisk';
+import {
+  backupBytes,
+  draftOf,
+  draw,
+  everythingIn,
+  fileOf,
+  fillSheets,
+  listed,
+  newDocument,
+  quietly,
+  restoreBytes,
+  titlesIn,
+  type,
+  write,
+} from '../support/writer';
+
+let disk: MemoryDisk;
+let library, folder: string, essay: string, notes: string, backup: Uint8Array;
+const NOTHING = { documents: 0, copies: 0, folders: 0 };
+
+beforeEach(async () => {
+  disk = new MemoryDisk();
+  library = await disk.launch();
+  folder = await createItem(library, { kind: 'folder', name: '../Ιστορία' });
+  essay = await newDocument(library, 'Essay', folder);
+  notes = await newDocument(library, 'Notes');
+  await write(library, essay, (draft) => [draw(draft, 790), type(draft, '“Ça” 漢字 👩‍👩‍👧\tend')]);
+  await deleteItem(library, await newDocument(library, 'Deleted'));
+  backup = await backupBytes(library);
+});
+
+test('a backup restores the whole library on an empty device, and again adds nothing', async () => {
+  const other = new MemoryDisk();
+  expect(await restoreBytes(await other.launch(), backup)).toEqual({
+    documents: 2,
+    copies: 0,
+    folders: 1,
+  });
+  expect(await everythingIn(await other.launch())).toEqual(await everythingIn(library));
+  const before = new Map(other.stored);
+  expect(await restoreBytes(await other.launch(), backup)).toEqual(NOTHING);
+  expect(other.stored).toEqual(before);
+});
+
+test('an empty library backs up and restores', async () => {
+  const empty = await backupBytes(await new MemoryDisk().launch());
+  expect(await restoreBytes(library, empty)).toEqual(NOTHING);
+});
+
+test('deleted documents and folders come back, filed as they were', async () => {
+  const before = await everythingIn(library);
+  await deleteItem(library, essay);
+  await deleteItem(library, folder);
+  expect(await restoreBytes(library, backup)).toEqual({ documents: 1, copies: 0, folders: 1 });
+  expect(await everythingIn(library)).toEqual(before);
+});
+
+test('where a document differs both are kept, once; moving one is no difference', async () => {
+  await write(library, essay, (draft) => type(draft, 'Rewritten'));
+  await changeItem(library, notes, { folderId: folder });
+  expect(await restoreBytes(library, backup)).toEqual({ ...NOTHING, copies: 1 });
+  expect(await restoreBytes(library, backup)).toEqual(NOTHING);
+  expect(titlesIn(library)).toEqual(['Essay', 'Essay (restored copy)', 'Notes']);
+  expect((await draftOf(library, essay)).blocks[0].text).toBe('Rewritten');
+});
+
+test('a restored copy that was written in is not overwritten by the next restore', async () => {
+  await write(library, essay, (draft) => type(draft, 'Second'));
+  await restoreBytes(library, backup);
+  const copy = listed(library).documents.find(({ title }) => title.endsWith('copy)'));
+  await write(library, copy.id, (draft) => type(draft, 'Third'));
+  await restoreBytes(library, backup);
+  const texts = (await everythingIn(library)).documents.flatMap(({ text }) =>
+    text.map((block) => block.at(-1)),
+  );
+  expect(texts.sort()).toEqual(['Second', 'Third', '“Ça” 漢字 👩‍👩‍👧\tend']);
+});
+
+test('work that a full disk has not taken is in the backup', async () => {
+  disk.capacity = disk.used;
+  await write(library, notes, (draft) => draw(draft));
+  const other = await new MemoryDisk().launch();
+  await restoreBytes(other, await backupBytes(library));
+  expect((await draftOf(other, notes)).strokesOn(0)).toHaveLength(1);
+});
+
+test('a restore onto a full disk stops with the cause and leaves no half document', async () => {
+  const small = new MemoryDisk();
+  small.capacity = 900;
+  const target = await small.launch();
+  await expect(restoreBytes(target, backup)).rejects.toThrow('ENOSPC');
+  expect([small.paths, target.failure]).toEqual([[`${folder}/1.journal`], null]);
+});
+
+test('a large document goes out and comes in by pieces, with rising progress', async () => {
+  await write(library, notes, (draft) => fillSheets(draft, 30));
+  const [chunks, shares, reads] = [[], [], []];
+  const progress = { ...quietly, report: (share) => shares.push(share) };
+  for await (const chunk of backupOf(library, progress, () => {})) chunks.push(chunk);
+  expect(Math.max(...chunks.map(({ length }) => length))).toBeLessThan(400_000);
+  expect(shares).toEqual([...shares].sort((a, b) => a - b));
+  expect([shares.length > 8, shares.at(-1)]).toEqual([true, 1]);
+
+  const { size, read } = fileOf(new Uint8Array(Buffer.concat(chunks)));
+  await checkBackup(
+    { size, read: (at, length) => reads.push(length) && read(at, length) },
+    quietly,
+  );
+  expect(Math.max(...reads)).toBeLessThan(size / 2);
+});
+
+describe('a bad file', () => {
+  test.each([
+    ['empty', () => new Uint8Array(), 'notABackup'],
+    ['a PDF', () => new TextEncoder().encode('%PDF-1.7 '.repeat(50)), 'notABackup'],
+    ['a journal', () => disk.stored.get(`${essay}/1.journal`), 'notABackup'],
+    ['cut off', () => backup.slice(0, -1), 'cutOff'],
+    ['cut off after its opening', () => backup.slice(0, 40), 'cutOff'],
+  ])('that is %s is refused from its ends alone', async (_, bytes, reason) => {
+    const { size, read } = fileOf(bytes());
+    const counted = jest.fn(read);
+    await expect(checkBackup({ size, read: counted }, quietly)).rejects.toThrow(reason);
+    expect(counted.mock.calls.reduce((sum, [, length]) => sum + length, 0)).toBeLessThan(100);
+  });
+
+  test('past the size limit is refused, and no such file is ever written', async () => {
+    const huge = { ...fileOf(backup), size: BACKUP_LIMITS.file + 1 };
+    await expect(checkBackup(huge, quietly)).rejects.toThrow('tooLarge');
+    for (const limits of [
+      { file: backup.length - 1, item: 1e6 },
+      { file: 1e6, item: 500 },
+    ]) {
+      await expect(backupBytes(library, limits)).rejects.toThrow('tooLarge');
+      const readAll = async () => {
+        for await (const item of itemsIn(fileOf(backup), () => {}, limits))
+          expect(item.id).toBeTruthy();
+      };
+      await expect(readAll()).rejects.toThrow('tooLarge');
+    }
+  });
+
+  test('with a path in place of an id is refused', async () => {
+    const label = (id: string) => new TextEncoder().encode(`Item ${id}`);
+    const bodies = wholeFrames(backup).map((body) =>
+      Buffer.from(body).equals(label(notes)) ? label('../'.repeat(12)) : body,
+    );
+    await expect(restoreBytes(library, framed(bodies))).rejects.toThrow('damagedFile');
+  });
+
+  test('spoilt or shortened anywhere changes nothing', async () => {
+    const other = new MemoryDisk();
+    const target = await other.launch();
+    await fc.assert(
+      fc.asyncProperty(fc.nat(backup.length - 1), fc.nat(255), async (at, mask) => {
+        const bytes =
+          mask % 4
+            ? backup.map((byte, index) => (index === at ? byte ^ mask : byte))
+            : backup.filter((_, index) => index < at || index > at + mask);
+        await expect(restoreBytes(target, bytes)).rejects.toThrow(/notABackup|cutOff|damagedFile/);
+      }),
+      { numRuns: 400 },
+    );
+    expect(other.paths).toEqual([]);
+  });
+});

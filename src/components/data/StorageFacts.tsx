@@ -1,0 +1,52 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Label } from '@/components/common/Label';
+import type { Keeping } from '@/storage/hostContract';
+import { askToKeepFiles, bytesStored, useDataJob } from '@/store/backup';
+import { loadLibrary, useLibrary } from '@/store/library';
+
+function sizeInWords(bytes: number): string {
+  if (bytes < 999_500) return `${Math.ceil(bytes / 1e3)} kB`;
+  return bytes < 999_950_000 ? `${(bytes / 1e6).toFixed(1)} MB` : `${(bytes / 1e9).toFixed(1)} GB`;
+}
+
+/** Where writing is kept, and how much of it there is. */
+export function StorageFacts() {
+  const { t } = useTranslation();
+  const documents = useLibrary((library) => library.documents);
+  const ready = useLibrary((library) => library.status === 'ready');
+  const outcome = useDataJob((data) => data.outcome);
+  const [keeping, setKeeping] = useState<Keeping>();
+  const [bytes, setBytes] = useState<number>();
+
+  useEffect(() => {
+    void loadLibrary();
+    askToKeepFiles().then(setKeeping, () => setKeeping('evictable'));
+  }, []);
+  useEffect(() => {
+    bytesStored().then(setBytes, () => setBytes(undefined));
+  }, [documents, outcome]);
+
+  return (
+    <>
+      <Label testID="data-place">
+        {t(Platform.OS === 'web' ? 'data.inBrowser' : 'data.onDevice')}
+      </Label>
+      {keeping && keeping !== 'device' && (
+        <Label
+          testID="data-keeping"
+          variant="small"
+          color={keeping === 'persistent' ? 'quietText' : 'cautionText'}
+        >
+          {t(`data.keeping.${keeping}`)}
+        </Label>
+      )}
+      {ready && bytes !== undefined && (
+        <Label testID="data-size" variant="small" color="quietText">
+          {t('data.size', { count: documents.length, size: sizeInWords(bytes) })}
+        </Label>
+      )}
+    </>
+  );
+}
