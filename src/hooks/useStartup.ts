@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { persistedStoresLoaded } from '@/store/persistedStore';
+import { followSyncSetting } from '@/store/sync';
 import { bundledFonts } from '@/theme/fonts';
 
 void SplashScreen.preventAutoHideAsync();
@@ -14,6 +15,7 @@ export function useStartup(): boolean {
   useEffect(() => {
     void persistedStoresLoaded().then(() => setStoresLoaded(true));
   }, []);
+  useEffect(() => followSyncSetting(), []);
   const ready = storesLoaded && (fontsLoaded || fontError !== null);
   useEffect(() => {
     if (ready) SplashScreen.hide();

@@ -1,7 +1,54 @@
+import { create } from 'zustand';
+import { Turns } from '@/storage/turns';
+import { SyncEngine, type RunningStatus } from '@/sync/engine';
+import { localSyncStore } from '@/sync/localSyncStore';
+import { deviceLibrary } from './deviceLibrary';
+import { loadLibrary, useLibrary } from './library';
 import { useSettings } from './settings';
+import { giveWayToPen } from './upkeep';
 
-export type SyncStatus = 'off' | 'syncing' | 'upToDate' | 'unavailable';
+export type SyncStatus = 'off' | RunningStatus;
+
+const useEngineStatus = create<RunningStatus>(() => 'syncing');
+const showStatus = (status: RunningStatus) => useEngineStatus.setState(status, true);
 
 export function useSyncStatus(): SyncStatus {
-  return useSettings((settings) => settings.syncEnabled) ? 'unavailable' : 'off';
+  const status = useEngineStatus();
+  return useSettings((settings) => settings.syncEnabled) ? status : 'off';
+}
+
+const switching = new Turns();
+let engine: SyncEngine | null = null;
+
+/** Starts or stops the engine to match the setting, and resolves when it has. */
+export function matchSyncSetting(): Promise<void> {
+  const isWanted = () => useSettings.getState().syncEnabled;
+  const stopping = isWanted() ? null : engine?.stop();
+  if (stopping) engine = null;
+  return switching.take(async () => {
+    await stopping;
+    if (engine) return;
+    showStatus('syncing');
+    if (isWanted()) await loadLibrary();
+    // A library that could not be listed would look as if it had nothing to send.
+    if (!isWanted() || useLibrary.getState().status !== 'ready') return;
+    engine = new SyncEngine({
+      library: deviceLibrary,
+      store: localSyncStore,
+      pause: giveWayToPen,
+      onStatus: showStatus,
+    });
+  });
+}
+
+/** Follows the setting until the returned function is called. */
+export function followSyncSetting(): () => void {
+  void matchSyncSetting();
+  const stops = [
+    useSettings.subscribe((now, was) => now.syncEnabled !== was.syncEnabled && matchSyncSetting()),
+    useLibrary.subscribe(
+      (now, was) => now.status === 'ready' && was.status !== 'ready' && matchSyncSetting(),
+    ),
+  ];
+  return () => stops.forEach((stop) => stop());
 }

@@ -1,0 +1,198 @@
+import { FIRST_VIEW } from '../../src/notebook/document';
+import { Editing } from '../../src/storage/editing';
+import { changeItem, createItem, deleteItem } from '../../src/storage/organise';
+import { syncRound } from '../../src/sync/round';
+import { memoryCloud } from '../support/memoryCloud';
+import { MemoryDisk } from '../support/memoryDisk';
+import {
+  backupBytes,
+  draw,
+  everythingIn,
+  listed,
+  newDocument,
+  noPause,
+  restoreBytes,
+  titlesIn,
+  type,
+  write,
+} from '../support/writer';
+
+let cloud, disk: MemoryDisk, tablet, phone, id: string, now: number;
+
+const sync = async (...libraries) => {
+  for (const library of libraries) await syncRound(library, cloud, noPause);
+};
+const stateOn = (library) =>
+  listed(library, true).documents.find((info) => info.id === id).syncState;
+const say = (library, text: string) => write(library, id, (draft) => type(draft, text));
+const textsOn = async (library) =>
+  Object.fromEntries(
+    (await everythingIn(library)).documents.map(({ title, text }) => [title, text[0]?.at(-1)]),
+  );
+
+beforeEach(async () => {
+  [cloud, disk, now] = [memoryCloud(), new MemoryDisk(), 1000];
+  tablet = await disk.launch(() => (now += 10));
+  phone = await new MemoryDisk().launch(() => (now += 10));
+  id = await newDocument(tablet, 'Essay');
+  await say(tablet, 'first');
+});
+
+test('a document goes from local to pending to synced, and pending survives a restart', async () => {
+  expect([listed(tablet).documents[0].syncState, stateOn(tablet)]).toEqual(['local', 'pending']);
+  await sync(tablet);
+  expect(stateOn(tablet)).toBe('synced');
+  await write(tablet, id, (_, editing) => editing.note({ view: { ...FIRST_VIEW, top: 9 } }));
+  expect(stateOn(tablet)).toBe('synced');
+  await say(tablet, 'second');
+  disk.kill();
+  expect(stateOn(await disk.launch())).toBe('pending');
+});
+
+test('an edit made during an upload stays pending', async () => {
+  const slow = {
+    ...cloud,
+    push: (...given) => say(tablet, 'meanwhile').then(() => cloud.push(...given)),
+  };
+  expect(await syncRound(tablet, slow, noPause)).toBe(false);
+  expect(stateOn(tablet)).toBe('pending');
+  await sync(tablet, phone);
+  expect(await textsOn(phone)).toEqual({ Essay: 'meanwhile' });
+});
+
+test('an upload whose answer was lost is no conflict, even after more edits', async () => {
+  const deaf = {
+    ...cloud,
+    push: (...given) => cloud.push(...given).then(() => Promise.reject(new Error('Lost'))),
+  };
+  await expect(syncRound(tablet, deaf, noPause)).rejects.toThrow('Lost');
+  await say(tablet, 'second');
+  await sync(tablet, phone);
+  expect(await textsOn(phone)).toEqual({ Essay: 'second' });
+});
+
+test('one backup restored on two devices is no conflict', async () => {
+  await restoreBytes(phone, await backupBytes(tablet));
+  await sync(tablet, phone, tablet);
+  expect([titlesIn(tablet), titlesIn(phone)]).toEqual([['Essay'], ['Essay']]);
+});
+
+describe('once both devices have a document', () => {
+  beforeEach(() => sync(tablet, phone));
+
+  test('an ordinary edit is no conflict, even from a clock that is behind', async () => {
+    now = 0;
+    await say(phone, 'second');
+    await sync(phone, tablet);
+    expect(await textsOn(tablet)).toEqual({ Essay: 'second' });
+  });
+
+  test.each(['newer', 'older'])(
+    'the newest wins and the older is kept once, when the %s syncs first',
+    async (first) => {
+      await say(tablet, 'older');
+      await say(phone, 'newer');
+      await (first === 'newer' ? sync(phone, tablet) : sync(tablet, phone));
+      await sync(tablet, phone, tablet);
+      for (const library of [tablet, phone]) {
+        expect(await textsOn(library)).toEqual({
+          Essay: 'newer',
+          'Essay (conflict copy)': 'older',
+        });
+        expect(listed(library).documents.map(({ syncState }) => syncState)).toEqual([
+          'synced',
+          'synced',
+        ]);
+      }
+    },
+  );
+
+  test('a conflict copy keeps within the title limit', async () => {
+    await changeItem(tablet, id, { title: '😀'.repeat(120) });
+    await say(phone, 'newer');
+    await sync(phone, tablet);
+    expect(titlesIn(tablet)).toEqual(['Essay', `${'😀'.repeat(104)} (conflict copy)`]);
+  });
+
+  test.each(['edit', 'delete'])(
+    'an edit beats a later delete, when the %s syncs first',
+    async (first) => {
+      await say(phone, 'edited');
+      await deleteItem(tablet, id);
+      await (first === 'edit' ? sync(phone, tablet) : sync(tablet, phone, tablet));
+      expect([await textsOn(tablet), await textsOn(phone)]).toEqual([
+        { Essay: 'edited' },
+        { Essay: 'edited' },
+      ]);
+    },
+  );
+
+  test('a delete spreads, stays, and leaves no writing anywhere; a restore undoes it', async () => {
+    const backup = await backupBytes(phone);
+    await deleteItem(phone, id);
+    await sync(phone, tablet, phone, tablet);
+    expect([titlesIn(tablet), titlesIn(phone), disk.holds('first')]).toEqual([[], [], false]);
+    expect(Buffer.from(cloud.records.get(id).data).includes('Essay')).toBe(false);
+    await restoreBytes(tablet, backup);
+    await sync(tablet, phone);
+    expect(await textsOn(phone)).toEqual({ Essay: 'first' });
+  });
+
+  test('a document whose folder was deleted elsewhere is unfiled', async () => {
+    const folderId = await createItem(tablet, { kind: 'folder', name: 'History' });
+    await sync(tablet, phone);
+    await changeItem(phone, id, { folderId });
+    await deleteItem(tablet, folderId);
+    await sync(tablet, phone);
+    expect(listed(phone)).toMatchObject({ folders: [], documents: [{ id, folderId: null }] });
+  });
+
+  test('a pull waits for the editor to close, in the conflict state, and loses neither side', async () => {
+    await say(phone, 'from the phone');
+    await sync(phone);
+    const editing = await Editing.open(tablet, id);
+    type(editing.draft, 'still typing');
+    expect(await syncRound(tablet, cloud, noPause)).toBe(false);
+    expect([stateOn(tablet), await textsOn(tablet)]).toEqual([
+      'conflict',
+      { Essay: 'still typing' },
+    ]);
+    await editing.close();
+    expect(await syncRound(tablet, cloud, noPause)).toBe(true);
+    expect(await textsOn(tablet)).toEqual({
+      Essay: 'still typing',
+      'Essay (conflict copy)': 'from the phone',
+    });
+  });
+
+  test('a record that found the disk full is pulled again', async () => {
+    await say(phone, 'second');
+    await sync(phone);
+    disk.capacity = disk.used;
+    expect(await syncRound(tablet, cloud, noPause)).toBe(false);
+    disk.capacity = Infinity;
+    await sync(tablet);
+    expect(await textsOn(tablet)).toEqual({ Essay: 'second' });
+  });
+
+  test('a spoilt record changes nothing, holds up no other, and is never up to date', async () => {
+    await say(phone, 'second');
+    await newDocument(phone, 'Other');
+    await sync(phone);
+    cloud.records.get(id).data[60] ^= 1;
+    expect(await syncRound(tablet, cloud, noPause)).toBe(false);
+    expect(await textsOn(tablet)).toEqual({ Essay: 'first', Other: undefined });
+  });
+
+  test('a damaged copy never replaces the whole one in the cloud', async () => {
+    await write(tablet, id, (draft) => draw(draft));
+    await sync(tablet);
+    const bytes = disk.stored.get(`${id}/1.journal`);
+    bytes[Buffer.from(bytes).indexOf('first')] ^= 1;
+    disk.kill();
+    tablet = await disk.launch();
+    await write(tablet, id, (draft) => draw(draft));
+    await sync(tablet, phone);
+    expect(await textsOn(phone)).toEqual({ Essay: undefined, 'Essay (conflict copy)': 'first' });
+  });
+});

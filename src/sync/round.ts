@@ -1,0 +1,91 @@
+import { randomUUID } from 'expo-crypto';
+import * as z from 'zod/mini';
+import { joinBytes } from '@/storage/bytes';
+import { cacheFile } from '@/storage/cacheFile';
+import { checkpointOf, type Pause } from '@/storage/checkpoint';
+import type { Contents } from '@/storage/contents';
+import { framed } from '@/storage/frames';
+import type { Library } from '@/storage/library';
+import { syncStateOf } from '@/storage/listing';
+import { SYNC_CURSOR_PATH } from '@/storage/paths';
+import { markAt, merge } from './merge';
+import type { SyncStore } from './syncStore';
+
+export const unsyncedIds = ({ entries }: Library) =>
+  [...entries.values()]
+    .filter((entry) => syncStateOf(entry, true) !== 'synced')
+    .map(({ id }) => id);
+
+/** Trouble with one item on this device must not hold up the others. */
+const succeeds = (work: Promise<unknown>) =>
+  work.then(
+    () => true,
+    () => false,
+  );
+
+/** True if every record was taken in. The saved cursor never passes one that was not. */
+async function pullAll(library: Library, store: SyncStore, pause: Pause): Promise<boolean> {
+  const cursor = cacheFile(library.files, SYNC_CURSOR_PATH, z.number());
+  let date = (await cursor.read()) ?? 0;
+  let complete = true;
+  for (;;) {
+    const { records, until } = await store.pullSince(date);
+    if (records.length === 0) return complete;
+    for (const record of records) {
+      await pause();
+      if (!(await succeeds(merge(library, record, pause)))) complete = false;
+    }
+    date = until;
+    if (complete) await cursor.write(date);
+  }
+}
+
+/** The version to upload. It and its token are on disk first, so the cloud is never ahead of us. */
+function prepare(library: Library, id: string): Promise<Contents | undefined> {
+  return library.use(id, async (journal) => {
+    const { contents } = journal;
+    if (!contents || contents.sync.agreedAt === contents.updatedAt) return undefined;
+    if (!contents.sync.token) journal.note({ sync: { ...contents.sync, token: randomUUID() } });
+    const version = contents.copy();
+    await journal.save();
+    return version;
+  });
+}
+
+async function pack(version: Contents, pause: Pause): Promise<Uint8Array> {
+  const parts: Uint8Array[] = [];
+  let number = 0;
+  for (const slice of checkpointOf(version)) {
+    parts.push(framed(slice, number));
+    number += slice.length;
+    await pause();
+  }
+  return joinBytes(parts);
+}
+
+async function pushOne(library: Library, store: SyncStore, id: string, pause: Pause) {
+  const version = await prepare(library, id).catch(() => undefined);
+  if (!version?.sync.token) return;
+  const { token, revision } = version.sync;
+  const result = await store.push({ id, token, data: await pack(version, pause) }, revision);
+  await succeeds(
+    result.accepted
+      ? library.use(id, (journal) => {
+          // Agreed as of the version sent, so that an edit made meanwhile stays pending.
+          const sync = markAt(result.revision, version.updatedAt);
+          if (journal.contents?.sync.token === token) journal.note({ sync });
+        })
+      : merge(library, result.current, pause),
+  );
+}
+
+/** Pulls, then pushes. True if both sides now agree. It rejects if the store or `pause` does. */
+export async function syncRound(
+  library: Library,
+  store: SyncStore,
+  pause: Pause,
+): Promise<boolean> {
+  const pulled = await pullAll(library, store, pause);
+  for (const id of unsyncedIds(library)) await pushOne(library, store, id, pause);
+  return pulled && unsyncedIds(library).length === 0;
+}
