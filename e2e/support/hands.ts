@@ -9,9 +9,15 @@ export function line(from: Spot, to: Spot, steps = 12): Spot[] {
   }));
 }
 
-/** A real pen and real fingers, through the browser's own input pipeline. */
-export async function handsOn(page: Page) {
+/**
+ * A real pen and real fingers, through the browser's own input pipeline. With `ownClock`, events
+ * are stamped 16 ms apart and `wait` only moves that clock, however busy the machine is.
+ */
+export async function handsOn(page: Page, { ownClock = false } = {}) {
   const session = await page.context().newCDPSession(page);
+  let clock = Date.now();
+  const wait = async (ms: number) => void (clock += ms);
+  const stamp = () => (ownClock ? { timestamp: (clock += 16) / 1000 } : {});
   const penEvent = (type, { x, y, pressure = 0.5 }: Spot, touching: boolean) =>
     session.send('Input.dispatchMouseEvent', {
       type,
@@ -22,6 +28,7 @@ export async function handsOn(page: Page) {
       buttons: touching ? 1 : 0,
       clickCount: type === 'mouseMoved' ? 0 : 1,
       force: touching ? pressure : 0,
+      ...stamp(),
     });
   const pen = {
     hover: (spot: Spot) => penEvent('mouseMoved', spot, false),
@@ -40,6 +47,7 @@ export async function handsOn(page: Page) {
     session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: ids.map((id) => ({ id, x: touching.get(id).x, y: touching.get(id).y })),
+      ...stamp(),
     });
   const fingers = {
     async down(id: number, spot: Spot) {
@@ -67,5 +75,5 @@ export async function handsOn(page: Page) {
       for (const id of paths.keys()) await fingers.up(id);
     },
   };
-  return { pen, fingers, session };
+  return { pen, fingers, wait, session };
 }

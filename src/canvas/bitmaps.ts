@@ -1,7 +1,6 @@
 import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
 import { ClipOp, loadData, Skia, type SkFont, type SkImage } from '@shopify/react-native-skia';
-import type { Painter } from '@/notebook/painter';
-import type { PixelArea } from '@/notebook/painter';
+import type { Painter, PixelArea } from '@/notebook/painter';
 import type { BitmapMaker } from './bitmapContract';
 import { skiaPainter } from './skiaPainter';
 

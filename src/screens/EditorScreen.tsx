@@ -20,14 +20,7 @@ function OpenEditor({ documentId, document, onBack }: OpenEditorProps) {
     setKindId(panelKind);
     document.saveView({ panelKind });
   };
-  return (
-    <Workspace
-      document={document}
-      info={info}
-      structure={null}
-      onBack={onBack}
-    />
-  );
+  return <Workspace document={document} info={info} structure={null} onBack={onBack} />;
 }
 
 export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>) {

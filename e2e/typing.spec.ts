@@ -1,0 +1,138 @@
+import { expect, test, type Page } from '@playwright/test';
+import { handsOn, line } from './support/hands';
+import { editorReady, newDocument } from './support/notebook';
+import { lookAt } from './support/screen';
+
+const at = (x: number, y: number) => ({ x, y });
+const PARAGRAPH =
+  'The office staff waived every fine, and AVA’s “Sunday” trial filled the reading room by noon. Nobody had expected the queue.';
+const wordsOn = async (page: Page) =>
+  (await lookAt(page)).find(
+    at(20, 130),
+    at(1005, 1300),
+    ([red, green, blue]) => red > 140 && red === green && green === blue,
+  );
+
+async function typeAt(page: Page, x: number, y: number, text: string) {
+  await newDocument(page, 'Typed', { paper: 'plain' });
+  await page.getByTestId('editor-keyboard').click();
+  await page.touchscreen.tap(x, y);
+  await expect(page.getByTestId('text-field')).toBeFocused();
+  await page.keyboard.insertText(text);
+}
+
+async function drag(page: Page, testID: string, by: { x: number; y: number }) {
+  const { x, y } = await page.getByTestId(testID).boundingBox();
+  await (
+    await handsOn(page)
+  ).fingers.sweep(line(at(x + 22, y + 22), at(x + 22 + by.x, y + 22 + by.y)));
+}
+
+test('check 3: ink drawn over typed text lies on top, and both stay put', async ({ page }) => {
+  await typeAt(page, 100, 400, PARAGRAPH);
+  await page.getByTestId('editor-keyboard').click();
+  const words = await wordsOn(page);
+  await page.getByTestId('ink-red').click();
+  await page.getByTestId('width-broad').click();
+  const circle = Array.from({ length: 41 }, (_, step) =>
+    at(200 + 45 * Math.cos(step / 6.3), words.top + 10 + 24 * Math.sin(step / 6.3)),
+  );
+  const { pen } = await handsOn(page);
+  await pen.draw(circle);
+  await pen.draw(line(at(300, words.top + 10), at(600, words.top + 10)));
+
+  for (const reopened of [false, true]) {
+    if (reopened) await page.reload();
+    const screen = await lookAt(page);
+    expect(await wordsOn(page)).toEqual(words);
+    expect(screen.inkAt(at(245, words.top + 10), ([red, green]) => red > 200 && green < 140)).toBe(
+      true,
+    );
+    for (let x = 305; x < 595; x++)
+      expect(screen.colorAt(at(x, words.top + 10))).toEqual([255, 112, 112]);
+  }
+});
+
+test('a pen stroke over the open field draws, and the words stay within a point', async ({
+  page,
+}) => {
+  await typeAt(page, 100, 400, PARAGRAPH);
+  await page.addStyleTag({
+    content:
+      '[data-testid^=text-]:not(textarea), :has(> [data-testid=text-move]) { visibility: hidden }',
+  });
+  const typed = await wordsOn(page);
+  await (await handsOn(page)).pen.draw(line(at(150, typed.top + 8), at(400, typed.top + 8)));
+  await expect(page.getByTestId('text-field')).toBeHidden();
+  await expect(page.getByTestId('editor-keyboard')).not.toBeChecked();
+  await page.getByTestId('editor-undo').click();
+  const painted = await wordsOn(page);
+  for (const side of ['left', 'top', 'right', 'bottom'])
+    expect(Math.abs(painted[side] - typed[side])).toBeLessThanOrEqual(1);
+});
+
+test('a block is edited at the tapped word, moved, resized, deleted and brought back', async ({
+  page,
+}) => {
+  await typeAt(page, 100, 400, 'one two three');
+  const field = page.getByTestId('text-field');
+  await page.touchscreen.tap(500, 900);
+  await expect(field).toHaveValue('');
+  const before = (await lookAt(page)).find(at(20, 300), at(600, 600));
+  await page.touchscreen.tap(before.left + 60, before.top + 8);
+  await expect(field).toHaveValue('one two three');
+  await page.keyboard.type(',');
+  await expect(field).toHaveValue('one two, three');
+
+  const placed = await field.boundingBox();
+  await drag(page, 'text-resize', at(-780, 0));
+  await drag(page, 'text-move', at(200, 157));
+  const moved = await field.boundingBox();
+  expect(moved.x - placed.x).toBeCloseTo(200, -1);
+  expect(moved.y - placed.y).toBeCloseTo(157, -1);
+  expect(moved.height).toBeGreaterThan(1.9 * placed.height);
+
+  await page.getByTestId('text-delete').click();
+  expect(await wordsOn(page)).toBeNull();
+  await page.getByTestId('editor-undo').click();
+  expect((await wordsOn(page)).left).toBeCloseTo(before.left + 200, -1);
+  await page.getByTestId('editor-undo').click();
+  expect(await wordsOn(page)).toEqual(before);
+  await page.getByTestId('editor-undo').click();
+  await expect(page.getByTestId('editor-undo')).toBeDisabled();
+});
+
+test('a long pasted essay flows onto new sheets with the caret in view', async ({ page }) => {
+  await typeAt(page, 100, 200, Array(30).fill(PARAGRAPH).join('\r\n\r\n'));
+  await expect(page.getByTestId('editor-position')).toHaveText('Sheet 3 of 3');
+  await page.setViewportSize({ width: 1024, height: 600 });
+  await page.keyboard.type(' The end.');
+  await expect
+    .poll(async () => {
+      const { y, height } = await page.getByTestId('text-field').boundingBox();
+      return y + height > 200 && y + height <= 600;
+    })
+    .toBe(true);
+});
+
+test('every script, and composed input, is kept and shown', async ({ page }) => {
+  const text = '“Café” cafe\u0301\tΕλλάδα Москва مرحبا 😀 ';
+  await typeAt(page, 100, 400, text);
+  const { session } = await handsOn(page);
+  await session.send('Input.imeSetComposition', {
+    text: 'かんじ',
+    selectionStart: 3,
+    selectionEnd: 3,
+  });
+  await session.send('Input.insertText', { text: '漢字' });
+  await page.getByTestId('editor-back').click();
+  await page.getByTestId('document-card').click();
+  await editorReady(page);
+  const screen = await lookAt(page);
+  expect(
+    screen.find(at(100, 370), at(900, 430), ([red, , blue]) => red > 200 && blue < 90),
+  ).not.toBeNull();
+  await page.getByTestId('editor-keyboard').click();
+  await page.mouse.click(150, 400);
+  await expect(page.getByTestId('text-field')).toHaveValue(`${text}漢字`);
+});

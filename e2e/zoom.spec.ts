@@ -1,0 +1,198 @@
+import { expect, test, type Page } from '@playwright/test';
+import { handsOn, line } from './support/hands';
+import { editorReady, newDocument } from './support/notebook';
+import { lookAt, pixelsOf, zoomPercent } from './support/screen';
+
+const isPage = (color) => Math.max(...color) < 8;
+
+async function choose(page: Page, item: string) {
+  await page.getByTestId('editor-zoom').click();
+  await page.getByTestId(`zoom-${item}`).click();
+  if (await page.getByTestId('sheet-close').isVisible())
+    await page.getByTestId('sheet-close').click();
+}
+
+async function pageEdges(page: Page) {
+  const screen = await lookAt(page);
+  const { left, right } = screen.find({ x: 0, y: 300 }, { x: screen.width, y: 301 }, isPage);
+  return [left, right + 1];
+}
+
+async function wheelZoom(page: Page, percent: number) {
+  await page.keyboard.down('Control');
+  let left = 100 * Math.log(percent / 100);
+  for (; Math.abs(left) > 20; left -= Math.sign(left) * 20)
+    await page.mouse.wheel(0, -Math.sign(left) * 20);
+  await page.mouse.wheel(0, -left);
+  await page.keyboard.up('Control');
+}
+
+/** Adds sheets by writing at the foot of the last one. */
+async function growTo(page: Page, sheets: number) {
+  for (let sheet = 1; sheet < sheets; sheet++) {
+    await page.mouse.click(900, 1300);
+    await expect(page.getByTestId('editor-position')).toHaveText(`Sheet ${sheet} of ${sheet + 1}`);
+    await page.getByTestId('editor-position').click();
+    await page.getByTestId('sheet-last').click();
+    await lookAt(page);
+  }
+}
+
+test('Fit fills the width through rotation, and Actual size is a centred 612', async ({ page }) => {
+  await newDocument(page, 'Views', { paper: 'plain' });
+  expect(await pageEdges(page)).toEqual([12, 1012]);
+  await page.setViewportSize({ width: 1366, height: 1024 });
+  await expect.poll(() => pageEdges(page)).toEqual([12, 1354]);
+
+  await choose(page, 'actual');
+  expect(await pageEdges(page)).toEqual([377, 989]);
+  await page.getByTestId('editor-zoom').click();
+  await expect(page.getByTestId('zoom-actual')).toBeChecked();
+  await expect(page.getByTestId('zoom-fit')).not.toBeChecked();
+  await page.getByTestId('zoom-sheet').click();
+  const sheet = (await lookAt(page)).find({ x: 683, y: 0 }, { x: 684, y: 1024 }, isPage);
+  expect(sheet.bottom).toBe(1024 - 12 - 1);
+
+  await choose(page, 'fit');
+  await page.setViewportSize({ width: 300, height: 700 });
+  await expect(page.getByTestId('editor-zoom')).toHaveText('45%');
+});
+
+test('the wheel scrolls, and with Ctrl zooms at the cursor; keys zoom too', async ({ page }) => {
+  await newDocument(page, 'Wheel', { paper: 'plain' });
+  await page.mouse.click(400, 700);
+  await page.keyboard.down('Control');
+  for (let notch = 0; notch < 3; notch++) await page.mouse.wheel(0, -100);
+  await page.keyboard.up('Control');
+  expect(await zoomPercent(page)).toBe(316);
+  expect((await lookAt(page)).inkAt({ x: 400, y: 700 })).toBe(true);
+  await page.mouse.wheel(0, 150);
+  await expect.poll(async () => (await lookAt(page)).inkAt({ x: 400, y: 550 })).toBe(true);
+
+  for (const [key, percent] of [
+    ['0', 100],
+    ['=', 125],
+    ['-', 100],
+    ['-', 75],
+  ]) {
+    await page.keyboard.press(`Control+${key}`);
+    expect(await zoomPercent(page)).toBe(percent);
+  }
+  expect(await page.evaluate(() => [visualViewport.scale, devicePixelRatio])).toEqual([1, 1]);
+});
+
+test('the zoom lock turns a pinch into a scroll', async ({ page }) => {
+  await newDocument(page);
+  await choose(page, 'lock');
+  const { fingers } = await handsOn(page);
+  await fingers.sweep(
+    line({ x: 400, y: 600 }, { x: 200, y: 600 }),
+    line({ x: 600, y: 600 }, { x: 800, y: 600 }),
+  );
+  expect(await zoomPercent(page)).toBe(163);
+  await choose(page, 'in');
+  expect(await zoomPercent(page)).toBe(200);
+});
+
+test('a flick glides on, unless motion is reduced', async ({ page }) => {
+  for (const reducedMotion of ['no-preference', 'reduce'] as const) {
+    await page.emulateMedia({ reducedMotion });
+    await newDocument(page, 'Glide', { paper: 'plain' });
+    const { pen, fingers, wait } = await handsOn(page, { ownClock: true });
+    await pen.draw([{ x: 500, y: 1300 }]);
+    await wait(2000);
+    await fingers.sweep(line({ x: 300, y: 900 }, { x: 300, y: 720 }));
+    const { top } = (await lookAt(page)).find({ x: 495, y: 130 }, { x: 505, y: 1366 });
+    if (reducedMotion === 'reduce') expect(top).toBeCloseTo(1119, -1);
+    else expect(top).toBeLessThan(900);
+  }
+});
+
+test('a document reopens at its zoom and place, and looking is no edit', async ({ page }) => {
+  await newDocument(page, 'Older');
+  await growTo(page, 3);
+  await page.mouse.click(500, 600);
+  const older = page.url();
+  await page.getByTestId('editor-back').click();
+  await newDocument(page, 'Newer');
+  await page.getByTestId('editor-back').click();
+
+  await page.goto(older);
+  await expect(page.getByTestId('editor-position')).toHaveText('Sheet 3 of 3');
+  await page.mouse.move(500, 600);
+  await wheelZoom(page, 150);
+  const percent = await zoomPercent(page);
+  await expect(page.getByTestId('editor-undo')).toBeDisabled();
+  await page.getByTestId('editor-back').click();
+  await expect(page.getByTestId('document-card')).toContainText(['Newer', 'Older']);
+  await page.getByTestId('document-card').last().click();
+  expect(await zoomPercent(page)).toBe(percent);
+  expect((await lookAt(page)).inkAt({ x: 500, y: 600 })).toBe(true);
+
+  await page.getByTestId('editor-position').click();
+  await page.getByTestId('sheet-number').fill('9');
+  await page.getByTestId('sheet-go').click();
+  await expect(page.getByText('Type a number from 1 to 3.')).toBeVisible();
+  await page.getByTestId('sheet-number').fill(' 2 ');
+  await page.getByTestId('sheet-go').click();
+  await expect(page.getByTestId('editor-position')).toHaveText('Sheet 2 of 3');
+});
+
+test('ink never goes blank during a pinch', async ({ page }) => {
+  await newDocument(page, 'Steady', { paper: 'plain' });
+  const { pen, fingers, wait } = await handsOn(page, { ownClock: true });
+  await page.getByTestId('width-broad').click();
+  await pen.draw(line({ x: 20, y: 600 }, { x: 1000, y: 600 }));
+  await wait(2000);
+  await fingers.sweep(
+    line({ x: 450, y: 600 }, { x: 300, y: 600 }),
+    line({ x: 550, y: 600 }, { x: 700, y: 600 }),
+  );
+  await editorReady(page);
+  await fingers.down(0, { x: 100, y: 600 });
+  await fingers.down(1, { x: 900, y: 600 });
+  for (const half of [350, 300, 250, 200]) {
+    await fingers.move({ 0: { x: 500 - half, y: 600 }, 1: { x: 500 + half, y: 600 } });
+    const screen = pixelsOf(await page.screenshot());
+    for (let x = 30; x < 990; x += 40) expect(screen.inkAt({ x, y: 600 })).toBe(true);
+  }
+});
+
+test.describe('at double density', () => {
+  test.use({ deviceScaleFactor: 2 });
+
+  for (const percent of [50, 137, 400]) {
+    test(`lines are sharp and even, and ink has no seams, at ${percent}%`, async ({ page }) => {
+      await newDocument(page, 'Sharp', { paper: 'ruled' });
+      await choose(page, 'actual');
+      await lookAt(page);
+      await page.mouse.move(512, 110);
+      await wheelZoom(page, percent);
+      expect(await zoomPercent(page)).toBe(percent);
+
+      const ruled = await lookAt(page);
+      const column = Array.from({ length: 700 }, (_, y) =>
+        ruled.colorAt({ x: 1024, y: 260 + y }).join(),
+      );
+      expect(new Set(column)).toEqual(new Set(['0,0,0', '48,53,63']));
+      const thicknesses = column
+        .map((color) => (color === '0,0,0' ? ' ' : '#'))
+        .join('')
+        .match(/(?<= )#+(?= )/g);
+      expect(new Set(thicknesses).size).toBe(1);
+
+      await page.getByTestId('width-broad').click();
+      await (await handsOn(page)).pen.draw(line({ x: 370, y: 300 }, { x: 655, y: 300 }));
+      const inked = await lookAt(page);
+      const across = Array.from({ length: 540 }, (_, x) =>
+        inked.colorAt({ x: 750 + x, y: 600 }).join(),
+      );
+      expect(new Set(across)).toEqual(new Set(['255,255,255']));
+      const softPixels = Array.from(
+        { length: 40 },
+        (_, y) => inked.colorAt({ x: 1000, y: 580 + y })[0],
+      ).filter((red) => red > 48 && red < 255);
+      expect(softPixels.length).toBeLessThanOrEqual(2);
+    });
+  }
+});
