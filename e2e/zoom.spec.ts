@@ -19,11 +19,13 @@ async function pageEdges(page: Page) {
 }
 
 async function wheelZoom(page: Page, percent: number) {
+  // An emulated screen divides wheel deltas by its density.
+  const density = await page.evaluate(() => devicePixelRatio);
   await page.keyboard.down('Control');
   let left = 100 * Math.log(percent / 100);
   for (; Math.abs(left) > 20; left -= Math.sign(left) * 20)
-    await page.mouse.wheel(0, -Math.sign(left) * 20);
-  await page.mouse.wheel(0, -left);
+    await page.mouse.wheel(0, -Math.sign(left) * 20 * density);
+  await page.mouse.wheel(0, -left * density);
   await page.keyboard.up('Control');
 }
 

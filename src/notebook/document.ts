@@ -1,4 +1,4 @@
-import type { ViewPlace } from '@/viewport/views';
+import { FITTED_AT_START, type ViewPlace } from '@/viewport/views';
 import type { PageColor } from './pageColors';
 import type { Paper } from './paper';
 
@@ -36,10 +36,4 @@ export interface DocumentView extends ViewPlace {
   panelKind: string | null;
 }
 
-export const FIRST_VIEW: DocumentView = {
-  zoomMode: 'fit',
-  zoomScale: 1,
-  left: 0,
-  top: 0,
-  panelKind: null,
-};
+export const FIRST_VIEW: DocumentView = { ...FITTED_AT_START, panelKind: null };

@@ -5,7 +5,6 @@ import { middleOf, pinning, toPage, type Camera, type ScreenPoint } from './came
 import { SETTLE_MS, stepMotion } from './motion';
 import {
   confine,
-  GUTTER,
   HIGHEST_SCALE,
   leftRange,
   scaleOfView,
@@ -15,7 +14,7 @@ import {
   type Stage,
 } from './stage';
 import type { Steering } from './steeringState';
-import type { ZoomMode } from './views';
+import { GUTTER, type ZoomMode } from './views';
 
 const ZOOM_STOPS = [0.5, 0.75, 1, 1.25, 1.5, 2, 2.5, 3, 4];
 /** A longer way, in windows, is jumped: there would be nothing to see on it. */
@@ -171,7 +170,8 @@ export function restage(state: Steering, change: Partial<Stage>): Steering {
     before.width === 0
       ? camera.left
       : camera.left + (before.width / camera.scale - stage.window.width / scale) / 2;
-  const top = camera.top < 0 ? -Infinity : camera.top;
+  const atStart = camera.top * camera.scale < 1e-6 - GUTTER;
+  const top = atStart ? -Infinity : camera.top;
   return {
     ...state,
     stage,

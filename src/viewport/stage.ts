@@ -1,12 +1,10 @@
 'worklet';
 import { clamp } from '@/geometry/clamp';
 import type { Camera, Size } from './camera';
-import type { ZoomMode } from './views';
+import { GUTTER, type ZoomMode } from './views';
 
 export const LOWEST_SCALE = 0.5;
 export const HIGHEST_SCALE = 4;
-/** The gap between the page and the window's edge, in layout points. */
-export const GUTTER = 12;
 
 /** What the camera looks at, and through. */
 export interface Stage {

@@ -9,3 +9,8 @@ export interface ViewPlace {
   left: number;
   top: number;
 }
+
+/** The gap between the page and the window's edge, in layout points. */
+export const GUTTER = 12;
+
+export const FITTED_AT_START: ViewPlace = { zoomMode: 'fit', zoomScale: 1, left: 0, top: -GUTTER };

@@ -7,6 +7,7 @@ import { ViewportFrame } from '@/components/viewport/ViewportFrame';
 import { ZoomControl } from '@/components/viewport/ZoomControl';
 import { createViewport } from '@/gestures/viewport';
 import { openingSteering } from '@/viewport/steeringState';
+import { FITTED_AT_START } from '@/viewport/views';
 
 interface ZoomableViewProps {
   contentWidth: number;
@@ -28,7 +29,7 @@ export function ZoomableView({
     createViewport(
       openingSteering(
         { content: { width: contentWidth, height: 100_000 }, footroom: 0 },
-        { zoomMode: opening, zoomScale: 1, left: 0, top: -1 },
+        { ...FITTED_AT_START, zoomMode: opening },
       ),
     ),
   );

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, type TextStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -32,19 +32,22 @@ export function BlockField({
     start: firstCaret,
     end: firstCaret,
   });
-  // A system font may wrap other scripts onto more rows than the layout estimates.
-  const [contentHeight, setContentHeight] = useState(0);
-  const windowHeight = useViewportValue(viewport, (state) => state.stage.window.height, 0);
+  const room = useViewportValue(
+    viewport,
+    ({ stage }) => `${stage.window.height} ${stage.content.height}`,
+    '',
+  );
 
-  const showCaret = () => {
+  const showCaret = useCallback(() => {
     const current = editor.status.getState().typing;
     if (current) viewport.send({ type: 'reveal', region: caretBox(current.block, caret.current) });
-  };
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- only new text or a keyboard moves the caret
-  useEffect(showCaret, [block.text, windowHeight]);
+  }, [editor, viewport]);
+  // Also when a keyboard takes room away, or a new sheet gives more.
+  useEffect(showCaret, [showCaret, block.text, room]);
 
   const look = PAGE_LOOKS[pageColor];
-  const height = Math.max(layOutText(block).length * ROW_HEIGHT, contentHeight);
+  // A system font may wrap other scripts onto more rows than the layout estimates.
+  const minHeight = layOutText(block).length * ROW_HEIGHT;
   return (
     <Animated.View style={[styles.frame, { outlineColor: look.selection }, placement]}>
       <TextInput
@@ -71,11 +74,10 @@ export function BlockField({
           caret.current = end;
           if (start === end) showCaret();
         }}
-        onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
         style={[
           styles.field,
           AS_THE_PAGE_LAYS_IT_OUT,
-          { width: block.width, height, fontSize: block.fontSize, color: look.ink.default },
+          { width: block.width, minHeight, fontSize: block.fontSize, color: look.ink.default },
         ]}
       />
     </Animated.View>
@@ -87,6 +89,7 @@ const AS_THE_PAGE_LAYS_IT_OUT = Platform.select({
     fontKerning: 'none',
     fontVariantLigatures: 'none',
     textRendering: 'geometricPrecision',
+    fieldSizing: 'content',
     overflow: 'hidden',
     touchAction: 'none',
     userSelect: 'text',

@@ -48,12 +48,12 @@ export function RulerView({ viewport, pose }: RulerViewProps) {
     () => pose.set({ ...middleOf(state.get().stage.window), angle: 0, length }),
     [pose, state, length],
   );
-  const grabbed = useSharedValue({ screenX: 0, screenY: 0, angle: 0, length: 0 });
+  const grabbed = useSharedValue({ x: 0, y: 0, angle: 0 });
 
   const [gestures] = useState(() => {
-    const grab = () => {
+    const grab = ({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }) => {
       'worklet';
-      if (!state.get().held) grabbed.set(pose.get());
+      grabbed.set({ x: absoluteX, y: absoluteY, angle: pose.get().angle });
     };
     // A hand that steadies the ruler must not move it under the pen.
     const place = (change: Partial<RulerPose>) => {
@@ -84,12 +84,12 @@ export function RulerView({ viewport, pose }: RulerViewProps) {
     const knob = Gesture.Pan()
       .minDistance(0)
       .onBegin(grab)
-      .onUpdate(({ translationX, translationY }) => {
+      .onUpdate(({ absoluteX, absoluteY }) => {
         'worklet';
-        const { angle, length: span } = grabbed.get();
-        const arm = (span - RULER_BREADTH) / 2;
+        const { x, y, angle } = grabbed.get();
+        const arm = (pose.get().length - RULER_BREADTH) / 2;
         turnTo(
-          Math.atan2(arm * Math.sin(angle) + translationY, arm * Math.cos(angle) + translationX),
+          Math.atan2(arm * Math.sin(angle) + absoluteY - y, arm * Math.cos(angle) + absoluteX - x),
         );
       });
     return { body: Gesture.Simultaneous(slide, twist), knob };

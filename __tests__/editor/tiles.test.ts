@@ -1,0 +1,164 @@
+/** @jest-environment ./__tests__/support/skiaEnvironment.js */
+import * as fc from 'fast-check';
+import { Skia } from '@shopify/react-native-skia';
+import { bitmaps } from '@/canvas/bitmaps';
+import { overlayPicture, tilesPicture } from '@/canvas/skiaPictures';
+import { TileCache } from '@/canvas/tileCache';
+import { Draft, BLANK_SOURCE } from '@/notebook/draft';
+import { Editor } from '@/notebook/editor';
+import { layOutText } from '@/notebook/text/layout';
+import { denseSheet } from '../support/handwriting';
+
+jest.mock('@shopify/react-native-skia', () => require('../support/skia').skiaWithPageFont());
+
+const STYLE = { paper: 'grid', pageColor: 'black' };
+const WINDOW = { width: 360, height: 300 };
+const PEN = { name: 'ink', style: { nib: 'pen', color: 'default', width: 3 } };
+const at = (x: number, y: number) => ({ x, y, pressure: 0.5 });
+
+beforeAll(() => bitmaps.loadFont());
+
+function open(draft = new Draft(), maker = bitmaps) {
+  const editor = new Editor(draft, () => 'block');
+  const tiles = new TileCache(editor.page, STYLE, maker);
+  editor.page.onChange((change) => tiles.change(change));
+  return { editor, tiles };
+}
+
+function settle(tiles, camera, window = WINDOW) {
+  while (!tiles.advance({ camera, window, pixelRatio: 2, activity: 'idle' }).done);
+}
+
+/** The window's red channel, drawn as the device's view draws it. */
+function windowOf({ picture, origin }, camera) {
+  const surface = Skia.Surface.Make(WINDOW.width * 2, WINDOW.height * 2);
+  const canvas = surface.getCanvas();
+  const density = camera.scale * 2;
+  canvas.translate(
+    Math.round((origin.x - camera.left) * density),
+    Math.round((origin.y - camera.top) * density),
+  );
+  canvas.scale(density, density);
+  canvas.drawPicture(picture);
+  const red = surface
+    .makeImageSnapshot()
+    .readPixels()
+    .filter((_, index) => index % 4 === 0);
+  const at = (x: number, y: number) =>
+    red[
+      Math.round((y - camera.top) * density) * WINDOW.width * 2 +
+        Math.round((x - camera.left) * density)
+    ];
+  return { red, at };
+}
+
+const shown = (tiles, camera) => windowOf(tilesPicture(tiles.levels, camera.top), camera);
+
+function use(editor, tool, points) {
+  editor.begin(tool, points[0], 1);
+  for (const point of points.slice(1)) editor.extend(point);
+  editor.finish();
+}
+
+test('ink, text and the live stroke are drawn in place, even on sheet 1,000', () => {
+  const top = 999 * 792;
+  const camera = { left: 20, top, scale: 1.37 };
+  const { editor, tiles } = open(new Draft({ ...BLANK_SOURCE, sheetCount: 1000 }));
+  editor.begin(PEN, at(50, top + 30), 1);
+  editor.extend(at(250, top + 30));
+  expect(windowOf(overlayPicture(editor.overlay(1), 'black'), camera).at(150, top + 30)).toBe(255);
+  editor.typeAt(at(48, top + 100));
+  editor.changeBlock({ text: 'IIIIIIIIIIIIIIII' });
+  editor.settle();
+  settle(tiles, camera);
+
+  const pixels = shown(tiles, camera);
+  for (let x = 51; x < 250; x += 0.3) expect(pixels.at(x, top + 30)).toBe(255);
+  expect(pixels.at(151, top + 33)).toBe(0);
+  const stems = Array.from({ length: 800 }, (_, step) => 40 + step / 4).filter(
+    (x) => pixels.at(x, top + 109) > 150,
+  );
+  const [[run]] = layOutText(editor.draft.blocks[0]);
+  expect(Math.abs((stems[0] + stems.at(-1)) / 2 - (48 + run.width / 2))).toBeLessThan(1);
+});
+
+test('tiles kept up to date through edits match tiles painted afresh', () => {
+  const point = fc.record({
+    x: fc.integer({ min: 30, max: 280 }),
+    y: fc.integer({ min: 690, max: 880 }),
+    pressure: fc.constant(0.5),
+  });
+  const tool = fc.constantFrom(
+    PEN,
+    { name: 'ink', style: { nib: 'marker', color: 'yellow', width: 14 } },
+    { name: 'eraser', mode: 'part' },
+    { name: 'eraser', mode: 'stroke' },
+    { name: 'lasso' },
+    'undo',
+  );
+  const camera = { left: 20, top: 680, scale: 1.37 };
+  fc.assert(
+    fc.property(
+      fc.array(fc.tuple(tool, fc.array(point, { minLength: 2, maxLength: 4 })), {
+        minLength: 6,
+        maxLength: 12,
+      }),
+      (uses) => {
+        const { editor, tiles } = open(new Draft({ ...BLANK_SOURCE, sheetCount: 2 }));
+        for (const [tool, points] of uses) {
+          settle(tiles, camera);
+          if (tool === 'undo') editor.undo();
+          else use(editor, tool, points);
+        }
+        settle(tiles, camera);
+        const fresh = open(editor.draft).tiles;
+        settle(fresh, camera);
+        const [kept, repainted] = [shown(tiles, camera).red, shown(fresh, camera).red];
+        // Edges may be softened a little differently where a repaint cut through them.
+        expect(kept.filter((red, index) => Math.abs(red - repainted[index]) > 90)).toHaveLength(0);
+        tiles.dispose();
+        fresh.dispose();
+      },
+    ),
+    { numRuns: 8 },
+  );
+});
+
+test('zooming out shows ink at once, from pixels that were already there', () => {
+  const { tiles } = open(
+    new Draft({ ...BLANK_SOURCE, readSheet: (sheet) => (sheet === 0 ? denseSheet(0) : []) }),
+  );
+  settle(tiles, { left: 0, top: 0, scale: 4 });
+  const { red } = shown(tiles, { left: 0, top: 0, scale: 0.5 });
+  const lastRows = red.slice(red.length * 0.9);
+  expect(lastRows.filter((value) => value > 120).length).toBeGreaterThan(lastRows.length / 20);
+});
+
+test('cached pixels stay under 200 MB through any zooming and scrolling of a long document', () => {
+  const looks = fc.record({
+    camera: fc.record({
+      left: fc.integer({ min: 0, max: 300 }),
+      top: fc.integer({ min: 0, max: 70_000 }),
+      scale: fc.constantFrom(0.5, 0.8, 1.63, 2.4, 4),
+    }),
+    activity: fc.constantFrom('idle', 'moving', 'zooming', 'writing'),
+  });
+  fc.assert(
+    fc.property(fc.array(looks, { maxLength: 20, size: 'max' }), (history) => {
+      let bytes = 0;
+      const counting = {
+        create(area) {
+          bytes += 4 * area.width * area.height;
+          expect(bytes).toBeLessThan(200e6);
+          return { area, paint() {}, dispose: () => (bytes -= 4 * area.width * area.height) };
+        },
+      };
+      const { tiles } = open(new Draft({ ...BLANK_SOURCE, sheetCount: 100 }), counting);
+      for (const look of history)
+        tiles.advance({ ...look, window: { width: 1024, height: 1366 }, pixelRatio: 2 });
+      tiles.dispose();
+      expect(bytes).toBe(0);
+    }),
+    { numRuns: 30 },
+  );
+});

@@ -1,0 +1,241 @@
+import * as fc from 'fast-check';
+import { toPage, toScreen } from '@/viewport/camera';
+import { resist, unresist } from '@/viewport/resistance';
+import { confine, scaleOfView, sheetInView } from '@/viewport/stage';
+import { steer } from '@/viewport/steering';
+import { openingSteering, placeOf } from '@/viewport/steeringState';
+
+const real = (min: number, max: number) =>
+  fc.integer({ min: min * 100, max: max * 100 }).map((hundredths) => hundredths / 100);
+const spot = fc.record({ screenX: real(0, 1000), screenY: real(0, 1000) });
+const windows = fc.record({
+  width: fc.integer({ min: 280, max: 1400 }),
+  height: fc.integer({ min: 200, max: 1400 }),
+});
+
+function opened(sheets: number, window, place = {}) {
+  const content = { content: { width: 612, height: sheets * 792 }, sheetHeight: 792, footroom: 48 };
+  const state = openingSteering(content, {
+    zoomMode: 'fit',
+    zoomScale: 1,
+    left: 0,
+    top: 0,
+    ...place,
+  });
+  return steer(state, { type: 'restage', change: { window } });
+}
+
+function atRest(moving) {
+  let state = moving;
+  for (let frame = 0; frame < 400 && state.motion; frame++)
+    state = steer(state, { type: 'tick', elapsed: 16 });
+  expect(state.motion).toBeNull();
+  return state;
+}
+
+function expectSameCamera(actual, wanted) {
+  expect(actual.scale / wanted.scale).toBeCloseTo(1, 6);
+  expect((actual.left - wanted.left) * wanted.scale).toBeCloseTo(0, 3);
+  expect((actual.top - wanted.top) * wanted.scale).toBeCloseTo(0, 3);
+}
+
+const id = fc.integer({ min: 0, max: 2 });
+const anyEvent = fc.oneof(
+  {
+    weight: 3,
+    arbitrary: fc.tuple(id, spot).map(([id, at]) => ({ type: 'touchDown', touch: { id, ...at } })),
+  },
+  {
+    weight: 6,
+    arbitrary: fc
+      .tuple(id, spot)
+      .map(([id, at]) => ({ type: 'touchesMove', touches: [{ id, ...at }] })),
+  },
+  { weight: 3, arbitrary: fc.record({ type: fc.constantFrom('touchUp', 'touchCancel'), id }) },
+  { weight: 3, arbitrary: fc.record({ type: fc.constant('tick'), elapsed: real(0, 60) }) },
+  fc.record({ type: fc.constant('penNear') }),
+  fc.record({ type: fc.constant('showView'), mode: fc.constantFrom('fit', 'actual', 'sheet') }),
+  fc.record({ type: fc.constant('zoomByStep'), direction: fc.constantFrom(1, -1) }),
+  fc.record({ type: fc.constant('zoomByFactor'), factor: real(0.5, 2), about: spot }),
+  fc.record({
+    type: fc.constant('scrollBy'),
+    by: fc.record({ screenX: real(-9e3, 9e3), screenY: real(-9e3, 9e3) }),
+  }),
+  fc.record({ type: fc.constant('restage'), change: fc.record({ window: windows }) }),
+  fc.record({
+    type: fc.constant('setRules'),
+    change: fc.record({ oneFingerScrolls: fc.boolean(), reducedMotion: fc.boolean() }),
+  }),
+);
+const histories = fc.array(fc.tuple(anyEvent, fc.integer({ min: 0, max: 120 })), {
+  maxLength: 60,
+  size: 'max',
+});
+
+function play(start, history, afterEach = (_before, _event, _after) => {}) {
+  let [state, time] = [start, 0];
+  for (const [event, pause] of history) {
+    const next = steer(state, { ...event, time: (time += pause) });
+    afterEach(state, event, next);
+    state = next;
+  }
+  return [0, 1, 2].reduce((held, id) => steer(held, { type: 'touchUp', id, time }), state);
+}
+
+test('whatever happens, the camera comes to rest on the page and within its limits', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1, max: 1000 }),
+      windows,
+      histories,
+      (sheets, window, history) => {
+        const { camera, stage, mode, grip, fingers } = atRest(
+          play(opened(sheets, window), history),
+        );
+        expect([grip, fingers]).toEqual([null, []]);
+        expectSameCamera(camera, confine(stage, camera));
+        expect(camera.scale).toBeLessThanOrEqual(4);
+        if (mode !== 'custom') expect(camera.scale).toBeCloseTo(scaleOfView(stage, mode), 9);
+        else
+          expect(camera.scale).toBeGreaterThanOrEqual(
+            Math.min(0.5, scaleOfView(stage, 'sheet')) - 1e-9,
+          );
+      },
+    ),
+    { numRuns: 400 },
+  );
+});
+
+test('a finger that joins or leaves a gesture never moves the page', () => {
+  fc.assert(
+    fc.property(windows, histories, (window, history) => {
+      play(opened(5, window), history, (before, event, after) => {
+        const relanded = before.fingers.some((finger) => finger.id === event.touch?.id);
+        if (
+          relanded ||
+          !before.grip ||
+          !after.grip ||
+          !['touchDown', 'touchUp'].includes(event.type)
+        )
+          return;
+        expectSameCamera(
+          steer(after, { type: 'touchesMove', touches: [], time: 0 }).camera,
+          before.camera,
+        );
+      });
+    }),
+    { numRuns: 400 },
+  );
+});
+
+test('the point between two fingers stays under them, anywhere in a long document', () => {
+  const pinch = fc.record({
+    top: real(2000, 780_000),
+    ratio: real(1, 1.9),
+    across: real(-40, 40),
+    down: real(-300, 300),
+    turn: real(0, 3),
+  });
+  fc.assert(
+    fc.property(pinch, ({ top, ratio, across, down, turn }) => {
+      let state = opened(
+        1000,
+        { width: 1000, height: 1000 },
+        { zoomMode: 'custom', zoomScale: 2, left: 56, top },
+      );
+      const grasped = toPage(state.camera, { screenX: 500, screenY: 500 });
+      const fingers = (x, y, half, angle) =>
+        [1, -1].map((side, id) => ({
+          id,
+          screenX: x + side * half * Math.cos(angle),
+          screenY: y + side * half * Math.sin(angle),
+        }));
+      for (const touch of fingers(500, 500, 100, 0))
+        state = steer(state, { type: 'touchDown', touch, time: 0 });
+      state = steer(state, {
+        type: 'touchesMove',
+        touches: fingers(500 + across, 500 + down, 100 * ratio, turn),
+        time: 16,
+      });
+      expect(state.camera.scale).toBeCloseTo(2 * ratio, 9);
+      expect(toScreen(state.camera, grasped).screenX).toBeCloseTo(500 + across, 4);
+      expect(toScreen(state.camera, grasped).screenY).toBeCloseTo(500 + down, 4);
+    }),
+  );
+});
+
+test('resistance is bounded, keeps order and can be undone', () => {
+  fc.assert(
+    fc.property(real(-5000, 5000), (value) => {
+      const range = { from: -10, to: 10 };
+      const resisted = resist(value, range, 50);
+      expect(Math.abs(resisted)).toBeLessThan(60);
+      expect(resist(value + 1, range, 50)).toBeGreaterThan(resisted);
+      expect(unresist(resisted, range, 50)).toBeCloseTo(value, 4);
+    }),
+  );
+});
+
+test('a change of view is eased, and keeps the line in the middle of the window', () => {
+  const start = opened(20, { width: 1024, height: 1200 }, { top: 5000 });
+  const line = toPage(start.camera, { screenX: 512, screenY: 600 });
+  let state = steer(start, { type: 'showView', mode: 'actual' });
+  let frames = 0;
+  for (; state.motion; frames++) {
+    state = steer(state, { type: 'tick', elapsed: 16 });
+    expect(toScreen(state.camera, line).screenY).toBeCloseTo(600, 4);
+  }
+  expect(frames).toBeGreaterThan(8);
+  expect(state.camera.scale).toBe(1);
+});
+
+test('a fit under 50% is where a pinch starts from', () => {
+  let state = opened(3, { width: 280, height: 600 });
+  const { scale } = state.camera;
+  for (const id of [0, 1])
+    state = steer(state, {
+      type: 'touchDown',
+      touch: { id, screenX: 90 + 100 * id, screenY: 300 },
+      time: 0,
+    });
+  state = steer(state, {
+    type: 'touchesMove',
+    touches: [{ id: 1, screenX: 200, screenY: 300 }],
+    time: 16,
+  });
+  expect(scale).toBeLessThan(0.45);
+  expect(state.camera.scale).toBeCloseTo(scale * 1.1, 9);
+});
+
+test('every sheet can be jumped to, and is then the one in view, at any zoom', () => {
+  fc.assert(
+    fc.property(
+      windows,
+      real(0.5, 4),
+      fc.integer({ min: 0, max: 11 }),
+      (window, zoomScale, sheet) => {
+        const { stage, camera } = atRest(
+          steer(opened(12, window, { zoomMode: 'custom', zoomScale }), {
+            type: 'showSheet',
+            sheet,
+          }),
+        );
+        expect(sheetInView(stage, camera)).toBe(sheet);
+      },
+    ),
+  );
+});
+
+test('a saved place reopens as it was, and a new sheet moves nothing', () => {
+  fc.assert(
+    fc.property(windows, histories, (window, history) => {
+      const state = atRest(play(opened(4, window), history));
+      expectSameCamera(opened(4, state.stage.window, placeOf(state)).camera, state.camera);
+      const grown = steer(state, {
+        type: 'restage',
+        change: { content: { width: 612, height: 5 * 792 } },
+      });
+      expect(grown.camera).toEqual(state.camera);
+    }),
+  );
+});

@@ -1,0 +1,41 @@
+import { pageOnScreen } from '@/canvas/placement';
+import { steer } from '@/viewport/steering';
+import { openingSteering } from '@/viewport/steeringState';
+
+/** Rebuilds a worklet from its code and closure alone, as a device's UI thread does. */
+function onOwnRuntime(worklet, name = 'worklet') {
+  if (!worklet.__initData) throw new Error(`${name} is called on the UI thread, but is no worklet`);
+  const entries = Object.entries(worklet.__closure).map(([key, value]) => {
+    if (value === undefined) throw new Error(`${name} captures ${key} before it is defined`);
+    return [key, typeof value === 'function' ? onOwnRuntime(value, key) : value];
+  });
+  return new Function(`return ${worklet.__initData.code}`)().bind({
+    __closure: Object.fromEntries(entries),
+  });
+}
+
+test('the camera needs nothing that the UI thread lacks', () => {
+  const touch = (id, screenX) => ({ id, screenX, screenY: 300 });
+  const events = [
+    { type: 'restage', change: { window: { width: 800, height: 600 } } },
+    { type: 'touchDown', touch: touch(0, 300), time: 0 },
+    { type: 'touchDown', touch: touch(1, 400), time: 0 },
+    { type: 'touchesMove', touches: [touch(1, 500)], time: 16 },
+    { type: 'touchUp', id: 0, time: 32 },
+    { type: 'touchUp', id: 1, time: 32 },
+    { type: 'showView', mode: 'sheet' },
+    { type: 'tick', elapsed: 16 },
+    { type: 'zoomByStep', direction: 1 },
+    { type: 'penNear', time: 40 },
+    { type: 'showSheet', sheet: 1 },
+    { type: 'reveal', region: { left: 0, top: 900, right: 1, bottom: 924 } },
+  ];
+  const start = openingSteering(
+    { content: { width: 612, height: 2376 }, sheetHeight: 792, footroom: 0 },
+    { zoomMode: 'fit', zoomScale: 1, left: 0, top: 0 },
+  );
+  const end = events.reduce((state, event) => steer(state, event), start);
+  const steerThere = onOwnRuntime(steer);
+  expect(events.reduce((state, event) => steerThere(state, event), start)).toEqual(end);
+  expect(onOwnRuntime(pageOnScreen)(end, 2)).toEqual(pageOnScreen(end, 2));
+});
