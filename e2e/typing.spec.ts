@@ -6,12 +6,7 @@ import { lookAt } from './support/screen';
 const at = (x: number, y: number) => ({ x, y });
 const PARAGRAPH =
   'The office staff waived every fine, and AVA’s “Sunday” trial filled the reading room by noon. Nobody had expected the queue.';
-const wordsOn = async (page: Page) =>
-  (await lookAt(page)).find(
-    at(20, 130),
-    at(1005, 1300),
-    ([red, green, blue]) => red > 140 && red === green && green === blue,
-  );
+const wordsOn = async (page: Page) => (await lookAt(page)).find(at(20, 130), at(1005, 1300));
 
 async function typeAt(page: Page, x: number, y: number, text: string) {
   await newDocument(page, 'Typed', { paper: 'plain' });
