@@ -1,6 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
-import { addDocument, addFolder } from './support/notebook';
+import { PNG } from 'pngjs';
+import { handsOn, line } from './support/hands';
+import { addDocument, addFolder, editorReady } from './support/notebook';
 
 const titles = (page: Page) => page.getByTestId('document-title');
 const actionsFor = (page: Page, name: string) =>
@@ -40,6 +42,41 @@ test('a card opens its document, and a blank title becomes Untitled', async ({ p
   await expect(titles(page)).toHaveText(['Untitled']);
   await page.getByTestId('document-card').click();
   await expect(page).toHaveURL(/\/write\/[\da-f-]{36}$/);
+});
+
+test('a card shows what was just written, and comes first', async ({ page }) => {
+  await addDocument(page, 'Older', { paper: 'plain', pageColor: 'white' });
+  await addDocument(page, 'Newer');
+  const card = page.getByTestId('document-card').filter({ hasText: 'Older' });
+  const darkPixels = async () => {
+    const source = await card.locator('img').getAttribute('src');
+    const { data } = PNG.sync.read(Buffer.from(source.split(',')[1], 'base64'));
+    return data.filter((channel, at) => at % 4 === 0 && channel < 160).length;
+  };
+  expect(await darkPixels()).toBe(0);
+
+  await card.click();
+  await editorReady(page);
+  const { pen } = await handsOn(page);
+  await pen.draw(line({ x: 200, y: 400 }, { x: 800, y: 500 }));
+  await page.getByTestId('editor-back').click();
+  await expect(titles(page)).toHaveText(['Older', 'Newer']);
+  await expect.poll(darkPixels).toBeGreaterThan(100);
+});
+
+test('a refused rename keeps what was typed and says why', async ({ page, context }) => {
+  await addDocument(page, 'Shared');
+  const other = await context.newPage();
+  await other.goto('/write');
+  await other.getByTestId('document-card').click();
+  await editorReady(other);
+
+  await actionsFor(page, 'Shared');
+  await page.getByTestId('document-rename').click();
+  await page.getByTestId('rename-title').fill('Mine');
+  await page.getByTestId('rename-confirm').click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('another window');
+  await expect(page.getByTestId('rename-title')).toHaveValue('Mine');
 });
 
 test('a document is renamed, and any characters stay as typed', async ({ page }) => {

@@ -73,7 +73,7 @@ test('the default paper is preselected in the New document sheet', async ({ page
   await expect(page.getByTestId('new-color-black')).toBeChecked();
 });
 
-test('About opens this build’s own copy of the book', async ({ page }) => {
+test('About opens the book at this build’s own address', async ({ page }) => {
   await page.goto('/settings');
   await expect(page.getByText('The book is also on the web')).toBeVisible();
   const opening = page.context().waitForEvent('page');

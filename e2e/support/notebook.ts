@@ -11,11 +11,10 @@ interface NewDocumentOptions {
 export async function newDocument(page: Page, title = 'Draft', options: NewDocumentOptions = {}) {
   await page.goto('/write');
   await submitNewDocument(page, title, options);
-  await editorReady(page);
 }
 
 /** Fills in and confirms the New document sheet, from the Library as it stands. */
-export async function submitNewDocument(
+async function submitNewDocument(
   page: Page,
   title: string,
   { paper, pageColor, folder }: NewDocumentOptions = {},
@@ -32,13 +31,13 @@ export async function submitNewDocument(
     await page.getByRole('dialog').getByRole('radio', { name: folder, exact: true }).click();
   }
   await page.getByTestId('new-confirm').click();
-  await expect(page).toHaveURL(/\/write\/.+/);
+  await editorReady(page);
 }
 
 /** Creates a document and comes back to the Library. */
 export async function addDocument(page: Page, title: string, options: NewDocumentOptions = {}) {
   await submitNewDocument(page, title, options);
-  await page.goBack();
+  await page.getByTestId('editor-back').click();
   await expect(page.getByTestId('library-new')).toBeVisible();
 }
 

@@ -45,9 +45,8 @@ export function FolderActions({ folder: { id, name }, onClose }: FolderActionsPr
           kind="folder"
           testID="folder"
           current={name}
-          onSubmit={async (typed) => {
-            if (await renameFolder(id, typed)) onClose();
-          }}
+          save={(typed) => renameFolder(id, typed)}
+          onSaved={onClose}
         />
       )}
       {step === 'delete' && (

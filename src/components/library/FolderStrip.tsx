@@ -34,6 +34,7 @@ export function FolderStrip({ folders, scope, onChoose, onActions }: FolderStrip
             icon="folder-outline"
             label={folder.name}
             testID="folder-chip"
+            style={styles.folder}
             onLongPress={() => onActions(folder.id)}
             {...choice(folder.id)}
           />
@@ -56,5 +57,6 @@ export function FolderStrip({ folders, scope, onChoose, onActions }: FolderStrip
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'center', paddingTop: 8 },
   chips: { gap: 8, paddingHorizontal: SPACING },
+  folder: { maxWidth: 200 },
   actions: { marginLeft: 8, marginRight: SPACING },
 });

@@ -3,28 +3,39 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/TextField';
 import { FOLDER_NAME_LIMIT, nameLength, TITLE_LIMIT } from '@/notebook/names';
+import { useToastStore } from '@/store/toast';
 
 const KINDS = {
   title: { label: 'library.title', limit: TITLE_LIMIT, required: false },
   folder: { label: 'library.folderName', limit: FOLDER_NAME_LIMIT, required: true },
 } as const;
 
-interface NameFormProps {
+interface NameFormProps<Saved> {
   kind: keyof typeof KINDS;
   /** The name being replaced, if there is one. */
   current?: string;
-  onSubmit: (name: string) => Promise<void>;
+  /** Resolves to something falsy when the library refuses the change. */
+  save: (name: string) => Promise<Saved | false>;
+  onSaved: (saved: Saved, name: string) => void;
   /** The field is `<testID>-title` and the button `<testID>-confirm`. */
   testID: string;
   /** Further fields, which a keyboard opened at once would cover. */
   children?: ReactNode;
 }
 
-export function NameForm({ kind, current, onSubmit, testID, children }: NameFormProps) {
+export function NameForm<Saved>({
+  kind,
+  current,
+  save,
+  onSaved,
+  testID,
+  children,
+}: NameFormProps<Saved>) {
   const { t } = useTranslation();
   const { label, limit, required } = KINDS[kind];
   const [name, setName] = useState(current ?? '');
   const [tried, setTried] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
   // A ref, since a second tap can arrive before the next render.
   const submitting = useRef(false);
   const length = nameLength(name);
@@ -32,14 +43,18 @@ export function NameForm({ kind, current, onSubmit, testID, children }: NameForm
 
   function problem() {
     if (length > limit) return t('library.nameTooLong', { limit, length });
-    return tried && missing ? t('library.nameMissing') : undefined;
+    return tried && missing ? t('library.nameMissing') : refusal;
   }
 
-  function submit() {
+  async function submit() {
     setTried(true);
     if (missing || length > limit || submitting.current) return;
     submitting.current = true;
-    void onSubmit(name).finally(() => (submitting.current = false));
+    const saved = await save(name);
+    if (saved) return onSaved(saved, name);
+    submitting.current = false;
+    // The library gives its reason in a toast, which this sheet covers.
+    setRefusal(useToastStore.getState().message ?? undefined);
   }
 
   return (
@@ -55,14 +70,14 @@ export function NameForm({ kind, current, onSubmit, testID, children }: NameForm
         selectTextOnFocus={current !== undefined}
         returnKeyType="done"
         onChangeText={setName}
-        onSubmitEditing={submit}
+        onSubmitEditing={() => void submit()}
       />
       {children}
       <Button
         look="primary"
         label={t(current === undefined ? 'library.create' : 'library.save')}
         testID={`${testID}-confirm`}
-        onPress={submit}
+        onPress={() => void submit()}
       />
     </>
   );

@@ -23,15 +23,14 @@ export function NewDocumentSheet({ folderId, onCreated, onClose }: NewDocumentSh
   const [picked, setPicked] = useState(folderId ?? UNFILED);
   const choices = useFolderChoices();
   const folder = choices.find(({ value }) => value === picked);
-
-  async function create(title: string) {
-    const id = await createDocument({ ...style, title, folderId: folder?.folderId ?? null });
-    if (id) onCreated(id);
-  }
-
   return (
     <Sheet holdsTyping title={t('library.newDocument')} onClose={onClose}>
-      <NameForm kind="title" testID="new" onSubmit={create}>
+      <NameForm
+        kind="title"
+        testID="new"
+        save={(title) => createDocument({ ...style, title, folderId: folder?.folderId ?? null })}
+        onSaved={onCreated}
+      >
         <PageStyleFields
           testID="new"
           value={style}

@@ -11,8 +11,7 @@ export function NewFolderButton() {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
 
-  async function create(name: string) {
-    if (!(await createFolder(name))) return;
+  function announce(name: string) {
     setOpen(false);
     showToast(t('library.folderCreated', { name: cleanFolderName(name) }));
   }
@@ -27,7 +26,12 @@ export function NewFolderButton() {
       />
       {open && (
         <Sheet holdsTyping title={t('library.newFolder')} onClose={() => setOpen(false)}>
-          <NameForm kind="folder" testID="folder" onSubmit={create} />
+          <NameForm
+            kind="folder"
+            testID="folder"
+            save={createFolder}
+            onSaved={(_id, name) => announce(name)}
+          />
         </Sheet>
       )}
     </>

@@ -15,9 +15,8 @@ export function RenameForm({ document, onClose }: RenameProps) {
       kind="title"
       testID="rename"
       current={document.title}
-      onSubmit={async (title) => {
-        if (await changeDocument(document.id, { title })) onClose();
-      }}
+      save={(title) => changeDocument(document.id, { title })}
+      onSaved={onClose}
     />
   );
 }
