@@ -60,7 +60,9 @@ const onDeviceRules = {
 };
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'build', 'ios', 'android', '**/node_modules', '**/*.generated.*', '.expo'] },
+  {
+    ignores: ['**/dist', 'build', 'ios', 'android', '**/node_modules', '**/*.generated.*', '.expo'],
+  },
   expo,
   { linterOptions: { reportUnusedDisableDirectives: 'error' } },
   {
@@ -89,6 +91,8 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // The peers are installed only when the benchmark runs.
+  { files: ['bench/peers/**'], rules: { 'import/no-unresolved': 'off' } },
   // Playwright fixtures take a callback named `use`, which is no React hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

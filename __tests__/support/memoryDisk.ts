@@ -1,3 +1,4 @@
+import type { Files } from '../../src/storage/filesContract';
 import { Library } from '../../src/storage/library';
 import { scan, sweep } from '../../src/storage/libraryIndex';
 
@@ -38,7 +39,7 @@ export class MemoryDisk {
     return library;
   }
 
-  files() {
+  files(): Files {
     const { life, stored } = this;
     const live = () => {
       if (life !== this.life) throw new Error('Killed');
@@ -79,7 +80,7 @@ export class MemoryDisk {
         write('rename', path, (share) => {
           if (!stored.has(path) || stored.has(to)) throw new Error('Cannot rename');
           if (share < 0.5) return;
-          stored.set(to, stored.get(path));
+          stored.set(to, stored.get(path)!);
           stored.delete(path);
         }),
       remove: (path) => write('remove', path, (share) => share >= 0.5 && stored.delete(path)),

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
 export type Spot = { x: number; y: number; pressure?: number };
+type PenEventType = 'mousePressed' | 'mouseMoved' | 'mouseReleased';
+type TouchEventType = 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel';
 
 export function line(from: Spot, to: Spot, steps = 12): Spot[] {
   return Array.from({ length: steps + 1 }, (_, step) => ({
@@ -18,7 +20,7 @@ export async function handsOn(page: Page, { ownClock = false } = {}) {
   let clock = Date.now();
   const wait = async (ms: number) => void (clock += ms);
   const stamp = () => (ownClock ? { timestamp: (clock += 16) / 1000 } : {});
-  const penEvent = (type, { x, y, pressure = 0.5 }: Spot, touching: boolean) =>
+  const penEvent = (type: PenEventType, { x, y, pressure = 0.5 }: Spot, touching: boolean) =>
     session.send('Input.dispatchMouseEvent', {
       type,
       x,
@@ -36,17 +38,17 @@ export async function handsOn(page: Page, { ownClock = false } = {}) {
     move: (spot: Spot) => penEvent('mouseMoved', spot, true),
     up: (spot: Spot) => penEvent('mouseReleased', spot, false),
     async draw(path: Spot[]) {
-      await pen.down(path[0]);
+      await pen.down(path[0]!);
       for (const spot of path.slice(1)) await pen.move(spot);
-      await pen.up(path.at(-1));
+      await pen.up(path.at(-1)!);
     },
   };
 
   const touching = new Map<number, Spot>();
-  const touchEvent = (type, ids = [...touching.keys()]) =>
+  const touchEvent = (type: TouchEventType, ids = [...touching.keys()]) =>
     session.send('Input.dispatchTouchEvent', {
       type,
-      touchPoints: ids.map((id) => ({ id, x: touching.get(id).x, y: touching.get(id).y })),
+      touchPoints: ids.map((id) => ({ id, x: touching.get(id)!.x, y: touching.get(id)!.y })),
       ...stamp(),
     });
   const fingers = {
@@ -69,9 +71,9 @@ export async function handsOn(page: Page, { ownClock = false } = {}) {
     },
     /** One finger along each path, all of the same length. */
     async sweep(...paths: Spot[][]) {
-      for (const [id, path] of paths.entries()) await fingers.down(id, path[0]);
-      for (let step = 1; step < paths[0].length; step++)
-        await fingers.move(paths.map((path) => path[step]));
+      for (const [id, path] of paths.entries()) await fingers.down(id, path[0]!);
+      for (let step = 1; step < paths[0]!.length; step++)
+        await fingers.move(paths.map((path) => path[step]!));
       for (const id of paths.keys()) await fingers.up(id);
     },
   };
