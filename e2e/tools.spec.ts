@@ -137,7 +137,13 @@ test('the pen follows a ruler that has been moved and turned', async ({ page }) 
   await pen.draw(line(start, at(start.x - 100, start.y), 25));
   const centre = await middle('ruler');
   expect(centre.x).toBeCloseTo(start.x - 100, -1.3);
-  await pen.draw(line(await middle('ruler-knob'), at(centre.x + 4, centre.y + 340), 25));
+  const arm = (await middle('ruler-knob')).x - centre.x;
+  const quarterTurn = Array.from({ length: 51 }, (_, step) => (step * Math.PI) / 100);
+  await pen.draw(
+    quarterTurn.map((angle) =>
+      at(centre.x + arm * Math.cos(angle), centre.y + arm * Math.sin(angle)),
+    ),
+  );
 
   await pen.draw([
     at(centre.x + 45, 500),
