@@ -16,7 +16,13 @@ const forPlatform = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/__tests__/support/setup.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transform: {
-    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'metro', platform },
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
   },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
   modulePathIgnorePatterns: ['<rootDir>/bench/', '<rootDir>/build/', '<rootDir>/dist/'],

@@ -5,10 +5,12 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { DamageNotice } from '@/components/data/DamageNotice';
 import { SavingNotice } from '@/components/data/SavingNotice';
 import { useInkCanvas } from '@/hooks/useInkCanvas';
+import { usePdfExport } from '@/hooks/usePdfExport';
 import type { DocumentInfo } from '@/notebook/document';
 import type { OpenDocument } from '@/store/openDocument';
 import { usePalette } from '@/theme/usePalette';
 import { DocumentBar } from './DocumentBar';
+import { ExportProgress } from './ExportProgress';
 import { HistoryButtons } from './HistoryButtons';
 import { SheetPosition } from './SheetPosition';
 import { SidePanel } from './SidePanel';
@@ -32,7 +34,7 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
   const roomy = useWindowDimensions().width >= ROOMY_WINDOW;
   const { canvas, ruler } = useInkCanvas(document);
   const [structureShown, setStructureShown] = useState(false);
-  const pdf = { share() {}, save() {} };
+  const pdf = usePdfExport(() => ({ info, draft: document.draft }));
   const rule = { borderColor: palette.line };
   return (
     <KeyboardAvoidingView
@@ -65,6 +67,7 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
             <View style={styles.banners}>
               <SavingNotice />
               <DamageNotice documentId={info.id} />
+              <ExportProgress job={pdf.job} />
             </View>
           </View>
           {structureShown && (

@@ -28,6 +28,17 @@ function phraseEnd(cells: readonly Cell[], first: number): number {
   return last;
 }
 
+const PHRASE = new RegExp(`${RIGHT_TO_LEFT.source}(.*(${RIGHT_TO_LEFT.source}|\\d))?`, 'u');
+
+/** A run's characters from left to right, which is how a PDF holds them. Numbers keep their order. */
+export const inVisualOrder = (text: string) =>
+  text.replace(PHRASE, (phrase) =>
+    phrase
+      .match(/\p{Nd}+(?:[.,:]\p{Nd}+)*|./gu)!
+      .reverse()
+      .join(''),
+  );
+
 export function runsOf(line: readonly Cell[], fontSize: number): TextRun[] {
   let length = line.length;
   while (length > 0 && (isSpace(line[length - 1]!) || !line[length - 1]!.shown)) length--;

@@ -1,0 +1,25 @@
+// Reads a PDF from standard input with pdf.js, and writes out the text and pixels of its pages.
+// It runs as its own process because pdf.js is an ES module, which Jest cannot load.
+import { Buffer } from 'node:buffer';
+import { buffer } from 'node:stream/consumers';
+import { serialize } from 'node:v8';
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+const scale = Number(process.argv[2]);
+const data = new Uint8Array(await buffer(process.stdin));
+const pdf = await getDocument({ data, stopAtErrors: true, verbosity: 0 }).promise;
+
+const pages = [];
+for (let number = 1; number <= pdf.numPages; number++) {
+  const page = await pdf.getPage(number);
+  const viewport = page.getViewport({ scale });
+  const { context } = pdf.canvasFactory.create(viewport.width, viewport.height);
+  await page.render({ canvasContext: context, viewport }).promise;
+  const { items } = await page.getTextContent();
+  pages.push({
+    size: page.view.slice(2),
+    text: items.map((item) => item.str + (item.hasEOL ? '\n' : '')).join(''),
+    pixels: Buffer.from(context.getImageData(0, 0, viewport.width, viewport.height).data),
+  });
+}
+process.stdout.write(serialize({ info: (await pdf.getMetadata()).info, pages }));

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { IconButton } from '@/components/common/IconButton';
+import { Label } from '@/components/common/Label';
+import { Notice } from '@/components/common/Notice';
+import { Tappable } from '@/components/common/Tappable';
+import type { ExportJob } from '@/hooks/usePdfExport';
+import { SPACING } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+
+interface ExportProgressProps {
+  job: ExportJob;
+}
+
+/** A strip that follows an export while the writer goes on writing. */
+export function ExportProgress({ job }: ExportProgressProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { percent, failure, dismiss } = useStore(job);
+
+  if (failure) {
+    const close = (
+      <IconButton icon="close" label={t('common.close')} testID="export-close" onPress={dismiss} />
+    );
+    return <Notice testID="export-failure" message={t(`exporting.${failure}`)} action={close} />;
+  }
+  if (percent === null) return null;
+  return (
+    <View style={[styles.strip, { backgroundColor: palette.card, borderColor: palette.line }]}>
+      <Label variant="small" style={styles.words}>
+        {t('exporting.creating')}
+      </Label>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('exporting.creating')}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        testID="export-progress"
+        style={[styles.track, { backgroundColor: palette.line }]}
+      >
+        <View style={[styles.done, { width: `${percent}%`, backgroundColor: palette.accent }]} />
+      </View>
+      <Tappable
+        aria-label={t('common.cancel')}
+        testID="export-cancel"
+        onPress={dismiss}
+        style={styles.cancel}
+      >
+        <Label variant="strong" color="accentText">
+          {t('common.cancel')}
+        </Label>
+      </Tappable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    paddingLeft: SPACING,
+    borderBottomWidth: 1,
+  },
+  words: { flexShrink: 1 },
+  track: { flex: 1, minWidth: 40, maxWidth: 320, height: 6, borderRadius: 3, overflow: 'hidden' },
+  done: { height: '100%' },
+  cancel: { justifyContent: 'center', paddingLeft: 4, paddingRight: SPACING },
+});

@@ -1,0 +1,63 @@
+import { decodeFromBase64, PngEmbedder, type PDFContext, type PDFRef } from '@cantoo/pdf-lib';
+import { bitmaps } from '@/canvas/bitmaps';
+import type { Box } from '@/geometry/box';
+import type { TextRun } from '@/notebook/text/layout';
+import type { Pace } from './pace';
+
+/** Pixels to a point, which makes 288 dpi. */
+const DENSITY = 4;
+
+/** The whole points that a run's glyphs may reach, from the start of its baseline. */
+const reachOf = (run: TextRun, fontSize: number): Box => ({
+  left: -Math.ceil(fontSize * 0.2),
+  top: -Math.ceil(fontSize * 1.3),
+  right: Math.ceil(run.width + fontSize * 0.2),
+  bottom: Math.ceil(fontSize * 0.6),
+});
+
+function paintRun(run: TextRun, fontSize: number, color: string): Uint8Array {
+  const box = reachOf(run, fontSize);
+  const bitmap = bitmaps.create(
+    {
+      origin: { x: box.left, y: box.top },
+      density: DENSITY,
+      width: (box.right - box.left) * DENSITY,
+      height: (box.bottom - box.top) * DENSITY,
+    },
+    'clear',
+  );
+  try {
+    bitmap.paint(box, (painter) => painter.drawRun(run, { x: 0, y: 0 }, fontSize, color));
+    return decodeFromBase64(bitmap.toPngBase64());
+  } finally {
+    bitmap.dispose();
+  }
+}
+
+/** Pictures of the runs that the page font lacks, painted as on the canvas, each only once. */
+export class RunPictures {
+  private readonly refs = new Map<string, PDFRef>();
+  private readonly unpainted: { ref: PDFRef; paint: () => Uint8Array }[] = [];
+
+  constructor(private readonly context: PDFContext) {}
+
+  reserve(run: TextRun, fontSize: number, color: string): { ref: PDFRef; box: Box } {
+    const key = `${fontSize} ${color} ${run.text}`;
+    let ref = this.refs.get(key);
+    if (!ref) {
+      this.refs.set(key, (ref = this.context.nextRef()));
+      this.unpainted.push({ ref, paint: () => paintRun(run, fontSize, color) });
+    }
+    return { ref, box: reachOf(run, fontSize) };
+  }
+
+  async paintReserved(pace: Pace): Promise<void> {
+    for (const { ref, paint } of this.unpainted.splice(0)) {
+      await bitmaps.loadFont();
+      const picture = await PngEmbedder.for(paint());
+      await pace();
+      await picture.embedIntoContext(this.context, ref);
+      await pace();
+    }
+  }
+}
