@@ -8,6 +8,7 @@ import { files } from '@/storage/files';
 import { deviceLibrary } from '@/store/deviceLibrary';
 import { createDocument, createFolder, deleteDocument, useLibrary } from '@/store/library';
 import { useSettings } from '@/store/settings';
+import { followSyncSetting } from '@/store/sync';
 import { useToastStore } from '@/store/toast';
 
 jest.mock('@/storage/files', () => ({
@@ -121,6 +122,7 @@ describe('Settings', () => {
   afterEach(() => delete process.env.EXPO_PUBLIC_BOOK_URL);
 
   test('sets sync and the default paper', async () => {
+    const stopFollowing = followSyncSetting();
     await showSettings();
     expect(screen.getByTestId('sync-status')).toHaveTextContent('Off');
     await press('settings-sync');
@@ -129,6 +131,7 @@ describe('Settings', () => {
     await press('settings-paper');
     await press('settings-paper-plain');
     expect(useSettings.getState()).toMatchObject({ syncEnabled: false, defaultPaper: 'plain' });
+    stopFollowing();
   });
 
   test('neither links to nor claims a web edition that has no address', async () => {
