@@ -1,6 +1,6 @@
 import type { FigureColor, FigureColors } from './figureColors';
 
-const FONT_BY_CLASS: Record<string, string> = {
+export const FONT_BY_CLASS: Record<string, string> = {
   strong: 'Inter_600SemiBold',
   words: 'Literata_400Regular',
   aside: 'Literata_400Regular_Italic',

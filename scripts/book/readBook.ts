@@ -1,0 +1,32 @@
+import { existsSync, readFileSync } from 'node:fs';
+import type { Shelf } from '@/book/types';
+import { readChapter } from './readChapter';
+import { shelvesSchema } from './schemas';
+import { BookFault, readYaml, type ReadFile } from './source';
+
+export const readFromDisk: ReadFile = (path) =>
+  existsSync(`book/${path}`) ? readFileSync(`book/${path}`, 'utf8') : undefined;
+
+/** The whole book, and the first fault in each chapter that has one. */
+export function readBook(read: ReadFile): { shelves: Shelf[]; faults: string[] } {
+  const listed = readYaml(read, 'shelves.yaml', shelvesSchema);
+  const chapterIds = listed.flatMap((shelf) => shelf.chapters);
+  const faults = chapterIds
+    .filter((id, index) => chapterIds.indexOf(id) < index)
+    .map((id) => `shelves.yaml: ${id} is listed twice`);
+  const shelves = listed.map((shelf, index) => ({
+    ...shelf,
+    order: index + 1,
+    chapters: shelf.chapters.flatMap((chapterId) => {
+      try {
+        const chapter = readChapter({ read, chapterId, chapterIds });
+        return { ...chapter, shelfId: shelf.id, order: chapterIds.indexOf(chapterId) + 1 };
+      } catch (error) {
+        if (!(error instanceof BookFault)) throw error;
+        faults.push(error.message);
+        return [];
+      }
+    }),
+  }));
+  return { shelves, faults };
+}

@@ -1,0 +1,51 @@
+import type { Block, Chapter, Structure } from '@/book/types';
+import { readBlocks, type ChapterSource, type PlacedBlock } from './readBlocks';
+import { readStructure } from './readStructure';
+import { frontMatterSchema } from './schemas';
+import { BookFault, parseYaml, readSource } from './source';
+
+const isHeading = (block: Block) => block.type === 'prose' && block.markdown.startsWith('## ');
+const isDrawn = ({ type }: Block) => type === 'figure' || type === 'diagram' || type === 'model';
+
+function checkSections(placed: PlacedBlock[], isKind: boolean): void {
+  const marks = placed.filter(({ block }) => isHeading(block) || isDrawn(block));
+  marks.forEach(({ block, where }, index) => {
+    const next = marks[index + 1];
+    // A kind's last section may be about its main diagram, which is then its figure.
+    const drawn = next ? isDrawn(next.block) : isKind;
+    if (isHeading(block) && !drawn) throw new BookFault(where, 'this section has no figure');
+  });
+}
+
+/** The model and each further arrangement must be placed once, and nothing else may be. */
+function checkPlacements(placed: PlacedBlock[], structure: Structure | null, path: string): void {
+  const further = structure?.arrangements.slice(1).map(({ id }) => `the diagram ${id}`);
+  const unplaced = new Set(further && ['the model', ...further]);
+  for (const { block, where } of placed) {
+    if (block.type !== 'model' && block.type !== 'diagram') continue;
+    const name = block.type === 'model' ? 'the model' : `the diagram ${block.arrangementId}`;
+    if (!unplaced.delete(name)) throw new BookFault(where, `${name} is unknown or already placed`);
+  }
+  for (const name of unplaced) throw new BookFault(path, `${name} is never placed`);
+}
+
+export function readChapter(source: ChapterSource): Omit<Chapter, 'shelfId' | 'order'> {
+  const { read, chapterId } = source;
+  const path = `${chapterId}/chapter.md`;
+  const text = readSource(read, path);
+  const head = /^---\n([^]*?)\n---\n/.exec(text);
+  if (!head) throw new BookFault(path, 'must begin with front matter between --- lines');
+  const { kind, ...front } = parseYaml(head[1]!, frontMatterSchema, path);
+
+  // Blank lines stand in for the front matter, so that faults name the file's own lines.
+  const placed = readBlocks(head[0].replace(/.+/g, '') + text.slice(head[0].length), source);
+  const blocks = placed.map(({ block }) => block);
+  const structure = kind ? readStructure(read, chapterId) : null;
+  checkSections(placed, structure !== null);
+  checkPlacements(placed, structure, path);
+  const isThumbnail = (block: Block) =>
+    block.type === 'figure' && block.figure.id === front.thumbnail;
+  if (!structure && !blocks.some(isThumbnail))
+    throw new BookFault(path, '`thumbnail` must name one of the chapter’s figures');
+  return { id: chapterId, ...front, kind: kind ?? 'none', blocks, structure };
+}

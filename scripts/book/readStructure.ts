@@ -1,0 +1,53 @@
+import { readFileSync } from 'node:fs';
+import { create, type Font } from '@cantoo/fontkit';
+import { drawSilhouette, PlanFault } from '@/book/silhouette/drawSilhouette';
+import { LABEL_SIZE } from '@/book/silhouette/measures';
+import type { Plan } from '@/book/silhouette/plan';
+import type { Structure, StructureRow } from '@/book/types';
+import { readModel } from './readModel';
+import { silhouettesSchema, structureSchema } from './schemas';
+import { BookFault, readYaml, type ReadFile } from './source';
+
+const labelFont = create(
+  readFileSync(require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf')),
+) as Font;
+
+function measureLabel(text: string): number {
+  const ems = labelFont.glyphsForString(text).reduce((sum, glyph) => sum + glyph.advanceWidth, 0);
+  return (ems / labelFont.unitsPerEm) * LABEL_SIZE;
+}
+
+function silhouetteOf(plan: Plan | undefined, rows: StructureRow[], where: string) {
+  if (!plan) throw new BookFault(where, 'is missing');
+  try {
+    return drawSilhouette(plan, rows, measureLabel);
+  } catch (error) {
+    if (!(error instanceof PlanFault)) throw error;
+    const paragraph = error.paragraph ? `, paragraph ${error.paragraph}` : '';
+    throw new BookFault(where + paragraph, error.message);
+  }
+}
+
+export function readStructure(read: ReadFile, chapterId: string): Structure {
+  const path = `${chapterId}/structure.yaml`;
+  const plansPath = `${chapterId}/silhouettes.yaml`;
+  const { breaksWhen, subjects, ...source } = readYaml(read, path, structureSchema);
+  const plans = readYaml(read, plansPath, silhouettesSchema);
+  const arrangements = source.arrangements.map((arrangement, at) => {
+    const rows = arrangement.rows.map(({ covers, ...row }, index): StructureRow => {
+      if (covers && !subjects)
+        throw new BookFault(
+          `${path}, arrangement ${at + 1}, paragraph ${index + 1}`,
+          'has `covers`, but the file names no `subjects`',
+        );
+      return {
+        ...row,
+        paragraphIndex: index + 1,
+        subjects: covers?.map((which) => ({ letter: 'AB'[which]!, name: subjects![which] })),
+      };
+    });
+    const silhouette = silhouetteOf(plans[arrangement.id], rows, `${plansPath}, ${arrangement.id}`);
+    return { ...arrangement, rows, silhouette };
+  }) as Structure['arrangements'];
+  return { breaksWhen, arrangements, model: readModel(read, chapterId, arrangements[0].rows) };
+}

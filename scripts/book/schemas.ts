@@ -1,0 +1,64 @@
+import * as z from 'zod/mini';
+import { planSchema } from '@/book/silhouette/plan';
+import { ESSAY_KINDS, JOBS } from '@/book/types';
+
+const words = z.string().check(z.trim(), z.minLength(1));
+const id = z.string().check(z.regex(/^[a-z0-9-]+$/, 'must be lower-case words and hyphens'));
+
+export const shelvesSchema = z.array(
+  z.strictObject({ id, title: words, chapters: z.array(id).check(z.minLength(1)) }),
+);
+
+export const frontMatterSchema = z.strictObject({
+  title: words,
+  summary: words,
+  kind: z.optional(z.enum(ESSAY_KINDS)),
+  thumbnail: z.optional(id),
+});
+
+export const exampleSchema = z.strictObject({
+  title: words,
+  context: z.optional(words),
+  options: z.array(z.strictObject({ text: words, best: z.boolean(), reason: words })).check(
+    z.minLength(2),
+    z.maxLength(4),
+    z.refine((options) => options.filter(({ best }) => best).length === 1, 'exactly one is best'),
+  ),
+});
+
+const row = z.strictObject({
+  role: words.check(z.maxLength(26)),
+  job: z.enum(JOBS),
+  weight: z.int().check(z.gte(1), z.lte(5)),
+  repeats: z.optional(words),
+  covers: z.optional(z.array(z.literal([0, 1]))),
+  purpose: words,
+  moves: z
+    .array(z.strictObject({ name: words.check(z.maxLength(24)), detail: words }))
+    .check(z.minLength(2), z.maxLength(4)),
+  breakingMistake: words,
+});
+
+export const structureSchema = z.strictObject({
+  breaksWhen: words,
+  subjects: z.optional(z.tuple([words, words])),
+  arrangements: z
+    .array(
+      z.strictObject({
+        id,
+        name: words,
+        chooseWhen: words,
+        rows: z.array(row).check(z.minLength(2)),
+      }),
+    )
+    .check(z.minLength(1)),
+});
+
+export const modelSchema = z.strictObject({
+  title: words,
+  note: words,
+  paragraphs: z.array(z.strictObject({ text: words, broken: words, sound: words, reason: words })),
+});
+
+/** Keyed by arrangement id. */
+export const silhouettesSchema = z.record(z.string(), planSchema);

@@ -1,0 +1,147 @@
+import type { Box, PagePoint } from '@/geometry/box';
+import type { FigureColor } from './figureColors';
+
+export const ESSAY_KINDS = [
+  'argumentative',
+  'compareContrast',
+  'causeEffect',
+  'definition',
+  'descriptive',
+  'illustration',
+  'narrative',
+  'process',
+  'classificationDivision',
+] as const;
+
+/** What a paragraph does for its essay. Each has one colour throughout the book. */
+export const JOBS = ['claim', 'context', 'support', 'turn', 'close'] as const;
+export type Job = (typeof JOBS)[number];
+
+export interface Move {
+  name: string;
+  detail: string;
+}
+
+export interface StructureRow {
+  /** Counted from 1, as the reader sees it. */
+  paragraphIndex: number;
+  role: string;
+  job: Job;
+  /** Its length beside the other paragraphs, from 1 to 5. */
+  weight: number;
+  repeats?: string;
+  /** The compared subjects that it treats. */
+  subjects?: { letter: string; name: string }[];
+  purpose: string;
+  moves: Move[];
+  breakingMistake: string;
+}
+
+/** One paragraph of a silhouette. */
+export interface Piece {
+  path: string;
+  number: PagePoint;
+  /** The role, line by line, each placed by the middle of its baseline. */
+  label: (PagePoint & { text: string })[];
+  /** Joins a label that stands outside the piece to its number. */
+  leader?: string;
+  tapBox: Box;
+}
+
+/** A line or shape that joins the pieces, or sets the scene for them. */
+export interface Join {
+  path: string;
+  color: FigureColor;
+  fill?: FigureColor;
+  width: number;
+  dashed?: boolean;
+  inFront?: boolean;
+}
+
+export interface Note extends PagePoint {
+  text: string;
+  color: FigureColor;
+}
+
+export interface Silhouette {
+  height: number;
+  /** Says in words what the drawing shows. */
+  caption: string;
+  /** One for each row, in the same order. */
+  pieces: Piece[];
+  joins: Join[];
+  notes: Note[];
+}
+
+export interface Arrangement {
+  id: string;
+  name: string;
+  chooseWhen: string;
+  rows: StructureRow[];
+  silhouette: Silhouette;
+}
+
+export interface ModelParagraph {
+  /** `move` counts from 1, and is absent from unmarked words. */
+  runs: { text: string; move?: number }[];
+  broken: string;
+  sound: string;
+  reason: string;
+}
+
+export interface ModelEssay {
+  title: string;
+  note: string;
+  /** One for each row of the main arrangement. */
+  paragraphs: ModelParagraph[];
+}
+
+export interface Structure {
+  breaksWhen: string;
+  /** The first is the main one. */
+  arrangements: [Arrangement, ...Arrangement[]];
+  model: ModelEssay;
+}
+
+export interface Figure {
+  id: string;
+  /** SVG with its colours still named. */
+  markup: string;
+  height: number;
+  caption: string;
+  description: string;
+}
+
+export interface WorkedExample {
+  title: string;
+  context?: string;
+  options: { text: string; best: boolean; reason: string }[];
+}
+
+export type Block =
+  | { type: 'prose'; markdown: string }
+  | { type: 'figure'; figure: Figure }
+  | { type: 'example'; example: WorkedExample }
+  | { type: 'diagram'; arrangementId: string }
+  | { type: 'model' };
+
+export interface Chapter {
+  id: string;
+  shelfId: string;
+  /** Its number in the whole book, from 1. */
+  order: number;
+  title: string;
+  summary: string;
+  kind: (typeof ESSAY_KINDS)[number] | 'none';
+  /** A figure's id. The nine kinds show their silhouette instead. */
+  thumbnail?: string;
+  blocks: Block[];
+  structure: Structure | null;
+}
+
+export interface Shelf {
+  id: string;
+  order: number;
+  title: string;
+  chapters: Chapter[];
+}
