@@ -1,0 +1,215 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  act,
+  cleanup,
+  fireEvent,
+  render,
+  renderHook,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { StrictMode } from 'react';
+import { drawThumbnail } from '../../src/canvas/thumbnail';
+import { DamageNotice } from '../../src/components/data/DamageNotice';
+import { SavingNotice } from '../../src/components/data/SavingNotice';
+import { YourData } from '../../src/components/data/YourData';
+import { useOpenDocument } from '../../src/hooks/useOpenDocument';
+import { useThumbnail } from '../../src/hooks/useThumbnail';
+import { files } from '../../src/storage/files';
+import { handOver } from '../../src/storage/handOver';
+import { eraseEverything } from '../../src/store/backup';
+import { deviceLibrary } from '../../src/store/deviceLibrary';
+import { createDocument, useLibrary } from '../../src/store/library';
+import { openDocument } from '../../src/store/openDocument';
+import { useSettings } from '../../src/store/settings';
+import { followSyncSetting, useSyncStatus } from '../../src/store/sync';
+import { localSyncStore } from '../../src/sync/localSyncStore';
+import { draftOf, draw, fillSheets } from '../support/writer';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('../../src/canvas/thumbnail', () => ({
+  drawThumbnail: jest.fn(async (draft) => `strokes${draft.strokesOn(0).length}`),
+}));
+
+const pass = (milliseconds: number) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+const info = () => useLibrary.getState().documents[0];
+const pathsOnDisk = async () => (await files.list()).map(({ path }) => path);
+
+async function press(testID: string) {
+  fireEvent.press(screen.getByTestId(testID));
+  await pass(100);
+}
+
+let id: string;
+let chosenFolder: Directory;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  id = await createDocument({ title: 'Essay', folderId: null, paper: 'ruled', pageColor: 'black' });
+  chosenFolder = new Directory(Paths.cache, id);
+  chosenFolder.create();
+  // Expo's mock leaves spaces in the new file's URI, which a device encodes.
+  chosenFolder.createFile = (name) => {
+    const file = new File(chosenFolder, name);
+    file.create();
+    return file;
+  };
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(chosenFolder);
+});
+
+afterEach(async () => {
+  cleanup();
+  const erasing = eraseEverything();
+  await jest.advanceTimersByTimeAsync(20_000);
+  await erasing;
+  jest.useRealTimers();
+});
+
+test('the entry follows a steady writer within 2 s, and compaction waits for the pen', async () => {
+  const document = await openDocument(id);
+  fillSheets(document.draft, 2);
+  document.holdUpkeep(true);
+  await pass(5000);
+  expect(await pathsOnDisk()).toEqual([`${id}/1.journal`]);
+  document.holdUpkeep(false);
+  await pass(200);
+  expect(await pathsOnDisk()).toContain(`${id}/2.journal`);
+
+  for (let stroke = 0; stroke < 3; stroke++) {
+    draw(document.draft, 2350);
+    await pass(720);
+  }
+  expect(info().sheetCount).toBe(4);
+  await document.close();
+});
+
+test('the hook opens once under StrictMode, and keeps the view and a last edit on unmount', async () => {
+  const first = renderHook(() => useOpenDocument(id), { wrapper: StrictMode });
+  await pass(0);
+  const { document } = first.result.current;
+  document.saveView({ top: 300 });
+  first.unmount();
+  draw(document.draft);
+
+  const second = renderHook(() => useOpenDocument(id));
+  await pass(0);
+  expect(second.result.current.document.view.top).toBe(300);
+  expect(second.result.current.document.draft.strokesOn(0)).toHaveLength(1);
+});
+
+test('a thumbnail is drawn once for each version, and never under an open editor', async () => {
+  jest.mocked(drawThumbnail).mockClear();
+  const useCard = () => useThumbnail(useLibrary((library) => library.documents[0]));
+  const card = renderHook(useCard);
+  await pass(100);
+  const document = await act(() => openDocument(id));
+  draw(document.draft);
+  await pass(3000);
+  expect(card.result.current).toBe('data:image/png;base64,strokes0');
+  await act(() => document.close());
+  await pass(100);
+  const later = renderHook(useCard);
+  await pass(100);
+  expect(later.result.current).toBe('data:image/png;base64,strokes1');
+  expect(drawThumbnail).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  ['Input/output error', 1e9, /^Saving failed — your work is kept in memory$/],
+  ['Das Volume ist voll', 0, /Free up space/],
+])(
+  '"%s" shows the banner until a retry, with backoff, gets through',
+  async (error, free, words) => {
+    render(<SavingNotice />);
+    const document = await openDocument(id);
+    const space = jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(free);
+    const open = jest.spyOn(File.prototype, 'open').mockImplementation(() => {
+      throw new Error(error);
+    });
+    draw(document.draft);
+    await act(() => document.close());
+    await pass(60_000);
+    expect(screen.getByText(words)).toBeTruthy();
+    expect(open.mock.calls.length).toBeLessThan(20);
+
+    open.mockRestore();
+    space.mockRestore();
+    await pass(15_000);
+    expect(screen.queryByTestId('saving-notice')).toBeNull();
+    expect((await draftOf(deviceLibrary, id)).strokesOn(0)).toHaveLength(1);
+  },
+);
+
+test('damage is told until it is dismissed', async () => {
+  await files.append(`${id}/1.journal`, new Uint8Array(30));
+  const document = await openDocument(id);
+  render(<DamageNotice documentId={id} />);
+  await press('damage-dismiss');
+  expect(screen.queryByTestId('damage-notice')).toBeNull();
+  await act(() => document.close());
+});
+
+test('back up, erase and restore, leaving no copy in the picker’s temporary folder', async () => {
+  useSettings.setState({ defaultPaper: 'grid' });
+  render(<YourData />);
+  await press('data-backup');
+  await press('data-backup');
+  const saved = chosenFolder.list() as File[];
+  expect(saved.map(({ name }) => name.replace(/\d{4}-\d\d-\d\d/, 'date')).sort()).toEqual([
+    'Essay Notebook date 2.essaybackup',
+    'Essay Notebook date.essaybackup',
+  ]);
+
+  await press('data-erase');
+  await press('confirm-accept');
+  await pass(5000);
+  expect([await pathsOnDisk(), await AsyncStorage.getAllKeys()]).toEqual([[], []]);
+  expect(useSettings.getState().defaultPaper).toBe('ruled');
+
+  const inbox = new File(Paths.cache, 'tmp/app-Inbox/picked');
+  inbox.create({ intermediates: true });
+  inbox.write(await saved[0].bytes());
+  for (const [picked, words] of [
+    [inbox, /Restored 1 document/],
+    [saved[1], /already in your library/],
+  ] as const) {
+    jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri: picked.uri }] });
+    await press('data-restore');
+    expect(screen.getByTestId('data-outcome')).toHaveTextContent(words);
+  }
+  expect([info().title, inbox.exists, saved[1].exists]).toEqual(['Essay', false, true]);
+});
+
+test('a hand-over that is cancelled or fails leaves no file', async () => {
+  function* failing() {
+    yield Uint8Array.of(1);
+    throw new Error('Broke');
+  }
+  const file = { name: 'a.pdf', mimeType: 'application/pdf', chunks: failing() };
+  jest
+    .mocked(Directory.pickDirectoryAsync)
+    .mockRejectedValueOnce(new Error('The file picker was cancelled by the user'));
+  expect(await handOver(file)).toBe('cancelled');
+  await expect(handOver(file)).rejects.toThrow('Broke');
+  expect(chosenFolder.list()).toEqual([]);
+});
+
+test('the sync store is called only while sync is on', async () => {
+  const status = jest.spyOn(localSyncStore, 'status').mockClear();
+  const stop = followSyncSetting();
+  const { result } = renderHook(useSyncStatus);
+  await pass(600_000);
+  expect([result.current, info().syncState, status.mock.calls.length]).toEqual(['off', 'local', 0]);
+
+  act(() => void useSettings.setState({ syncEnabled: true }));
+  await waitFor(() => expect(result.current).toBe('unavailable'));
+  expect(info().syncState).toBe('pending');
+
+  act(() => void useSettings.setState({ syncEnabled: false }));
+  status.mockClear();
+  await pass(600_000);
+  expect([result.current, info().title, status.mock.calls.length]).toEqual(['off', 'Essay', 0]);
+  stop();
+});
