@@ -93,6 +93,7 @@ module.exports = defineConfig([
   },
   // The peers are installed only when the benchmark runs.
   { files: ['bench/peers/**'], rules: { 'import/no-unresolved': 'off' } },
-  // Playwright fixtures take a callback named `use`, which is no React hook.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright fixtures take a callback named `use`, which is no React hook, and must
+  // destructure their first argument even when they need nothing from it.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
 ]);

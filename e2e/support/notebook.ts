@@ -14,7 +14,7 @@ export async function newDocument(page: Page, title = 'Draft', options: NewDocum
 }
 
 /** Fills in and confirms the New document sheet, from the Library as it stands. */
-async function submitNewDocument(
+export async function submitNewDocument(
   page: Page,
   title: string,
   { paper, pageColor, folder }: NewDocumentOptions = {},
