@@ -2,6 +2,7 @@ import { followOutline, type CurvePath } from '@/ink/outline';
 import type { Painter, PixelArea } from '@/notebook/painter';
 import { PAGE_FONT } from '@/notebook/text/pageFont';
 import type { BitmapMaker } from './bitmapContract';
+import { returnCanvas, takeCanvas } from './canvasPool';
 
 function canvasPainter(context: CanvasRenderingContext2D, { origin, density }: PixelArea): Painter {
   // Positions are made relative here, in double precision, so sheet 1,000 is as exact as sheet 1.
@@ -63,11 +64,8 @@ export const bitmaps: BitmapMaker<HTMLCanvasElement> = {
     await document.fonts.load(`1em ${PAGE_FONT}`);
   },
   create(area, backing) {
-    const canvas = Object.assign(document.createElement('canvas'), {
-      width: area.width,
-      height: area.height,
-    });
-    const context = canvas.getContext('2d', { alpha: backing === 'clear' })!;
+    const context = takeCanvas(area, backing === 'clear');
+    const { canvas } = context;
     const painter = canvasPainter(context, area);
     const toPixels = (length: number) => Math.round(length * area.density);
     return {
@@ -87,11 +85,7 @@ export const bitmaps: BitmapMaker<HTMLCanvasElement> = {
       },
       image: () => canvas,
       toPngBase64: () => canvas.toDataURL().replace('data:image/png;base64,', ''),
-      dispose() {
-        canvas.remove();
-        // Frees the pixels now, without waiting for the garbage collector.
-        canvas.width = 0;
-      },
+      dispose: () => returnCanvas(context),
     };
   },
 };

@@ -1,4 +1,11 @@
-import { boxHolds, commonBox, growBox, shiftBox, type Box, type PagePoint } from '@/geometry/box';
+import {
+  boxesOverlap,
+  boxHolds,
+  commonBox,
+  shiftBox,
+  type Box,
+  type PagePoint,
+} from '@/geometry/box';
 import type { PixelArea } from '@/notebook/painter';
 import type { Overlay } from '@/notebook/tools/toolRun';
 import { visibleBox } from '@/viewport/camera';
@@ -11,6 +18,8 @@ import type { TileLevel } from './tileLevel';
 
 /** Spare pixels around an overlay, so that a growing stroke seldom needs a new canvas. */
 const OVERLAY_SLACK = 128;
+/** Overlays come in few sizes, so that their canvases can be reused. */
+const OVERLAY_STEP = 512;
 /** Tiles are placed from a nearby anchor, because the compositor works in single precision. */
 const ANCHOR_PIXELS = 16_384;
 
@@ -59,6 +68,7 @@ export class DomScreen {
       element.style.transform = `translate(${screenX}px,${screenY}px) scale(${camera.scale / density})`;
     };
     this.layers.forEach(place);
+    this.hideUnseenTiles(state);
     if (this.overlay) {
       const { bitmap, painted } = this.overlay;
       const { left, top } = shiftBox(boxOf(bitmap.area), painted.shift ?? { x: 0, y: 0 });
@@ -81,7 +91,25 @@ export class DomScreen {
     return this.root.appendChild(element);
   }
 
-  private showLevels(levels: Frame<HTMLCanvasElement>['levels'], { camera }: Steering): void {
+  /** Chromium spends time on every displayed canvas in every frame, even one that is covered. */
+  private hideUnseenTiles({ camera, stage }: Steering): void {
+    const page = { left: 0, top: 0, right: stage.content.width, bottom: stage.content.height };
+    const visible = commonBox(page, visibleBox(camera, stage.window));
+    const topmost = this.levels.at(-1)!;
+    for (const level of this.levels) {
+      for (const bitmap of level.bitmaps) {
+        const tile = boxOf(bitmap.area);
+        const seen =
+          boxesOverlap(tile, visible) && (level === topmost || !topmost.hides(tile, visible));
+        bitmap.image().style.display = seen ? '' : 'none';
+      }
+    }
+  }
+
+  private showLevels(
+    levels: Frame<HTMLCanvasElement>['levels'],
+    { camera, stage }: Steering,
+  ): void {
     this.levels = levels;
     for (const [level, { element }] of this.layers) {
       if (levels.includes(level)) continue;
@@ -91,7 +119,9 @@ export class DomScreen {
     for (const level of levels) {
       const { density } = level;
       const element =
-        this.layers.get(level)?.element ?? this.root.insertBefore(this.append(MOVABLE), this.foot);
+        this.layers.get(level)?.element ??
+        this.root.insertBefore(this.append(`${MOVABLE};overflow-x:clip`), this.foot);
+      element.style.width = `${Math.round(stage.content.width * density)}px`;
       const anchor = Math.floor((camera.top * density) / ANCHOR_PIXELS) * ANCHOR_PIXELS;
       this.layers.set(level, { element, density, origin: { x: 0, y: anchor / density } });
       for (const bitmap of level.bitmaps) {
@@ -128,9 +158,7 @@ export class DomScreen {
       this.overlay = null;
     }
     if (!overlay || !shows) return;
-    const bitmap =
-      this.overlay?.bitmap ??
-      this.newOverlayBitmap(growBox(needed, OVERLAY_SLACK / density), density);
+    const bitmap = this.overlay?.bitmap ?? this.newOverlayBitmap(needed, density);
     if (this.overlay?.painted.paint !== overlay.paint) {
       bitmap.image().getContext('2d')!.clearRect(0, 0, bitmap.area.width, bitmap.area.height);
       bitmap.paint(commonBox(boxOf(bitmap.area), overlay.bounds), (painter) =>
@@ -141,15 +169,14 @@ export class DomScreen {
   }
 
   private newOverlayBitmap({ left, top, right, bottom }: Box, density: number) {
+    const sizeFor = (length: number) =>
+      Math.ceil((length * density + 2 * OVERLAY_SLACK) / OVERLAY_STEP) * OVERLAY_STEP;
+    const [width, height] = [sizeFor(right - left), sizeFor(bottom - top)];
     const origin = {
-      x: Math.floor(left * density) / density,
-      y: Math.floor(top * density) / density,
+      x: Math.round(((left + right) * density - width) / 2) / density,
+      y: Math.round(((top + bottom) * density - height) / 2) / density,
     };
-    const size = {
-      width: Math.ceil((right - left) * density),
-      height: Math.ceil((bottom - top) * density),
-    };
-    const bitmap = bitmaps.create({ origin, density, ...size }, 'clear');
+    const bitmap = bitmaps.create({ origin, density, width, height }, 'clear');
     bitmap.image().style.cssText = MOVABLE;
     this.root.append(bitmap.image());
     return bitmap;

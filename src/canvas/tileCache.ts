@@ -1,4 +1,4 @@
-import { commonBox, growBox, type Box } from '@/geometry/box';
+import { boxesOverlap, commonBox, growBox, type Box } from '@/geometry/box';
 import { boundsOfEach } from '@/notebook/draft';
 import { isBlank, type Edit } from '@/notebook/edit';
 import { paintMarks, paintPaper, type PageStyle } from '@/notebook/paintPage';
@@ -18,7 +18,9 @@ const SPILL = 6;
 const USEFUL_RATIO = 1.3;
 
 /** Painting time in a frame, in ms. At least one tile is always painted. */
-const BUDGETS = { sharpening: 40, moving: 3, idle: 5 };
+const BUDGETS = { sharpening: 20, moving: 3, idle: 5 };
+
+const outside = (region: Box) => (tile: Box) => !boxesOverlap(tile, region);
 
 export interface Look {
   camera: Camera;
@@ -96,6 +98,8 @@ export class TileCache<Image> {
     // As far as the widest zoom could show.
     const far = around(Infinity, window.height / LOWEST_SCALE);
 
+    // Before painting, so that the new level can take over the memory of the old.
+    this.outgoing?.free((tile) => !boxesOverlap(tile, visible) || sharp.hides(tile, visible));
     this.outgoing?.refresh(visible);
     sharp.refresh(visible);
     const moving = activity === 'moving' || activity === 'zooming';
@@ -112,25 +116,25 @@ export class TileCache<Image> {
 
     const covered = density === sharp.density && sharp.wantedIn(visible).length === 0;
     if (covered) this.dropOutgoing();
-    this.overview.keepOnly(growBox(far, window.height));
-    if (useful) sharp.keepOnly(around(span, 2 * span));
+    this.overview.free(outside(growBox(far, window.height)));
+    if (useful) sharp.free(outside(around(span, 2 * span)));
     return { sharp: covered, done: done && !showing };
   }
 
   dispose(): void {
-    for (const level of this.levels) level.keepOnly(null);
+    for (const level of this.levels) level.free();
   }
 
   private levelFor(density: number): TileLevel<Image> {
     if (this.sharp?.density === density) return this.sharp;
     // A level that never came to cover the window is worth less than the one it was replacing.
-    if (this.outgoing) this.sharp?.keepOnly(null);
+    if (this.outgoing) this.sharp?.free();
     else this.outgoing = this.sharp;
     return (this.sharp = new TileLevel(density, TILE_PIXELS, this.maker, this.paintRegion));
   }
 
   private dropOutgoing(): void {
-    this.outgoing?.keepOnly(null);
+    this.outgoing?.free();
     this.outgoing = null;
   }
 

@@ -1,6 +1,5 @@
 import { boxesOverlap, commonBox, joinBoxes, type Box } from '@/geometry/box';
 import type { Painter } from '@/notebook/painter';
-import { SHEET_WIDTH } from '@/notebook/paper';
 import type { Bitmap, BitmapMaker } from './bitmapContract';
 
 export type PaintRegion = (painter: Painter, region: Box) => void;
@@ -18,7 +17,7 @@ interface Tile<Image> extends Slot {
 /** More than any row has, so that a row and a column make one number. */
 const KEYS_PER_ROW = 1024;
 
-/** The page at one density, as a sparse grid of bitmaps. */
+/** The page at one density, as a sparse grid of square bitmaps, which may overhang the page. */
 export class TileLevel<Image> {
   /** Rises whenever a tile comes, goes or is painted. */
   version = 0;
@@ -38,26 +37,23 @@ export class TileLevel<Image> {
   /** The slots in a region that are missing or outdated, nearest its middle first. */
   wantedIn(region: Box): Slot[] {
     const span = this.tilePixels / this.density;
-    const rightEdge = Math.round(SHEET_WIDTH * this.density) / this.density;
     const slots: Slot[] = [];
     for (let row = Math.floor(region.top / span); row * span < region.bottom; row++) {
-      for (
-        let column = Math.floor(region.left / span);
-        column * span < Math.min(region.right, rightEdge - 1e-6);
-        column++
-      ) {
+      for (let column = Math.floor(region.left / span); column * span < region.right; column++) {
         const key = row * KEYS_PER_ROW + column;
         if (this.tiles.get(key)?.outdated === null) continue;
         const [left, top] = [column * span, row * span];
-        slots.push({
-          key,
-          box: { left, top, right: Math.min(left + span, rightEdge), bottom: top + span },
-        });
+        slots.push({ key, box: { left, top, right: left + span, bottom: top + span } });
       }
     }
     const offCentre = ({ box }: Slot) =>
       Math.abs(box.top + box.bottom - region.top - region.bottom);
     return slots.sort((a, b) => offCentre(a) - offCentre(b));
+  }
+
+  /** Whether up-to-date tiles hide all of a tile of another level, as far as the window shows it. */
+  hides(tile: Box, visible: Box): boolean {
+    return this.wantedIn(commonBox(tile, visible)).length === 0;
   }
 
   fill(slot: Slot): void {
@@ -93,10 +89,9 @@ export class TileLevel<Image> {
     }
   }
 
-  /** Frees every tile outside a region, or all of them. */
-  keepOnly(region: Box | null): void {
+  free(isSpare: (tile: Box) => boolean = () => true): void {
     for (const tile of this.tiles.values()) {
-      if (region && boxesOverlap(tile.box, region)) continue;
+      if (!isSpare(tile.box)) continue;
       tile.bitmap.dispose();
       this.tiles.delete(tile.key);
       this.version++;
@@ -112,7 +107,7 @@ export class TileLevel<Image> {
     const area = {
       origin: { x: box.left, y: box.top },
       density,
-      width: Math.round((box.right - box.left) * density),
+      width: tilePixels,
       height: tilePixels,
     };
     const tile = { key, box, bitmap: this.maker.create(area, 'opaque'), outdated: box };
