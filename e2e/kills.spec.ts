@@ -1,4 +1,4 @@
-import { chromium, expect, test, type BrowserContext } from '@playwright/test';
+import { chromium, expect, test, type BrowserContext, type Page } from '@playwright/test';
 import { handsOn, line } from './support/hands';
 import { drawRow, expectRows } from './support/inkRows';
 import { editorReady, newDocument } from './support/notebook';
@@ -32,6 +32,12 @@ async function launch(url?: string) {
     };
   }
   return { page, prepareKill };
+}
+
+async function openField(page: Page) {
+  await page.getByTestId('editor-keyboard').click();
+  await page.mouse.click(210, 400);
+  await expect(page.getByTestId('text-field')).toBeFocused();
 }
 
 test.afterEach(() => context.close());
@@ -74,11 +80,6 @@ test('unbroken typing is kept up to the moment before a kill', async () => {
   const { page, prepareKill } = await launch();
   await newDocument(page);
   const [url, kill] = [page.url(), await prepareKill()];
-  const openField = async (on) => {
-    await on.getByTestId('editor-keyboard').click();
-    await on.mouse.click(210, 400);
-    await expect(on.getByTestId('text-field')).toBeFocused();
-  };
   await openField(page);
   await page.keyboard.type(`These words must stay${'.'.repeat(20)}`, { delay: 50 });
   await kill();
@@ -87,4 +88,16 @@ test('unbroken typing is kept up to the moment before a kill', async () => {
   await editorReady(reopened);
   await openField(reopened);
   await expect(reopened.getByTestId('text-field')).toHaveValue(/^These words must stay/);
+});
+
+test('a reload straight after a keystroke keeps it', async () => {
+  const { page } = await launch();
+  page.on('dialog', (warning) => warning.accept());
+  await newDocument(page);
+  await openField(page);
+  await page.keyboard.type('To the last letter');
+  await page.reload();
+  await editorReady(page);
+  await openField(page);
+  await expect(page.getByTestId('text-field')).toHaveValue('To the last letter');
 });

@@ -306,3 +306,14 @@ test('erasing takes unsaved work too, and an open editor writes nothing back', a
   await library.saveAll();
   expect([disk.paths, library.failure, titlesIn(library)]).toEqual([[], null, []]);
 });
+
+test('an index that is saved in the middle of erasing leaves no title behind', async () => {
+  await newDocument(library);
+  disk.killer = () => {
+    disk.killer = () => undefined;
+    void saveIndex(library);
+    return undefined;
+  };
+  await library.erase();
+  expect(disk.paths).toEqual([]);
+});

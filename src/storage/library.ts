@@ -130,8 +130,9 @@ export class Library {
         unclaim();
       }
       this.held.clear();
-      for (const { path } of oldestFirst(await this.files.list())) await this.files.remove(path);
+      // First, so that an index saved meanwhile lists nothing.
       this.entries.clear();
+      for (const { path } of oldestFirst(await this.files.list())) await this.files.remove(path);
     } finally {
       finish();
       this.notify();

@@ -17,7 +17,7 @@ import { giveWayToPen } from './upkeep';
 
 type Task = 'backUp' | 'check' | 'restore' | 'erase';
 
-export interface Outcome {
+interface Outcome {
   message: string;
   failed: boolean;
 }
@@ -106,7 +106,8 @@ export const eraseEverything = () =>
     useSettings.setState({ syncEnabled: false });
     await matchSyncSetting();
     await loadLibrary();
-    await deviceLibrary.erase().catch((error: unknown) => {
+    await deviceLibrary.erase().catch(async (error: unknown) => {
+      await scan(deviceLibrary);
       useSettings.setState({ syncEnabled });
       throw error;
     });

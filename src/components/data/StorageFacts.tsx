@@ -16,7 +16,7 @@ export function StorageFacts() {
   const { t } = useTranslation();
   const documents = useLibrary((library) => library.documents);
   const ready = useLibrary((library) => library.status === 'ready');
-  const outcome = useDataJob((data) => data.outcome);
+  const busy = useDataJob((data) => data.job !== null);
   const [keeping, setKeeping] = useState<Keeping>();
   const [bytes, setBytes] = useState<number>();
 
@@ -25,8 +25,8 @@ export function StorageFacts() {
     askToKeepFiles().then(setKeeping, () => setKeeping('evictable'));
   }, []);
   useEffect(() => {
-    bytesStored().then(setBytes, () => setBytes(undefined));
-  }, [documents, outcome]);
+    if (!busy) bytesStored().then(setBytes, () => setBytes(undefined));
+  }, [documents, busy]);
 
   return (
     <>

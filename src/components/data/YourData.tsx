@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -13,6 +13,7 @@ export function YourData() {
   const { t } = useTranslation();
   const { job, outcome } = useDataJob();
   const [confirming, setConfirming] = useState(false);
+  useEffect(() => () => useDataJob.setState({ outcome: null }), []);
   const shared = { disabled: job !== null, style: styles.action };
   return (
     <>

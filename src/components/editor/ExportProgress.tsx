@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
 import { Notice } from '@/components/common/Notice';
+import { ProgressBar } from '@/components/common/ProgressBar';
 import { Tappable } from '@/components/common/Tappable';
 import type { ExportJob } from '@/hooks/usePdfExport';
 import { SPACING } from '@/theme/metrics';
@@ -31,18 +32,7 @@ export function ExportProgress({ job }: ExportProgressProps) {
       <Label variant="small" style={styles.words}>
         {t('exporting.creating')}
       </Label>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('exporting.creating')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        testID="export-progress"
-        style={[styles.track, { backgroundColor: palette.line }]}
-      >
-        <View style={[styles.done, { width: `${percent}%`, backgroundColor: palette.accent }]} />
-      </View>
+      <ProgressBar label={t('exporting.creating')} percent={percent} testID="export-progress" />
       <Tappable
         aria-label={t('common.cancel')}
         testID="export-cancel"
@@ -67,7 +57,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   words: { flexShrink: 1 },
-  track: { flex: 1, minWidth: 40, maxWidth: 320, height: 6, borderRadius: 3, overflow: 'hidden' },
-  done: { height: '100%' },
   cancel: { justifyContent: 'center', paddingLeft: 4, paddingRight: SPACING },
 });
