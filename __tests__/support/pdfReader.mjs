@@ -3,7 +3,7 @@
 import { Buffer } from 'node:buffer';
 import { buffer } from 'node:stream/consumers';
 import { serialize } from 'node:v8';
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 const scale = Number(process.argv[2]);
 const data = new Uint8Array(await buffer(process.stdin));
@@ -16,7 +16,9 @@ for (let number = 1; number <= pdf.numPages; number++) {
   const { context } = pdf.canvasFactory.create(viewport.width, viewport.height);
   await page.render({ canvasContext: context, viewport }).promise;
   const { items } = await page.getTextContent();
+  const { fnArray } = await page.getOperatorList();
   pages.push({
+    fills: fnArray.filter((operator) => operator === OPS.fill).length,
     size: page.view.slice(2),
     text: items.map((item) => item.str + (item.hasEOL ? '\n' : '')).join(''),
     pixels: Buffer.from(context.getImageData(0, 0, viewport.width, viewport.height).data),

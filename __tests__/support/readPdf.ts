@@ -7,7 +7,7 @@ const WHOLE_PAGE = { left: 0, top: 0, right: 612, bottom: 792 };
 export const isDark = (color: number[]) => Math.max(...color) < 128;
 
 /** RGBA pixels, `scale` to a point, looked at in points. */
-export function pictureOf(pixels: Uint8Array, width: number, scale: number) {
+function pictureOf(pixels: Uint8Array, width: number, scale: number) {
   const pixel = (column: number, row: number) => {
     const at = (row * width + column) * 4;
     return [pixels[at], pixels[at + 1], pixels[at + 2]];
@@ -43,10 +43,9 @@ export function readPdf(bytes: Uint8Array, scale = 1) {
   );
   return {
     info,
-    pages: pages.map(({ size, text, pixels }) => ({
-      size,
-      text,
-      ...pictureOf(pixels, size[0] * scale, scale),
+    pages: pages.map(({ pixels, ...page }) => ({
+      ...page,
+      ...pictureOf(pixels, page.size[0] * scale, scale),
     })),
   };
 }

@@ -4,8 +4,8 @@ import type { Box } from '@/geometry/box';
 import type { TextRun } from '@/notebook/text/layout';
 import type { Pace } from './pace';
 
-/** Pixels to a point, which makes 288 dpi. */
-const DENSITY = 4;
+/** Pixels to a point, which makes 216 dpi. */
+const DENSITY = 3;
 
 /** The whole points that a run's glyphs may reach, from the start of its baseline. */
 const reachOf = (run: TextRun, fontSize: number): Box => ({

@@ -34,7 +34,10 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
   const roomy = useWindowDimensions().width >= ROOMY_WINDOW;
   const { canvas, ruler } = useInkCanvas(document);
   const [structureShown, setStructureShown] = useState(false);
-  const pdf = usePdfExport(() => ({ info, draft: document.draft }));
+  const pdf = usePdfExport(() => {
+    canvas.editor.saveTyping();
+    return { info, draft: document.draft };
+  });
   const rule = { borderColor: palette.line };
   return (
     <KeyboardAvoidingView

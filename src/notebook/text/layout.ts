@@ -13,27 +13,38 @@ export type TextLine = readonly TextRun[];
 /** Windows and old Mac line ends, and the breaks that word processors put on the clipboard. */
 const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 
-const layouts = new WeakMap<TextBlock, readonly TextLine[]>();
-/** The block laid out last. A keystroke changes one of its paragraphs, and the rest are reused. */
-let latest = { width: 0, fontSize: 0, paragraphs: new Map<string, TextLine[]>() };
+/** A browser lets a line overrun by this many points. */
+const SLACK = 1 / 64;
+/** Characters' worth of paragraphs that are remembered: several books. */
+const REMEMBERED = 2_000_000;
 
-function layOutParagraphs({ text, width, fontSize }: TextBlock): TextLine[] {
-  const known = latest.width === width && latest.fontSize === fontSize ? latest.paragraphs : null;
-  const paragraphs = new Map<string, TextLine[]>();
-  latest = { width, fontSize, paragraphs };
-  return text.split(LINE_END).flatMap((paragraph) => {
-    const lines =
-      known?.get(paragraph) ??
-      wrap(cellsOf(paragraph), width / fontSize).map((line) => runsOf(line, fontSize));
-    paragraphs.set(paragraph, lines);
-    return lines;
-  });
+const layouts = new WeakMap<TextBlock, readonly TextLine[]>();
+/** A keystroke makes a new block, but changes only one of its paragraphs. */
+const paragraphs = new Map<string, TextLine[]>();
+let remembered = 0;
+
+function layOutParagraph(paragraph: string, { width, fontSize }: TextBlock): TextLine[] {
+  const key = `${width} ${fontSize} ${paragraph}`;
+  let lines = paragraphs.get(key);
+  if (lines) return lines;
+  if ((remembered += key.length) > REMEMBERED) {
+    paragraphs.clear();
+    remembered = key.length;
+  }
+  lines = wrap(cellsOf(paragraph), (width + SLACK) / fontSize).map((line) =>
+    runsOf(line, fontSize),
+  );
+  paragraphs.set(key, lines);
+  return lines;
 }
 
 /** The one layout of typed text, for the canvas and the PDF alike. It has at least one line. */
 export function layOutText(block: TextBlock): readonly TextLine[] {
   let lines = layouts.get(block);
-  if (!lines) layouts.set(block, (lines = layOutParagraphs(block)));
+  if (!lines) {
+    lines = block.text.split(LINE_END).flatMap((paragraph) => layOutParagraph(paragraph, block));
+    layouts.set(block, lines);
+  }
   return lines;
 }
 

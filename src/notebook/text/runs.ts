@@ -10,7 +10,7 @@ export interface TextRun {
   bundled: boolean;
 }
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{1e800}-\u{1efff}]/u;
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const ENDS_PHRASE = /[\p{L}\t]/u;
 const DIGIT = /\d/;
 

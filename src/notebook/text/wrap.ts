@@ -3,8 +3,6 @@ import { cellOf, endOf, isSpace, type Cell } from './cells';
 
 const SOFT_HYPHEN = '\u00ad';
 const HYPHEN = cellOf('-');
-/** In ems. It keeps a line that fits exactly from being broken by a rounding error. */
-const SLACK = 1e-6;
 
 const ASCII_PAIR = /^[!-~]{2}$/;
 /** Between ASCII characters, browsers break in fewer places than Unicode allows. */
@@ -49,13 +47,12 @@ export function wrap(cells: readonly Cell[], width: number): Cell[][] {
     for (let x = 0; overflow < cells.length; overflow++) {
       const cell = cells[overflow]!;
       x = endOf(cell, x);
-      if (x > width + SLACK && overflow > start && cell.width > 0 && !isSpace(cell)) break;
+      if (x > width && overflow > start && cell.width > 0 && !isSpace(cell)) break;
       ends.push(x);
     }
     const hyphenated = (end: number) => end < cells.length && cells[end - 1]!.typed === SOFT_HYPHEN;
     const mayEndAt = (end: number) =>
-      mayBreakBefore(end) &&
-      !(hyphenated(end) && ends[end - 1 - start]! + HYPHEN.width > width + SLACK);
+      mayBreakBefore(end) && !(hyphenated(end) && ends[end - 1 - start]! + HYPHEN.width > width);
 
     let end = overflow;
     if (overflow < cells.length) while (end > start && !mayEndAt(end)) end--;

@@ -1,0 +1,91 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Button } from '@/components/common/Button';
+import { ExportProgress } from '@/components/editor/ExportProgress';
+import { usePdfExport } from '@/hooks/usePdfExport';
+import '@/i18n';
+import { Draft } from '@/notebook/draft';
+import { sharing } from '@/pdf/sharing';
+import { files } from '@/storage/files';
+import { showToast } from '@/store/toast';
+
+jest.mock('@/canvas/bitmaps', () => require('../support/paintedRuns'));
+jest.mock('@/store/toast');
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
+const SLOW = { timeout: 30_000 };
+
+function Toolbar() {
+  const { share, save, job } = usePdfExport(() => ({
+    info: { title: 'Why/not', paper: 'ruled' },
+    draft: new Draft(),
+  }));
+  return (
+    <>
+      <Button label="Share" testID="Share" onPress={share} />
+      <Button label="Export" testID="Export" onPress={save} />
+      <ExportProgress job={job} />
+    </>
+  );
+}
+
+const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+const until = (check) => waitFor(check, SLOW);
+const startOf = async (file: File) => Buffer.from(await file.bytes()).toString('latin1', 0, 5);
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await sharing.removeCopies();
+  render(<Toolbar />);
+});
+
+test('Share opens the sheet once, on a copy in the library that the next launch removes', async () => {
+  press('Share');
+  press('Share');
+  await until(() => expect(shareAsync).toHaveBeenCalled());
+  const [[uri, options], ...others] = shareAsync.mock.calls;
+  const copy = new File(uri);
+  expect([copy.name, await startOf(copy)]).toEqual(['Why not.pdf', '%PDF-']);
+  expect([options.mimeType, others]).toEqual(['application/pdf', []]);
+  expect(await files.list('exports')).toHaveLength(1);
+  expect(screen.queryByRole('progressbar')).toBeNull();
+
+  await sharing.removeCopies();
+  expect(copy.exists).toBe(false);
+});
+
+test('Export saves in the chosen folder, and keeps no copy', async () => {
+  const folder = new Directory(Paths.document, 'chosen');
+  folder.create();
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValueOnce(folder);
+  press('Export');
+  await until(() => expect(showToast).toHaveBeenCalledWith('PDF exported.'));
+  expect(await startOf(new File(folder, 'Why not.pdf'))).toBe('%PDF-');
+  expect(await files.list('exports')).toEqual([]);
+});
+
+test.each([
+  ['Cancel', () => press('Cancel')],
+  ['leaving the editor', () => screen.unmount()],
+])('%s stops the export', async (_, stop) => {
+  press('Share');
+  expect(screen.getByRole('progressbar')).toBeTruthy();
+  stop();
+  await until(() => expect(showToast).toHaveBeenCalledWith('PDF export cancelled.'));
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['ENOSPC (No space left on device)', /Free up space/],
+  ['EIO', "Couldn't create PDF. Try again."],
+])('a write that fails with %s is explained, and leaves no copy', async (cause, message) => {
+  jest.spyOn(File.prototype, 'open').mockImplementationOnce(() => {
+    throw new Error(cause);
+  });
+  press('Share');
+  await screen.findByText(message, {}, SLOW);
+  expect(await files.list('exports')).toEqual([]);
+  press('Close');
+  expect(screen.queryByText(message)).toBeNull();
+});
