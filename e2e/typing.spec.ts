@@ -128,3 +128,10 @@ test('every script, and composed input, is kept and shown', async ({ page }) => 
   await page.mouse.click(150, 400);
   await expect(page.getByTestId('text-field')).toHaveValue(`${text}漢字`);
 });
+
+test('a paste past the limit is refused, and what was typed stays', async ({ page }) => {
+  await typeAt(page, 100, 400, 'Kept');
+  await page.keyboard.insertText('word '.repeat(40_001));
+  await expect(page.getByTestId('toast')).toContainText('200,000 characters');
+  await expect(page.getByTestId('text-field')).toHaveValue('Kept');
+});

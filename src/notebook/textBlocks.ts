@@ -5,6 +5,9 @@ import { ROW_HEIGHT, SHEET_WIDTH } from './paper';
 import { layOutText } from './text/layout';
 import { PAGE_FONT_SIZE } from './text/pageFont';
 
+/** Characters in one block: about 35,000 words. Far more would stall the text field. */
+export const BLOCK_LIMIT = 200_000;
+
 const MARGIN = 36;
 const NARROWEST = 60;
 const NARROWEST_NEW = 120;

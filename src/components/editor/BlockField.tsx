@@ -10,7 +10,8 @@ import { PAGE_LOOKS, type PageColor } from '@/notebook/pageColors';
 import { ROW_HEIGHT } from '@/notebook/paper';
 import { layOutText } from '@/notebook/text/layout';
 import { PAGE_FONT } from '@/notebook/text/pageFont';
-import { caretBox } from '@/notebook/textBlocks';
+import { BLOCK_LIMIT, caretBox } from '@/notebook/textBlocks';
+import { showToast } from '@/store/toast';
 
 interface BlockFieldProps {
   canvas: InkCanvas;
@@ -64,6 +65,8 @@ export function BlockField({
         value={block.text}
         selection={selection}
         onChangeText={(text) => {
+          if (text.length > BLOCK_LIMIT)
+            return showToast(t('editor.textTooLong', { limit: BLOCK_LIMIT.toLocaleString('en') }));
           caret.current += text.length - block.text.length;
           setSelection(undefined);
           editor.changeBlock({ text });
