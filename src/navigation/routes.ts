@@ -1,6 +1,9 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+/** The drawer of chapters wraps one screen, which adds nothing to the address. */
+export type ChapterRoutes = { Reading: undefined };
+
 export type Routes = {
   Home: undefined;
   Shelves: undefined;
@@ -12,6 +15,8 @@ export type Routes = {
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
+const chapterPath = { path: 'learn/:chapterId', screens: { Reading: '' } };
+
 export const deepLinks: LinkingOptions<Routes> = {
   prefixes: ['essaynotebook://'],
   config: {
@@ -19,7 +24,7 @@ export const deepLinks: LinkingOptions<Routes> = {
     screens: {
       Home: '',
       Shelves: 'learn',
-      Chapter: 'learn/:chapterId',
+      Chapter: chapterPath,
       Library: 'write',
       Editor: 'write/:documentId',
       Settings: 'settings',

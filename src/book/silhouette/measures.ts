@@ -5,3 +5,4 @@ export const LABEL_SIZE = 13;
 export const NUMBER_RADIUS = 9;
 /** Reaches the arrow that circles the number of a paragraph that repeats. */
 export const REPEAT_RADIUS = 14;
+export const REPEAT_ARROW = 'M12 3.2A12.4 12.4 0 1 1 10.7 -6.2M11.9 -10.6L11 -5.8L6.6 -7.4';

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/common/IconButton';
+import { Label } from '@/components/common/Label';
+import { useBookColors } from './page/surface';
+
+interface FullScreenProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Covers the reader while it is mounted. */
+export function FullScreen({ title, onClose, children }: FullScreenProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const frame = {
+    backgroundColor: useBookColors().paper,
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      {/* A modal is a window of its own, which the app's gesture root does not reach. */}
+      <GestureHandlerRootView style={[styles.fill, frame]}>
+        <View style={styles.bar}>
+          <Label variant="strong" role="heading" numberOfLines={3} style={styles.fill}>
+            {title}
+          </Label>
+          <IconButton
+            outlined
+            icon="close"
+            label={t('common.close')}
+            testID="full-screen-close"
+            onPress={onClose}
+          />
+        </View>
+        <View style={styles.fill}>{children}</View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingLeft: 16,
+    paddingRight: 12,
+    paddingVertical: 8,
+  },
+});

@@ -1,0 +1,110 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Bookmark } from '@/book/places';
+import type { Arrangement, Chapter, Figure } from '@/book/types';
+import { Button } from '@/components/common/Button';
+import { bookmarkIn, keepBookmark } from '@/store/reading';
+import { SPACING } from '@/theme/metrics';
+import { ChapterNeighbors } from './ChapterNeighbors';
+import { EnlargedDiagram, EnlargedFigure } from './Enlargements';
+import { ChapterBody } from './page/ChapterBody';
+import { SurfaceContext, useBookColors, type Surface } from './page/surface';
+import { Stepper } from './Stepper';
+import { usePlaces } from './usePlaces';
+
+const DIAGRAM_VIEWS = { steps: Stepper, whole: EnlargedDiagram };
+
+type Overlay = { figure: Figure } | { view: keyof typeof DIAGRAM_VIEWS; arrangement: Arrangement };
+
+interface ReaderProps {
+  chapter: Chapter;
+  /** Puts another chapter in this one's place. */
+  onTurnTo: (chapterId: string) => void;
+  /** Opens another chapter on top of this one. */
+  onFollowLink: (chapterId: string) => void;
+}
+
+export function Reader({ chapter, onTurnTo, onFollowLink }: ReaderProps) {
+  const { t } = useTranslation();
+  const backgroundColor = useBookColors().paper;
+  const { bottom } = useSafeAreaInsets();
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
+  const close = () => setOverlay(null);
+
+  const [opening] = useState(() => bookmarkIn(chapter.id));
+  const latest = useRef(opening);
+  const keep = (bookmark: Bookmark) => {
+    latest.current = bookmark;
+    keepBookmark(chapter.id, bookmark);
+  };
+  useFocusEffect(useCallback(() => keepBookmark(chapter.id, latest.current), [chapter.id]));
+  const { scrollProps, contentRef, markPlace, linkToPlace } = usePlaces(opening, keep);
+  // The first screen comes first, unless the reader is returning to a later one.
+  const openingOnly = useDeferredValue(false, opening === undefined);
+
+  const surface = useMemo<Surface>(
+    () => ({
+      markPlace,
+      linkToPlace,
+      linkToChapter: (chapterId) => ({ onPress: () => onFollowLink(chapterId) }),
+      enlargeFigure: (figure) => setOverlay({ figure }),
+      diagramActions: (arrangement) => (
+        <View style={styles.actions}>
+          <Button
+            look="primary"
+            icon="play"
+            label={t('learn.stepThrough')}
+            testID="diagram-step"
+            onPress={() => setOverlay({ view: 'steps', arrangement })}
+            style={styles.action}
+          />
+          <Button
+            icon="expand"
+            label={t('learn.enlarge')}
+            testID="diagram-enlarge"
+            onPress={() => setOverlay({ view: 'whole', arrangement })}
+            style={styles.action}
+          />
+        </View>
+      ),
+    }),
+    [markPlace, linkToPlace, onFollowLink, t],
+  );
+
+  const DiagramView = overlay && 'view' in overlay ? DIAGRAM_VIEWS[overlay.view] : null;
+  return (
+    <>
+      <ScrollView {...scrollProps} testID="chapter-scroller" style={{ backgroundColor }}>
+        <View ref={contentRef} collapsable={false} style={[styles.page, { paddingBottom: bottom }]}>
+          <SurfaceContext value={surface}>
+            <ChapterBody chapter={chapter} openingOnly={openingOnly} />
+          </SurfaceContext>
+          {!openingOnly && (
+            <ChapterNeighbors
+              chapter={chapter}
+              linkTo={(id) => ({ onPress: () => onTurnTo(id) })}
+            />
+          )}
+        </View>
+      </ScrollView>
+      {overlay && 'figure' in overlay && <EnlargedFigure figure={overlay.figure} onClose={close} />}
+      {overlay && 'view' in overlay && DiagramView && chapter.structure && (
+        <DiagramView
+          title={`${chapter.title} · ${overlay.arrangement.name}`}
+          structure={chapter.structure}
+          arrangement={overlay.arrangement}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingHorizontal: SPACING },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, maxWidth: '100%' },
+  action: { maxWidth: '100%' },
+});

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { DRAWING_WIDTH } from '@/book/silhouette/measures';
+import type { Arrangement } from '@/book/types';
+import { Tappable } from '@/components/common/Tappable';
+import type { LinkProps } from '../page/surface';
+import { SilhouetteArt } from './SilhouetteArt';
+
+const share = (part: number, whole: number): DimensionValue => `${(100 * part) / whole}%`;
+
+interface SilhouetteMapProps {
+  arrangement: Arrangement;
+  lit?: number;
+  linkTo?: (paragraph: number) => LinkProps;
+}
+
+/** The lettered silhouette at its parent's width, in which each paragraph can be tapped. */
+export function SilhouetteMap({ arrangement, lit, linkTo }: SilhouetteMapProps) {
+  const { t } = useTranslation();
+  const { height, pieces } = arrangement.silhouette;
+  return (
+    <View testID="silhouette" style={{ aspectRatio: DRAWING_WIDTH / height }}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <SilhouetteArt lettered arrangement={arrangement} lit={lit} />
+      </View>
+      {linkTo &&
+        arrangement.rows.map(({ paragraphIndex: number, role }, index) => {
+          const { left, top, right, bottom } = pieces[index]!.tapBox;
+          return (
+            <Tappable
+              key={number}
+              role="link"
+              testID={`silhouette-paragraph-${number}`}
+              aria-label={t('learn.paragraphNamed', { number, role })}
+              {...linkTo(number)}
+              style={[
+                styles.target,
+                {
+                  left: share(left, DRAWING_WIDTH),
+                  top: share(top, height),
+                  width: share(right - left, DRAWING_WIDTH),
+                  height: share(bottom - top, height),
+                },
+              ]}
+            />
+          );
+        })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { position: 'absolute', borderRadius: 8 },
+});

@@ -1,0 +1,16 @@
+import { memo, useId } from 'react';
+import { SvgXml } from 'react-native-svg';
+import { colorFigure } from '@/book/figureMarkup';
+import type { Figure } from '@/book/types';
+import { useBookColors } from './surface';
+
+interface DrawingProps {
+  figure: Figure;
+}
+
+/** A figure's picture, as large as fits in its parent. */
+export const Drawing = memo(function Drawing({ figure }: DrawingProps) {
+  const scope = useId().replace(/\W/g, '');
+  const xml = colorFigure(figure.markup, useBookColors(), scope);
+  return <SvgXml xml={xml} width="100%" height="100%" />;
+});

@@ -1,0 +1,100 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Markdown, { AstRenderer, MarkdownIt } from 'react-native-markdown-display';
+import type { ASTNode, RenderRules } from 'react-native-markdown-display';
+import { linkedChapterId } from '@/book/chapterLink';
+import { BookText, faces } from './BookText';
+import { useBookColors, useSurface } from './surface';
+import { textLength } from './textUnits';
+
+function ChapterLink({ href, children }: { href: string; children: ReactNode }) {
+  const { linkToChapter } = useSurface();
+  const color = useBookColors().claim;
+  return (
+    <Text role="link" {...linkToChapter?.(linkedChapterId(href)!)} style={[styles.link, { color }]}>
+      {children}
+    </Text>
+  );
+}
+
+function Quotation({ children }: { children: ReactNode }) {
+  const borderColor = useBookColors().faint;
+  return <View style={[styles.quotation, { borderColor }]}>{children}</View>;
+}
+
+const list = (node: ASTNode, items: ReactNode) => (
+  <View key={node.key} role="list" style={styles.list}>
+    {items}
+  </View>
+);
+
+const inFace = (face: keyof typeof faces) =>
+  function run(node: ASTNode, words: ReactNode) {
+    return (
+      <Text key={node.key} style={faces[face]}>
+        {words}
+      </Text>
+    );
+  };
+
+const rules: RenderRules = {
+  body: (_, blocks) => blocks,
+  paragraph: (_, words) => words,
+  heading2: (_, words) => words,
+  text: (node) => node.content,
+  softbreak: () => ' ',
+  em: inFace('serifItalic'),
+  strong: inFace('serifStrong'),
+  bullet_list: list,
+  ordered_list: list,
+  blockquote: (node, blocks) => <Quotation key={node.key}>{blocks}</Quotation>,
+  textgroup: (node, words, [parent]) =>
+    parent?.type === 'heading2' ? (
+      <BookText key={node.key} variant="heading" headingLevel={2} style={styles.heading}>
+        {words}
+      </BookText>
+    ) : (
+      <BookText key={node.key} variant="prose">
+        {words}
+      </BookText>
+    ),
+  list_item: (node, blocks, [parent]) => (
+    <View key={node.key} role="listitem" style={styles.item}>
+      <BookText variant="prose" color="muted" style={styles.bullet}>
+        {parent?.type === 'ordered_list' ? `${node.index + 1}.` : '•'}
+      </BookText>
+      <View style={styles.itemWords}>{blocks}</View>
+    </View>
+  ),
+  link: (node, words) => (
+    <ChapterLink key={node.key} href={node.attributes.href}>
+      {words}
+    </ChapterLink>
+  ),
+};
+
+// Left to itself, the library makes a parser and a style sheet for every block.
+const parser = new MarkdownIt();
+const renderer = new AstRenderer(rules, {});
+
+interface ProseProps {
+  markdown: string;
+}
+
+export const Prose = memo(function Prose({ markdown }: ProseProps) {
+  return (
+    <Markdown markdownit={parser} renderer={renderer}>
+      {markdown}
+    </Markdown>
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: 22 },
+  link: { textDecorationLine: 'underline' },
+  quotation: { gap: 14, paddingLeft: 16, borderLeftWidth: 3 },
+  list: { gap: 8 },
+  item: { flexDirection: 'row' },
+  bullet: { minWidth: textLength(24) },
+  itemWords: { flex: 1, gap: 8 },
+});

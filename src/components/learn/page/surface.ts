@@ -1,0 +1,31 @@
+import { createContext, useContext, type ReactNode, type Ref } from 'react';
+import type { View } from 'react-native';
+import { figureColors, type FigureColors } from '@/book/figureColors';
+import type { Arrangement, Figure } from '@/book/types';
+import { useScheme } from '@/theme/usePalette';
+
+export type LinkProps = { onPress: () => void } | { href: string };
+
+/**
+ * What the book's components are drawn on: the reader, the editor's panel, a full-screen view or
+ * the web edition. Whatever a surface leaves out is drawn without its control.
+ */
+export interface Surface {
+  colors?: FigureColors;
+  /** Enlarges all text, on top of the system's own text size. */
+  magnify?: number;
+  markPlace?: (place: string) => { id?: string; ref?: Ref<View> };
+  linkToPlace?: (place: string) => LinkProps;
+  linkToChapter?: (chapterId: string) => LinkProps;
+  enlargeFigure?: (figure: Figure) => void;
+  diagramActions?: (arrangement: Arrangement) => ReactNode;
+}
+
+export const SurfaceContext = createContext<Surface>({});
+
+export const useSurface = () => useContext(SurfaceContext);
+
+export function useBookColors(): FigureColors {
+  const scheme = useScheme();
+  return useSurface().colors ?? figureColors[scheme];
+}

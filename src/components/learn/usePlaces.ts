@@ -1,0 +1,85 @@
+import { useCallback, useRef } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+  type View,
+} from 'react-native';
+import { bookmarkAt, scrollTopOf, type Bookmark, type PlaceSpan } from '@/book/places';
+import type { Surface } from './page/surface';
+
+/** Left above a place that a link leads to. */
+const HEADROOM = 12;
+
+function measure(view: View, content: View, place: string): Promise<PlaceSpan> {
+  return new Promise((resolve) =>
+    view.measureLayout(content, (_left, top, _width, height) => resolve({ place, top, height })),
+  );
+}
+
+/** Takes the keyboard and the screen reader along to where a link leads. */
+function moveFocusTo(view: View): void {
+  if (Platform.OS !== 'web') return AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+  const element = view as unknown as HTMLElement;
+  element.tabIndex = -1;
+  element.focus({ preventScroll: true });
+}
+
+/**
+ * Knows where each place is in a scrolling page. It follows links between them, and keeps the
+ * reader on the same passage whenever the page is laid out again.
+ */
+export function usePlaces(opening?: Bookmark, onMove?: (bookmark: Bookmark) => void) {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const views = useRef(new Map<string, View>());
+  const measured = useRef({ spans: [] as PlaceSpan[], height: 0 });
+  const bookmark = useRef(opening);
+
+  const markPlace = useCallback<Required<Surface>['markPlace']>(
+    (place) => ({
+      ref: (view) => {
+        if (view) views.current.set(place, view);
+        else views.current.delete(place);
+      },
+    }),
+    [],
+  );
+
+  const linkToPlace = useCallback<Required<Surface>['linkToPlace']>(
+    (place) => ({
+      onPress: async () => {
+        const view = views.current.get(place);
+        if (!view || !contentRef.current) return;
+        const { top } = await measure(view, contentRef.current, place);
+        scrollRef.current?.scrollTo({ y: top - HEADROOM, animated: false });
+        moveFocusTo(view);
+      },
+    }),
+    [],
+  );
+
+  const onContentSizeChange = async (_width: number, height: number) => {
+    const content = contentRef.current;
+    if (!content || height === 0) return;
+    const spans = await Promise.all(
+      [...views.current].map(([place, view]) => measure(view, content, place)),
+    );
+    measured.current = { spans, height };
+    if (bookmark.current)
+      scrollRef.current?.scrollTo({ y: scrollTopOf(spans, bookmark.current), animated: false });
+  };
+
+  const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    const { spans, height } = measured.current;
+    // A page of another height has been laid out again, and it was not the reader who moved.
+    if (Math.abs(nativeEvent.contentSize.height - height) > 1) return;
+    bookmark.current = bookmarkAt(spans, nativeEvent.contentOffset.y);
+    onMove?.(bookmark.current);
+  };
+
+  const scrollProps = { ref: scrollRef, onContentSizeChange, onScroll, scrollEventThrottle: 100 };
+  return { scrollProps, contentRef, markPlace, linkToPlace };
+}
