@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { DocumentUnavailable } from '@/components/data/DocumentUnavailable';
 import { Workspace } from '@/components/editor/Workspace';
+import { StructurePanel } from '@/components/learn/StructurePanel';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import type { ScreenProps } from '@/navigation/routes';
 import { useLibrary } from '@/store/library';
@@ -20,7 +21,14 @@ function OpenEditor({ documentId, document, onBack }: OpenEditorProps) {
     setKindId(panelKind);
     document.saveView({ panelKind });
   };
-  return <Workspace document={document} info={info} structure={null} onBack={onBack} />;
+  return (
+    <Workspace
+      document={document}
+      info={info}
+      structure={<StructurePanel kindId={kindId} onChooseKind={chooseKind} />}
+      onBack={onBack}
+    />
+  );
 }
 
 export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>) {
