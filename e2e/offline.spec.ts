@@ -128,6 +128,8 @@ test.describe('with no worker', () => {
     page,
   }) => {
     for (const [route, shown] of [
+      ['/learn', 'chapter-card'],
+      ['/learn/argumentative', 'structure-diagram'],
       ['/settings', 'settings-sync'],
       ['/write', 'library-new'],
       ['/write/', 'library-new'],

@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { findBrowser } from './findBrowser';
 
+// Run as `npm run icons` after changing assets/icon.svg, and commit the pictures.
+
 const ROUNDED = '#ground { rx: 28px }';
 const shrunk = (scale: number) => `#mark { transform: scale(${scale}); transform-origin: center }`;
 

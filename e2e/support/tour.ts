@@ -77,6 +77,7 @@ async function tourEditor(tools: Guide) {
   await control('rename-title').fill('Private draft');
   await tap('rename-confirm');
   await open('editor-structure', 'panel-close');
+  await open('panel-kind-compare-contrast', 'structure-diagram');
   await tap('panel-close');
   expect(readFileSync(await download('editor-export'), 'latin1')).toMatch(/^%PDF/);
   // A browser with no share sheet downloads the PDF instead.
@@ -135,11 +136,27 @@ async function tourYourData({ page, control, tap, open, look, download }: Guide)
   await look('a restored backup');
 }
 
+async function tourBook({ tap, open }: Guide) {
+  await open('home-learn', 'chapter-card');
+  await open('chapter-card', 'chapter-body');
+  await open('figure-enlarge', 'figure-viewer');
+  await tap('full-screen-close', 'chapter-next');
+  await open('chapter-menu', 'chapter-list');
+  await open('chapter-list-argumentative', 'structure-diagram');
+  await open('diagram-enlarge', 'diagram-viewer');
+  await tap('full-screen-close');
+  await open('diagram-step', 'stepper');
+  await tap('stepper-next', 'full-screen-close', 'row-to-model');
+  await open('chapter-back', 'continue-reading');
+  await tap('shelves-back');
+}
+
 /** From Home, with no writing yet, visits every screen and uses every action, with sync off. */
 export async function tour(page: Page, look: Look = async () => {}) {
   const tools = guide(page, look);
   await expect(tools.control('home-write')).toBeVisible();
   await look('Home');
+  await tourBook(tools);
   await tools.open('home-write', 'empty-state');
   await tourEditor(tools);
   await tourLibrary(tools);
