@@ -1,19 +1,14 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { basename } from 'node:path';
 import { chromium } from '@playwright/test';
 import { figureColors } from '../src/book/figureColors';
 import { colorFigure, expandFigure } from '../src/book/figureMarkup';
+import { FONT_FILES } from './book/fontFiles';
 import { findBrowser } from './findBrowser';
 
-const FONTS = [
-  'inter/400Regular/Inter_400Regular',
-  'inter/600SemiBold/Inter_600SemiBold',
-  'literata/400Regular/Literata_400Regular',
-  'literata/400Regular_Italic/Literata_400Regular_Italic',
-];
-
 function fontFace(path: string): string {
-  const data = readFileSync(`node_modules/@expo-google-fonts/${path}.ttf`, 'base64');
-  return `@font-face{font-family:${path.split('/').pop()};src:url(data:font/ttf;base64,${data})}`;
+  const data = readFileSync(path, 'base64');
+  return `@font-face{font-family:${basename(path, '.ttf')};src:url(data:font/ttf;base64,${data})}`;
 }
 
 function previewRow(folder: string, file: string, index: number): string {
@@ -60,7 +55,7 @@ async function preview(chapterId: string, output: string): Promise<void> {
   const browser = await chromium.launch({ executablePath: findBrowser() });
   const page = await browser.newPage({ viewport: { width: 960, height: 200 } });
   await page.setContent(
-    `<style>${FONTS.map(fontFace).join('')}body{margin:0;display:grid;grid-template-columns:1fr 1fr;gap:4px;background:gray}</style>${rows.join('')}`,
+    `<style>${FONT_FILES.map(fontFace).join('')}body{margin:0;display:grid;grid-template-columns:1fr 1fr;gap:4px;background:gray}</style>${rows.join('')}`,
   );
   await page.evaluate(() => document.fonts.ready);
   await page.screenshot({ path: output, fullPage: true });

@@ -13,9 +13,8 @@ classical:
   scenery:
     - { path: M10 97.5h59M76 97.5h76M10 274.5h59M76 274.5h76, color: support, width: 5 }
     - { path: M160 97.5h76M160 274.5h76, color: claim, width: 5 }
-    - { path: M241 168l3 -16M241 204l3 16, color: turn }
   notes:
-    - { text: pushes back, at: [310, 258], color: turn }
+    - { text: pushes back, at: [312, 268], color: turn }
 
 rogerian:
   caption: The two views rise from opposite banks of one problem and lean toward each other. The shared solution is the keystone that lets both stand.

@@ -10,14 +10,14 @@ converging-causes:
     - { form: block, x: [4, 136], y: [244, null] }
     - { form: block, x: [240, 356], y: [null, 326] }
   scenery:
-    - { path: M130 111H190Q276 111 276 76, color: support, width: 8 }
-    - { path: M130 188H150C230 188 289 160 289 78, color: support, width: 12 }
-    - { path: M130 285C220 285 200 236 252 204C286 183 306 150 306 80, color: support, width: 16 }
-    - { path: M256 80H330L293 54z, color: support, fill: support }
+    - { path: M130 111H250Q283 111 283 84, color: support, width: 7 }
+    - { path: M130 188H200C266 188 290 160 290 104V84, color: support, width: 10 }
+    - { path: M130 285C206 285 196 232 240 210C284 188 300 156 300 104V86, color: support, width: 14 }
+    - { path: M268 86H318L293 55z, color: support, fill: support }
     - { path: M140 30H180, color: turn, width: 3, dashed: true }
     - { path: M190 22l16 16M206 22l-16 16, color: turn, width: 3 }
   arrows:
-    - { from: [312, 252], to: [296, 192], color: close, dashed: true }
+    - { from: [304, 252], to: [286, 196], color: close, dashed: true }
   notes:
     - { text: falls short, at: [180, 58], color: turn }
 
@@ -28,12 +28,12 @@ spreading-effects:
   pieces:
     - { form: disc, x: 50, y: 152 }
     - { form: block, x: [4, 96], y: [228, null] }
-    - { form: disc, x: 142, y: 56 }
-    - { form: disc, x: 268, y: 92 }
-    - { form: disc, x: 296, y: 224 }
+    - { form: disc, x: 150, y: 50 }
+    - { form: disc, x: 264, y: 104 }
+    - { form: disc, x: 296, y: 228 }
     - { form: block, x: [124, 356], y: [null, 336] }
   scenery:
-    - { path: M59 46A106 106 0 0 1 118 233M190 8A200 200 0 0 1 199 285M272 8A264 264 0 0 1 276 288, color: faint }
+    - { path: M25 99A58 58 0 0 1 87 196M18 83A76 76 0 0 1 99 210, color: claim, width: 1, dashed: true }
     - { path: M50 198V224, dashed: true }
     - { path: M124 296v7H356v-7, color: close }
   arrows:

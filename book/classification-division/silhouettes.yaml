@@ -11,13 +11,13 @@ classification:
     - { form: block, x: [72, 288], y: [null, 336] }
   scenery:
     - { path: M180 32V74M59 74V62Q59 52 69 52H291Q301 52 301 62V74, width: 3 }
+    - { path: M4 290v9H356v-9M180 299v11, color: close }
     - { path: M39 84h0.1M59 84h0.1M79 84h0.1, color: support, width: 13 }
     - { path: M155 79h10v10h-10zM175 79h10v10h-10zM195 79h10v10h-10z, color: support, fill: support, width: 1 }
     - { path: M281 78l6 11h-12zM301 78l6 11h-12zM321 78l6 11h-12z, color: support, fill: support, width: 1 }
   arrows:
     - { from: [198, 206], to: [182, 173], color: turn, dashed: true }
     - { from: [282, 206], to: [298, 173], color: turn, dashed: true }
-    - { from: [59, 172], via: [[59, 270], [110, 276]], to: [110, 309], color: close }
 
 division:
   caption: One whole is cut along a single principle, and its parts are drawn out and examined. The ending fits them back together and sets them going.

@@ -7,15 +7,13 @@ center-to-edge:
     - { form: sector, around: [140, 192], inner: 91, angles: [0, 360], number: [62, 248], label: [38, 306] }
     - { form: sector, around: [140, 192], inner: 59, angles: [0, 360], number: [140, 264], label: [140, 314] }
     - { form: disc, x: 140, y: 192 }
-    - { form: disc, x: 282, y: 80 }
-    - { form: disc, x: 280, y: 250 }
-  scenery:
-    - { path: M12 192H30M140 64V82, color: faint }
+    - { form: disc, x: 274, y: 88 }
+    - { form: disc, x: 269, y: 243 }
   arrows:
     - { from: [46, 50], via: [[46, 90]], to: [67, 114] }
   notes:
-    - { text: outside, at: [290, 150], color: turn }
-    - { text: on the line, at: [282, 326], color: close }
+    - { text: outside, at: [290, 159], color: turn }
+    - { text: on the line, at: [272, 322], color: close }
 
 by-negation:
   caption: The look-alikes are cut away from the word, one after the other. What remains in the middle is the meaning.

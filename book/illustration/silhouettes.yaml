@@ -11,10 +11,10 @@ growing-examples:
   scenery:
     - { path: M8 19.5H352, color: claim, width: 5 }
     - { path: M48 32V50M26 68L48 50L70 68M152 32V48M124 68L152 48L180 68M284 32V44M244 68L284 44L324 68 }
-    - { path: M20 92V80H34V92zM41 92V80H55V92zM62 92V80H76V92z, color: support, fill: paper, width: 1.5, inFront: true }
-    - { path: M228 192L250 168L264 182L286 160L320 192zM326 94a7 7 0 1 0 0.1 0z, color: support, fill: paper, width: 1.5, inFront: true }
+    - { path: M12 160v5H84v-5M17 165v5H79v-5, color: support, width: 1.5 }
+    - { path: M232 194L254 174L268 186L290 168L336 194zM326 94a7 7 0 1 0 0.1 0z, color: support, fill: paper, width: 1.5, inFront: true }
   arrows:
-    - { from: [48, 164], via: [[48, 230], [140, 232]], to: [146, 264], color: close }
+    - { from: [48, 175], via: [[48, 230], [140, 232]], to: [146, 264], color: close }
     - { from: [152, 187], via: [[152, 224], [180, 230]], to: [180, 264], color: close }
     - { from: [284, 206], via: [[284, 238], [220, 234]], to: [214, 264], color: close }
 

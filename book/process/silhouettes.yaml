@@ -10,7 +10,7 @@ directions:
     - { form: block, x: [166, 316], y: [null, 100.5] }
     - { form: block, x: [206, 356], y: [null, 47] }
   scenery:
-    - { path: M156 330H356V47, color: faint }
+    - { path: M10 330V300H50V262H90V192H130V106H170V52H210V18H356V330z, fill: context-tint, width: 0 }
     - { path: M104 186V164, color: turn }
     - { path: M104 134L120 162H88z, color: turn, fill: turn-tint }
     - { path: M104 144v8M104 157v0.1, color: turn, width: 2.5 }
@@ -18,7 +18,7 @@ directions:
     - { from: [338, 51], via: [[338, 146]], to: [281, 146], color: close, dashed: true }
   notes:
     - { text: warn first, at: [52, 156], color: turn }
-    - { text: 'if not,', at: [316, 168], color: close }
+    - { text: 'if not,', at: [318, 168], color: close }
     - { text: go back, at: [316, 184], color: close }
 
 explanation:

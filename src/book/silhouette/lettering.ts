@@ -6,7 +6,8 @@ import { centroidOf, curvedPath, polygonHolds, stepToward, type Polygon } from '
 
 const LINE_HEIGHT = 15;
 const GAP = 4;
-const SIDE_MARGIN = 3;
+/** Kept beside a line if the piece allows, or else the least that will do. */
+const SIDE_MARGINS = [5, 3];
 const OUTSIDE_WIDTH = 84;
 
 /** The width of a label's line, in drawing units. */
@@ -51,11 +52,11 @@ function withNumber(number: PagePoint, radius: number, text: ReturnType<typeof s
   return { ...text, number, boxes: [growBox(boxAround([number]), radius), ...text.boxes] };
 }
 
-function fitsIn(edge: Polygon, { boxes: [number, ...lines] }: Lettering): boolean {
+function fitsIn(edge: Polygon, { boxes: [number, ...lines] }: Lettering, margin: number): boolean {
   const padded = lines.map((box) => ({
     ...box,
-    left: box.left - SIDE_MARGIN,
-    right: box.right + SIDE_MARGIN,
+    left: box.left - margin,
+    right: box.right + margin,
   }));
   return [growBox(number!, 1), ...padded].every(({ left, top, right, bottom }) =>
     [left, (left + right) / 2, right].every((x) =>
@@ -95,10 +96,13 @@ export function letterInside(
   const breaks = lineBreaks(role, measure);
   for (const nudge of NUDGES) {
     const middle = { x: centre.x + nudge.x, y: centre.y + nudge.y };
-    const fitting = (squat ? [beside, above] : [above, beside])
-      .flatMap((arrange) => breaks.map((lines) => arrange(lines, middle)))
-      .find((lettering) => fitsIn(edge, lettering));
-    if (fitting) return fitting;
+    const candidates = (squat ? [beside, above] : [above, beside]).flatMap((arrange) =>
+      breaks.map((lines) => arrange(lines, middle)),
+    );
+    for (const margin of SIDE_MARGINS) {
+      const fitting = candidates.find((lettering) => fitsIn(edge, lettering, margin));
+      if (fitting) return fitting;
+    }
   }
   return undefined;
 }

@@ -46,7 +46,14 @@ export function ChapterNeighbors({ chapter, linkTo }: ChapterNeighborsProps) {
 }
 
 const styles = StyleSheet.create({
-  pair: { ...readingColumn, flexDirection: 'row', flexWrap: 'wrap', gap: 12, paddingVertical: 40 },
+  pair: {
+    ...readingColumn,
+    marginHorizontal: 'auto',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 12,
+    paddingVertical: 40,
+  },
   neighbor: {
     flexGrow: 1,
     flexShrink: 1,

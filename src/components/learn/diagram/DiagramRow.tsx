@@ -82,10 +82,7 @@ export function DiagramRow({ arrangement, row, locator, links }: DiagramRowProps
       </View>
       <View style={styles.ending}>
         <Stop sign={<MistakeSign />}>
-          <View
-            testID="row-mistake"
-            style={[styles.mistake, { backgroundColor: colors['fault-tint'] }]}
-          >
+          <View testID="row-mistake" style={[styles.mistake, { borderColor: colors.fault }]}>
             <BookText variant="strong" color="fault" style={styles.mistakeTerm}>
               {t('learn.mistake')}
             </BookText>
@@ -114,8 +111,10 @@ const styles = StyleSheet.create({
   mistake: {
     ...wrapping,
     columnGap: 12,
-    paddingVertical: 9,
-    paddingLeft: 32,
+    paddingVertical: 8,
+    paddingLeft: 31,
+    borderWidth: 1,
+    borderStyle: 'dashed',
     paddingRight: 12,
     borderRadius: 8,
   },
