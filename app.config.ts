@@ -54,6 +54,7 @@ const config: ExpoConfig = {
     './plugins/withOfflineRelease.ts',
     './plugins/withoutCloudBackup.ts',
     './plugins/withPointerEvents.ts',
+    './plugins/withPenBesidePalm.ts',
   ],
 };
 

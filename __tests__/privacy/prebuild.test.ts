@@ -130,6 +130,20 @@ describe('iOS', () => {
     expect(swift).toMatch(/^import React$/m);
     expectOnceBefore(swift, 'RCTSetDispatchW3CPointerEvents(true)', 'startReactNative(');
   });
+
+  test('the recognizers hear pen and palm together, under names that their libraries still use', () => {
+    const swift = read(`${IOS}/AppDelegate.swift`);
+    expectOnceBefore(swift, 'requiresExclusiveTouchType = false', 'startReactNative(');
+    const manual = read(
+      'node_modules/react-native-gesture-handler/apple/Handlers/RNManualHandler.m',
+    );
+    expect(manual).toMatch(
+      /@implementation RNManualRecognizer[^]*touchesEnded:[^]*touchesCancelled:/,
+    );
+    expect(read('node_modules/react-native/React/Fabric/RCTSurfacePointerHandler.mm')).toContain(
+      '@implementation RCTSurfacePointerHandler',
+    );
+  });
 });
 
 test.each([
