@@ -98,7 +98,8 @@ const AS_THE_PAGE_LAYS_IT_OUT = Platform.select({
     userSelect: 'text',
     outlineStyle: 'none',
   } as unknown as TextStyle,
-  default: { fontVariant: ['no-common-ligatures'] },
+  // iOS has no way to turn ligatures off.
+  android: { fontVariant: ['no-common-ligatures'] },
 } satisfies Record<string, TextStyle>);
 
 const styles = StyleSheet.create({
