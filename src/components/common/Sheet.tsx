@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -15,6 +16,7 @@ import { RAISED_SHADOW, SPACING, WIDE_WINDOW } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
+import { ToastDock } from './ToastHost';
 
 interface SheetProps {
   title: string;
@@ -23,18 +25,33 @@ interface SheetProps {
   popoverTop?: number;
   /** A tap outside then puts the keyboard away, and does not throw away what was typed. */
   holdsTyping?: boolean;
+  /** Once given, the sheet leaves and then calls it: iOS presents nothing while a modal is leaving. */
+  makeWayFor?: () => void;
   children: ReactNode;
 }
 
 /** A bottom sheet, or a card on a wide window. It is open while it is mounted. */
-export function Sheet({ title, onClose, popoverTop, holdsTyping, children }: SheetProps) {
+export function Sheet({
+  title,
+  onClose,
+  popoverTop,
+  holdsTyping,
+  makeWayFor,
+  children,
+}: SheetProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width >= WIDE_WINDOW;
   const popover = wide && popoverTop !== undefined;
+  const reportsDismissal = Platform.OS === 'ios';
+  useEffect(() => {
+    if (!reportsDismissal) makeWayFor?.();
+  }, [reportsDismissal, makeWayFor]);
   return (
     <Modal
+      visible={!(reportsDismissal && makeWayFor)}
+      onDismiss={reportsDismissal ? makeWayFor : undefined}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -83,6 +100,7 @@ export function Sheet({ title, onClose, popoverTop, holdsTyping, children }: She
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <ToastDock />
     </Modal>
   );
 }

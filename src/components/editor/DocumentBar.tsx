@@ -44,14 +44,21 @@ export function DocumentBar({
 }: DocumentBarProps) {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'rename' | 'settings' | 'more' | null>(null);
+  const [chosen, setChosen] = useState<keyof typeof actions>();
   const close = () => setSheet(null);
+  const perform = (action: keyof typeof actions) => {
+    close();
+    setChosen(undefined);
+    actions[action]();
+  };
   const controlFor = (action: Action) => ({
     icon: ICONS[action],
     label: t(`editor.actions.${action}`),
     testID: `editor-${action}`,
     onPress() {
-      setSheet(action === 'settings' ? action : null);
-      if (action !== 'settings') actions[action]();
+      if (action === 'settings') setSheet(action);
+      else if (sheet === 'more') setChosen(action);
+      else perform(action);
     },
   });
   return (
@@ -104,6 +111,7 @@ export function DocumentBar({
         <Sheet
           title={sheet === 'more' ? info.title : t('editor.actions.settings')}
           popoverTop={60}
+          makeWayFor={chosen && (() => perform(chosen))}
           onClose={close}
         >
           {sheet === 'more' ? (
