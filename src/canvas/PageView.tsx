@@ -1,6 +1,6 @@
 import { Canvas, Fill, Group, Picture, type SkImage } from '@shopify/react-native-skia';
 import { useRef, useState } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { AppState, PixelRatio, StyleSheet } from 'react-native';
 import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { Viewport } from '@/gestures/viewport';
 import { PAGE_LOOKS } from '@/notebook/pageColors';
@@ -12,6 +12,11 @@ import { usePageRenderer } from './usePageRenderer';
 
 /** A replaced picture keeps tiles alive, and the UI thread may draw it for a frame or two more. */
 const RETIRE_MS = 1000;
+
+function retire({ picture }: PinnedPicture): void {
+  // No frames run in the background, so there the canvas may still name it, and would throw.
+  setTimeout(() => AppState.currentState !== 'background' && picture.dispose(), RETIRE_MS);
+}
 
 interface LayerProps {
   viewport: Viewport;
@@ -46,7 +51,7 @@ export function PageView(props: PageViewProps) {
 
   const replace = (layer: 'tiles' | 'overlay', next: PinnedPicture) => {
     const old = shown.current[layer];
-    if (old !== nothing) setTimeout(() => old.picture.dispose(), RETIRE_MS);
+    if (old !== nothing) retire(old);
     return (shown.current[layer] = next);
   };
   usePageRenderer(props, bitmaps, (frame) => {
