@@ -25,7 +25,7 @@ function KindChooser({ chosenId, onChoose }: KindChooserProps) {
   const card = useCardStyle();
   const chosenCard = { borderColor: useBookColors().claim };
   return (
-    <ScrollView contentContainerStyle={styles.contents}>
+    <ScrollView nestedScrollEnabled contentContainerStyle={styles.contents}>
       <Label variant="section" color="quietText">
         {t('learn.essayKind')}
       </Label>
@@ -65,7 +65,7 @@ function KindDiagrams({ chapter, structure, onChangeKind }: KindDiagramsProps) {
   const { scrollProps, contentRef, markPlace, linkToPlace } = usePlaces();
   const surface = useMemo(() => ({ markPlace, linkToPlace }), [markPlace, linkToPlace]);
   return (
-    <ScrollView {...scrollProps}>
+    <ScrollView nestedScrollEnabled {...scrollProps}>
       <View ref={contentRef} collapsable={false} style={styles.contents}>
         <View style={styles.chosenKind}>
           <Label variant="strong">{chapter.title}</Label>
