@@ -6,5 +6,12 @@ const port = Number(process.env.PORT ?? 4173);
 const rewrites = [{ source: '/write/:documentId', destination: '/index.html' }];
 
 createServer((request, response) => {
-  void handler(request, response, { public: 'dist', rewrites, directoryListing: false });
+  // The book's links are relative, so its addresses must end in a slash.
+  const trailingSlash = request.url?.startsWith('/book') || undefined;
+  void handler(request, response, {
+    public: 'dist',
+    rewrites,
+    trailingSlash,
+    directoryListing: false,
+  });
 }).listen(port, '127.0.0.1', () => console.log(`Serving dist/ at http://127.0.0.1:${port}`));

@@ -125,6 +125,18 @@ async function tourSettings({ control, tap, open }: Guide) {
   await tap('tip-done');
 }
 
+async function tourWebEdition({ page, tap }: Guide) {
+  const [edition] = await Promise.all([page.context().waitForEvent('page'), tap('settings-book')]);
+  await edition
+    .getByRole('link', { name: /Argumentative/ })
+    .first()
+    .click();
+  await expect(edition).toHaveURL(/\/book\/argumentative/);
+  await expect(edition.getByRole('heading', { level: 1 })).toContainText('Argumentative');
+  await edition.evaluate(() => document.fonts.ready);
+  await edition.close();
+}
+
 async function tourYourData({ page, control, tap, open, look, download }: Guide) {
   const backup = await download('data-backup');
   await open('data-erase', 'confirm-accept');
@@ -162,4 +174,5 @@ export async function tour(page: Page, look: Look = async () => {}) {
   await tourLibrary(tools);
   await tourSettings(tools);
   await tourYourData(tools);
+  await tourWebEdition(tools);
 }
