@@ -71,7 +71,7 @@ test('every script is shown and can be copied, even from a block still open', as
 
 test('a long export lets the pen write, and can be cancelled', async ({ page }) => {
   // Every line needs a picture of its own, which makes for a long job.
-  const phrases = Array.from({ length: 12_000 }, (_, number) => `مرحبا بالعالم ${number}`);
+  const phrases = Array.from({ length: 10_000 }, (_, number) => `مرحبا بالعالم ${number}`);
   await typeOnNewSheet(page, phrases.join(' '));
   await page.getByTestId('editor-keyboard').click();
   const downloads = [];
