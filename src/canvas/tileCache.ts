@@ -17,8 +17,11 @@ const SPILL = 6;
 /** The sharp level is still extended while the zoom is within this ratio of it. */
 const USEFUL_RATIO = 1.3;
 
-/** Painting time in a frame, in ms. At least one tile is always painted. */
-const BUDGETS = { sharpening: 20, moving: 3, idle: 5 };
+/**
+ * Painting time in a frame, in ms; at least one tile is always painted. Sharpening in small shares
+ * ends sooner than in large ones, because each share reuses the tiles that the last one covered.
+ */
+const BUDGETS = { sharpening: 8, moving: 3, idle: 5 };
 
 const outside = (region: Box) => (tile: Box) => !boxesOverlap(tile, region);
 
