@@ -1,10 +1,10 @@
-// Writes the book's web edition to dist/book/, by running the app's own components in Node.
+// Writes the book's web edition to public/book/, by running the app's own components in Node.
 import { cpSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, dirname, join, resolve } from 'node:path';
 import { buildSync } from 'esbuild';
 import { FONT_FILES } from './book/fontFiles';
 
-const OUTPUT = 'dist/book';
+const OUTPUT = 'public/book';
 const RENDERER = resolve('build/edition.cjs');
 
 // React Native's libraries need what Metro does for the web: the alias, `.web` files and JSX.
