@@ -16,12 +16,13 @@ const bookTitle = i18n.t('learn.bookTitle');
 const bookSummary = i18n.t('common.learnSummary');
 
 // Every address is relative, so the folder works wherever it is put.
-const linkToSibling = (chapterId: string) => ({ href: `../${chapterId}/` });
+const linkTo = (href: string) => ({ role: 'link', href }) as const;
+const linkToSibling = (chapterId: string) => linkTo(`../${chapterId}/`);
 
 const surface: Surface = {
   colors: variableColors,
   markPlace: (place) => ({ id: place }),
-  linkToPlace: (place) => ({ href: `#${place}` }),
+  linkToPlace: (place) => linkTo(`#${place}`),
   linkToChapter: linkToSibling,
 };
 
@@ -46,7 +47,7 @@ function Contents() {
               <ChapterCard
                 key={chapter.id}
                 chapter={chapter}
-                link={{ href: `${chapter.id}/` }}
+                link={linkTo(`${chapter.id}/`)}
                 style={styles.card}
               />
             ))}

@@ -1,9 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-/** The drawer of chapters wraps one screen, which adds nothing to the address. */
-export type ChapterRoutes = { Reading: undefined };
-
 export type Routes = {
   Home: undefined;
   Shelves: undefined;
@@ -15,8 +12,6 @@ export type Routes = {
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
-const chapterPath = { path: 'learn/:chapterId', screens: { Reading: '' } };
-
 export const deepLinks: LinkingOptions<Routes> = {
   prefixes: ['essaynotebook://'],
   config: {
@@ -24,7 +19,7 @@ export const deepLinks: LinkingOptions<Routes> = {
     screens: {
       Home: '',
       Shelves: 'learn',
-      Chapter: chapterPath,
+      Chapter: 'learn/:chapterId',
       Library: 'write',
       Editor: 'write/:documentId',
       Settings: 'settings',

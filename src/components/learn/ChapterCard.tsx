@@ -15,7 +15,7 @@ interface ChapterCardProps {
 export function ChapterCard({ chapter, link, style }: ChapterCardProps) {
   const { t } = useTranslation();
   return (
-    <Tappable role="link" testID="chapter-card" {...link} style={[styles.card, style]}>
+    <Tappable testID="chapter-card" {...link} style={[styles.card, style]}>
       <Thumbnail chapter={chapter} style={styles.thumbnail} />
       <View style={styles.words}>
         <BookText variant="eyebrow" color="muted">

@@ -26,7 +26,6 @@ export function ChapterNeighbors({ chapter, linkTo }: ChapterNeighborsProps) {
           neighbor && (
             <Tappable
               key={side}
-              role="link"
               testID={`chapter-${side}`}
               {...linkTo(neighbor.id)}
               style={[styles.neighbor, { borderColor }]}

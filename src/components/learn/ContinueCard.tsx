@@ -21,7 +21,6 @@ export function ContinueCard({ onOpen }: ContinueCardProps) {
   if (!chapter) return null;
   return (
     <Tappable
-      role="link"
       testID="continue-reading"
       onPress={() => onOpen(chapter.id)}
       style={[card, styles.card, { borderColor }]}

@@ -7,9 +7,9 @@ import { FullScreen } from './FullScreen';
 import { Drawing } from './page/Drawing';
 import { useBookColors } from './page/surface';
 
-const MARGIN = 20;
+const MARGIN = 8;
 const FIGURE_WIDTH = 480;
-const DIAGRAM_WIDTH = 720;
+const DIAGRAM_WIDTH = 820;
 
 interface EnlargedFigureProps {
   figure: Figure;

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,13 +20,15 @@ type Overlay = { figure: Figure } | { view: keyof typeof DIAGRAM_VIEWS; arrangem
 
 interface ReaderProps {
   chapter: Chapter;
+  /** False while another screen lies on top. */
+  inFront: boolean;
   /** Puts another chapter in this one's place. */
   onTurnTo: (chapterId: string) => void;
   /** Opens another chapter on top of this one. */
   onFollowLink: (chapterId: string) => void;
 }
 
-export function Reader({ chapter, onTurnTo, onFollowLink }: ReaderProps) {
+export function Reader({ chapter, inFront, onTurnTo, onFollowLink }: ReaderProps) {
   const { t } = useTranslation();
   const backgroundColor = useBookColors().paper;
   const { bottom } = useSafeAreaInsets();
@@ -38,9 +39,11 @@ export function Reader({ chapter, onTurnTo, onFollowLink }: ReaderProps) {
   const latest = useRef(opening);
   const keep = (bookmark: Bookmark) => {
     latest.current = bookmark;
-    keepBookmark(chapter.id, bookmark);
+    if (inFront) keepBookmark(chapter.id, bookmark);
   };
-  useFocusEffect(useCallback(() => keepBookmark(chapter.id, latest.current), [chapter.id]));
+  useEffect(() => {
+    if (inFront) keepBookmark(chapter.id, latest.current);
+  }, [chapter.id, inFront]);
   const { scrollProps, contentRef, markPlace, linkToPlace } = usePlaces(opening, keep);
   // The first screen comes first, unless the reader is returning to a later one.
   const openingOnly = useDeferredValue(false, opening === undefined);
@@ -49,7 +52,14 @@ export function Reader({ chapter, onTurnTo, onFollowLink }: ReaderProps) {
     () => ({
       markPlace,
       linkToPlace,
-      linkToChapter: (chapterId) => ({ onPress: () => onFollowLink(chapterId) }),
+      linkToChapter: (chapterId) => ({
+        role: 'link',
+        href: `/learn/${chapterId}`,
+        onPress: (event) => {
+          event.preventDefault();
+          onFollowLink(chapterId);
+        },
+      }),
       enlargeFigure: (figure) => setOverlay({ figure }),
       diagramActions: (arrangement) => (
         <View style={styles.actions}>

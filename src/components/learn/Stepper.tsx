@@ -1,7 +1,6 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { DRAWING_WIDTH } from '@/book/silhouette/measures';
 import type { Arrangement, Structure } from '@/book/types';
 import { IconButton } from '@/components/common/IconButton';
@@ -17,9 +16,9 @@ import { SpineEnd } from './diagram/spine';
 import { FullScreen } from './FullScreen';
 import { BookText } from './page/BookText';
 import { SurfaceContext, useBookColors } from './page/surface';
+import { SwipeArea } from './SwipeArea';
 import { useArrowKeys } from './useArrowKeys';
 
-const SWIPE_DISTANCE = 48;
 /** Under this width the silhouette's lettering is too small to read. */
 const LEGIBLE_WIDTH = 270;
 /** Taken by the title bar and the buttons. */
@@ -49,18 +48,6 @@ export function Stepper({ title, structure, arrangement, onClose }: StepperProps
   const step = useCallback((by: number) => setNumber((at) => clamp(at + by, 1, total)), [total]);
   useArrowKeys(step);
   useEffect(() => AccessibilityInfo.announceForAccessibility(position), [position]);
-  const swipe = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('stepper-swipe')
-        .runOnJS(true)
-        .activeOffsetX([-16, 16])
-        .failOffsetY([-16, 16])
-        .onEnd(({ translationX }, completed) => {
-          if (completed && Math.abs(translationX) > SWIPE_DISTANCE) step(-Math.sign(translationX));
-        }),
-    [step],
-  );
 
   const sideBySide = width > height;
   const shape = DRAWING_WIDTH / arrangement.silhouette.height;
@@ -71,7 +58,7 @@ export function Stepper({ title, structure, arrangement, onClose }: StepperProps
   return (
     <FullScreen title={title} onClose={onClose}>
       <View testID="stepper" style={[styles.fill, sideBySide && styles.across]}>
-        <View style={styles.stage}>
+        <SwipeArea testID="stepper-stage" onStep={step} style={styles.stage}>
           <View style={{ width: pictureWidth, height: pictureWidth / shape }}>
             {pictureWidth < LEGIBLE_WIDTH ? (
               <SilhouetteArt arrangement={arrangement} lit={number} />
@@ -83,27 +70,30 @@ export function Stepper({ title, structure, arrangement, onClose }: StepperProps
               />
             )}
           </View>
-        </View>
-        <ScrollView key={number} tabIndex={0} contentContainerStyle={styles.scroller}>
-          <GestureDetector gesture={swipe} touchAction="pan-y">
-            <View collapsable={false} style={styles.page}>
-              <SurfaceContext value={Math.min(width, height) >= 700 ? PROJECTED : HANDHELD}>
-                <View>
-                  <DiagramRow arrangement={arrangement} row={row} />
-                  {number === total && <SpineEnd job={row.job} />}
-                </View>
-                {paragraph && (
-                  <>
-                    <BookText variant="eyebrow" color="muted">
-                      {t('learn.toModel')}
-                    </BookText>
-                    <MarkedParagraph row={row} paragraph={paragraph} />
-                    <Repair paragraph={paragraph} />
-                  </>
-                )}
-              </SurfaceContext>
-            </View>
-          </GestureDetector>
+        </SwipeArea>
+        <ScrollView
+          key={number}
+          tabIndex={0}
+          style={styles.fill}
+          contentContainerStyle={styles.scroller}
+        >
+          <SwipeArea testID="stepper-page" onStep={step} style={styles.page}>
+            <SurfaceContext value={Math.min(width, height) >= 700 ? PROJECTED : HANDHELD}>
+              <View>
+                <DiagramRow arrangement={arrangement} row={row} />
+                {number === total && <SpineEnd job={row.job} />}
+              </View>
+              {paragraph && (
+                <>
+                  <BookText variant="eyebrow" color="muted">
+                    {t('learn.toModel')}
+                  </BookText>
+                  <MarkedParagraph row={row} paragraph={paragraph} />
+                  <Repair paragraph={paragraph} />
+                </>
+              )}
+            </SurfaceContext>
+          </SwipeArea>
         </ScrollView>
       </View>
       <View style={[styles.controls, rule]}>

@@ -42,7 +42,6 @@ export function RowLocator({ arrangement, row }: RowHeadingProps) {
     );
   return (
     <Tappable
-      role="link"
       testID="row-to-shape"
       aria-label={t('learn.toShape')}
       {...linkToPlace(places.shape(arrangement.id))}

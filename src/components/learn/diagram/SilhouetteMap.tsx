@@ -29,7 +29,6 @@ export function SilhouetteMap({ arrangement, lit, linkTo }: SilhouetteMapProps) 
           return (
             <Tappable
               key={number}
-              role="link"
               testID={`silhouette-paragraph-${number}`}
               aria-label={t('learn.paragraphNamed', { number, role })}
               {...linkTo(number)}

@@ -20,7 +20,6 @@ export function PlaceLink({ name, place, paragraph, testID }: PlaceLinkProps) {
   const link = t(`learn.${name}`);
   return (
     <Tappable
-      role="link"
       aria-label={t('learn.linkForParagraph', { link, number: paragraph })}
       testID={testID}
       {...linkToPlace(place)}

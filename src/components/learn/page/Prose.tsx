@@ -11,7 +11,7 @@ function ChapterLink({ href, children }: { href: string; children: ReactNode }) 
   const { linkToChapter } = useSurface();
   const color = useBookColors().claim;
   return (
-    <Text role="link" {...linkToChapter?.(linkedChapterId(href)!)} style={[styles.link, { color }]}>
+    <Text {...linkToChapter?.(linkedChapterId(href)!)} style={[styles.link, { color }]}>
       {children}
     </Text>
   );

@@ -1,10 +1,12 @@
 import { createContext, useContext, type ReactNode, type Ref } from 'react';
-import type { View } from 'react-native';
+import type { TextProps, View } from 'react-native';
 import { figureColors, type FigureColors } from '@/book/figureColors';
 import type { Arrangement, Figure } from '@/book/types';
 import { useScheme } from '@/theme/usePalette';
 
-export type LinkProps = { onPress: () => void } | { href: string };
+/** Only what has an address may be a link: a browser ignores Enter on any other. */
+export type LinkProps = Pick<TextProps, 'onPress'> &
+  ({ role: 'link'; href: string } | { role?: never });
 
 /**
  * What the book's components are drawn on: the reader, the editor's panel, a full-screen view or

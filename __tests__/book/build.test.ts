@@ -1,0 +1,172 @@
+import fc from 'fast-check';
+import { parse, stringify } from 'yaml';
+import { readBook, readFromDisk } from '../../scripts/book/readBook';
+import { splitMarks } from '../../scripts/book/readModel';
+
+// The build runs in Node, whose TextDecoder reads the font; Expo's stand-in for it cannot.
+jest.mock('@cantoo/fontkit', () => {
+  globalThis.TextDecoder = require('node:util').TextDecoder;
+  return jest.requireActual('@cantoo/fontkit');
+});
+
+const SHELVES = '- { id: all, title: All, chapters: [plain, kind] }';
+const DRAWING = '<svg viewBox="0 0 360 200"><text fill="var(--ink)">Q &amp; A</text></svg>';
+const PLAIN = `---
+title: Plain
+summary: A summary.
+thumbnail: hinge
+---
+
+See [the kind](../kind/chapter.md).
+
+## An idea
+
+![A hinge.](figures/hinge.svg 'The caption.')
+
+\`\`\`example
+title: Two tries
+options:
+  - { text: One., best: true, reason: Good. }
+  - { text: Two., best: false, reason: Bad. }
+\`\`\`
+`;
+const KIND = '---\ntitle: Kind\nsummary: A summary.\nkind: process\n---\n\n```model\n```\n';
+
+const row = (role) => ({
+  role,
+  job: 'claim',
+  weight: 2,
+  purpose: 'Does a job.',
+  moves: ['Begin', 'End'].map((name) => ({ name, detail: 'A detail.' })),
+  breakingMistake: 'Going wrong.',
+});
+const paragraph = () => ({ text: '{1|A.} B. {2|C.}', broken: 'X.', sound: 'B. C.', reason: 'Y.' });
+const piece = (top) => ({ form: 'block', x: [10, 210], y: [top, null] });
+
+const BOOK = {
+  'shelves.yaml': SHELVES,
+  'plain/chapter.md': PLAIN,
+  'plain/figures/hinge.svg': DRAWING,
+  'kind/chapter.md': KIND,
+  'kind/structure.yaml': stringify({
+    breaksWhen: 'It breaks.',
+    arrangements: [{ id: 'main', name: 'Main', chooseWhen: 'Now.', rows: [row('A'), row('B')] }],
+  }),
+  'kind/model.yaml': stringify({ title: 'T', note: 'N', paragraphs: [paragraph(), paragraph()] }),
+  'kind/silhouettes.yaml': stringify({
+    main: { caption: 'Two.', height: 200, unit: 4000, pieces: [piece(10), piece(100)] },
+  }),
+};
+
+const readWith = (changes) => readBook((path) => ({ ...BOOK, ...changes })[path]);
+const replacing = (path, before, after) => ({ [path]: BOOK[path].replace(before, after) });
+function editing(path, change) {
+  const data = parse(BOOK[path]);
+  change(data);
+  return { [path]: stringify(data) };
+}
+
+const text = (before, after) => replacing('plain/chapter.md', before, after);
+const drawing = (before, after) => replacing('plain/figures/hinge.svg', before, after);
+const secondRow = (change) =>
+  editing('kind/structure.yaml', (data) => Object.assign(data.arrangements[0].rows[1], change));
+const secondParagraph = (change) =>
+  editing('kind/model.yaml', (data) => Object.assign(data.paragraphs[1], change));
+const plan = (change) => editing('kind/silhouettes.yaml', (data) => change(data.main));
+
+const ROW = 'kind/structure.yaml, arrangement 1, paragraph 2';
+const MODEL = 'kind/model.yaml, paragraph 2';
+const PIECE = 'kind/silhouettes.yaml, main';
+const line = (number) => `plain/chapter.md, line ${number}`;
+
+test.each([
+  [`${ROW}, purpose: is missing`, secondRow({ purpose: undefined })],
+  [`${ROW}, purpose: is missing`, secondRow({ purpose: '  ' })],
+  [`${ROW}, moves: needs at least 2`, secondRow({ moves: [] })],
+  [`${ROW}, breakingMistake: is missing`, secondRow({ breakingMistake: null })],
+  [`${ROW}, job: must be one of claim,`, secondRow({ job: 'filler' })],
+  [`${ROW}, role: allows at most 26 characters`, secondRow({ role: 'x'.repeat(27) })],
+  [`${ROW}: has the unknown key repeat`, secondRow({ repeat: 'Often.' })],
+  [`${ROW}: has \`covers\``, secondRow({ covers: [0] })],
+  [`${MODEL}: move 2, “End”, is not marked`, secondParagraph({ text: '{1|A.} B. C.' })],
+  [`${MODEL}: must mark its 2 moves once`, secondParagraph({ text: '{2|A.} B. {1|C.}' })],
+  [`${MODEL}: must mark its 2 moves once`, secondParagraph({ text: '{1|A.} {2|B.} {3|C.}' })],
+  [`${MODEL}: has a mark that is unclosed`, secondParagraph({ text: '{1|A. {2|C.}' })],
+  [`${MODEL}: the sound version is not quoted`, secondParagraph({ sound: 'D.' })],
+  [
+    'kind/model.yaml: has 1 paragraphs for 2 rows',
+    editing('kind/model.yaml', (data) => data.paragraphs.pop()),
+  ],
+  [`${PIECE}: is missing`, replacing('kind/silhouettes.yaml', 'main', 'other')],
+  [`${PIECE}: has 1 pieces for 2 paragraphs`, plan((main) => main.pieces.pop())],
+  [`${PIECE}: has an arrow to paragraph 3`, plan((main) => (main.arrows = [{ from: 1, to: 3 }]))],
+  [`${PIECE}, paragraph 2: leaves the frame`, plan((main) => (main.pieces[1] = piece(190)))],
+  [`${PIECE}, paragraph 1: its label runs into`, plan((main) => (main.pieces[1] = piece(15)))],
+  [`${PIECE}, paragraph 1: “A” does not fit`, plan((main) => (main.unit = 500))],
+  ['kind/chapter.md: the model is never placed', replacing('kind/chapter.md', /```[^]*/, '')],
+  [
+    'kind/chapter.md, line 9: the diagram other is unknown',
+    { 'kind/chapter.md': `${KIND}\`\`\`diagram\nother\n\`\`\`` },
+  ],
+  ['kind/chapter.md: is missing', { 'kind/chapter.md': undefined }],
+  ['kind/model.yaml: ', { 'kind/model.yaml': 'title: [' }],
+  ['shelves.yaml: plain is listed twice', replacing('shelves.yaml', 'kind]', 'kind, plain]')],
+  ['plain/chapter.md: must begin with front matter', text('---', '')],
+  ['plain/chapter.md: `thumbnail` must name', text('thumbnail: hinge', 'thumbnail: door')],
+  [`${line(7)}: the link to ../gone/chapter.md leads to no`, text('../kind', '../gone')],
+  [`${line(7)}: the link to notes.html leads to no`, text('../kind/chapter.md', 'notes.html')],
+  [`${line(7)}: html_inline is not supported`, text('See', 'See <b>this</b>')],
+  [`${line(7)}: this section has no figure`, text('See', '## See')],
+  [`${line(9)}: a heading must begin with ##`, text('## An', '### An')],
+  [`${line(11)}: plain/figures/door.svg is missing`, text('figures/hinge', 'figures/door')],
+  [`${line(11)}: the figure hinge has no caption`, text(" 'The caption.'", '')],
+  [`${line(11)}: the figure hinge has no text alternative`, text('A hinge.', '')],
+  [`${line(11)}: a figure needs a paragraph of its own`, text('![', 'Look: ![')],
+  [`${line(13)}, options: exactly one is best`, text('best: false', 'best: true')],
+  [`${line(13)}, option 2, reason: is missing`, text(', reason: Bad.', '')],
+  [`${line(13)}: a fenced block must be`, text('```example', '```quiz')],
+  ['fill="red" is not supported', drawing('var(--ink)', 'red')],
+  ['<image> is not supported', drawing('<text', '<image/><text')],
+  ['hinge.svg: needs viewBox', drawing('360', '400')],
+  ['hinge.svg: type the character itself', drawing('&amp;', '&#8217;')],
+  ['hinge.svg: 1:', drawing('</text>', '')],
+])('the build reports “%s”', (fault, changes) => {
+  expect(readWith(changes).faults).toEqual([expect.stringContaining(fault)]);
+});
+
+test('a sound book is read into blocks', () => {
+  const { shelves, faults } = readWith({});
+  expect(faults).toEqual([]);
+  expect(shelves[0].chapters[0].blocks).toMatchObject([
+    { type: 'prose', markdown: 'See [the kind](../kind/chapter.md).' },
+    { type: 'prose', markdown: '## An idea' },
+    { figure: { caption: 'The caption.', markup: expect.stringContaining('Q & A') } },
+    { example: { title: 'Two tries' } },
+  ]);
+});
+
+test('files saved on Windows give the same book', () => {
+  const saved = readBook((path) => `\uFEFF${BOOK[path].replaceAll('\n', '\r\n')}`);
+  expect(saved).toEqual(readWith({}));
+});
+
+test('marks split a paragraph without losing a character', () => {
+  const words = fc.string({ minLength: 1 }).filter((run) => !/[{}]/.test(run));
+  fc.assert(
+    fc.property(fc.array(fc.tuple(words, words), { maxLength: 4 }), (pairs) => {
+      const source = pairs.map(([plain, marked], at) => `${plain}{${at + 1}|${marked}}`).join('');
+      expect(splitMarks(source)).toEqual(
+        pairs.flatMap(([plain, marked], at) => [{ text: plain }, { text: marked, move: at + 1 }]),
+      );
+    }),
+  );
+});
+
+test('in the book itself, every kind has a second arrangement and every silhouette is its own', () => {
+  const { shelves, faults } = readBook(readFromDisk);
+  expect(faults).toEqual([]);
+  const kinds = shelves[1].chapters.map((chapter) => chapter.structure.arrangements);
+  expect(kinds.filter((arrangements) => arrangements.length >= 2)).toHaveLength(9);
+  const outlines = kinds.flat().map(({ silhouette }) => silhouette.pieces.map((p) => p.path).join());
+  expect(new Set(outlines).size).toBe(outlines.length);
+});

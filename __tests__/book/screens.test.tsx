@@ -1,0 +1,105 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { useState } from 'react';
+import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { chapters, findChapter } from '@/book/contents';
+import { Drawing } from '@/components/learn/page/Drawing';
+import { StructurePanel } from '@/components/learn/StructurePanel';
+import '@/i18n';
+import { ChapterScreen } from '@/screens/ChapterScreen';
+import { ShelvesScreen } from '@/screens/ShelvesScreen';
+import { useReading } from '@/store/reading';
+
+const Stack = createNativeStackNavigator();
+
+function openAt(route) {
+  render(
+    <GestureHandlerRootView>
+      <NavigationContainer initialState={{ routes: [route] }}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Shelves" component={ShelvesScreen} />
+          <Stack.Screen name="Chapter" component={ChapterScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </GestureHandlerRootView>,
+  );
+}
+
+const openChapter = (chapterId) => openAt({ name: 'Chapter', params: { chapterId } });
+const press = (testID) => act(async () => fireEvent.press(screen.getAllByTestId(testID)[0]));
+
+beforeEach(() => useReading.setState(useReading.getInitialState()));
+
+test('a card opens its chapter, and the shelves then offer to continue it', async () => {
+  openAt({ name: 'Shelves' });
+  expect(screen.getAllByTestId('chapter-card')).toHaveLength(31);
+  await press('chapter-card');
+  expect(screen.getByTestId('chapter-body')).toHaveTextContent(/^Chapter 1 /);
+  await press('chapter-next');
+  await press('chapter-back');
+  expect(screen.getByTestId('continue-reading')).toHaveTextContent(/2\. Paragraphs and Moves/);
+});
+
+test('a kind shows every row, and its stepper follows a swipe', async () => {
+  openChapter('compare-contrast');
+  const [{ rows }] = findChapter('compare-contrast').structure.arrangements;
+  const diagram = within((await screen.findAllByTestId('structure-diagram'))[0]);
+  expect(diagram.getAllByTestId('row-purpose').map((text) => text.props.children)).toEqual(
+    rows.map((row) => row.purpose),
+  );
+  await press('diagram-step');
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('stepper-page'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationX: -20 },
+      { state: State.END, translationX: -120 },
+    ]),
+  );
+  expect(screen.getByTestId('stepper-position')).toHaveTextContent('Paragraph 2 of 6');
+});
+
+test('the drawer turns to another chapter', async () => {
+  openChapter('thesis');
+  await press('chapter-menu');
+  // The drawer stays hidden until it slides in, which takes the native animation thread.
+  const entry = screen.getByTestId('chapter-list-order', { includeHiddenElements: true });
+  await act(async () => fireEvent.press(entry));
+  expect(screen.getByTestId('chapter-body')).toHaveTextContent(/^Chapter 15 /);
+});
+
+test('an unknown chapter leaves the bookmark alone', async () => {
+  useReading.setState({ chapterId: 'thesis' });
+  openChapter('sonnets');
+  await press('chapter-to-shelves');
+  expect(screen.getByTestId('continue-reading')).toHaveTextContent(/The Thesis/);
+});
+
+test('the native SVG library takes every figure without complaint', () => {
+  const complaints = [jest.spyOn(console, 'warn'), jest.spyOn(console, 'error')];
+  for (const { figure } of chapters.flatMap((chapter) => chapter.blocks)) {
+    if (!figure) continue;
+    const drawn = JSON.stringify(render(<Drawing figure={figure} />).toJSON(), (key, value) =>
+      key === 'xml' ? undefined : value,
+    );
+    expect(drawn.match(/"RNSVGText"/g) ?? []).toHaveLength(figure.markup.split('<text').length - 1);
+  }
+  for (const spy of complaints) expect(spy).not.toHaveBeenCalled();
+});
+
+test('the panel asks for a kind, and then shows each of its arrangements', async () => {
+  function Host() {
+    const [kindId, setKindId] = useState('thesis');
+    return <StructurePanel kindId={kindId} onChooseKind={setKindId} />;
+  }
+  render(<Host />);
+  expect(screen.getAllByRole('radio')).toHaveLength(9);
+  await press('panel-kind-argumentative');
+  expect(screen.getAllByTestId('structure-row')).toHaveLength(7);
+  await press('panel-arrangement-rogerian');
+  expect(screen.getAllByTestId('structure-row')).toHaveLength(5);
+  await press('panel-change-kind');
+  await press('panel-kind-narrative');
+  expect(screen.getAllByTestId('structure-row')).toHaveLength(6);
+});

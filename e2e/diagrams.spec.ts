@@ -1,0 +1,151 @@
+import { expect, test } from '@playwright/test';
+import { handsOn, line } from './support/hands';
+import {
+  axeFaults,
+  doubleTextSize,
+  KINDS,
+  layoutFaults,
+  openChapter,
+  readBookFile,
+} from './support/reading';
+
+for (const id of KINDS) {
+  test(`check 8: ${id} opens on its diagram, and has nothing to answer`, async ({ page }) => {
+    const { arrangements } = readBookFile(`${id}/structure.yaml`);
+    await openChapter(page, `/learn/${id}`);
+    const diagrams = page.getByTestId('structure-diagram');
+    await expect(diagrams.first().getByTestId('silhouette')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId('figure').first()).not.toBeInViewport();
+    await expect(diagrams).toHaveCount(arrangements.length);
+
+    for (const [index, { rows }] of arrangements.entries()) {
+      const inDiagram = (testID: string) => diagrams.nth(index).getByTestId(testID);
+      await expect(inDiagram('structure-row')).toContainText(
+        rows.map((_, at) => `Paragraph ${at + 1} of ${rows.length}`),
+      );
+      await expect(inDiagram('row-purpose')).toHaveText(rows.map((row) => row.purpose));
+      await expect(inDiagram('row-move')).toContainText(
+        rows.flatMap((row) => row.moves.map((move) => move.name + move.detail)),
+      );
+      await expect(inDiagram('row-mistake')).toContainText(rows.map((row) => row.breakingMistake));
+      await expect(inDiagram('row-repeats')).toContainText(
+        rows.flatMap((row) => row.repeats ?? []),
+      );
+    }
+    await expect(page.getByTestId('model-move')).toContainText(
+      arrangements[0].rows.flatMap((row) => row.moves.map((move, at) => `${at + 1} ${move.name}`)),
+    );
+    const answerInputs = 'input, textarea, select, [contenteditable], [aria-checked]';
+    await expect(page.locator(answerInputs)).toHaveCount(0);
+  });
+
+  test(`${id} is whole from 320 to 1366 wide, at both text sizes`, async ({ page }) => {
+    await openChapter(page, `/learn/${id}`);
+    for (const size of ['100%', '200%']) {
+      for (const width of [320, 700, 1366]) {
+        await page.setViewportSize({ width, height: 900 });
+        expect(await layoutFaults(page, 'chapter-body'), `${width} at ${size}`).toEqual([]);
+      }
+      await doubleTextSize(page);
+    }
+    await expect(page.getByTestId('row-purpose').first()).toHaveCSS('font-size', '34px');
+  });
+}
+
+test('a screen reader hears the position, then purpose, moves and mistake', async ({ page }) => {
+  const row = readBookFile('argumentative/structure.yaml').arrangements[0].rows[2];
+  await openChapter(page, '/learn/argumentative');
+  const heard = await page.getByTestId('structure-row').nth(2).ariaSnapshot();
+  expect(heard).toMatch(/^- text: Paragraph 3 of 7/);
+  const order = [row.purpose, ...row.moves.map((move) => move.name), row.breakingMistake].map(
+    (words) => heard.indexOf(words),
+  );
+  expect(order).toEqual(order.filter((at) => at > 0).sort((a, b) => a - b));
+});
+
+for (const edition of ['learn', 'book']) {
+  test(`/${edition}: silhouette leads to row, row to model, and back again`, async ({ page }) => {
+    await page.setViewportSize({ width: 390, height: 844 });
+    await openChapter(page, `/${edition}/argumentative/`);
+    const fifth = (testID: string) => page.getByTestId(testID).nth(4);
+    const journey = [
+      [page.getByTestId('silhouette-paragraph-5').first(), fifth('structure-row')],
+      [fifth('row-to-model'), fifth('model-paragraph')],
+      [fifth('model-to-row'), fifth('structure-row')],
+      [fifth('row-to-repair'), fifth('repair-paragraph')],
+      [fifth('repair-to-row'), fifth('structure-row')],
+      [fifth('row-to-shape'), page.getByTestId('diagram-overview').first()],
+    ];
+    for (const [link, destination] of journey) {
+      await link.click();
+      await expect.poll(async () => Math.abs((await destination.boundingBox()).y)).toBeLessThan(90);
+    }
+  });
+}
+
+test('the keyboard follows a link to its row', async ({ page }) => {
+  await openChapter(page, '/learn/process');
+  await page.getByTestId('silhouette-paragraph-4').first().press('Enter');
+  await expect(page.getByTestId('structure-row').nth(3)).toBeFocused();
+});
+
+test('the stepper moves by button, key, swipe and silhouette', async ({ page }) => {
+  await openChapter(page, '/learn/argumentative');
+  await page.getByTestId('diagram-step').first().click();
+  const stepper = page.getByTestId('stepper');
+  const expectAt = async (number: number) => {
+    await expect(page.getByTestId('stepper-position')).toHaveText(`Paragraph ${number} of 7`);
+    await expect(stepper.getByTestId('structure-row')).toContainText(`Paragraph ${number} of 7`);
+    await expect(stepper.getByTestId('silhouette')).toBeInViewport({ ratio: 1 });
+  };
+  await page.keyboard.press('ArrowLeft');
+  await expectAt(1);
+  await page.getByTestId('stepper-next').click();
+  await expectAt(2);
+  await page.keyboard.press('ArrowRight');
+  await expectAt(3);
+  const { fingers } = await handsOn(page);
+  await fingers.sweep(line({ x: 800, y: 700 }, { x: 400, y: 704 }));
+  await expectAt(4);
+  await fingers.sweep(line({ x: 400, y: 250 }, { x: 640, y: 246 }));
+  await expectAt(3);
+  await stepper.getByTestId('silhouette-paragraph-7').click();
+  await page.keyboard.press('ArrowRight');
+  await expectAt(7);
+  expect(await axeFaults(page)).toEqual([]);
+
+  await doubleTextSize(page);
+  for (const [width, height] of [
+    [320, 568],
+    [844, 390],
+    [1366, 1024],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expect.poll(() => layoutFaults(page, 'stepper')).toEqual([]);
+    await expect(page.getByTestId('stepper-stage')).toBeInViewport({ ratio: 0.99 });
+  }
+  await page.keyboard.press('Escape');
+  await expect(stepper).toBeHidden();
+});
+
+for (const [opener, viewer, content] of [
+  ['figure-enlarge', 'figure-viewer', 'svg'],
+  ['diagram-enlarge', 'diagram-viewer', '[data-testid=structure-diagram]'],
+]) {
+  test(`${viewer} opens full screen and pinches`, async ({ page }) => {
+    await openChapter(page, '/learn/definition');
+    await page.getByTestId(opener).first().click();
+    const shown = page.getByTestId(viewer).locator(content).first();
+    const width = async () => (await shown.boundingBox()).width;
+    await expect.poll(width).toBeGreaterThan(900);
+    const before = await width();
+    const { fingers } = await handsOn(page);
+    await fingers.sweep(
+      line({ x: 412, y: 600 }, { x: 362, y: 600 }),
+      line({ x: 612, y: 600 }, { x: 662, y: 600 }),
+    );
+    await expect.poll(async () => (await width()) / before).toBeCloseTo(1.5, 1);
+    await page.getByTestId('full-screen-close').click();
+    await expect(page.getByTestId(viewer)).toBeHidden();
+  });
+}
