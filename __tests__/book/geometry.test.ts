@@ -8,9 +8,9 @@ import {
   areaOf,
   centroidOf,
   pointAround,
-  polygonHolds,
   stepToward,
 } from '@/book/silhouette/polygon';
+import { loopHolds } from '@/geometry/segments';
 import { boxAround, boxesOverlap } from '@/geometry/box';
 
 const between = (min, max) => fc.integer({ min, max });
@@ -65,8 +65,8 @@ test('an arrow starts just clear of its piece', () => {
     fc.property(stretched, area, between(0, 359), (plan, wanted, angle) => {
       const { edge } = outlineOf(plan, wanted);
       const exit = exitToward(edge, pointAround(centroidOf(edge), 600, angle));
-      expect(polygonHolds(edge, exit)).toBe(false);
-      expect(polygonHolds(edge, stepToward(exit, centroidOf(edge), 4.5))).toBe(true);
+      expect(loopHolds(edge, exit)).toBe(false);
+      expect(loopHolds(edge, stepToward(exit, centroidOf(edge), 4.5))).toBe(true);
     }),
   );
 });
@@ -82,7 +82,7 @@ test('lettering keeps every word, inside its piece and clear of its number', () 
       expect(lettering.label.flatMap((line) => line.text.split(' '))).toEqual(words);
       for (const { text, x, y } of lettering.label)
         for (const end of [x - measure(text) / 2, x + measure(text) / 2])
-          expect(polygonHolds(edge, { x: end, y })).toBe(true);
+          expect(loopHolds(edge, { x: end, y })).toBe(true);
       const [number, ...lines] = lettering.boxes;
       expect(lines.some((line) => boxesOverlap(line, number))).toBe(false);
     }),

@@ -1,16 +1,9 @@
 import type { PagePoint } from '@/geometry/box';
+import { distanceBetween, loopHolds } from '@/geometry/segments';
 import type { Join } from '../types';
 import { toPoint } from './forms';
 import type { ArrowPlan } from './plan';
-import {
-  centroidOf,
-  closedPath,
-  curvedPath,
-  distanceBetween,
-  polygonHolds,
-  stepToward,
-  type Polygon,
-} from './polygon';
+import { centroidOf, closedPath, curvedPath, stepToward, type Polygon } from './polygon';
 
 const CLEARANCE = 3;
 
@@ -18,7 +11,7 @@ const CLEARANCE = 3;
 export function exitToward(edge: Polygon, target: PagePoint): PagePoint {
   const centre = centroidOf(edge);
   let distance = Math.floor(distanceBetween(centre, target));
-  while (distance > 0 && !polygonHolds(edge, stepToward(centre, target, distance))) distance--;
+  while (distance > 0 && !loopHolds(edge, stepToward(centre, target, distance))) distance--;
   return stepToward(centre, target, distance + 1 + CLEARANCE);
 }
 

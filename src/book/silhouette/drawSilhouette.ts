@@ -1,5 +1,6 @@
 import { boxAround, boxesOverlap, boxHolds, joinBoxes, type Box } from '@/geometry/box';
 import { clamp } from '@/geometry/clamp';
+import { loopHolds } from '@/geometry/segments';
 import type { Silhouette, StructureRow } from '../types';
 import { drawArrow } from './arrow';
 import { toPoint } from './forms';
@@ -7,7 +8,7 @@ import { letterInside, letterOutside, type MeasureText } from './lettering';
 import { DRAWING_WIDTH, NUMBER_RADIUS, REPEAT_RADIUS } from './measures';
 import { outlineOf, outlinePath } from './outline';
 import type { Plan } from './plan';
-import { centroidOf, polygonHolds } from './polygon';
+import { centroidOf } from './polygon';
 
 /** 44 points, where the drawing is at its narrowest. */
 const LEAST_TAP = 56;
@@ -63,7 +64,7 @@ export function drawSilhouette(plan: Plan, rows: StructureRow[], measure: Measur
       boxes
         .slice(1)
         .flatMap(cornersOf)
-        .some((p) => polygonHolds(other.edge, p) && !(other.hole && polygonHolds(other.hole, p)));
+        .some((p) => loopHolds(other.edge, p) && !(other.hole && loopHolds(other.hole, p)));
     const rival = drawn.findIndex((other, at) => at !== index && covers(other));
     if (rival >= 0) throw new PlanFault(`its label runs into paragraph ${rival + 1}`, index + 1);
   });

@@ -1,8 +1,9 @@
 import { boxAround, growBox, joinBoxes, shiftBox, type Box, type PagePoint } from '@/geometry/box';
 import { clamp } from '@/geometry/clamp';
+import { loopHolds } from '@/geometry/segments';
 import type { Piece } from '../types';
 import { LABEL_SIZE } from './measures';
-import { centroidOf, curvedPath, polygonHolds, stepToward, type Polygon } from './polygon';
+import { centroidOf, curvedPath, stepToward, type Polygon } from './polygon';
 
 const LINE_HEIGHT = 15;
 const GAP = 4;
@@ -60,7 +61,7 @@ function fitsIn(edge: Polygon, { boxes: [number, ...lines] }: Lettering, margin:
   }));
   return [growBox(number!, 1), ...padded].every(({ left, top, right, bottom }) =>
     [left, (left + right) / 2, right].every((x) =>
-      [top, bottom].every((y) => polygonHolds(edge, { x, y })),
+      [top, bottom].every((y) => loopHolds(edge, { x, y })),
     ),
   );
 }

@@ -1,4 +1,5 @@
 import type { PagePoint } from '@/geometry/box';
+import { distanceBetween } from '@/geometry/segments';
 
 export type Polygon = PagePoint[];
 
@@ -22,16 +23,6 @@ export function centroidOf(polygon: Polygon): PagePoint {
   return { x: sum.x / sum.weight, y: sum.y / sum.weight };
 }
 
-export function polygonHolds(polygon: Polygon, { x, y }: PagePoint): boolean {
-  let inside = false;
-  let a = polygon.at(-1)!;
-  for (const b of polygon) {
-    if (a.y > y !== b.y > y && x < a.x + ((y - a.y) * (b.x - a.x)) / (b.y - a.y)) inside = !inside;
-    a = b;
-  }
-  return inside;
-}
-
 /** Angles are in degrees, clockwise from straight up. */
 export function pointAround(centre: PagePoint, radius: number, degrees: number): PagePoint {
   const radians = (degrees * Math.PI) / 180;
@@ -43,10 +34,6 @@ export function arcAround(centre: PagePoint, radius: number, from: number, to: n
   return Array.from({ length: steps + 1 }, (_, step) =>
     pointAround(centre, radius, from + ((to - from) * step) / steps),
   );
-}
-
-export function distanceBetween(a: PagePoint, b: PagePoint): number {
-  return Math.hypot(b.x - a.x, b.y - a.y);
 }
 
 export function stepToward(from: PagePoint, to: PagePoint, distance: number): PagePoint {
