@@ -191,6 +191,13 @@ export const gestureScripts = {
     expect(await page.undoSteps()).toBe(1);
   },
 
+  async 'a palm that settles as two contacts neither zooms nor scrolls'(hands, page, expect) {
+    await hands.pen.draw([at(500, 400)]);
+    await twoFingers(hands, line(at(700, 700), at(692, 684)), line(at(740, 760), at(748, 752)));
+    expect(await page.percent()).toBe(163);
+    expect(await page.inkAt(at(500, 400))).toBe(true);
+  },
+
   async 'a pinch straight after a stroke works, and the pen is then accurate'(hands, page, expect) {
     await hands.pen.draw([at(500, 600)]);
     await spreadTo(hands, 200);

@@ -195,7 +195,8 @@ export class InkCanvas implements PageSource {
         editor.abandon();
       },
       tap: (point) => {
-        if (this.tapsType) editor.typeAt((this.lastWritten = toPage(camera(), point)));
+        if (this.tapsType && !viewport.state.get().caughtGlide)
+          editor.typeAt((this.lastWritten = toPage(camera(), point)));
       },
     };
   }

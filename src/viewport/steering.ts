@@ -68,7 +68,7 @@ export function steer(state: Steering, event: SteeringEvent): Steering {
     case 'penNear':
       return penHovers(state, event.time);
     case 'hold':
-      return { ...restHand(state), ...event.pose, held: true };
+      return { ...restHand(state), ...event.pose, held: true, caughtGlide: false };
     case 'letGo':
       return { ...state, held: false };
     case 'tick':

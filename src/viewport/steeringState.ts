@@ -55,6 +55,8 @@ export interface Steering extends Pose {
   motion: Motion | null;
   /** A pen or mouse is drawing, and the page holds still for it. */
   held: boolean;
+  /** The latest pointer to land was a finger that stopped a glide, and so is no tap. */
+  caughtGlide: boolean;
   penSeenAt: number;
   lastTap: (ScreenPoint & { time: number }) | null;
 }
@@ -74,6 +76,7 @@ export function openingSteering(content: Omit<Stage, 'window'>, place: ViewPlace
     grip: null,
     motion: null,
     held: false,
+    caughtGlide: false,
     penSeenAt: -Infinity,
     lastTap: null,
   };

@@ -10,6 +10,7 @@ import {
   TAP_SLOP,
   TOGETHER_MS,
 } from './hand';
+import { SETTLE_MS } from './motion';
 import { halt, toggleCloseView } from './moves';
 import type { Finger, Steering, Touch } from './steeringState';
 
@@ -40,7 +41,8 @@ function landNearPen(state: Steering, finger: Finger): Steering {
   return { ...state, fingers: [...fingers, { ...finger, role }] };
 }
 
-export function touchDown(state: Steering, touch: Touch, time: number): Steering {
+export function touchDown(before: Steering, touch: Touch, time: number): Steering {
+  const state = { ...before, caughtGlide: (before.motion?.panMs ?? 0) > SETTLE_MS };
   const finger: Finger = { ...touch, landed: touch, landedAt: time, role: 'waiting' };
   const nearPen = penIsNear(state.penSeenAt, time);
   if (state.held || (nearPen && (touch.breadth ?? 0) >= PALM_BREADTH)) {
@@ -55,6 +57,12 @@ export function touchDown(state: Steering, touch: Touch, time: number): Steering
     : halt({ ...state, fingers });
 }
 
+/** The side of a hand often lands as two small contacts, which then spread and slide a little. */
+function movesOnPurpose(pair: readonly Finger[]): boolean {
+  const travel = pair.reduce((sum, finger) => sum + screenDistance(finger.landed, finger), 0);
+  return travel > PALM_DRIFT && pair.every((finger) => (finger.breadth ?? 0) < PALM_BREADTH);
+}
+
 export function touchesMove(before: Steering, touches: readonly Touch[], time: number): Steering {
   const fingers = before.fingers.map((finger) => ({
     ...finger,
@@ -62,7 +70,7 @@ export function touchesMove(before: Steering, touches: readonly Touch[], time: n
   }));
   let state = { ...before, fingers };
   const pair = withRole(fingers, 'doubtful');
-  if (pair.length > 1 && pair.some((finger) => hasMoved(finger.landed, finger))) {
+  if (pair.length > 1 && movesOnPurpose(pair)) {
     // Gripped from where they landed, so the page catches up with the fingers.
     const landings = pair.map((finger) => finger.landed);
     state = takeGrip(
