@@ -164,7 +164,7 @@ export function restage(state: Steering, change: Partial<Stage>): Steering {
   const { camera } = halt(state);
   const scale =
     state.mode === 'custom'
-      ? clamp(camera.scale, scaleRange(stage, Infinity).from, HIGHEST_SCALE)
+      ? clamp(camera.scale, scaleRange(stage, scaleOfView(stage, 'sheet')).from, HIGHEST_SCALE)
       : scaleOfView(stage, state.mode);
   const left =
     before.width === 0
