@@ -10,16 +10,48 @@ export type Outline = Float32Array;
 // Keyed by the points, which a moved stroke shares with its original.
 const outlines = new WeakMap<Int32Array, Outline>();
 
+type Sample = [x: number, y: number, pressure: number];
+
+const gapBetween = (a: Sample, b: Sample) => Math.sqrt((b[0] - a[0]) ** 2 + (b[1] - a[1]) ** 2);
+
+/** A turn of more than a right angle. Gentler ones are left to be smoothed into a curve. */
+function isCorner(before: Sample | undefined, at: Sample, after: Sample | undefined): boolean {
+  if (!before || !after) return false;
+  const onward =
+    (at[0] - before[0]) * (after[0] - at[0]) + (at[1] - before[1]) * (after[1] - at[1]);
+  return onward < 0;
+}
+
+/**
+ * Adds a sample close to either side of each corner. Without them perfect-freehand twists the edge
+ * between the far-apart corners of a quick zigzag, and the line thins to nothing.
+ */
+function withCornersBraced(samples: readonly Sample[], size: number): Sample[] {
+  const braced: Sample[] = [];
+  samples.forEach((sample, index) => {
+    const before = samples[index - 1];
+    const after = samples[index + 1];
+    if (!isCorner(before, sample, after)) return braced.push(sample);
+    const towards = (other: Sample) => {
+      const share = Math.min(1 / 3, size / 2 / gapBetween(sample, other));
+      return sample.map((value, axis) => value + (other[axis]! - value) * share) as Sample;
+    };
+    return braced.push(towards(before!), sample, towards(after!));
+  });
+  return braced;
+}
+
 function traceOutline({ points, width, nib }: Stroke): Outline {
   // Grid units, because perfect-freehand's fixed tolerances mangle stroke ends in points.
-  const samples: number[][] = [];
+  const samples: Sample[] = [];
   for (let at = 0; at < points.length; at += 3) {
     samples.push([points[at]!, points[at + 1]!, points[at + 2]! / FULL_PRESSURE]);
   }
   // Given only two samples it drops their pressure.
   if (samples.length === 2) samples.push(samples[1]!);
-  const edge = getStroke(samples, {
-    size: width * GRID,
+  const size = width * GRID;
+  const edge = getStroke(withCornersBraced(samples, size), {
+    size,
     thinning: nib === 'pen' ? 0.45 : 0,
     smoothing: 0.3,
     streamline: 0,
