@@ -135,3 +135,28 @@ test('a paste past the limit is refused, and what was typed stays', async ({ pag
   await expect(page.getByTestId('toast')).toContainText('200,000 characters');
   await expect(page.getByTestId('text-field')).toHaveValue('Kept');
 });
+
+test('breaks and bullets pasted from Word are plain ones, with the caret after them', async ({
+  page,
+}) => {
+  await typeAt(page, 100, 400, 'Start end');
+  for (let step = 0; step < 3; step++) await page.keyboard.press('ArrowLeft');
+  await page.keyboard.insertText('one\v\uf0b7\ttwo\u2028');
+  await page.keyboard.type('the ');
+  await expect(page.getByTestId('text-field')).toHaveValue('Start one\n•\ttwo\nthe end');
+});
+
+test('a finger that stops a glide starts no block, and the next tap does', async ({ page }) => {
+  await typeAt(page, 100, 200, 'Line\n'.repeat(400));
+  await expect(page.getByTestId('editor-position')).toHaveText(/Sheet 1[23] of 13/);
+  await page.getByTestId('editor-keyboard').click();
+  await page.getByTestId('editor-keyboard').click();
+  await lookAt(page);
+  const { fingers } = await handsOn(page, { ownClock: true });
+  await fingers.sweep(line(at(300, 300), at(300, 700), 3));
+  await fingers.sweep([at(300, 700)]);
+  await lookAt(page);
+  await expect(page.getByTestId('text-field')).toBeHidden();
+  await fingers.sweep([at(300, 700)]);
+  await expect(page.getByTestId('text-field')).toBeFocused();
+});

@@ -152,6 +152,46 @@ test('any stroke, even a dot, has an outline with area, inside its bounds', () =
   );
 });
 
+test('a quick zigzag keeps its width between the corners', () => {
+  const leg = fc.record({ across: near(2, 12), down: near(15, 40) });
+  fc.assert(
+    fc.property(
+      fc.array(leg, { minLength: 3, maxLength: 6 }),
+      fc.constantFrom(1, 1.5, 3),
+      (legs, width) => {
+        const corners = [at(0, 0)];
+        for (const [index, { across, down }] of legs.entries())
+          corners.push(
+            at(corners[index].x + across, corners[index].y + (index % 2 ? -down : down)),
+          );
+        const outline = outlineOf(strokeThrough(corners, { ...STYLE, width }, 1));
+        const edge = Array.from({ length: outline.length / 2 }, (_, index) =>
+          at(outline[2 * index], outline[2 * index + 1]),
+        );
+        for (const [index, to] of corners.slice(1).entries()) {
+          const middle = at((corners[index].x + to.x) / 2, (corners[index].y + to.y) / 2);
+          for (const side of [-0.35, 0.35])
+            expect(loopHolds(edge, at(middle.x + side * width, middle.y))).toBe(true);
+        }
+      },
+    ),
+  );
+});
+
+test('a tap in the margin beside a block edits it, and one well clear starts another', () => {
+  const editor = newEditor();
+  editor.typeAt(at(36, 100));
+  editor.changeBlock({ text: 'A first line' });
+  const textAt = (x: number, y: number) => {
+    editor.settle();
+    editor.typeAt(at(x, y));
+    return editor.status.getState().typing.block.text;
+  };
+  expect([textAt(5, 100), textAt(605, 100)]).toEqual(['A first line', 'A first line']);
+  editor.changeBlock({ width: 200 });
+  expect([textAt(400, 100), textAt(100, 125)]).toEqual(['', '']);
+});
+
 test('a lasso holds what it circles, in either direction and however often', () => {
   fc.assert(
     fc.property(near(-30, 30), near(-30, 30), fc.constantFrom(1, -1, 2), (x, y, turns) => {

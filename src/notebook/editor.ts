@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
-import { boxHolds, growBox, type PagePoint } from '@/geometry/box';
+import { boxAround, boxHolds, growBox, type Box, type PagePoint } from '@/geometry/box';
 import type { InkPoint, InkStyle } from '@/ink/stroke';
 import type { Draft } from './draft';
 import { editOf, isBlank, reversed, type Edit, type Marks, type TextBlock } from './edit';
 import { pageBox } from './paper';
 import { ShownPage } from './shownPage';
-import { blockAt, caretOffsetAt, hasWords } from './textBlocks';
+import { blockAt, caretOffsetAt, hasWords, reachOfTap } from './textBlocks';
 import { startEraser, type EraserMode } from './tools/eraser';
 import { startLasso } from './tools/lasso';
 import { startPen } from './tools/pen';
@@ -106,9 +106,8 @@ export class Editor {
   typeAt(point: PagePoint): void {
     const current = this.status.getState().typing?.block;
     this.typing?.save();
-    const tapped = this.draft
-      .marksIn(growBox({ left: point.x, top: point.y, right: point.x, bottom: point.y }, 0.01))
-      .blocks.at(-1);
+    const under = (region: Box) => this.draft.marksIn(region).blocks.at(-1);
+    const tapped = under(growBox(boxAround([point]), 0.01)) ?? under(reachOfTap(point));
     if (tapped && tapped.id === current?.id) return;
     this.deselect();
     if (!boxHolds(pageBox(this.draft.sheetCount), point)) return;

@@ -14,6 +14,16 @@ const NARROWEST_NEW = 120;
 
 export const hasWords = (block: TextBlock) => block.text.trim() !== '';
 
+/** A block this near to a tap, along its row, is edited: a new one would be typed over it. */
+export function reachOfTap({ x, y }: PagePoint): Box {
+  const inMargins = clamp(x, MARGIN, SHEET_WIDTH - MARGIN);
+  return { left: inMargins - MARGIN, top: y, right: inMargins + MARGIN, bottom: y + 0.01 };
+}
+
+/** Word's own breaks and bullets, which a text field shows as boxes. The length stays the same. */
+export const withPlainMarks = (text: string) =>
+  text.replace(/[\v\f\u0085\u2028\u2029]/g, '\n').replace(/[\uf0a7\uf0b7]/g, '•');
+
 /** An empty block on the tapped row, reaching to the right margin. */
 export function blockAt({ x, y }: PagePoint, id: string): TextBlock {
   const left = Math.round(clamp(x, MARGIN, SHEET_WIDTH - MARGIN - NARROWEST_NEW));

@@ -10,7 +10,7 @@ import { PAGE_LOOKS, type PageColor } from '@/notebook/pageColors';
 import { ROW_HEIGHT } from '@/notebook/paper';
 import { layOutText } from '@/notebook/text/layout';
 import { PAGE_FONT } from '@/notebook/text/pageFont';
-import { BLOCK_LIMIT, caretBox } from '@/notebook/textBlocks';
+import { BLOCK_LIMIT, caretBox, withPlainMarks } from '@/notebook/textBlocks';
 import { showToast } from '@/store/toast';
 
 interface BlockFieldProps {
@@ -68,8 +68,10 @@ export function BlockField({
           if (text.length > BLOCK_LIMIT)
             return showToast(t('editor.textTooLong', { limit: BLOCK_LIMIT.toLocaleString('en') }));
           caret.current += text.length - block.text.length;
-          setSelection(undefined);
-          editor.changeBlock({ text });
+          const plain = withPlainMarks(text);
+          // Replacing a field's text would send its caret to the end.
+          setSelection(plain === text ? undefined : { start: caret.current, end: caret.current });
+          editor.changeBlock({ text: plain });
         }}
         onSelectionChange={({ nativeEvent }) => {
           const { start, end } = nativeEvent.selection;
