@@ -179,3 +179,24 @@ test('on a phone every control fits, and a second tap on a tool gives its option
     true,
   );
 });
+
+test('a pen that lands just on the ruler draws along it, and does not drag it', async ({
+  page,
+}) => {
+  const pen = await penOnPlainPaper(page);
+  await page.getByTestId('tool-ruler').click();
+  const { y, height } = await page.getByTestId('ruler').boundingBox();
+  const edge = Math.round(y + height / 2 - 32);
+  await pen.draw(line(at(300, edge + 3), at(600, edge + 8)));
+  await page.getByTestId('tool-ruler').click();
+  expect(await inkAt(page, at(310, edge - 2), at(590, edge - 2))).toEqual([true, true]);
+});
+
+test('keys do not change the page behind a dialog', async ({ page }) => {
+  const pen = await penOnPlainPaper(page);
+  await pen.draw([at(300, 600)]);
+  await page.getByTestId('editor-settings').click();
+  await page.getByTestId('sheet-close').press('Control+z');
+  await page.getByTestId('sheet-close').click();
+  expect(await inkAt(page, at(300, 600))).toEqual([true]);
+});

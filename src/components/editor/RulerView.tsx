@@ -107,18 +107,21 @@ export function RulerView({ viewport, pose }: RulerViewProps) {
 
   return (
     <Animated.View style={[styles.ruler, { width: length }, placement]}>
+      <View
+        style={[styles.body, { backgroundColor: palette.card, borderColor: palette.strongLine }]}
+      >
+        <Svg width={length} height={RULER_BREADTH} style={styles.ticks}>
+          <Path d={ticksAlong(length)} stroke={palette.quietText} />
+        </Svg>
+      </View>
       <GestureDetector gesture={gestures.body}>
         <View
           testID="ruler"
           role="img"
           aria-label={t('editor.moveRuler')}
           collapsable={false}
-          style={[styles.body, { backgroundColor: palette.card, borderColor: palette.strongLine }]}
-        >
-          <Svg width={length} height={RULER_BREADTH} style={styles.ticks}>
-            <Path d={ticksAlong(length)} stroke={palette.quietText} />
-          </Svg>
-        </View>
+          style={StyleSheet.absoluteFill}
+        />
       </GestureDetector>
       <GestureDetector gesture={gestures.knob}>
         <View
@@ -138,12 +141,21 @@ export function RulerView({ viewport, pose }: RulerViewProps) {
 const KNOB_INSET = (RULER_BREADTH - TOUCH_TARGET) / 2;
 
 const styles = StyleSheet.create({
-  ruler: { position: 'absolute', left: 0, top: 0, height: RULER_BREADTH },
-  body: { flex: 1, borderWidth: 1, borderRadius: 4, opacity: 0.82, overflow: 'hidden' },
+  // Only this strip takes pointers, so that a pen that lands just on an edge draws along it.
+  ruler: { position: 'absolute', left: 0, top: KNOB_INSET, height: TOUCH_TARGET },
+  body: {
+    height: RULER_BREADTH,
+    marginTop: -KNOB_INSET,
+    borderWidth: 1,
+    borderRadius: 4,
+    opacity: 0.82,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   ticks: { margin: -1, pointerEvents: 'none' },
   knob: {
     position: 'absolute',
-    top: KNOB_INSET,
+    top: 0,
     right: KNOB_INSET,
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
