@@ -98,8 +98,9 @@ export class TileCache<Image> {
     const sharp = activity === 'zooming' && this.sharp ? this.sharp : this.levelFor(density);
     const span = TILE_PIXELS / sharp.density;
     const useful = Math.abs(Math.log(density / sharp.density)) < Math.log(USEFUL_RATIO);
-    // As far as the widest zoom could show.
-    const far = around(Infinity, window.height / LOWEST_SCALE);
+    // As far as the widest zoom could show, and at least half a window beyond that zoom's own.
+    const widest = window.height / LOWEST_SCALE;
+    const far = around(Infinity, Math.max(widest - (seen.bottom - seen.top), widest / 2));
 
     // Before painting, so that the new level can take over the memory of the old.
     this.outgoing?.free((tile) => !boxesOverlap(tile, visible) || sharp.hides(tile, visible));
