@@ -30,6 +30,7 @@ header a { display: inline-block; padding: 0.9rem 0; color: var(--claim); font: 
   body { print-color-adjust: exact; -webkit-print-color-adjust: exact; }
   header, nav, ${marked('row-to-model', 'row-to-repair', 'model-to-row', 'repair-to-row')} { display: none !important; }
   ${marked('figure', 'diagram-overview', 'structure-row', 'model-paragraph', 'repair-paragraph', 'sound-text', 'broken-text', 'chapter-card')} { break-inside: avoid; }
+  ${marked('model-paragraph', 'repair-paragraph')} { padding-bottom: 20px; }
   div:has(> h2) { break-after: avoid; }
 }
 `;
