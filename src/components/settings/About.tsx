@@ -16,7 +16,6 @@ export function About() {
       </Label>
       {address ? (
         <Button
-          role="link"
           icon="open-outline"
           label={t('settings.about.openBook')}
           testID="settings-book"
