@@ -7,6 +7,7 @@ import {
   layoutFaults,
   openChapter,
   readBookFile,
+  wholeChapterShown,
 } from './support/reading';
 
 for (const id of KINDS) {
@@ -149,3 +150,51 @@ for (const [opener, viewer, content] of [
     await expect(page.getByTestId(viewer)).toBeHidden();
   });
 }
+
+for (const [opener, view] of [
+  ['figure-enlarge', 'figure-viewer'],
+  ['diagram-enlarge', 'diagram-viewer'],
+  ['diagram-step', 'stepper'],
+]) {
+  test(`the browser's Back closes ${view} and keeps the reader's place`, async ({ page }) => {
+    await page.goto('/learn');
+    await page.getByTestId('chapter-card').filter({ hasText: 'Compare & Contrast' }).click();
+    await wholeChapterShown(page);
+    const button = page.getByTestId(opener).last();
+    await button.scrollIntoViewIfNeeded();
+    const place = await button.boundingBox();
+    const expectClosed = async () => {
+      await expect(page.getByTestId(view)).toBeHidden();
+      await expect(page).toHaveURL('/learn/compare-contrast');
+      expect(await button.boundingBox()).toEqual(place);
+    };
+
+    await button.press('Enter');
+    await expect(page.getByTestId(view)).toBeVisible();
+    await page.goBack();
+    await expectClosed();
+    await expect(button).toBeFocused();
+
+    await page.goForward();
+    await page.getByTestId('full-screen-close').click();
+    await expectClosed();
+    await page.goBack();
+    await expect(page).toHaveURL('/learn');
+  });
+}
+
+test('Back and a reload stay in a chapter that was opened by its address', async ({ page }) => {
+  await openChapter(page, '/learn/thesis');
+  const figure = page.getByTestId('figure-enlarge').last();
+  await figure.click();
+  await expect(page.getByTestId('figure-viewer')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByTestId('figure-viewer')).toBeHidden();
+  await expect(figure).toBeInViewport();
+
+  await figure.click();
+  await page.waitForFunction(() => localStorage.getItem('reading').includes('passage'));
+  await page.reload();
+  await expect(figure).toBeInViewport();
+  await expect(page).toHaveURL('/learn/thesis');
+});

@@ -60,6 +60,16 @@ test('a kind shows every row, and its stepper follows a swipe', async () => {
   expect(screen.getByTestId('stepper-position')).toHaveTextContent('Paragraph 2 of 6');
 });
 
+test('Android’s back button closes a full-screen figure and stays in the chapter', async () => {
+  openAt({ name: 'Shelves' });
+  await press('chapter-card');
+  await press('figure-enlarge');
+  // While a modal is up, Android gives it the back button.
+  await act(async () => fireEvent(screen.getByTestId('figure-viewer'), 'requestClose'));
+  expect(screen.queryByTestId('figure-viewer')).toBeNull();
+  expect(screen.getByTestId('chapter-body')).toHaveTextContent(/^Chapter 1 /);
+});
+
 test('the drawer turns to another chapter', async () => {
   openChapter('thesis');
   await press('chapter-menu');

@@ -1,3 +1,4 @@
+import { findFigure } from '@/book/lookups';
 import type { Block, Chapter, Structure } from '@/book/types';
 import { readBlocks, type ChapterSource, type PlacedBlock } from './readBlocks';
 import { readStructure } from './readStructure';
@@ -43,9 +44,7 @@ export function readChapter(source: ChapterSource): Omit<Chapter, 'shelfId' | 'o
   const structure = kind ? readStructure(read, chapterId) : null;
   checkSections(placed, structure !== null);
   checkPlacements(placed, structure, path);
-  const isThumbnail = (block: Block) =>
-    block.type === 'figure' && block.figure.id === front.thumbnail;
-  if (!structure && !blocks.some(isThumbnail))
+  if (!structure && !findFigure(blocks, front.thumbnail))
     throw new BookFault(path, '`thumbnail` must name one of the chapter’s figures');
   return { id: chapterId, ...front, kind: kind ?? 'none', blocks, structure };
 }

@@ -12,6 +12,9 @@ export type Routes = {
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
+// A chapter's layers add nothing to its path, so a static host has a page for each address.
+const chapterLink = { path: 'learn/:chapterId', screens: { Page: {}, Enlargement: {} } };
+
 export const deepLinks: LinkingOptions<Routes> = {
   prefixes: ['essaynotebook://'],
   config: {
@@ -19,7 +22,7 @@ export const deepLinks: LinkingOptions<Routes> = {
     screens: {
       Home: '',
       Shelves: 'learn',
-      Chapter: 'learn/:chapterId',
+      Chapter: chapterLink,
       Library: 'write',
       Editor: 'write/:documentId',
       Settings: 'settings',

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { Page } from '@/components/common/Page';
 import { ChapterDrawer } from '@/components/learn/ChapterDrawer';
+import { ChapterLayers } from '@/components/learn/ChapterLayers';
 import { Reader } from '@/components/learn/Reader';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -25,42 +26,47 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>) {
     navigation.getState().routes.at(-2)?.name === 'Chapter' ? navigation.pop() : toShelves();
 
   return (
-    <ChapterDrawer openId={route.params.chapterId} onOpen={turnTo}>
-      {(showList) => (
-        <Page
-          title={chapter ? t('learn.chapter', { number: chapter.order }) : t('common.learn')}
-          backTestID="chapter-back"
-          onBack={goBack}
-          actions={
-            <IconButton
-              outlined
-              icon="list"
-              label={t('learn.chapters')}
-              testID="chapter-menu"
-              onPress={showList}
-            />
-          }
-        >
-          {chapter ? (
-            <Reader
-              key={chapter.id}
-              chapter={chapter}
-              inFront={inFront}
-              onTurnTo={turnTo}
-              onFollowLink={followLink}
-            />
-          ) : (
-            <EmptyState icon="book-outline" message={t('learn.noSuchChapter')}>
-              <Button
-                look="primary"
-                label={t('learn.seeShelves')}
-                testID="chapter-to-shelves"
-                onPress={toShelves}
-              />
-            </EmptyState>
+    <ChapterLayers chapter={chapter}>
+      {(enlarge) => (
+        <ChapterDrawer openId={route.params.chapterId} onOpen={turnTo}>
+          {(showList) => (
+            <Page
+              title={chapter ? t('learn.chapter', { number: chapter.order }) : t('common.learn')}
+              backTestID="chapter-back"
+              onBack={goBack}
+              actions={
+                <IconButton
+                  outlined
+                  icon="list"
+                  label={t('learn.chapters')}
+                  testID="chapter-menu"
+                  onPress={showList}
+                />
+              }
+            >
+              {chapter ? (
+                <Reader
+                  key={chapter.id}
+                  chapter={chapter}
+                  inFront={inFront}
+                  onTurnTo={turnTo}
+                  onFollowLink={followLink}
+                  onEnlarge={enlarge}
+                />
+              ) : (
+                <EmptyState icon="book-outline" message={t('learn.noSuchChapter')}>
+                  <Button
+                    look="primary"
+                    label={t('learn.seeShelves')}
+                    testID="chapter-to-shelves"
+                    onPress={toShelves}
+                  />
+                </EmptyState>
+              )}
+            </Page>
           )}
-        </Page>
+        </ChapterDrawer>
       )}
-    </ChapterDrawer>
+    </ChapterLayers>
   );
 }

@@ -3,20 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Bookmark } from '@/book/places';
-import type { Arrangement, Chapter, Figure } from '@/book/types';
+import type { Chapter } from '@/book/types';
 import { Button } from '@/components/common/Button';
 import { bookmarkIn, keepBookmark } from '@/store/reading';
 import { SPACING } from '@/theme/metrics';
 import { ChapterNeighbors } from './ChapterNeighbors';
-import { EnlargedDiagram, EnlargedFigure } from './Enlargements';
+import type { EnlargementName } from './Enlargement';
 import { ChapterBody } from './page/ChapterBody';
 import { SurfaceContext, useBookColors, type Surface } from './page/surface';
-import { Stepper } from './Stepper';
 import { usePlaces } from './usePlaces';
-
-const DIAGRAM_VIEWS = { steps: Stepper, whole: EnlargedDiagram };
-
-type Overlay = { figure: Figure } | { view: keyof typeof DIAGRAM_VIEWS; arrangement: Arrangement };
 
 interface ReaderProps {
   chapter: Chapter;
@@ -26,14 +21,13 @@ interface ReaderProps {
   onTurnTo: (chapterId: string) => void;
   /** Opens another chapter on top of this one. */
   onFollowLink: (chapterId: string) => void;
+  onEnlarge: (name: EnlargementName) => void;
 }
 
-export function Reader({ chapter, inFront, onTurnTo, onFollowLink }: ReaderProps) {
+export function Reader({ chapter, inFront, onTurnTo, onFollowLink, onEnlarge }: ReaderProps) {
   const { t } = useTranslation();
   const backgroundColor = useBookColors().paper;
   const { bottom } = useSafeAreaInsets();
-  const [overlay, setOverlay] = useState<Overlay | null>(null);
-  const close = () => setOverlay(null);
 
   const [opening] = useState(() => bookmarkIn(chapter.id));
   const latest = useRef(opening);
@@ -60,56 +54,41 @@ export function Reader({ chapter, inFront, onTurnTo, onFollowLink }: ReaderProps
           onFollowLink(chapterId);
         },
       }),
-      enlargeFigure: (figure) => setOverlay({ figure }),
-      diagramActions: (arrangement) => (
+      enlargeFigure: ({ id }) => onEnlarge({ view: 'figure', id }),
+      diagramActions: ({ id }) => (
         <View style={styles.actions}>
           <Button
             look="primary"
             icon="play"
             label={t('learn.stepThrough')}
             testID="diagram-step"
-            onPress={() => setOverlay({ view: 'steps', arrangement })}
+            onPress={() => onEnlarge({ view: 'steps', id })}
             style={styles.action}
           />
           <Button
             icon="expand"
             label={t('learn.enlarge')}
             testID="diagram-enlarge"
-            onPress={() => setOverlay({ view: 'whole', arrangement })}
+            onPress={() => onEnlarge({ view: 'diagram', id })}
             style={styles.action}
           />
         </View>
       ),
     }),
-    [markPlace, linkToPlace, onFollowLink, t],
+    [markPlace, linkToPlace, onFollowLink, onEnlarge, t],
   );
 
-  const DiagramView = overlay && 'view' in overlay ? DIAGRAM_VIEWS[overlay.view] : null;
   return (
-    <>
-      <ScrollView {...scrollProps} testID="chapter-scroller" style={{ backgroundColor }}>
-        <View ref={contentRef} collapsable={false} style={[styles.page, { paddingBottom: bottom }]}>
-          <SurfaceContext value={surface}>
-            <ChapterBody chapter={chapter} openingOnly={openingOnly} />
-          </SurfaceContext>
-          {!openingOnly && (
-            <ChapterNeighbors
-              chapter={chapter}
-              linkTo={(id) => ({ onPress: () => onTurnTo(id) })}
-            />
-          )}
-        </View>
-      </ScrollView>
-      {overlay && 'figure' in overlay && <EnlargedFigure figure={overlay.figure} onClose={close} />}
-      {overlay && 'view' in overlay && DiagramView && chapter.structure && (
-        <DiagramView
-          title={`${chapter.title} · ${overlay.arrangement.name}`}
-          structure={chapter.structure}
-          arrangement={overlay.arrangement}
-          onClose={close}
-        />
-      )}
-    </>
+    <ScrollView {...scrollProps} testID="chapter-scroller" style={{ backgroundColor }}>
+      <View ref={contentRef} collapsable={false} style={[styles.page, { paddingBottom: bottom }]}>
+        <SurfaceContext value={surface}>
+          <ChapterBody chapter={chapter} openingOnly={openingOnly} />
+        </SurfaceContext>
+        {!openingOnly && (
+          <ChapterNeighbors chapter={chapter} linkTo={(id) => ({ onPress: () => onTurnTo(id) })} />
+        )}
+      </View>
+    </ScrollView>
   );
 }
 

@@ -13,7 +13,6 @@ import { Repair } from './diagram/Repair';
 import { SilhouetteArt } from './diagram/SilhouetteArt';
 import { SilhouetteMap } from './diagram/SilhouetteMap';
 import { SpineEnd } from './diagram/spine';
-import { FullScreen } from './FullScreen';
 import { BookText } from './page/BookText';
 import { SurfaceContext, useBookColors } from './page/surface';
 import { SwipeArea } from './SwipeArea';
@@ -27,14 +26,12 @@ const PROJECTED = { magnify: 1.2 };
 const HANDHELD = {};
 
 interface StepperProps {
-  title: string;
   structure: Structure;
   arrangement: Arrangement;
-  onClose: () => void;
 }
 
 /** One paragraph at a time, beside the whole shape with that paragraph lit. */
-export function Stepper({ title, structure, arrangement, onClose }: StepperProps) {
+export function Stepper({ structure, arrangement }: StepperProps) {
   const { t } = useTranslation();
   const rule = { borderColor: useBookColors().faint };
   const { width, height } = useWindowDimensions();
@@ -56,7 +53,7 @@ export function Stepper({ title, structure, arrangement, onClose }: StepperProps
     : Math.min(width - 2 * SPACING, height * (height > 800 ? 0.32 : 0.2) * shape);
 
   return (
-    <FullScreen title={title} onClose={onClose}>
+    <>
       <View testID="stepper" style={[styles.fill, sideBySide && styles.across]}>
         <SwipeArea testID="stepper-stage" onStep={step} style={styles.stage}>
           <View style={{ width: pictureWidth, height: pictureWidth / shape }}>
@@ -117,7 +114,7 @@ export function Stepper({ title, structure, arrangement, onClose }: StepperProps
           onPress={() => step(1)}
         />
       </View>
-    </FullScreen>
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { findChapter, kindChapters } from '@/book/contents';
+import { arrangementOf } from '@/book/lookups';
 import type { Chapter, Structure } from '@/book/types';
 import { Chip } from '@/components/common/Chip';
 import { ChoiceChips } from '@/components/common/ChoiceChips';
@@ -61,7 +62,6 @@ function KindDiagrams({ chapter, structure, onChangeKind }: KindDiagramsProps) {
   const { t } = useTranslation();
   const { arrangements } = structure;
   const [shownId, setShownId] = useState(arrangements[0].id);
-  const arrangementOf = (id: string) => arrangements.find((candidate) => candidate.id === id)!;
   const { scrollProps, contentRef, markPlace, linkToPlace } = usePlaces();
   const surface = useMemo(() => ({ markPlace, linkToPlace }), [markPlace, linkToPlace]);
   return (
@@ -75,12 +75,12 @@ function KindDiagrams({ chapter, structure, onChangeKind }: KindDiagramsProps) {
           label={t('learn.arrangement')}
           testID="panel-arrangement"
           choices={arrangements.map(({ id }) => id)}
-          nameOf={(id) => arrangementOf(id).name}
+          nameOf={(id) => arrangementOf(structure, id).name}
           value={shownId}
           onChange={setShownId}
         />
         <SurfaceContext value={surface}>
-          <StructureDiagram structure={structure} arrangement={arrangementOf(shownId)} />
+          <StructureDiagram structure={structure} arrangement={arrangementOf(structure, shownId)} />
         </SurfaceContext>
       </View>
     </ScrollView>

@@ -1,4 +1,5 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { findFigure } from '@/book/lookups';
 import type { Chapter } from '@/book/types';
 import { SilhouetteArt } from './diagram/SilhouetteArt';
 import { Drawing } from './page/Drawing';
@@ -10,9 +11,7 @@ interface ThumbnailProps {
 }
 
 export function Thumbnail({ chapter: { structure, blocks, thumbnail }, style }: ThumbnailProps) {
-  const figure = blocks
-    .flatMap((block) => (block.type === 'figure' ? block.figure : []))
-    .find(({ id }) => id === thumbnail);
+  const figure = findFigure(blocks, thumbnail);
   return (
     <View aria-hidden style={style}>
       {structure && <SilhouetteArt arrangement={structure.arrangements[0]} />}

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shelves } from '@/book/contents';
+import { arrangementOf } from '@/book/lookups';
 import { places } from '@/book/places';
 import type { Block, Chapter, Structure } from '@/book/types';
 import { ModelEssayView } from '../diagram/ModelEssayView';
@@ -25,7 +26,7 @@ function BlockView({ block, structure }: { block: Block; structure: Structure | 
     case 'model':
       return <ModelEssayView structure={structure!} />;
     case 'diagram': {
-      const arrangement = structure!.arrangements.find(({ id }) => id === block.arrangementId)!;
+      const arrangement = arrangementOf(structure!, block.arrangementId);
       return <StructureDiagram structure={structure!} arrangement={arrangement} />;
     }
   }

@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import { arrangementOf, findFigure } from '@/book/lookups';
+import { DRAWING_WIDTH } from '@/book/silhouette/measures';
+import type { Arrangement, Chapter, Figure, Structure } from '@/book/types';
+import { ZoomableView } from '@/components/common/ZoomableView';
+import { StructureDiagram } from './diagram/StructureDiagram';
+import { FullScreen } from './FullScreen';
+import { Drawing } from './page/Drawing';
+import { useBookColors } from './page/surface';
+import { Stepper } from './Stepper';
+
+const MARGIN = 8;
+const FIGURE_WIDTH = 480;
+const DIAGRAM_WIDTH = 820;
+
+function ZoomableFigure({ figure }: { figure: Figure }) {
+  const backgroundColor = useBookColors().paper;
+  return (
+    <ZoomableView contentWidth={FIGURE_WIDTH + 2 * MARGIN} testID="figure-viewer">
+      <View style={[styles.sheet, { backgroundColor }]}>
+        <View
+          accessible
+          role="img"
+          aria-label={figure.description}
+          style={{ height: (FIGURE_WIDTH * figure.height) / DRAWING_WIDTH }}
+        >
+          <Drawing figure={figure} />
+        </View>
+      </View>
+    </ZoomableView>
+  );
+}
+
+function ZoomableDiagram(diagram: { structure: Structure; arrangement: Arrangement }) {
+  const backgroundColor = useBookColors().paper;
+  return (
+    <ZoomableView opening="fit" contentWidth={DIAGRAM_WIDTH + 2 * MARGIN} testID="diagram-viewer">
+      <View style={[styles.sheet, { backgroundColor }]}>
+        <StructureDiagram {...diagram} />
+      </View>
+    </ZoomableView>
+  );
+}
+
+const DIAGRAM_VIEWS = { diagram: ZoomableDiagram, steps: Stepper };
+
+/** A view, and the id of the chapter's figure or arrangement that it shows. */
+export type EnlargementName = { view: 'figure' | keyof typeof DIAGRAM_VIEWS; id: string };
+
+interface EnlargementProps {
+  chapter: Chapter;
+  name: EnlargementName;
+  onClose: () => void;
+}
+
+/** One of a chapter's figures or diagrams, on the whole screen. */
+export function Enlargement({ chapter, name: { view, id }, onClose }: EnlargementProps) {
+  if (view === 'figure') {
+    const figure = findFigure(chapter.blocks, id)!;
+    return (
+      <FullScreen title={figure.caption} onClose={onClose}>
+        <ZoomableFigure figure={figure} />
+      </FullScreen>
+    );
+  }
+  const structure = chapter.structure!;
+  const arrangement = arrangementOf(structure, id);
+  const DiagramView = DIAGRAM_VIEWS[view];
+  return (
+    <FullScreen title={`${chapter.title} · ${arrangement.name}`} onClose={onClose}>
+      <DiagramView structure={structure} arrangement={arrangement} />
+    </FullScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { padding: MARGIN },
+});
