@@ -12,7 +12,8 @@ export function memoryCloud() {
       const current = records.get(record.id);
       if (current && current.revision !== baseRevision) return { accepted: false, current };
       const revision = (current?.revision ?? baseRevision ?? 0) + 1;
-      records.set(record.id, { ...record, revision, acceptedAt: ++clock });
+      const earlierTokens = current ? [...current.earlierTokens, current.token] : [];
+      records.set(record.id, { ...record, revision, earlierTokens, acceptedAt: ++clock });
       return { accepted: true, revision };
     },
     async pullSince(date) {

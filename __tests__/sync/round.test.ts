@@ -60,15 +60,44 @@ test('an edit made during an upload stays pending', async () => {
   expect(await textsOn(phone)).toEqual({ Essay: 'meanwhile' });
 });
 
-test('an upload whose answer was lost is no conflict, even after more edits', async () => {
-  const deaf = {
-    ...cloud,
-    push: (...given) => cloud.push(...given).then(() => Promise.reject(new Error('Lost'))),
-  };
-  await expect(syncRound(tablet, deaf, noPause)).rejects.toThrow('Lost');
-  await say(tablet, 'second');
-  await sync(tablet, phone);
-  expect(await textsOn(phone)).toEqual({ Essay: 'second' });
+describe('an upload whose answer was lost', () => {
+  beforeEach(async () => {
+    const deaf = {
+      ...cloud,
+      push: (...given) => cloud.push(...given).then(() => Promise.reject(new Error('Lost'))),
+    };
+    await expect(syncRound(tablet, deaf, noPause)).rejects.toThrow('Lost');
+  });
+
+  test('is no conflict, even after more edits', async () => {
+    await say(tablet, 'second');
+    await sync(tablet, phone);
+    expect(await textsOn(phone)).toEqual({ Essay: 'second' });
+  });
+
+  test('is no conflict with the edits that another device made to it', async () => {
+    for (const text of ['second', 'third']) {
+      await sync(phone);
+      await say(phone, text);
+    }
+    await sync(phone, tablet);
+    expect(await textsOn(tablet)).toEqual({ Essay: 'third' });
+  });
+
+  test('stays deleted when another device deletes it', async () => {
+    await sync(phone);
+    await deleteItem(phone, id);
+    await sync(phone, tablet, phone);
+    expect([titlesIn(tablet), titlesIn(phone)]).toEqual([[], []]);
+  });
+
+  test('is kept beside the other when both devices went on to edit it', async () => {
+    await say(tablet, 'older');
+    await sync(phone);
+    await say(phone, 'newer');
+    await sync(phone, tablet);
+    expect(await textsOn(tablet)).toEqual({ Essay: 'newer', 'Essay (conflict copy)': 'older' });
+  });
 });
 
 test('one backup restored on two devices is no conflict', async () => {

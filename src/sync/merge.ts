@@ -17,6 +17,9 @@ export const markAt = (revision: number, agreedAt: number | null): SyncMark => (
   conflict: false,
 });
 
+/** The token that one version is uploaded under. */
+export const tokenOf = ({ sync, updatedAt }: Contents) => `${sync.token} ${updatedAt}`;
+
 const hasSeen = (mark: SyncMark | undefined, { revision }: StoredRecord) =>
   (mark?.revision ?? -Infinity) >= revision;
 
@@ -26,9 +29,11 @@ async function settle(library: Library, journal: Journal, record: StoredRecord, 
   if (!ours) return journal.replace(theirs.copy({ sync: agreed }));
   if (hasSeen(ours.sync, record)) return;
   // Our own upload, whose answer was lost.
-  if (ours.sync.token === record.token) return journal.note({ sync: agreed });
+  if (record.token.startsWith(`${ours.sync.token} `)) return journal.note({ sync: agreed });
 
-  const changedHere = ours.sync.agreedAt !== ours.updatedAt;
+  // Its answer may also have been lost before another device built on it.
+  const wasUploaded = record.earlierTokens.includes(tokenOf(ours));
+  const changedHere = ours.sync.agreedAt !== ours.updatedAt && !wasUploaded;
   if (changedHere && !ours.sync.conflict) journal.note({ sync: { ...ours.sync, conflict: true } });
   if (library.opened.has(record.id)) throw new Refusal('openElsewhere');
 

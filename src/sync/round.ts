@@ -8,7 +8,7 @@ import { framed } from '@/storage/frames';
 import type { Library } from '@/storage/library';
 import { syncStateOf } from '@/storage/listing';
 import { SYNC_CURSOR_PATH } from '@/storage/paths';
-import { markAt, merge } from './merge';
+import { markAt, merge, tokenOf } from './merge';
 import type { SyncStore } from './syncStore';
 
 export const unsyncedIds = ({ entries }: Library) =>
@@ -67,7 +67,8 @@ async function pushOne(library: Library, store: SyncStore, id: string, pause: Pa
   const version = await prepare(library, id).catch(() => undefined);
   if (!version?.sync.token) return;
   const { token, revision } = version.sync;
-  const result = await store.push({ id, token, data: await pack(version, pause) }, revision);
+  const record = { id, token: tokenOf(version), data: await pack(version, pause) };
+  const result = await store.push(record, revision);
   await succeeds(
     result.accepted
       ? library.use(id, (journal) => {

@@ -10,6 +10,8 @@ export interface SyncRecord {
 export interface StoredRecord extends SyncRecord {
   /** Set by the store, and higher with each push of this id that it accepts. */
   revision: number;
+  /** The tokens of the revisions before this one. A store may forget the oldest. */
+  earlierTokens: string[];
 }
 
 export type PushResult =
