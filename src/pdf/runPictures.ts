@@ -2,7 +2,7 @@ import { decodeFromBase64, PngEmbedder, type PDFContext, type PDFRef } from '@ca
 import { bitmaps } from '@/canvas/bitmaps';
 import type { Box } from '@/geometry/box';
 import type { TextRun } from '@/notebook/text/layout';
-import type { Pace } from './pace';
+import type { Pause } from '@/storage/checkpoint';
 
 /** Pixels to a point, which makes 216 dpi. */
 const DENSITY = 3;
@@ -51,7 +51,7 @@ export class RunPictures {
     return { ref, box: reachOf(run, fontSize) };
   }
 
-  async paintReserved(pace: Pace): Promise<void> {
+  async paintReserved(pace: Pause): Promise<void> {
     for (const { ref, paint } of this.unpainted.splice(0)) {
       await bitmaps.loadFont();
       const picture = await PngEmbedder.for(paint());

@@ -2,9 +2,9 @@ import { PDFDocument, PDFHexString, PDFName } from '@cantoo/pdf-lib';
 import { NO_MARKS, type Marks } from '@/notebook/edit';
 import { paintMarks, paintPaper } from '@/notebook/paintPage';
 import { SHEET_HEIGHT, SHEET_WIDTH, sheetBox } from '@/notebook/paper';
+import { paceFor } from '@/storage/pace';
 import type { ExportedDocument, RenderOptions } from './contract';
 import { EmbeddedFont } from './embeddedFont';
-import { paceFor } from './pace';
 import { RunPictures } from './runPictures';
 import { SheetPainter } from './sheetPainter';
 

@@ -9,11 +9,11 @@ import { pickFile } from '@/storage/pickFile';
 import { Refusal } from '@/storage/refusal';
 import { checkBackup, restore, type Restored } from '@/storage/restore';
 import { deviceLibrary } from './deviceLibrary';
+import { givingWayToPen } from './givingWay';
 import { loadLibrary, showLibrary } from './library';
 import { clearPersistedStores } from './persistedStore';
 import { useSettings } from './settings';
 import { matchSyncSetting } from './sync';
-import { giveWayToPen } from './upkeep';
 
 type Task = 'backUp' | 'check' | 'restore' | 'erase';
 
@@ -40,7 +40,7 @@ function progressOf(task: Task): Progress {
     if (shown?.task !== task || shown.percent !== job.percent) useDataJob.setState({ job });
   };
   report(0);
-  return { report, pause: giveWayToPen };
+  return { report, pause: givingWayToPen() };
 }
 
 function explain(error: unknown, task: Task): string {

@@ -3,9 +3,10 @@ import type { DocumentView } from '@/notebook/document';
 import type { Draft } from '@/notebook/draft';
 import { Editing } from '@/storage/editing';
 import { deviceLibrary } from './deviceLibrary';
+import { givingWayToPen, holdUpkeep } from './givingWay';
 import { loadLibrary, showLibrary } from './library';
 import { indexUpkeep } from './saving';
-import { deferred, giveWayToPen, holdUpkeep, UPKEEP_DELAY_MS } from './upkeep';
+import { deferred, UPKEEP_DELAY_MS } from './upkeep';
 
 export interface OpenDocument {
   draft: Draft;
@@ -28,8 +29,9 @@ export async function openDocument(id: string): Promise<OpenDocument> {
 
   const viewSaving = deferred(UPKEEP_DELAY_MS, () => editing.note({ view }));
   const upkeep = deferred(UPKEEP_DELAY_MS, async () => {
-    await giveWayToPen();
-    if (isOpen) await editing.upkeep(giveWayToPen).catch(() => {});
+    const pause = givingWayToPen();
+    await pause();
+    if (isOpen) await editing.upkeep(pause).catch(() => {});
   });
   editing.draft.onEdit(upkeep.request);
   const leaving = AppState.addEventListener('change', viewSaving.flush);

@@ -3,9 +3,9 @@ import { Turns } from '@/storage/turns';
 import { SyncEngine, type RunningStatus } from '@/sync/engine';
 import { localSyncStore } from '@/sync/localSyncStore';
 import { deviceLibrary } from './deviceLibrary';
+import { givingWayToPen } from './givingWay';
 import { loadLibrary, useLibrary } from './library';
 import { useSettings } from './settings';
-import { giveWayToPen } from './upkeep';
 
 export type SyncStatus = 'off' | RunningStatus;
 
@@ -35,7 +35,7 @@ export function matchSyncSetting(): Promise<void> {
     engine = new SyncEngine({
       library: deviceLibrary,
       store: localSyncStore,
-      pause: giveWayToPen,
+      pause: givingWayToPen(),
       onStatus: showStatus,
     });
   });

@@ -5,7 +5,7 @@ import { cacheFile } from '@/storage/cacheFile';
 import { thumbnailPath } from '@/storage/paths';
 import { Turns } from '@/storage/turns';
 import { deviceLibrary } from './deviceLibrary';
-import { giveWayToPen } from './upkeep';
+import { givingWayToPen } from './givingWay';
 
 const thumbnailSchema = z.object({ updatedAt: z.number(), png: z.string() });
 
@@ -39,8 +39,9 @@ export async function loadThumbnail(
   const stored = await thumbnailFile(id).read();
   showPng(stored?.png);
   if (stored?.updatedAt === updatedAt) return;
+  const pause = givingWayToPen();
   await drawings.take(async () => {
-    await giveWayToPen();
+    await pause();
     if (!signal.aborted) showPng(await redraw(id).catch(() => undefined));
   });
 }
