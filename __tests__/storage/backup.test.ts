@@ -48,6 +48,25 @@ test('a backup restores the whole library on an empty device, and again adds not
   expect(other.stored).toEqual(before);
 });
 
+test('a window that has not heard of a restore in another adds nothing either', async () => {
+  const other = new MemoryDisk();
+  const [first, second] = [await other.launch(), await other.launch()];
+  await restoreBytes(first, backup);
+  expect(await restoreBytes(second, backup)).toEqual(NOTHING);
+  expect(titlesIn(second)).toEqual(['Essay', 'Notes']);
+});
+
+test('a new item is restored in two writes, even over what a stopped restore left', async () => {
+  const other = new MemoryDisk();
+  const target = await other.launch();
+  other.stored.set(`${notes}/next.part`, disk.stored.get(`${essay}/1.journal`));
+  const writes = [];
+  other.killer = (operation, path) => void (path.startsWith(notes) && writes.push(operation));
+  await restoreBytes(target, backup);
+  expect(writes).toEqual(['overwrite', 'rename']);
+  expect(await everythingIn(await other.launch())).toEqual(await everythingIn(library));
+});
+
 test('an empty library backs up and restores', async () => {
   const empty = await backupBytes(await new MemoryDisk().launch());
   expect(await restoreBytes(library, empty)).toEqual(NOTHING);

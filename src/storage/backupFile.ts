@@ -18,6 +18,8 @@ const ENDING = utf8('End of backup');
 const ITEM = 'Item ';
 const ITEM_LABEL_SIZE = ITEM.length + 36;
 const READ_SIZE = 1 << 20;
+/** Small items go out together, since each piece costs a write of its own. */
+const SMALLEST_PIECE = 1 << 18;
 
 export interface Progress {
   /** Told the share of the work that is done, from 0 to 1. */
@@ -33,7 +35,9 @@ export async function* backupOf(
   limits = BACKUP_LIMITS,
 ): AsyncGenerator<Uint8Array> {
   let [frames, size] = [0, 0];
-  const next = (bodies: Uint8Array[]) => {
+  const waiting: Uint8Array[] = [OPENING];
+  const nextPiece = () => {
+    const bodies = waiting.splice(0);
     const bytes = framed(bodies, frames);
     frames += bodies.length;
     size += bytes.length;
@@ -44,16 +48,16 @@ export async function* backupOf(
   const allSheets = entries.reduce((sum, { sheetCount }) => sum + sheetCount, 0);
   let doneSheets = 0;
 
-  yield next([OPENING]);
   for (const { id, sheetCount } of entries) {
     const contents = await library.read(id).catch(() => onLeftOut(id));
     if (contents && contents.subject.kind !== 'deleted') {
-      yield next([utf8(ITEM + id)]);
+      waiting.push(utf8(ITEM + id));
       let [itemSize, records] = [0, 0];
       for (const slice of checkpointOf(contents, { view: contents.view })) {
         itemSize += sizeOf(slice);
         if (itemSize > limits.item) throw new Refusal('tooLarge');
-        yield next(slice);
+        waiting.push(...slice);
+        if (sizeOf(waiting) >= SMALLEST_PIECE) yield nextPiece();
         records += slice.length;
         report((doneSheets + Math.min(records, sheetCount)) / allSheets);
         await pause();
@@ -61,7 +65,8 @@ export async function* backupOf(
     }
     doneSheets += sheetCount;
   }
-  yield next([ENDING]);
+  waiting.push(ENDING);
+  yield nextPiece();
 }
 
 /** Refuses a wrong, oversized or cut-off file from its size and its two ends alone. */

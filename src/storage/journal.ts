@@ -96,7 +96,7 @@ export class Journal {
   /** Puts other contents in this item's place. If that cannot be written, nothing changes. */
   replace(contents: Contents): Promise<void> {
     return this.writes.take(async () => {
-      await this.files.remove(thumbnailPath(this.id));
+      if (this.contents) await this.files.remove(thumbnailPath(this.id));
       await this.writeGeneration(contents);
       this.contents = contents;
       this.unsaved = [];
@@ -163,17 +163,18 @@ export class Journal {
     } else {
       await write();
     }
-    await this.tidy(contents);
+    // The first generation leaves nothing behind.
+    if (this.end.generation > 1) await this.tidy(contents);
   }
 
   private async writePart(contents: Contents, pause?: Pause): Promise<JournalEnd> {
     const { subject, view, sync, damage } = contents;
     const extras = subject.kind === 'document' ? { view, sync, damage } : { sync, damage };
     let end = { ...NO_FILE, generation: this.end.generation + 1 };
-    await this.files.remove(partPath(this.id));
     for (const slice of checkpointOf(contents, extras)) {
       const bytes = framed(slice, end.nextNumber);
-      await this.files.append(partPath(this.id), bytes);
+      // The first slice replaces whatever a stopped write left.
+      await this.files[end.size === 0 ? 'overwrite' : 'append'](partPath(this.id), bytes);
       end = advanced(end, bytes, slice.length);
       await pause?.();
     }

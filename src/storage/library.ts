@@ -151,7 +151,7 @@ export class Library {
     if (!unclaim) throw new Refusal('openElsewhere');
     try {
       const held = { journal: await this.load(id), unclaim, failure: null };
-      await held.journal.tidy();
+      if (held.journal.contents) await held.journal.tidy();
       this.held.set(id, held);
       return held;
     } catch (error) {

@@ -17,8 +17,9 @@ function describes(entry: Entry | undefined, found: FileEntry[]): boolean {
  * journal is not the one that its entry describes is read afresh.
  */
 export async function scan(library: Library): Promise<void> {
-  const indexed = new Map((await indexOf(library).read())?.map((entry) => [entry.id, entry]));
-  const items = groupByItem(await library.files.list());
+  const [index, everyFile] = await Promise.all([indexOf(library).read(), library.files.list()]);
+  const indexed = new Map(index?.map((entry) => [entry.id, entry]));
+  const items = groupByItem(everyFile);
   const stale = [...library.entries.keys()].filter((id) => !items.has(id));
   for (const [id, found] of items) {
     if (describes(library.entries.get(id), found)) continue;
@@ -46,7 +47,6 @@ export async function sweep(library: Library): Promise<void> {
     const newest = newestJournal(found);
     const kept = library.entries.get(id)?.damage.kept ?? [];
     if (leftovers(id, found, [newest ? generationOf(newest) : 0, ...kept]).length === 0) continue;
-    // Taking up an item checks it, then tidies it.
-    await library.use(id, () => {}).catch(() => {});
+    await library.use(id, (journal) => journal.tidy()).catch(() => {});
   }
 }

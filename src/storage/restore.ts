@@ -20,14 +20,23 @@ export async function checkBackup(file: IncomingFile, { report, pause }: Progres
   }
 }
 
-async function restoreItem(library: Library, id: string, contents: Contents) {
+async function restoreItem(
+  library: Library,
+  id: string,
+  contents: Contents,
+): Promise<keyof Restored | null> {
   const isDocument = contents.subject.kind === 'document';
-  const here = await library.read(id).catch(() => 'unreadable' as const);
+  // An unlisted id needs no reading, since `settleIn` looks at the disk itself.
+  const here = library.entries.has(id)
+    ? await library.read(id).catch(() => 'unreadable' as const)
+    : null;
   if (here !== 'unreadable') {
-    if (!isLive(here) && (await settleIn(library, id, contents))) {
-      return isDocument ? 'documents' : 'folders';
+    if (!here || !isLive(here)) {
+      if (await settleIn(library, id, contents)) return isDocument ? 'documents' : 'folders';
+      // Another window has just put it there.
+      return restoreItem(library, id, contents);
     }
-    if (here && isLive(here) && sameWriting(here, contents)) return null;
+    if (sameWriting(here, contents)) return null;
   }
   return isDocument && (await keepCopy(library, id, contents, 'restored copy')) ? 'copies' : null;
 }
