@@ -134,6 +134,33 @@ test('a large document goes out and comes in by pieces, with rising progress', a
   expect(Math.max(...reads)).toBeLessThan(size / 2);
 });
 
+describe('many short documents', () => {
+  beforeEach(async () => {
+    for (let count = 0; count < 40; count++) await newDocument(library, `Note ${count}`);
+    backup = await backupBytes(library);
+  });
+
+  test('go out in one piece, and all come back', async () => {
+    const pieces = [];
+    for await (const piece of backupOf(library, quietly, () => {})) pieces.push(piece);
+    expect(pieces).toEqual([backup]);
+    const other = await new MemoryDisk().launch();
+    expect(await restoreBytes(other, backup)).toEqual({ documents: 42, copies: 0, folders: 1 });
+    expect(await everythingIn(other)).toEqual(await everythingIn(library));
+  });
+
+  test('that fill the disk leave no part behind, and the rest come once there is room', async () => {
+    const small = new MemoryDisk();
+    small.capacity = backup.length / 2;
+    const target = await small.launch();
+    await expect(restoreBytes(target, backup)).rejects.toThrow('ENOSPC');
+    expect(small.paths).toEqual([...target.entries.keys()].map((id) => `${id}/1.journal`).sort());
+    small.capacity = Infinity;
+    await restoreBytes(target, backup);
+    expect(await everythingIn(await small.launch())).toEqual(await everythingIn(library));
+  });
+});
+
 describe('a bad file', () => {
   test.each([
     ['empty', () => new Uint8Array(), 'notABackup'],

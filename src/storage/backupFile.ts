@@ -1,8 +1,10 @@
 import { sameBytes, sizeOf } from './bytes';
 import { checkpointOf, type Pause } from './checkpoint';
 import type { Contents } from './contents';
+import type { Entry } from './entry';
 import { framed, HEADER_SIZE, isBodyOf, readHeader } from './frames';
 import type { Library } from './library';
+import { inLots } from './lots';
 import type { IncomingFile } from './pickFileContract';
 import { Refusal } from './refusal';
 import { isId } from './schema';
@@ -27,6 +29,16 @@ export interface Progress {
   pause: Pause;
 }
 
+async function* readAll(library: Library, entries: Entry[], onLeftOut: (id: string) => void) {
+  const read = async ({ id, sheetCount }: Entry) => {
+    const contents = await library.read(id).catch(() => onLeftOut(id));
+    return { id, sheetCount, contents };
+  };
+  for await (const lot of inLots(entries, ({ sheetCount }) => sheetCount)) {
+    yield* await Promise.all(lot.map(read));
+  }
+}
+
 /** The whole library as one file, unsaved work included. It keeps to the limits of a restore. */
 export async function* backupOf(
   library: Library,
@@ -48,8 +60,7 @@ export async function* backupOf(
   const allSheets = entries.reduce((sum, { sheetCount }) => sum + sheetCount, 0);
   let doneSheets = 0;
 
-  for (const { id, sheetCount } of entries) {
-    const contents = await library.read(id).catch(() => onLeftOut(id));
+  for await (const { id, sheetCount, contents } of readAll(library, entries, onLeftOut)) {
     if (contents && contents.subject.kind !== 'deleted') {
       waiting.push(utf8(ITEM + id));
       let [itemSize, records] = [0, 0];
@@ -105,7 +116,7 @@ function labelledId(body: Uint8Array): string | null {
   return label.startsWith(ITEM) && isId(id) ? id : null;
 }
 
-/** The items of a backup, with only one in memory at a time. Throws a `Refusal` at any flaw. */
+/** The items of a backup, each read as it is asked for. Throws a `Refusal` at any flaw. */
 export async function* itemsIn(
   file: IncomingFile,
   report: Progress['report'],

@@ -2,6 +2,7 @@ import { itemsIn, type Progress } from './backupFile';
 import type { Contents } from './contents';
 import { isLive, keepCopy, sameWriting, settleIn } from './copies';
 import type { Library } from './library';
+import { inLots } from './lots';
 import type { IncomingFile } from './pickFileContract';
 import { checkInk } from './unpack';
 
@@ -47,9 +48,13 @@ async function restoreItem(
  */
 export async function restore(library: Library, file: IncomingFile, { report, pause }: Progress) {
   const restored: Restored = { documents: 0, copies: 0, folders: 0 };
-  for await (const { id, contents } of itemsIn(file, report)) {
-    const outcome = isLive(contents) && (await restoreItem(library, id, contents));
-    if (outcome) restored[outcome]++;
+  for await (const lot of inLots(itemsIn(file, report), ({ contents }) => contents.sheetCount)) {
+    const restoring = lot
+      .filter(({ contents }) => isLive(contents))
+      .map(({ id, contents }) => restoreItem(library, id, contents));
+    // After a failure, none may still be writing when it is reported.
+    await Promise.allSettled(restoring);
+    for (const outcome of await Promise.all(restoring)) if (outcome) restored[outcome]++;
     await pause();
   }
   return restored;

@@ -53,7 +53,7 @@ export function NameForm<Saved>({
     const saved = await save(name);
     if (saved) return onSaved(saved, name);
     submitting.current = false;
-    // The library gives its reason in a toast, which this sheet covers.
+    // The library gives its reason in a toast, which would soon be gone.
     setRefusal(useToastStore.getState().message ?? undefined);
   }
 
