@@ -1,7 +1,6 @@
 import { useEffect, useRef, type CSSProperties } from 'react';
 import { PAGE_LOOKS } from '@/notebook/pageColors';
 import { bitmaps } from './bitmaps.web';
-import { freeSpareCanvases } from './canvasPool';
 import { DomScreen } from './domScreen';
 import type { PageViewProps } from './pageViewContract';
 import { usePageRenderer } from './usePageRenderer';
@@ -20,7 +19,6 @@ export function PageView(props: PageViewProps) {
     };
   }, [viewport]);
   usePageRenderer(props, bitmaps, (frame) => screen.current?.show(frame, viewport.state.get()));
-  useEffect(() => () => freeSpareCanvases(), []);
   const colors = { '--page': PAGE_LOOKS[props.pageColor].page, '--desk': props.deskColor };
   return <div ref={root} aria-hidden style={{ ...DESK, ...colors }} />;
 }

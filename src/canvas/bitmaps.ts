@@ -1,6 +1,6 @@
 import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
 import { ClipOp, loadData, Skia, type SkFont, type SkImage } from '@shopify/react-native-skia';
-import type { Painter, PixelArea } from '@/notebook/painter';
+import { pixelsOf, type Painter, type PixelArea } from '@/notebook/painter';
 import type { BitmapMaker } from './bitmapContract';
 import { skiaPainter } from './skiaPainter';
 
@@ -26,7 +26,6 @@ export const bitmaps: BitmapMaker<SkImage> = {
     if (!surface) throw new Error('No memory for a bitmap.');
     const canvas = surface.getCanvas();
     const painter = pagePainter(canvas, area);
-    const toPixels = (length: number) => Math.round(length * area.density);
     let snapshot: SkImage | null = null;
     const image = () => (snapshot ??= surface.makeImageSnapshot());
     // A picture that is still on screen holds its own reference to the pixels.
@@ -36,16 +35,10 @@ export const bitmaps: BitmapMaker<SkImage> = {
     };
     return {
       area,
-      paint({ left, top, right, bottom }, draw) {
+      paint(clip, draw) {
         dropSnapshot();
-        const clip = {
-          x: toPixels(left - area.origin.x),
-          y: toPixels(top - area.origin.y),
-          width: toPixels(right - left),
-          height: toPixels(bottom - top),
-        };
         canvas.save();
-        canvas.clipRect(clip, ClipOp.Intersect, false);
+        canvas.clipRect(pixelsOf(clip, area), ClipOp.Intersect, false);
         draw(painter);
         canvas.restore();
       },

@@ -17,11 +17,8 @@ const SPILL = 6;
 /** The sharp level is still extended while the zoom is within this ratio of it. */
 const USEFUL_RATIO = 1.3;
 
-/**
- * Painting time in a frame, in ms; at least one tile is always painted. Sharpening in small shares
- * ends sooner than in large ones, because each share reuses the tiles that the last one covered.
- */
-const BUDGETS = { sharpening: 8, moving: 3, idle: 5 };
+/** Painting time in a frame, in ms. At least one tile is always painted. */
+const BUDGETS = { sharpening: 30, moving: 3, idle: 5 };
 
 const outside = (region: Box) => (tile: Box) => !boxesOverlap(tile, region);
 
@@ -100,7 +97,8 @@ export class TileCache<Image> {
     const useful = Math.abs(Math.log(density / sharp.density)) < Math.log(USEFUL_RATIO);
     // As far as the widest zoom could show, and at least half a window beyond that zoom's own.
     const widest = window.height / LOWEST_SCALE;
-    const far = around(Infinity, Math.max(widest - (seen.bottom - seen.top), widest / 2));
+    const screenful = seen.bottom - seen.top;
+    const far = Math.max(widest - screenful, widest / 2);
 
     // Before painting, so that the new level can take over the memory of the old.
     this.outgoing?.free((tile) => !boxesOverlap(tile, visible) || sharp.hides(tile, visible));
@@ -111,8 +109,15 @@ export class TileCache<Image> {
     const plan: [TileLevel<Image>, Box][] = [];
     if (moving) plan.push([this.overview, around(Infinity, span)]);
     if (useful) plan.push([sharp, visible]);
-    if (activity === 'moving' || (activity === 'idle' && !showing))
-      plan.push([this.overview, far], [sharp, around(span / 2, span)]);
+    const resting = activity === 'idle' && !showing;
+    if (activity === 'moving' || resting)
+      plan.push([this.overview, around(Infinity, far)], [sharp, around(span / 2, span)]);
+    // A screenful ahead each way, so that an ordinary scroll has nothing to paint.
+    if (resting)
+      plan.push(
+        [sharp, around(span / 2, screenful)],
+        [this.overview, around(Infinity, far + screenful)],
+      );
     const done = this.follow(
       plan,
       moving ? BUDGETS.moving : showing ? BUDGETS.sharpening : BUDGETS.idle,
@@ -120,8 +125,8 @@ export class TileCache<Image> {
 
     const covered = density === sharp.density && sharp.wantedIn(visible).length === 0;
     if (covered) this.dropOutgoing();
-    this.overview.free(outside(growBox(far, window.height)));
-    if (useful) sharp.free(outside(around(span, 2 * span)));
+    this.overview.free(outside(around(Infinity, far + 2 * screenful)));
+    if (useful) sharp.free(outside(around(span / 2, screenful + span)));
     return { sharp: covered, done: done && !showing };
   }
 

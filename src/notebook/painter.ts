@@ -26,3 +26,23 @@ export interface PixelArea {
   width: number;
   height: number;
 }
+
+/** The whole pixels of `area` that a region of the page covers. */
+export function pixelsOf({ left, top, right, bottom }: Box, { origin, density }: PixelArea) {
+  const toPixels = (length: number) => Math.round(length * density);
+  return {
+    x: toPixels(left - origin.x),
+    y: toPixels(top - origin.y),
+    width: toPixels(right - left),
+    height: toPixels(bottom - top),
+  };
+}
+
+export function boxOf({ origin, density, width, height }: PixelArea): Box {
+  return {
+    left: origin.x,
+    top: origin.y,
+    right: origin.x + width / density,
+    bottom: origin.y + height / density,
+  };
+}

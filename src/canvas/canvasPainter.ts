@@ -1,0 +1,77 @@
+import type { Box } from '@/geometry/box';
+import { followOutline, type CurvePath } from '@/ink/outline';
+import { pixelsOf, type Painter, type PixelArea } from '@/notebook/painter';
+import { PAGE_FONT } from '@/notebook/text/pageFont';
+
+type Context = CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D;
+
+function canvasPainter(context: Context, { origin, density }: PixelArea): Painter {
+  // Positions are made relative here, in double precision, so sheet 1,000 is as exact as sheet 1.
+  const startAt = (x: number, y: number, stretch = 1) =>
+    context.setTransform(
+      density * stretch,
+      0,
+      0,
+      density,
+      (x - origin.x) * density,
+      (y - origin.y) * density,
+    );
+  const setFill = (color: string, opacity = 1) => {
+    context.fillStyle = color;
+    context.globalAlpha = opacity;
+  };
+  const path: CurvePath = {
+    moveTo: (x, y) => context.moveTo(x, y),
+    quadTo: (controlX, controlY, x, y) => context.quadraticCurveTo(controlX, controlY, x, y),
+  };
+  return {
+    density,
+    fillBox({ left, top, right, bottom }, color) {
+      startAt(left, top);
+      setFill(color);
+      context.fillRect(0, 0, right - left, bottom - top);
+    },
+    fillOutline(outline, { x, y }, { color, opacity }) {
+      startAt(x, y);
+      setFill(color, opacity);
+      context.beginPath();
+      followOutline(outline, path);
+      context.fill();
+    },
+    drawRun(run, { x, y }, fontSize, color) {
+      context.font = `${fontSize}px ${PAGE_FONT}`;
+      context.fontKerning = 'none';
+      context.textRendering = 'geometricPrecision';
+      // Any letter spacing turns ligatures off, and other scripts need theirs.
+      context.letterSpacing = run.bundled ? '0.0001px' : '0px';
+      startAt(x, y, run.bundled ? 1 : run.width / context.measureText(run.text).width);
+      setFill(color);
+      context.fillText(run.text, 0, 0);
+    },
+    dashLoop(points, width, color) {
+      startAt(origin.x, origin.y);
+      Object.assign(context, { strokeStyle: color, globalAlpha: 1, lineWidth: width });
+      context.setLineDash([width * 4, width * 3]);
+      context.beginPath();
+      for (const { x, y } of points) context.lineTo(x - origin.x, y - origin.y);
+      context.closePath();
+      context.stroke();
+    },
+  };
+}
+
+/** Paints inside `clip`, on a browser's canvas that covers `area`. */
+export function paintOnCanvas(
+  context: Context,
+  area: PixelArea,
+  clip: Box,
+  draw: (painter: Painter) => void,
+): void {
+  const { x, y, width, height } = pixelsOf(clip, area);
+  context.save();
+  context.beginPath();
+  context.rect(x, y, width, height);
+  context.clip();
+  draw(canvasPainter(context, area));
+  context.restore();
+}
