@@ -30,6 +30,7 @@ export interface CanvasHost {
   /** True from a stroke's start to its end. */
   drawing(active: boolean): void;
   strokeDrawn(kind: PointerKind): void;
+  sheetAdded(): void;
 }
 
 /** `offered` lets one finger draw a stroke, though not a dot, until the writer's way is known. */
@@ -67,10 +68,11 @@ export class InkCanvas implements PageSource {
     this.router = new PointerRouter(this.drawingTarget());
     this.editor.status.subscribe(() => this.overlayChanged());
     let { sheetCount } = draft;
-    draft.onEdit(() => {
+    this.onStrokeChanged(() => {
       if (draft.sheetCount === sheetCount) return;
       sheetCount = draft.sheetCount;
       this.viewport.send({ type: 'restage', change: { content: contentOf(draft) } });
+      host.sheetAdded();
     });
   }
 

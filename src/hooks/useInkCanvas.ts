@@ -19,6 +19,7 @@ function openCanvas(document: OpenDocument) {
     ruler: () => (useHand.getState().ruler ? ruler.get() : null),
     stylusSeen: noticeStylus,
     drawing: (active) => document.holdUpkeep(active),
+    sheetAdded: () => void impactAsync(ImpactFeedbackStyle.Light),
     strokeDrawn(kind) {
       if (kind === 'touch') noticeFingerStroke();
       // Back to ink, so that the next tap dots an i and starts no text block.
@@ -36,8 +37,6 @@ export function useInkCanvas(document: OpenDocument) {
   useEffect(() => canvas.setFingerDraw(fingerDraw), [canvas, fingerDraw]);
 
   useEffect(() => {
-    const { draft } = document;
-    let { sheetCount } = draft;
     const appState = AppState.addEventListener(
       'change',
       (status) => status !== 'active' && canvas.flush(),
@@ -46,10 +45,6 @@ export function useInkCanvas(document: OpenDocument) {
       useHand.subscribe((hand, before) => {
         canvas.setKeyboardMode(hand.keyboard);
         if (hand.tool !== before.tool) canvas.editor.deselect();
-      }),
-      canvas.onStrokeChanged(() => {
-        if (draft.sheetCount > sheetCount) void impactAsync(ImpactFeedbackStyle.Light);
-        sheetCount = draft.sheetCount;
       }),
       canvas.viewport.subscribe(() => {
         const state = canvas.viewport.state.get();

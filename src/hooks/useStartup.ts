@@ -6,6 +6,11 @@ import { sharing } from '@/pdf/sharing';
 import { persistedStoresLoaded } from '@/store/persistedStore';
 import { followSyncSetting } from '@/store/sync';
 import { bundledFonts } from '@/theme/fonts';
+// Modules run on first use, so every persisted store is named here, to be read before any screen.
+import '@/store/reading';
+import '@/store/settings';
+import '@/store/tips';
+import '@/store/tools';
 
 void SplashScreen.preventAutoHideAsync();
 
