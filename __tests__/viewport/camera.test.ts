@@ -239,3 +239,16 @@ test('a saved place reopens as it was, and a new sheet moves nothing', () => {
     }),
   );
 });
+
+test('a new window waits for the stroke in hand, and is then followed as usual', () => {
+  fc.assert(
+    fc.property(windows, windows, fc.constantFrom('fit', 'sheet'), (first, second, zoomMode) => {
+      const start = opened(5, first, { zoomMode, top: 900 });
+      const resize = { type: 'restage', change: { window: second } };
+      const held = steer(start, { type: 'hold', pose: { camera: start.camera, mode: zoomMode } });
+      const resized = steer(held, resize);
+      expect(resized.camera).toEqual(start.camera);
+      expect(steer(resized, { type: 'letGo' })).toEqual(steer(start, resize));
+    }),
+  );
+});

@@ -69,12 +69,16 @@ export function steer(state: Steering, event: SteeringEvent): Steering {
       return penHovers(state, event.time);
     case 'hold':
       return { ...restHand(state), ...event.pose, held: true, caughtGlide: false };
-    case 'letGo':
-      return { ...state, held: false };
+    case 'letGo': {
+      const freed = { ...state, held: false, nextWindow: null };
+      return state.nextWindow ? restage(freed, { window: state.nextWindow }) : freed;
+    }
     case 'tick':
       return tick(state, event.elapsed);
     case 'restage':
-      return restage(state, event.change);
+      return state.held && event.change.window
+        ? { ...state, nextWindow: event.change.window }
+        : restage(state, event.change);
     case 'setRules':
       return { ...state, rules: { ...state.rules, ...event.change } };
     default:

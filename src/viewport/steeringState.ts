@@ -1,5 +1,5 @@
 import type { PagePoint } from '@/geometry/box';
-import type { Camera, ScreenPoint } from './camera';
+import type { Camera, ScreenPoint, Size } from './camera';
 import type { Motion } from './motion';
 import type { Stage } from './stage';
 import type { ViewPlace, ZoomMode } from './views';
@@ -55,6 +55,8 @@ export interface Steering extends Pose {
   motion: Motion | null;
   /** A pen or mouse is drawing, and the page holds still for it. */
   held: boolean;
+  /** A new size that came while the page was held, and waits for the stroke to end. */
+  nextWindow: Size | null;
   /** The latest pointer to land was a finger that stopped a glide, and so is no tap. */
   caughtGlide: boolean;
   penSeenAt: number;
@@ -76,6 +78,7 @@ export function openingSteering(content: Omit<Stage, 'window'>, place: ViewPlace
     grip: null,
     motion: null,
     held: false,
+    nextWindow: null,
     caughtGlide: false,
     penSeenAt: -Infinity,
     lastTap: null,
