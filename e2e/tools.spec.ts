@@ -200,3 +200,34 @@ test('keys do not change the page behind a dialog', async ({ page }) => {
   await page.getByTestId('sheet-close').click();
   expect(await inkAt(page, at(300, 600))).toEqual([true]);
 });
+
+test('undo and redo scroll to a change that is out of view, and only then', async ({ page }) => {
+  const pen = await penOnPlainPaper(page);
+  await pen.draw(line(at(200, 1340), at(400, 1340)));
+  await pen.draw(line(at(200, 300), at(400, 300)));
+  const position = page.getByTestId('editor-position');
+  for (const button of ['editor-undo', 'editor-redo']) {
+    await position.click();
+    await page.getByTestId('sheet-last').click();
+    await expect(position).toHaveText('Sheet 2 of 2');
+    await page.getByTestId(button).click();
+    await expect(position).toHaveText('Sheet 1 of 2');
+  }
+  const strokeInView = async () => (await lookAt(page)).find(at(190, 115), at(410, 400));
+  const redone = await strokeInView();
+  expect(redone).not.toBeNull();
+  await page.getByTestId('editor-undo').click();
+  await page.getByTestId('editor-redo').click();
+  expect(await strokeInView()).toEqual(redone);
+});
+
+test('Escape drops a selection, and leaves its ink', async ({ page }) => {
+  const pen = await penOnPlainPaper(page);
+  await pen.draw(line(at(200, 400), at(400, 400)));
+  await page.getByTestId('tool-lasso').click();
+  await pen.draw(loopAround(150, 350, 450, 450));
+  await expect(page.getByTestId('selection-delete')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByTestId('selection-delete')).toBeHidden();
+  expect(await inkAt(page, at(300, 400))).toEqual([true]);
+});

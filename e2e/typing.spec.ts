@@ -160,3 +160,20 @@ test('a finger that stops a glide starts no block, and the next tap does', async
   await fingers.sweep([at(300, 700)]);
   await expect(page.getByTestId('text-field')).toBeFocused();
 });
+
+test('keys alone start a block under the ink, close it and go on with it', async ({ page }) => {
+  await newDocument(page, 'Keys', { paper: 'plain' });
+  await (await handsOn(page)).pen.draw(line(at(100, 380), at(300, 380)));
+  const field = page.getByTestId('text-field');
+  await page.keyboard.press('Control+Enter');
+  await expect(field).toBeFocused();
+  await page.keyboard.type('First words');
+  await page.keyboard.press('Escape');
+  await expect(field).toBeHidden();
+  expect((await wordsOn(page)).top).toBeLessThan(450);
+
+  await page.keyboard.press('Control+Enter');
+  await expect(field).toBeFocused();
+  await page.keyboard.type(', and more');
+  await expect(field).toHaveValue('First words, and more');
+});

@@ -1,10 +1,12 @@
+import { boxesOverlap, commonBox } from '@/geometry/box';
 import { createViewport, type Viewport } from '@/gestures/viewport';
 import { decodeStrokes, encodeStrokes } from '@/ink/encoding';
-import type { Draft } from '@/notebook/draft';
-import { editOf } from '@/notebook/edit';
+import { boundsOfEach, type Draft } from '@/notebook/draft';
+import { editOf, type Edit } from '@/notebook/edit';
 import { Editor, type Tool } from '@/notebook/editor';
 import { pageBox, SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
-import { toPage, toScreen, type Camera, type ScreenPoint } from '@/viewport/camera';
+import { nextTypingSpot } from '@/notebook/textBlocks';
+import { toPage, toScreen, visibleBox, type Camera, type ScreenPoint } from '@/viewport/camera';
 import {
   PointerRouter,
   type DrawingTarget,
@@ -126,10 +128,39 @@ export class InkCanvas implements PageSource {
     return inView ? spot : undefined;
   }
 
+  undo(): void {
+    this.bringIntoView(this.editor.undo());
+  }
+
+  redo(): void {
+    this.bringIntoView(this.editor.redo());
+  }
+
+  /** Opens a text block with no tap to say where. */
+  typeInView(): void {
+    const region = this.pageInView();
+    this.editor.saveTyping();
+    this.editor.typeAt(nextTypingSpot(this.draft.marksIn(region), region));
+  }
+
   /** Puts whatever is in hand into the draft, as the app is about to stop. */
   flush(): void {
     this.router.interrupt();
     this.editor.saveTyping();
+  }
+
+  private pageInView() {
+    const { camera, stage } = this.viewport.state.get();
+    return commonBox(pageBox(this.draft.sheetCount), visibleBox(camera, stage.window));
+  }
+
+  /** Writing must not come or go unseen. */
+  private bringIntoView(change: Edit | null): void {
+    if (!change) return;
+    const regions = [change.added, change.removed].flatMap(boundsOfEach);
+    const seen = this.pageInView();
+    if (!regions.some((region) => boxesOverlap(region, seen)))
+      this.viewport.send({ type: 'reveal', region: regions[0]! });
   }
 
   private allStrokes() {

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { UseShortcuts } from './contracts';
 
-const EDITS_TEXT = /^(mod\+(shift\+)?[yz]|[A-Z].*)$/;
-const EDITS_PAGE = /^(mod\+(shift\+)?[yz]|Delete|Backspace)$/;
+const EDITS_TEXT = /^(mod\+(shift\+)?[yz]|(?!Escape)[A-Z].*)$/;
+const EDITS_PAGE = /^(mod\+(shift\+)?[yz]|mod\+Enter|Delete|Backspace|Escape)$/;
 
 function chordOf({ key, ctrlKey, metaKey, shiftKey }: KeyboardEvent): string {
   if (!ctrlKey && !metaKey) return key;
@@ -15,7 +15,7 @@ export const useShortcuts: UseShortcuts = (actions) => {
   const onKey = useEffectEvent((event: KeyboardEvent) => {
     const chord = chordOf(event);
     const inField = event.target instanceof Element && event.target.matches('input, textarea');
-    if (!actions[chord] || (inField && EDITS_TEXT.test(chord))) return;
+    if (!actions[chord] || event.isComposing || (inField && EDITS_TEXT.test(chord))) return;
     if (EDITS_PAGE.test(chord) && document.querySelector('[aria-modal=true]')) return;
     event.preventDefault();
     actions[chord]();

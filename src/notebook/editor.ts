@@ -92,14 +92,15 @@ export class Editor {
     this.publish({ selection: null });
   }
 
-  undo(): void {
+  /** Returns the change that it made, as `redo` does. */
+  undo(): Edit | null {
     this.deselect();
-    this.replay(this.done, this.undone);
+    return this.replay(this.done, this.undone);
   }
 
-  redo(): void {
+  redo(): Edit | null {
     this.deselect();
-    this.replay(this.undone, this.done);
+    return this.replay(this.undone, this.done);
   }
 
   /** Edits the block at a point, or starts one there. */
@@ -169,14 +170,15 @@ export class Editor {
   }
 
   /** Reverses the last step of one stack, and keeps that reversal on the other. */
-  private replay(from: Edit[], to: Edit[]): void {
+  private replay(from: Edit[], to: Edit[]): Edit | null {
     const step = from.pop();
-    if (!step) return;
+    if (!step) return null;
     const reversal = reversed(step);
     this.page.preview(reversal);
     this.draft.apply(this.page.takePreview());
     to.push(reversal);
     this.publish({});
+    return reversal;
   }
 
   private publish(change: Partial<EditorStatus>): void {

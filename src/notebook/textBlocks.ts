@@ -1,8 +1,8 @@
-import type { Box, PagePoint } from '@/geometry/box';
+import { joinBoxes, type Box, type PagePoint } from '@/geometry/box';
 import { clamp } from '@/geometry/clamp';
-import type { TextBlock } from './edit';
+import type { Marks, TextBlock } from './edit';
 import { ROW_HEIGHT, SHEET_WIDTH } from './paper';
-import { layOutText } from './text/layout';
+import { blockBounds, layOutText } from './text/layout';
 import { PAGE_FONT_SIZE } from './text/pageFont';
 
 /** Characters in one block: about 35,000 words. Far more would stall the text field. */
@@ -18,6 +18,16 @@ export const hasWords = (block: TextBlock) => block.text.trim() !== '';
 export function reachOfTap({ x, y }: PagePoint): Box {
   const inMargins = clamp(x, MARGIN, SHEET_WIDTH - MARGIN);
   return { left: inMargins - MARGIN, top: y, right: inMargins + MARGIN, bottom: y + 0.01 };
+}
+
+/** Where typing goes on in a region: at the end of its lowest block, or under its lowest ink. */
+export function nextTypingSpot({ strokes, blocks }: Marks, region: Box): PagePoint {
+  const inRegion = (y: number) => Math.min(y, region.bottom) - 1;
+  const inkEnd = joinBoxes(strokes.map((stroke) => stroke.bounds)).bottom;
+  const [lowest] = blocks.map(blockBounds).sort((a, b) => b.bottom - a.bottom);
+  return lowest && lowest.bottom + ROW_HEIGHT > inkEnd
+    ? { x: lowest.right - 1, y: inRegion(lowest.bottom) }
+    : { x: MARGIN, y: inRegion(Math.max(inkEnd, region.top + MARGIN) + ROW_HEIGHT) };
 }
 
 /** Word's own breaks and bullets, which a text field shows as boxes. The length stays the same. */

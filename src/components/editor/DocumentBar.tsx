@@ -79,7 +79,7 @@ export function DocumentBar({
           {info.title}
         </Label>
       </Tappable>
-      {roomy && <HistoryButtons editor={canvas.editor} />}
+      {roomy && <HistoryButtons canvas={canvas} />}
       {roomy && <SheetPosition viewport={canvas.viewport} />}
       <ZoomControl
         viewport={canvas.viewport}

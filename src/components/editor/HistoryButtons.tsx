@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import type { InkCanvas } from '@/canvas/inkCanvas';
 import { IconButton } from '@/components/common/IconButton';
 import { useShortcuts } from '@/gestures/useShortcuts';
-import type { Editor } from '@/notebook/editor';
 
 interface HistoryButtonsProps {
-  editor: Editor;
+  canvas: InkCanvas;
 }
 
-export function HistoryButtons({ editor }: HistoryButtonsProps) {
+export function HistoryButtons({ canvas }: HistoryButtonsProps) {
   const { t } = useTranslation();
-  const canUndo = useStore(editor.status, (status) => status.canUndo);
-  const canRedo = useStore(editor.status, (status) => status.canRedo);
-  const undo = () => editor.undo();
-  const redo = () => editor.redo();
+  const canUndo = useStore(canvas.editor.status, (status) => status.canUndo);
+  const canRedo = useStore(canvas.editor.status, (status) => status.canRedo);
+  const undo = () => canvas.undo();
+  const redo = () => canvas.redo();
   useShortcuts({ 'mod+z': undo, 'mod+shift+z': redo, 'mod+y': redo });
   return (
     <>

@@ -6,6 +6,7 @@ import { useShortcuts } from '@/gestures/useShortcuts';
 import { blockBounds } from '@/notebook/text/layout';
 import { movedBlock, widenedBlock } from '@/notebook/textBlocks';
 import { selectionFrame } from '@/notebook/tools/selection';
+import { useHand } from '@/store/tools';
 import { BlockHandle } from './BlockHandle';
 import { PinnedControls } from './PinnedControls';
 
@@ -20,7 +21,14 @@ export function MarkControls({ canvas }: MarkControlsProps) {
   const selection = useStore(editor.status, (status) => status.selection);
   const block = useStore(editor.status, (status) => status.typing?.block);
   const deleteSelection = () => editor.deleteSelection();
-  useShortcuts(selection ? { Delete: deleteSelection, Backspace: deleteSelection } : {});
+  useShortcuts({
+    'mod+Enter': () => {
+      useHand.setState({ keyboard: true });
+      canvas.typeInView();
+    },
+    ...((selection || block) && { Escape: () => editor.deselect() }),
+    ...(selection && { Delete: deleteSelection, Backspace: deleteSelection }),
+  });
 
   if (block) {
     return (

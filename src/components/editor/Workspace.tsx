@@ -87,7 +87,7 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
           <SafeAreaView edges={['bottom']} style={[styles.footer, rule]}>
             <SheetPosition viewport={canvas.viewport} />
             <View style={styles.fill} />
-            <HistoryButtons editor={canvas.editor} />
+            <HistoryButtons canvas={canvas} />
           </SafeAreaView>
         )}
       </SafeAreaView>
