@@ -2,8 +2,7 @@ import { FITTED_AT_START, type ViewPlace } from '@/viewport/views';
 import type { PageColor } from './pageColors';
 import type { Paper } from './paper';
 
-export const SYNC_STATES = ['local', 'pending', 'synced', 'conflict'] as const;
-export type SyncState = (typeof SYNC_STATES)[number];
+export type SyncState = 'local' | 'pending' | 'synced' | 'conflict';
 
 /** Dates are milliseconds since 1970. */
 export interface Folder {
