@@ -100,7 +100,7 @@ export function Sheet({
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-      <ToastDock />
+      <ToastDock atTop />
     </Modal>
   );
 }

@@ -3,9 +3,9 @@ import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { useToastStore } from '@/store/toast';
-import { RAISED_SHADOW, SPACING } from '@/theme/metrics';
+import { RADIUS, RAISED_SHADOW, SPACING } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
 import { Label } from './Label';
-import { useCardStyle } from './useCardStyle';
 
 /** Clears the floating button and the editor's sheet indicator. */
 const CLEARANCE = 88;
@@ -13,7 +13,12 @@ const CLEARANCE = 88;
 /** A modal covers everything behind it, so each has a dock, and the newest shows the toast. */
 const useDocks = create(() => ({ ids: [] as string[] }));
 
-export function ToastDock() {
+interface ToastDockProps {
+  /** For a sheet, whose own controls are at the bottom. */
+  atTop?: boolean;
+}
+
+export function ToastDock({ atTop }: ToastDockProps) {
   const id = useId();
   useEffect(() => {
     useDocks.setState(({ ids }) => ({ ids: [...ids, id] }));
@@ -21,13 +26,20 @@ export function ToastDock() {
   }, [id]);
   const inFront = useDocks(({ ids }) => ids[ids.length - 1] === id);
   const message = useToastStore((state) => state.message);
-  const card = useCardStyle();
-  const { bottom } = useSafeAreaInsets();
+  const palette = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  const margin = atTop ? { marginTop: top + SPACING } : { marginBottom: bottom + CLEARANCE };
   return (
-    <KeyboardAvoidingView role="status" behavior="padding" style={styles.dock}>
+    <KeyboardAvoidingView
+      role="status"
+      behavior="padding"
+      style={[styles.dock, atTop ? styles.top : styles.bottom]}
+    >
       {inFront && message && (
-        <View testID="toast" style={[card, styles.bubble, { marginBottom: bottom + CLEARANCE }]}>
-          <Label variant="small">{message}</Label>
+        <View testID="toast" style={[styles.bubble, margin, { backgroundColor: palette.text }]}>
+          <Label variant="small" color="ground">
+            {message}
+          </Label>
         </View>
       )}
     </KeyboardAvoidingView>
@@ -45,16 +57,18 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   dock: {
     position: 'absolute',
-    bottom: 0,
     left: SPACING,
     right: SPACING,
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  top: { top: 0 },
+  bottom: { bottom: 0 },
   bubble: {
     maxWidth: 560,
     paddingHorizontal: SPACING,
     paddingVertical: 12,
+    borderRadius: RADIUS,
     boxShadow: RAISED_SHADOW,
   },
 });
