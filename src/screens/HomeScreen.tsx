@@ -16,20 +16,20 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     <SafeAreaView style={styles.fill}>
       <ScrollView contentContainerStyle={styles.scroller}>
         <View style={[styles.column, wide && styles.roomy]}>
-          <View style={styles.masthead}>
-            <View style={styles.fill}>
-              <Label variant="display" role="heading">
+          <View>
+            <View style={styles.masthead}>
+              <Label variant="display" role="heading" style={styles.fill}>
                 {t('common.appName')}
               </Label>
-              <Label color="quietText">{t('common.tagline')}</Label>
+              <IconButton
+                outlined
+                icon="settings-outline"
+                label={t('common.settings')}
+                testID="home-settings"
+                onPress={() => navigation.navigate('Settings')}
+              />
             </View>
-            <IconButton
-              outlined
-              icon="settings-outline"
-              label={t('common.settings')}
-              testID="home-settings"
-              onPress={() => navigation.navigate('Settings')}
-            />
+            <Label color="quietText">{t('common.tagline')}</Label>
           </View>
           <View style={[styles.tiles, wide && styles.sideBySide]}>
             <SectionTile
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: SPACING },
   column: { width: '100%', maxWidth: 960, gap: SPACING },
   roomy: { gap: 32, padding: SPACING },
-  masthead: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING },
+  masthead: { flexDirection: 'row', alignItems: 'center', gap: SPACING },
   tiles: { gap: SPACING },
   sideBySide: { flexDirection: 'row', gap: 24 },
 });

@@ -22,6 +22,9 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Settings'>) {
     <Page title={t('common.settings')} backTestID="settings-back" onBack={navigation.goBack}>
       <SavingNotice />
       <ScrollView contentContainerStyle={[styles.column, { paddingBottom: bottom + SPACING }]}>
+        <SettingsGroup title={t('settings.yourData')}>
+          <YourData />
+        </SettingsGroup>
         <SettingsGroup title={t('settings.sync.heading')}>
           <CloudSync />
         </SettingsGroup>
@@ -32,9 +35,6 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Settings'>) {
             value={defaultPaper}
             onChange={(paper) => useSettings.setState({ defaultPaper: paper })}
           />
-        </SettingsGroup>
-        <SettingsGroup title={t('settings.yourData')}>
-          <YourData />
         </SettingsGroup>
         <SettingsGroup title={t('settings.tips.heading')}>
           <TipJar />
