@@ -28,6 +28,7 @@ test('check 6: deleting a folder leaves its two documents under Unfiled', async 
   await actionsFor(page, 'History');
   await page.getByTestId('folder-delete').click();
   await page.getByTestId('confirm-accept').click();
+  await expect(page.getByTestId('toast')).toHaveText('Deleted the folder “History”');
   await expect(page.getByTestId('folder-unfiled')).toBeChecked();
   await expect(titles(page)).toHaveText(['Carthage', 'Rome']);
 
@@ -160,6 +161,20 @@ test('a long title is refused, and a tap outside the sheet does not lose it', as
   await expect(page.getByTestId('new-title')).toHaveValue(long);
   await page.getByTestId('sheet-close').click();
   await expect(page.getByTestId('empty-state')).toBeVisible();
+});
+
+test('on a phone, nothing covers a chosen folder or the field of a sheet', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  for (const name of ['Biology', 'Chemistry', 'Zoology']) await addFolder(page, name);
+  const lastChip = page.getByTestId('folder-chip').last();
+  await lastChip.click();
+  await expect(lastChip).toBeInViewport({ ratio: 0.99 });
+
+  await addFolder(page, 'Art');
+  await page.getByTestId('library-new-folder').click();
+  const toast = await page.getByTestId('toast').boundingBox();
+  const field = await page.getByTestId('folder-title').boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(field.y);
 });
 
 test('the sort order is remembered', async ({ page }) => {

@@ -6,6 +6,7 @@ import { MenuRow } from '@/components/common/MenuRow';
 import { Sheet } from '@/components/common/Sheet';
 import type { Folder } from '@/notebook/document';
 import { deleteFolder, renameFolder } from '@/store/library';
+import { showToast } from '@/store/toast';
 import { NameForm } from './NameForm';
 
 interface FolderActionsProps {
@@ -21,6 +22,12 @@ export function FolderActions({ folder: { id, name }, onClose }: FolderActionsPr
     rename: t('library.renameFolder'),
     delete: t('library.deleteQuestion', { name }),
   };
+
+  async function remove() {
+    onClose();
+    if (await deleteFolder(id)) showToast(t('library.folderDeleted', { name }));
+  }
+
   return (
     <Sheet title={titles[step]} holdsTyping={step === 'rename'} onClose={onClose}>
       {step === 'menu' && (
@@ -54,10 +61,7 @@ export function FolderActions({ folder: { id, name }, onClose }: FolderActionsPr
           message={t('library.deleteFolderWarning')}
           confirmLabel={t('library.deleteFolder')}
           onClose={onClose}
-          onConfirm={() => {
-            onClose();
-            void deleteFolder(id);
-          }}
+          onConfirm={() => void remove()}
         />
       )}
     </Sheet>

@@ -40,14 +40,18 @@ export function FolderStrip({ folders, scope, onChoose, onActions }: FolderStrip
           />
         ))}
       </ScrollView>
-      {chosen && (
+      {/* There before a folder is chosen, or it would cover the chip that was just tapped. */}
+      {folders.length > 0 && (
         <IconButton
           outlined
           icon="ellipsis-horizontal"
-          label={t('library.actionsFor', { name: chosen.name })}
+          label={
+            chosen ? t('library.actionsFor', { name: chosen.name }) : t('library.folderActions')
+          }
+          disabled={!chosen}
           testID="folder-actions"
           style={styles.actions}
-          onPress={() => onActions(chosen.id)}
+          onPress={() => chosen && onActions(chosen.id)}
         />
       )}
     </View>
