@@ -13,7 +13,7 @@ import { polygonOf } from './polygon';
 import type { RunPictures } from './runPictures';
 
 /** What all the pages of one PDF use. */
-export interface SharedParts {
+interface SharedParts {
   context: PDFContext;
   font: EmbeddedFont;
   pictures: RunPictures;

@@ -28,7 +28,7 @@ export function framed(bodies: readonly Uint8Array[], first = 0): Uint8Array {
   return bytes;
 }
 
-export interface FrameHeader {
+interface FrameHeader {
   number: number;
   length: number;
   bodyCheck: number;
@@ -54,7 +54,7 @@ const isStartOfHeader = (bytes: Uint8Array) =>
   bytes.length < HEADER_SIZE &&
   MARKER.every((byte, at) => at >= bytes.length || bytes[at] === byte);
 
-export interface Salvage {
+interface Salvage {
   bodies: Uint8Array[];
   nextNumber: number;
   /** Whether anything that was once written whole is missing. */

@@ -1,4 +1,4 @@
-export interface OutgoingFile {
+interface OutgoingFile {
   /** With its extension, and free of characters that a file name cannot hold. */
   name: string;
   mimeType: string;

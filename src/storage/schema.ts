@@ -47,7 +47,7 @@ export const damageSchema = z.object({
   /** Whether the writer has yet to dismiss the notice. */
   untold: z.boolean(),
 });
-export type Damage = z.infer<typeof damageSchema>;
+type Damage = z.infer<typeof damageSchema>;
 export const NO_DAMAGE: Damage = { kept: [], untold: false };
 
 const blockPatchSchema = z.object({

@@ -7,7 +7,7 @@ import { givingWayToPen } from './givingWay';
 import { loadLibrary, useLibrary } from './library';
 import { useSettings } from './settings';
 
-export type SyncStatus = 'off' | RunningStatus;
+type SyncStatus = 'off' | RunningStatus;
 
 const useEngineStatus = create<RunningStatus>(() => 'syncing');
 const showStatus = (status: RunningStatus) => useEngineStatus.setState(status, true);
