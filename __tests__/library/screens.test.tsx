@@ -87,7 +87,7 @@ describe('the loaded Library', () => {
     await press('document-actions');
     await press('document-delete');
     jest.spyOn(deviceLibrary, 'use').mockRejectedValueOnce(new Error('Unreadable'));
-    useToastStore.setState({ message: null });
+    act(() => useToastStore.setState({ message: null }));
     await press('confirm-accept');
     expect(useToastStore.getState().message).toMatch(/^(?!Deleted)./);
     expect(impactAsync).not.toHaveBeenCalled();
