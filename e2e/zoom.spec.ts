@@ -140,6 +140,18 @@ test('a document reopens at its zoom and place, and looking is no edit', async (
   await expect(page.getByTestId('editor-position')).toHaveText('Sheet 2 of 3');
 });
 
+test('the desk shows above the first sheet, wherever the zoom was chosen', async ({ page }) => {
+  await newDocument(page, 'Top', { paper: 'plain' });
+  const topOfPage = async () =>
+    (await lookAt(page)).find({ x: 500, y: 105 }, { x: 501, y: 300 }, isPage).top;
+  const before = await topOfPage();
+  await page.mouse.move(500, 600);
+  await wheelZoom(page, 150);
+  await lookAt(page);
+  await page.mouse.wheel(0, -2000);
+  await expect.poll(topOfPage).toBe(before);
+});
+
 test('ink never goes blank during a pinch', async ({ page }) => {
   await newDocument(page, 'Steady', { paper: 'plain' });
   const { pen, fingers, wait } = await handsOn(page, { ownClock: true });

@@ -13,6 +13,7 @@ jest.mock('@shopify/react-native-skia', () => require('../support/skia').skiaWit
 
 const STYLE = { paper: 'grid', pageColor: 'black' };
 const WINDOW = { width: 360, height: 300 };
+const TABLET = { width: 1024, height: 1366 };
 const PEN = { name: 'ink', style: { nib: 'pen', color: 'default', width: 3 } };
 const at = (x: number, y: number) => ({ x, y, pressure: 0.5 });
 
@@ -154,11 +155,37 @@ test('cached pixels stay under 200 MB through any zooming and scrolling of a lon
         },
       };
       const { tiles } = open(new Draft({ ...BLANK_SOURCE, sheetCount: 100 }), counting);
-      for (const look of history)
-        tiles.advance({ ...look, window: { width: 1024, height: 1366 }, pixelRatio: 2 });
+      // Twice, since the second frame paints ahead of what the first covered.
+      for (const look of history.flatMap((look) => [look, look]))
+        tiles.advance({ ...look, window: TABLET, pixelRatio: 2 });
       tiles.dispose();
       expect(bytes).toBe(0);
     }),
     { numRuns: 30 },
+  );
+});
+
+test('the fewest tiles make a window sharp, and after a rest half a screenful needs no more', () => {
+  const cameras = fc.record({
+    left: fc.double({ min: 0, max: 50, noNaN: true }),
+    top: fc.double({ min: 0, max: 70_000, noNaN: true }),
+    scale: fc.double({ min: 2, max: 4, noNaN: true }),
+  });
+  fc.assert(
+    fc.property(cameras, fc.constantFrom(-1, 1), (camera, direction) => {
+      const paint = jest.fn();
+      const maker = { create: (area) => ({ area, paint, dispose() {} }) };
+      const { tiles } = open(new Draft({ ...BLANK_SOURCE, sheetCount: 100 }), maker);
+      const look = { camera, window: { width: 1000, height: 1250 }, pixelRatio: 2 };
+      while (!tiles.advance({ ...look, activity: 'writing' }).sharp);
+      expect(paint).toHaveBeenCalledTimes(4 * 5);
+
+      settle(tiles, camera, look.window);
+      paint.mockClear();
+      const top = Math.max(0, camera.top + (direction * 625) / camera.scale);
+      const scrolled = { ...look, camera: { ...camera, top }, activity: 'moving' };
+      expect(tiles.advance(scrolled).sharp).toBe(true);
+      expect(paint).not.toHaveBeenCalled();
+    }),
   );
 });

@@ -15,14 +15,17 @@ const ANCHOR_PIXELS = 16_384;
 export class DomScreen {
   private readonly layers = new Map<TileLevel<HTMLCanvasElement>, Layer>();
   private readonly page: HTMLElement;
+  private readonly head: HTMLElement;
   private readonly foot: HTMLElement;
   private readonly overlay: DomOverlay;
   private levels: Frame<HTMLCanvasElement>['levels'] = [];
 
   constructor(private readonly root: HTMLElement) {
     this.page = this.append(`${MOVABLE};width:1px;height:1px;background:var(--page)`);
-    // Covers what the last row of tiles holds beyond the last sheet.
-    this.foot = this.append(`${MOVABLE};width:100%;height:100%;background:var(--desk)`);
+    // These cover what the first and last rows of tiles hold beyond the sheets.
+    const desk = `${MOVABLE};width:100%;height:100%;background:var(--desk)`;
+    this.head = this.append(`${desk};top:-100%`);
+    this.foot = this.append(desk);
     this.overlay = new DomOverlay(root);
   }
 
@@ -39,6 +42,7 @@ export class DomScreen {
     this.overlay.follow(state.camera);
     const { x, y, width, height } = pageOnScreen(state, devicePixelRatio);
     this.page.style.transform = `translate(${x}px,${y}px) scale(${width},${height})`;
+    this.head.style.transform = `translateY(${y}px)`;
     this.foot.style.transform = `translateY(${y + height}px)`;
     delete this.root.dataset.sharp;
   }
@@ -79,7 +83,7 @@ export class DomScreen {
       const { density } = level;
       const element =
         this.layers.get(level)?.element ??
-        this.root.insertBefore(this.append(`${MOVABLE};overflow-x:clip`), this.foot);
+        this.root.insertBefore(this.append(`${MOVABLE};overflow-x:clip`), this.head);
       element.style.width = `${Math.round(stage.content.width * density)}px`;
       const anchor = Math.floor((camera.top * density) / ANCHOR_PIXELS) * ANCHOR_PIXELS;
       this.layers.set(level, { element, density, origin: { x: 0, y: anchor / density } });

@@ -20,7 +20,8 @@ export class PageRenderer<Image> {
   private request: number | null = null;
   private running = false;
   private disposed = false;
-  private zoom = { scale: 0, since: -Infinity, eased: false };
+  /** The opening zoom counts as the end of an easing, so that nothing waits for it to settle. */
+  private zoom = { scale: 0, since: -Infinity, eased: true };
   private shown = { version: '', levels: [] as TileLevel<Image>[] };
   private overlay: Overlay | null = null;
   private overlayOutdated = true;

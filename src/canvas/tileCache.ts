@@ -49,7 +49,13 @@ export class TileCache<Image> {
     private style: PageStyle,
     private readonly maker: BitmapMaker<Image>,
   ) {
-    this.overview = new TileLevel(OVERVIEW_DENSITY, OVERVIEW_TILE_PIXELS, maker, this.paintRegion);
+    this.overview = new TileLevel(
+      OVERVIEW_DENSITY,
+      OVERVIEW_TILE_PIXELS,
+      { x: 0, y: 0 },
+      maker,
+      this.paintRegion,
+    );
   }
 
   /** From the bottom up. */
@@ -92,7 +98,8 @@ export class TileCache<Image> {
       });
     const visible = around(0, 0);
     const density = camera.scale * pixelRatio;
-    const sharp = activity === 'zooming' && this.sharp ? this.sharp : this.levelFor(density);
+    const sharp =
+      activity === 'zooming' && this.sharp ? this.sharp : this.levelFor(density, visible);
     const span = TILE_PIXELS / sharp.density;
     const useful = Math.abs(Math.log(density / sharp.density)) < Math.log(USEFUL_RATIO);
     // As far as the widest zoom could show, and at least half a window beyond that zoom's own.
@@ -134,12 +141,14 @@ export class TileCache<Image> {
     for (const level of this.levels) level.free();
   }
 
-  private levelFor(density: number): TileLevel<Image> {
+  private levelFor(density: number, visible: Box): TileLevel<Image> {
     if (this.sharp?.density === density) return this.sharp;
     // A level that never came to cover the window is worth less than the one it was replacing.
     if (this.outgoing) this.sharp?.free();
     else this.outgoing = this.sharp;
-    return (this.sharp = new TileLevel(density, TILE_PIXELS, this.maker, this.paintRegion));
+    // Laid from the window's corner, a third fewer tiles cover it.
+    const corner = { x: visible.left, y: visible.top };
+    return (this.sharp = new TileLevel(density, TILE_PIXELS, corner, this.maker, this.paintRegion));
   }
 
   private dropOutgoing(): void {

@@ -1,4 +1,11 @@
-import { boxesOverlap, commonBox, joinBoxes, type Box } from '@/geometry/box';
+import {
+  boxesOverlap,
+  commonBox,
+  joinBoxes,
+  shiftBox,
+  type Box,
+  type PagePoint,
+} from '@/geometry/box';
 import type { Painter } from '@/notebook/painter';
 import type { Bitmap, BitmapMaker } from './bitmapContract';
 
@@ -22,13 +29,23 @@ export class TileLevel<Image> {
   /** Rises whenever a tile comes, goes or is painted. */
   version = 0;
   private readonly tiles = new Map<number, Tile<Image>>();
+  /** The first tile's corner: on a whole pixel, and at or before the page's. */
+  private readonly start: PagePoint;
 
+  /** Four tiles meet at `corner`. */
   constructor(
     readonly density: number,
     private readonly tilePixels: number,
+    corner: PagePoint,
     private readonly maker: BitmapMaker<Image>,
     private readonly paintRegion: PaintRegion,
-  ) {}
+  ) {
+    const firstEdge = (edge: number) => {
+      const pixel = Math.floor(edge * density);
+      return (pixel - Math.ceil(pixel / tilePixels) * tilePixels) / density;
+    };
+    this.start = { x: firstEdge(corner.x), y: firstEdge(corner.y) };
+  }
 
   get bitmaps(): Bitmap<Image>[] {
     return Array.from(this.tiles.values(), (tile) => tile.bitmap);
@@ -37,12 +54,14 @@ export class TileLevel<Image> {
   /** The slots in a region that are missing or outdated, nearest its middle first. */
   wantedIn(region: Box): Slot[] {
     const span = this.tilePixels / this.density;
+    const { x, y } = this.start;
+    const grid = shiftBox(region, { x: -x, y: -y });
     const slots: Slot[] = [];
-    for (let row = Math.floor(region.top / span); row * span < region.bottom; row++) {
-      for (let column = Math.floor(region.left / span); column * span < region.right; column++) {
+    for (let row = Math.floor(grid.top / span); row * span < grid.bottom; row++) {
+      for (let column = Math.floor(grid.left / span); column * span < grid.right; column++) {
         const key = row * KEYS_PER_ROW + column;
         if (this.tiles.get(key)?.outdated === null) continue;
-        const [left, top] = [column * span, row * span];
+        const [left, top] = [x + column * span, y + row * span];
         slots.push({ key, box: { left, top, right: left + span, bottom: top + span } });
       }
     }
