@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { handsOn, line } from './support/hands';
+import { newDocument } from './support/notebook';
 import {
   axeFaults,
   doubleTextSize,
@@ -83,6 +84,31 @@ for (const edition of ['learn', 'book']) {
     }
   });
 }
+
+test('a tap on any number or word in a silhouette leads to that paragraph', async ({ page }) => {
+  for (const id of KINDS) {
+    await page.goto(`/book/${id}/`);
+    const { arrangements } = readBookFile(`${id}/structure.yaml`);
+    for (const [index, { id: shape, rows }] of arrangements.entries()) {
+      const silhouette = page.getByTestId('silhouette').nth(index);
+      const lettering = await silhouette.evaluate((drawing) => {
+        drawing.scrollIntoView({ block: 'center' });
+        return [...drawing.querySelectorAll('text:not([style]), g[transform] text')].map(
+          (text) => {
+            const { x, y, width, height } = text.getBoundingClientRect();
+            const tapped = document.elementFromPoint(x + width / 2, y + height / 2);
+            return { words: text.textContent, href: tapped.getAttribute('href') };
+          },
+        );
+      });
+      const leadingTo = (number: number) =>
+        lettering.filter(({ href }) => href === `#${shape}-${number}`).map(({ words }) => words);
+      expect(rows.map((_, at) => leadingTo(at + 1).join(' '))).toEqual(
+        rows.map(({ role }, at) => `${at + 1} ${role}`),
+      );
+    }
+  }
+});
 
 test('the keyboard follows a link to its row', async ({ page }) => {
   await openChapter(page, '/learn/process');
@@ -183,6 +209,19 @@ for (const [opener, view] of [
   });
 }
 
+test('Enlarge makes a diagram larger on a phone too', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openChapter(page, '/learn/compare-contrast');
+  const lineHeight = async (within: string) =>
+    (await page.getByTestId(within).getByText('First criterion').last().boundingBox()).height;
+  const inChapter = await lineHeight('chapter-body');
+  await page.getByTestId('diagram-enlarge').first().click();
+  await expect
+    .poll(async () => (await lineHeight('diagram-viewer')) / inChapter)
+    .toBeGreaterThan(1.1);
+  expect(await layoutFaults(page, 'diagram-viewer')).toEqual([]);
+});
+
 test('Back and a reload stay in a chapter that was opened by its address', async ({ page }) => {
   await openChapter(page, '/learn/thesis');
   const figure = page.getByTestId('figure-enlarge').last();
@@ -197,4 +236,23 @@ test('Back and a reload stay in a chapter that was opened by its address', async
   await page.reload();
   await expect(figure).toBeInViewport();
   await expect(page).toHaveURL('/learn/thesis');
+});
+
+test('the panel on a phone opens again at the same arrangement and paragraph', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await newDocument(page);
+  const showPanel = async () => {
+    await page.getByTestId('editor-more').click();
+    await page.getByTestId('editor-structure').click();
+  };
+  await showPanel();
+  await page.getByTestId('panel-kind-compare-contrast').click();
+  await page.getByTestId('panel-arrangement-block').click();
+  await page.getByTestId('silhouette-paragraph-4').click();
+  const paragraph = page.getByRole('heading', { name: 'Second subject, whole' });
+  await expect(paragraph).toBeInViewport();
+  await page.keyboard.press('Escape');
+  await expect(paragraph).toBeHidden();
+  await showPanel();
+  await expect(paragraph).toBeInViewport();
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { bookmarkAt, places, scrollTopOf } from '@/book/places';
-import { exitToward } from '@/book/silhouette/arrow';
+import { drawArrow } from '@/book/silhouette/arrow';
 import { FORMS } from '@/book/silhouette/forms';
 import { letterInside } from '@/book/silhouette/lettering';
 import { outlineOf, outlinePath } from '@/book/silhouette/outline';
@@ -64,7 +64,10 @@ test('an arrow starts just clear of its piece', () => {
   fc.assert(
     fc.property(stretched, area, between(0, 359), (plan, wanted, angle) => {
       const { edge } = outlineOf(plan, wanted);
-      const exit = exitToward(edge, pointAround(centroidOf(edge), 600, angle));
+      const target = pointAround(centroidOf(edge), 600, angle);
+      const [shaft] = drawArrow({ from: 1, to: [target.x, target.y], via: [], width: 2 }, [edge]);
+      const [x, y] = shaft.path.match(/-?[\d.]+/g).map(Number);
+      const exit = { x, y };
       expect(loopHolds(edge, exit)).toBe(false);
       expect(loopHolds(edge, stepToward(exit, centroidOf(edge), 4.5))).toBe(true);
     }),

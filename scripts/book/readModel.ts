@@ -3,7 +3,7 @@ import { modelSchema } from './schemas';
 import { BookFault, readYaml, type ReadFile } from './source';
 
 /** Splits "Plain {1|marked} words" into its runs. */
-export function splitMarks(text: string): ModelParagraph['runs'] {
+function splitMarks(text: string): ModelParagraph['runs'] {
   return text
     .split(/(\{\d\|[^{}]+\})/)
     .map((part, index) =>

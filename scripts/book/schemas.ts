@@ -14,7 +14,7 @@ export const frontMatterSchema = z.strictObject({
   summary: words,
   kind: z.optional(z.enum(ESSAY_KINDS)),
   thumbnail: z.optional(id),
-});
+}).check(z.refine(({ kind, thumbnail }) => !(kind && thumbnail), 'takes `kind` or `thumbnail`, not both'));
 
 export const exampleSchema = z.strictObject({
   title: words,
@@ -51,7 +51,7 @@ export const structureSchema = z.strictObject({
         rows: z.array(row).check(z.minLength(2)),
       }),
     )
-    .check(z.minLength(1)),
+    .check(z.minLength(1), z.refine((all) => new Set(all.map((one) => one.id)).size === all.length, 'two have the same id')),
 });
 
 export const modelSchema = z.strictObject({

@@ -17,7 +17,7 @@ export const ESSAY_KINDS = [
 export const JOBS = ['claim', 'context', 'support', 'turn', 'close'] as const;
 export type Job = (typeof JOBS)[number];
 
-export interface Move {
+interface Move {
   name: string;
   detail: string;
 }
@@ -45,7 +45,10 @@ export interface Piece {
   label: (PagePoint & { text: string })[];
   /** Joins a label that stands outside the piece to its number. */
   leader?: string;
+  /** Large enough for a thumb, so it may reach over other pieces. */
   tapBox: Box;
+  /** Lie above every `tapBox`, to win back the parts of this piece that its own misses. */
+  tapPatches: Box[];
 }
 
 /** A line or shape that joins the pieces, or sets the scene for them. */
@@ -58,7 +61,7 @@ export interface Join {
   inFront?: boolean;
 }
 
-export interface Note extends PagePoint {
+interface Note extends PagePoint {
   text: string;
   color: FigureColor;
 }

@@ -8,7 +8,7 @@ import { centroidOf, closedPath, curvedPath, stepToward, type Polygon } from './
 const CLEARANCE = 3;
 
 /** Where a line from the middle of a piece toward `target` comes clear of it. */
-export function exitToward(edge: Polygon, target: PagePoint): PagePoint {
+function exitToward(edge: Polygon, target: PagePoint): PagePoint {
   const centre = centroidOf(edge);
   let distance = Math.floor(distanceBetween(centre, target));
   while (distance > 0 && !loopHolds(edge, stepToward(centre, target, distance))) distance--;

@@ -1,17 +1,13 @@
-import { boxAround, boxesOverlap, boxHolds, joinBoxes, type Box } from '@/geometry/box';
-import { clamp } from '@/geometry/clamp';
-import { loopHolds } from '@/geometry/segments';
+import { boxesOverlap, boxHolds, type Box } from '@/geometry/box';
 import type { Silhouette, StructureRow } from '../types';
 import { drawArrow } from './arrow';
 import { toPoint } from './forms';
 import { letterInside, letterOutside, type MeasureText } from './lettering';
 import { DRAWING_WIDTH, NUMBER_RADIUS, REPEAT_RADIUS } from './measures';
-import { outlineOf, outlinePath } from './outline';
+import { outlineHolds, outlineOf, outlinePath } from './outline';
 import type { Plan } from './plan';
 import { centroidOf } from './polygon';
-
-/** 44 points, where the drawing is at its narrowest. */
-const LEAST_TAP = 56;
+import { tapAreas } from './tapAreas';
 
 /** A plan that cannot show its rows. */
 export class PlanFault extends Error {
@@ -21,14 +17,6 @@ export class PlanFault extends Error {
   ) {
     super(message);
   }
-}
-
-function tapBoxAround(box: Box, frame: Box): Box {
-  const width = Math.max(box.right - box.left, LEAST_TAP);
-  const height = Math.max(box.bottom - box.top, LEAST_TAP);
-  const left = clamp((box.left + box.right - width) / 2, 0, frame.right - width);
-  const top = clamp((box.top + box.bottom - height) / 2, 0, frame.bottom - height);
-  return { left, top, right: left + width, bottom: top + height };
 }
 
 const cornersOf = ({ left, top, right, bottom }: Box) =>
@@ -64,22 +52,22 @@ export function drawSilhouette(plan: Plan, rows: StructureRow[], measure: Measur
       boxes
         .slice(1)
         .flatMap(cornersOf)
-        .some((p) => loopHolds(other.edge, p) && !(other.hole && loopHolds(other.hole, p)));
+        .some((p) => outlineHolds(other, p));
     const rival = drawn.findIndex((other, at) => at !== index && covers(other));
     if (rival >= 0) throw new PlanFault(`its label runs into paragraph ${rival + 1}`, index + 1);
   });
 
   const edges = drawn.map(({ edge }) => edge);
+  const taps = tapAreas(drawn, frame);
   return {
     height: plan.height,
     caption: plan.caption,
-    pieces: drawn.map(({ edge, hole, number, label, leader, boxes }) => ({
+    pieces: drawn.map(({ edge, hole, number, label, leader }, index) => ({
       path: outlinePath({ edge, hole }),
       number,
       label,
       leader,
-      // A ring's own box would cover everything inside it.
-      tapBox: tapBoxAround(hole ? joinBoxes(boxes) : boxAround(edge), frame),
+      ...taps[index]!,
     })),
     joins: [...plan.scenery, ...plan.arrows.flatMap((arrow) => drawArrow(arrow, edges))],
     notes: plan.notes.map(({ text, color, at }) => ({ text, color, ...toPoint(at) })),

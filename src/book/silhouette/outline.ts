@@ -1,4 +1,5 @@
-import { boxAround } from '@/geometry/box';
+import { boxAround, type PagePoint } from '@/geometry/box';
+import { loopHolds } from '@/geometry/segments';
 import { FORMS, toPoint } from './forms';
 import type { PiecePlan, Span } from './plan';
 import { arcAround, areaOf, pointAround, softenedPath, type Polygon } from './polygon';
@@ -57,6 +58,10 @@ export function outlineOf(plan: PiecePlan, area: number): Outline {
   if (plan.form === 'sector') return sector(plan, area);
   const form = typeof plan.form === 'string' ? FORMS[plan.form] : plan.form.map(toPoint);
   return { edge: stretch(form, plan.x, plan.y, area) };
+}
+
+export function outlineHolds({ edge, hole }: Outline, point: PagePoint): boolean {
+  return loopHolds(edge, point) && !(hole && loopHolds(hole, point));
 }
 
 export function outlinePath({ edge, hole }: Outline): string {

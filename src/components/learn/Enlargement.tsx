@@ -1,8 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { arrangementOf, findFigure } from '@/book/lookups';
 import { DRAWING_WIDTH } from '@/book/silhouette/measures';
 import type { Arrangement, Chapter, Figure, Structure } from '@/book/types';
 import { ZoomableView } from '@/components/common/ZoomableView';
+import { clamp } from '@/geometry/clamp';
 import { StructureDiagram } from './diagram/StructureDiagram';
 import { FullScreen } from './FullScreen';
 import { Drawing } from './page/Drawing';
@@ -11,7 +13,8 @@ import { Stepper } from './Stepper';
 
 const MARGIN = 8;
 const FIGURE_WIDTH = 480;
-const DIAGRAM_WIDTH = 820;
+/** A diagram is laid out narrower than the window, so that fitting it makes it larger. */
+const DIAGRAM_WIDTH = { share: 0.75, least: 288, most: 820 };
 
 function ZoomableFigure({ figure }: { figure: Figure }) {
   const backgroundColor = useBookColors().paper;
@@ -33,10 +36,12 @@ function ZoomableFigure({ figure }: { figure: Figure }) {
 
 function ZoomableDiagram(diagram: { structure: Structure; arrangement: Arrangement }) {
   const backgroundColor = useBookColors().paper;
+  const { share, least, most } = DIAGRAM_WIDTH;
+  const [width] = useState(clamp(useWindowDimensions().width * share, least, most));
   return (
-    <ZoomableView opening="fit" contentWidth={DIAGRAM_WIDTH + 2 * MARGIN} testID="diagram-viewer">
+    <ZoomableView opening="fit" contentWidth={width + 2 * MARGIN} testID="diagram-viewer">
       <View style={[styles.sheet, { backgroundColor }]}>
-        <StructureDiagram {...diagram} />
+        <StructureDiagram {...diagram} alone />
       </View>
     </ZoomableView>
   );

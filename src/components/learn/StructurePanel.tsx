@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { findChapter, kindChapters } from '@/book/contents';
 import { arrangementOf } from '@/book/lookups';
+import type { Bookmark } from '@/book/places';
 import type { Chapter, Structure } from '@/book/types';
 import { Chip } from '@/components/common/Chip';
 import { ChoiceChips } from '@/components/common/ChoiceChips';
@@ -52,6 +53,9 @@ function KindChooser({ chosenId, onChoose }: KindChooserProps) {
   );
 }
 
+/** By kind, until the app closes: on a phone the panel must be shut to write each paragraph. */
+const leftOff = new Map<string, { shownId: string; bookmark?: Bookmark }>();
+
 interface KindDiagramsProps {
   chapter: Chapter;
   structure: Structure;
@@ -61,8 +65,16 @@ interface KindDiagramsProps {
 function KindDiagrams({ chapter, structure, onChangeKind }: KindDiagramsProps) {
   const { t } = useTranslation();
   const { arrangements } = structure;
-  const [shownId, setShownId] = useState(arrangements[0].id);
-  const { scrollProps, contentRef, markPlace, linkToPlace } = usePlaces();
+  const [opening] = useState(() => leftOff.get(chapter.id));
+  const [shownId, setShownId] = useState(opening?.shownId ?? arrangements[0].id);
+  const { scrollProps, contentRef, markPlace, linkToPlace } = usePlaces(
+    opening?.bookmark,
+    (bookmark) => leftOff.set(chapter.id, { shownId, bookmark }),
+  );
+  const show = (id: string) => {
+    setShownId(id);
+    leftOff.set(chapter.id, { shownId: id });
+  };
   const surface = useMemo(() => ({ markPlace, linkToPlace }), [markPlace, linkToPlace]);
   return (
     <ScrollView nestedScrollEnabled {...scrollProps}>
@@ -77,7 +89,7 @@ function KindDiagrams({ chapter, structure, onChangeKind }: KindDiagramsProps) {
           choices={arrangements.map(({ id }) => id)}
           nameOf={(id) => arrangementOf(structure, id).name}
           value={shownId}
-          onChange={setShownId}
+          onChange={show}
         />
         <SurfaceContext value={surface}>
           <StructureDiagram structure={structure} arrangement={arrangementOf(structure, shownId)} />

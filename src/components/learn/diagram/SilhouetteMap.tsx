@@ -3,6 +3,7 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { DRAWING_WIDTH } from '@/book/silhouette/measures';
 import type { Arrangement } from '@/book/types';
 import { Tappable } from '@/components/common/Tappable';
+import type { Box } from '@/geometry/box';
 import type { LinkProps } from '../page/surface';
 import { SilhouetteArt } from './SilhouetteArt';
 
@@ -18,36 +19,45 @@ interface SilhouetteMapProps {
 export function SilhouetteMap({ arrangement, lit, linkTo }: SilhouetteMapProps) {
   const { t } = useTranslation();
   const { height, pieces } = arrangement.silhouette;
+  const over = ({ left, top, right, bottom }: Box) => ({
+    left: share(left, DRAWING_WIDTH),
+    top: share(top, height),
+    width: share(right - left, DRAWING_WIDTH),
+    height: share(bottom - top, height),
+  });
   return (
     <View testID="silhouette" style={{ aspectRatio: DRAWING_WIDTH / height }}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <SilhouetteArt lettered arrangement={arrangement} lit={lit} />
       </View>
       {linkTo &&
-        arrangement.rows.map(({ paragraphIndex: number, role }, index) => {
-          const { left, top, right, bottom } = pieces[index]!.tapBox;
-          return (
+        arrangement.rows.map(({ paragraphIndex: number, role }, index) => (
+          <Tappable
+            key={number}
+            testID={`silhouette-paragraph-${number}`}
+            aria-label={t('learn.paragraphNamed', { number, role })}
+            {...linkTo(number)}
+            style={[styles.target, over(pieces[index]!.tapBox)]}
+          />
+        ))}
+      {linkTo &&
+        pieces.map(({ tapPatches }, index) =>
+          tapPatches.map((patch, at) => (
             <Tappable
-              key={number}
-              testID={`silhouette-paragraph-${number}`}
-              aria-label={t('learn.paragraphNamed', { number, role })}
-              {...linkTo(number)}
-              style={[
-                styles.target,
-                {
-                  left: share(left, DRAWING_WIDTH),
-                  top: share(top, height),
-                  width: share(right - left, DRAWING_WIDTH),
-                  height: share(bottom - top, height),
-                },
-              ]}
+              key={at}
+              aria-hidden
+              tabIndex={-1}
+              testID={`silhouette-patch-${index + 1}`}
+              {...linkTo(index + 1)}
+              style={[styles.patch, over(patch)]}
             />
-          );
-        })}
+          )),
+        )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   target: { position: 'absolute', borderRadius: 8 },
+  patch: { position: 'absolute', minWidth: 0, minHeight: 0 },
 });

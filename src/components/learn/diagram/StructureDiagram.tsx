@@ -33,17 +33,23 @@ interface StructureDiagramProps {
   arrangement: Arrangement;
   /** The model essay is on the same page, so rows can lead to it. */
   besideModel?: boolean;
+  /** Nothing stands above it, so no rule sets it off. */
+  alone?: boolean;
 }
 
 export const StructureDiagram = memo(function StructureDiagram({
   structure,
   arrangement,
   besideModel,
+  alone,
 }: StructureDiagramProps) {
   const borderColor = useBookColors().faint;
   const isMain = arrangement === structure.arrangements[0];
   return (
-    <View testID="structure-diagram" style={[styles.diagram, { borderColor }]}>
+    <View
+      testID="structure-diagram"
+      style={[styles.diagram, !alone && { borderTopWidth: 1, borderColor }]}
+    >
       <DiagramOverview
         arrangement={arrangement}
         breaksWhen={isMain ? structure.breaksWhen : undefined}
@@ -65,5 +71,5 @@ export const StructureDiagram = memo(function StructureDiagram({
 });
 
 const styles = StyleSheet.create({
-  diagram: { gap: 32, paddingVertical: 20, borderTopWidth: 1 },
+  diagram: { gap: 32, paddingVertical: 20 },
 });

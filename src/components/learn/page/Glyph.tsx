@@ -13,10 +13,8 @@ const PATHS = {
   enlarge: 'M9.5 2.5h4v4M13.5 2.5L9.5 6.5M6.5 13.5h-4v-4M2.5 13.5l4-4',
 };
 
-export type GlyphName = keyof typeof PATHS;
-
 interface GlyphProps {
-  name: GlyphName;
+  name: keyof typeof PATHS;
   color: FigureColor;
 }
 
