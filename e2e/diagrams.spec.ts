@@ -93,13 +93,11 @@ test('a tap on any number or word in a silhouette leads to that paragraph', asyn
       const silhouette = page.getByTestId('silhouette').nth(index);
       const lettering = await silhouette.evaluate((drawing) => {
         drawing.scrollIntoView({ block: 'center' });
-        return [...drawing.querySelectorAll('text:not([style]), g[transform] text')].map(
-          (text) => {
-            const { x, y, width, height } = text.getBoundingClientRect();
-            const tapped = document.elementFromPoint(x + width / 2, y + height / 2);
-            return { words: text.textContent, href: tapped.getAttribute('href') };
-          },
-        );
+        return [...drawing.querySelectorAll('text:not([style]), g[transform] text')].map((text) => {
+          const { x, y, width, height } = text.getBoundingClientRect();
+          const tapped = document.elementFromPoint(x + width / 2, y + height / 2);
+          return { words: text.textContent, href: tapped.getAttribute('href') };
+        });
       });
       const leadingTo = (number: number) =>
         lettering.filter(({ href }) => href === `#${shape}-${number}`).map(({ words }) => words);

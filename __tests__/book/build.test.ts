@@ -178,6 +178,8 @@ test('in the book itself, every kind has a second arrangement and every silhouet
   expect(faults).toEqual([]);
   const kinds = shelves[1].chapters.map((chapter) => chapter.structure.arrangements);
   expect(kinds.filter((arrangements) => arrangements.length >= 2)).toHaveLength(9);
-  const outlines = kinds.flat().map(({ silhouette }) => silhouette.pieces.map((p) => p.path).join());
+  const outlines = kinds
+    .flat()
+    .map(({ silhouette }) => silhouette.pieces.map((p) => p.path).join());
   expect(new Set(outlines).size).toBe(outlines.length);
 });

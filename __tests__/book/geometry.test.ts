@@ -4,12 +4,7 @@ import { drawArrow } from '@/book/silhouette/arrow';
 import { FORMS } from '@/book/silhouette/forms';
 import { letterInside } from '@/book/silhouette/lettering';
 import { outlineOf, outlinePath } from '@/book/silhouette/outline';
-import {
-  areaOf,
-  centroidOf,
-  pointAround,
-  stepToward,
-} from '@/book/silhouette/polygon';
+import { areaOf, centroidOf, pointAround, stepToward } from '@/book/silhouette/polygon';
 import { loopHolds } from '@/geometry/segments';
 import { boxAround, boxesOverlap } from '@/geometry/box';
 

@@ -35,5 +35,8 @@ export function readDrawing(svg: string, where: string): Pick<Figure, 'markup' |
   // react-native-svg shows an entity as it is typed, and reads a bare ampersand as itself.
   const entity = /&(?!amp;)[^;]+;/.exec(svg);
   if (entity) throw new BookFault(where, `type the character itself in place of ${entity[0]}`);
-  return { height, markup: expandFigure(svg.replaceAll('&amp;', '&').replace(/>\s*\n\s*</g, '><')) };
+  return {
+    height,
+    markup: expandFigure(svg.replaceAll('&amp;', '&').replace(/>\s*\n\s*</g, '><')),
+  };
 }

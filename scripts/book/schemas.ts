@@ -9,12 +9,19 @@ export const shelvesSchema = z.array(
   z.strictObject({ id, title: words, chapters: z.array(id).check(z.minLength(1)) }),
 );
 
-export const frontMatterSchema = z.strictObject({
-  title: words,
-  summary: words,
-  kind: z.optional(z.enum(ESSAY_KINDS)),
-  thumbnail: z.optional(id),
-}).check(z.refine(({ kind, thumbnail }) => !(kind && thumbnail), 'takes `kind` or `thumbnail`, not both'));
+export const frontMatterSchema = z
+  .strictObject({
+    title: words,
+    summary: words,
+    kind: z.optional(z.enum(ESSAY_KINDS)),
+    thumbnail: z.optional(id),
+  })
+  .check(
+    z.refine(
+      ({ kind, thumbnail }) => !(kind && thumbnail),
+      'takes `kind` or `thumbnail`, not both',
+    ),
+  );
 
 export const exampleSchema = z.strictObject({
   title: words,
@@ -51,7 +58,13 @@ export const structureSchema = z.strictObject({
         rows: z.array(row).check(z.minLength(2)),
       }),
     )
-    .check(z.minLength(1), z.refine((all) => new Set(all.map((one) => one.id)).size === all.length, 'two have the same id')),
+    .check(
+      z.minLength(1),
+      z.refine(
+        (all) => new Set(all.map((one) => one.id)).size === all.length,
+        'two have the same id',
+      ),
+    ),
 });
 
 export const modelSchema = z.strictObject({

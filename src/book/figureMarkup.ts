@@ -20,7 +20,10 @@ export function expandFigure(source: string): string {
     .replace(/class="(\w+)"/g, (_, name: string) => `font-family="${FONT_BY_CLASS[name]}"`)
     .replace(/<text(?![^>]* fill=)/g, '<text fill="var(--ink)"')
     .replace(/<text(?![^>]* stroke=)/g, '<text stroke="none"')
-    .replace(/<svg[^>]*>/, `$&<defs>${[...arrowColors].map(arrowhead).join('')}</defs><g ${DEFAULTS}>`)
+    .replace(
+      /<svg[^>]*>/,
+      `$&<defs>${[...arrowColors].map(arrowhead).join('')}</defs><g ${DEFAULTS}>`,
+    )
     .replace('</svg>', '</g></svg>');
 }
 

@@ -18,10 +18,7 @@ const lettering = { number: z.optional(point), label: z.optional(point) };
 
 const stretched = z
   .strictObject({
-    form: z.union([
-      z.enum(Object.keys(FORMS) as FormName[]),
-      z.array(point).check(z.minLength(3)),
-    ]),
+    form: z.union([z.enum(Object.keys(FORMS) as FormName[]), z.array(point).check(z.minLength(3))]),
     x: span,
     y: span,
     ...lettering,

@@ -25,7 +25,8 @@ function tapBoxOf({ edge, hole, boxes }: Drawn, frame: Box): Box {
 function coverCells(frame: Box, wanted: (middle: PagePoint) => boolean): Box[] {
   const boxes: Box[] = [];
   for (let top = 0; top < frame.bottom; top += CELL) {
-    const wantedAt = (x: number) => x < frame.right && wanted({ x: x + CELL / 2, y: top + CELL / 2 });
+    const wantedAt = (x: number) =>
+      x < frame.right && wanted({ x: x + CELL / 2, y: top + CELL / 2 });
     for (let left = 0; left < frame.right; left += CELL) {
       if (!wantedAt(left)) continue;
       let right = left + CELL;
