@@ -1,3 +1,4 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -6,6 +7,9 @@ import { ToastHost } from '@/components/common/ToastHost';
 import { useStartup } from '@/hooks/useStartup';
 import '@/i18n';
 import { AppRoutes } from '@/navigation/AppRoutes';
+
+// Here, since other modules run only on first use. `useStartup` hides the splash.
+void preventAutoHideAsync();
 
 export default function App() {
   const ready = useStartup();

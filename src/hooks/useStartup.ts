@@ -12,8 +12,6 @@ import '@/store/settings';
 import '@/store/tips';
 import '@/store/tools';
 
-void SplashScreen.preventAutoHideAsync();
-
 /** True once the first screen can be drawn as it will stay. The splash shows until then. */
 export function useStartup(): boolean {
   const [fontsLoaded, fontError] = useFonts({ ...bundledFonts, ...Ionicons.font });
