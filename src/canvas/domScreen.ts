@@ -19,6 +19,8 @@ export class DomScreen {
   private readonly foot: HTMLElement;
   private readonly overlay: DomOverlay;
   private levels: Frame<HTMLCanvasElement>['levels'] = [];
+  /** The topmost level fills the window, and every tile of the others is hidden. */
+  private covered = false;
 
   constructor(private readonly root: HTMLElement) {
     this.page = this.append(`${MOVABLE};width:1px;height:1px;background:var(--page)`);
@@ -61,7 +63,11 @@ export class DomScreen {
   private hideCoveredTiles({ camera, stage }: Steering): void {
     const page = { left: 0, top: 0, right: stage.content.width, bottom: stage.content.height };
     const visible = commonBox(page, visibleBox(camera, stage.window));
-    const topmost = this.levels.at(-1)!;
+    const topmost = this.levels.at(-1);
+    if (!topmost) return;
+    const wasCovered = this.covered;
+    this.covered = topmost.hides(visible, visible);
+    if (this.covered && wasCovered) return;
     for (const bitmap of this.levels.slice(0, -1).flatMap((level) => level.bitmaps)) {
       const tile = boxOf(bitmap.area);
       const seen = boxesOverlap(tile, visible) && !topmost.hides(tile, visible);
@@ -74,6 +80,7 @@ export class DomScreen {
     { camera, stage }: Steering,
   ): void {
     this.levels = levels;
+    this.covered = false;
     for (const [level, { element }] of this.layers) {
       if (levels.includes(level)) continue;
       element.remove();

@@ -107,7 +107,7 @@ export class TileCache<Image> {
     const screenful = seen.bottom - seen.top;
     const far = Math.max(widest - screenful, widest / 2);
 
-    // Before painting, so that the new level can take over the memory of the old.
+    // Before painting, so that the two levels are never both whole in memory.
     this.outgoing?.free((tile) => !boxesOverlap(tile, visible) || sharp.hides(tile, visible));
     this.outgoing?.refresh(visible);
     sharp.refresh(visible);
@@ -125,15 +125,18 @@ export class TileCache<Image> {
         [sharp, around(span / 2, screenful)],
         [this.overview, around(Infinity, far + screenful)],
       );
-    const done = this.follow(
+    const { done, painted } = this.follow(
       plan,
       moving ? BUDGETS.moving : showing ? BUDGETS.sharpening : BUDGETS.idle,
     );
 
     const covered = density === sharp.density && sharp.wantedIn(visible).length === 0;
     if (covered) this.dropOutgoing();
-    this.overview.free(outside(around(Infinity, far + 2 * screenful)));
-    if (useful) sharp.free(outside(around(span / 2, screenful + span)));
+    // Only painting takes memory, so a gesture that paints nothing need free nothing.
+    if (painted || !moving) {
+      this.overview.free(outside(around(Infinity, far + 2 * screenful)));
+      if (useful) sharp.free(outside(around(span / 2, screenful + span)));
+    }
     return { sharp: covered, done: done && !showing };
   }
 
@@ -156,17 +159,17 @@ export class TileCache<Image> {
     this.outgoing = null;
   }
 
-  /** Returns whether the whole plan was painted. */
-  private follow(plan: [TileLevel<Image>, Box][], budget: number): boolean {
+  /** Says whether the whole plan is painted, and whether any of it had to be. */
+  private follow(plan: [TileLevel<Image>, Box][], budget: number) {
     const deadline = performance.now() + budget;
     let painted = false;
     for (const [level, region] of plan) {
       for (const slot of level.wantedIn(region)) {
-        if (painted && performance.now() > deadline) return false;
+        if (painted && performance.now() > deadline) return { done: false, painted };
         level.fill(slot);
         painted = true;
       }
     }
-    return true;
+    return { done: true, painted };
   }
 }
