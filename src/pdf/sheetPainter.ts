@@ -39,7 +39,8 @@ export class SheetPainter implements PagePainter {
   private operators = TO_GRID;
   private fill: Paint = { color: '#000000', opacity: 1 };
   private readonly deflated: Uint8Array[] = [];
-  private readonly deflater = new Zlib({ level: 4 }, (chunk) => this.deflated.push(chunk));
+  // The next level takes half as long again, to save one byte in a hundred.
+  private readonly deflater = new Zlib({ level: 3 }, (chunk) => this.deflated.push(chunk));
 
   constructor(
     private readonly sheet: Box,
