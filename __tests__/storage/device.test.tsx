@@ -11,6 +11,7 @@ import {
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { StrictMode } from 'react';
+import { Platform } from 'react-native';
 import { drawThumbnail } from '../../src/canvas/thumbnail';
 import { DamageNotice } from '../../src/components/data/DamageNotice';
 import { SavingNotice } from '../../src/components/data/SavingNotice';
@@ -180,6 +181,15 @@ test('back up, erase and restore, leaving no copy in the picker’s temporary fo
     expect(screen.getByTestId('data-outcome')).toHaveTextContent(words);
   }
   expect([info().title, inbox.exists, saved[1].exists]).toEqual(['Essay', false, true]);
+});
+
+test('a hand-over joins its pieces, through a handle on iOS and never on Android', async () => {
+  const open = jest.spyOn(File.prototype, 'open');
+  const chunks = [Uint8Array.of(1, 2), Uint8Array.of(3)];
+  await handOver({ name: 'a.pdf', mimeType: 'application/pdf', chunks });
+  expect(open).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 2);
+  open.mockRestore();
+  expect([...(await new File(chosenFolder, 'a.pdf').bytes())]).toEqual([1, 2, 3]);
 });
 
 test('a hand-over that is cancelled or fails leaves no file', async () => {

@@ -1,4 +1,5 @@
 import { Directory } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { appendToFile } from './deviceFile';
 import type { HandOver } from './handOverContract';
 
@@ -27,7 +28,13 @@ export const handOver: HandOver = async ({ name, mimeType, chunks }) => {
   if (!folder) return 'cancelled';
   const file = folder.createFile(freeName(folder, name), mimeType);
   try {
-    for await (const chunk of chunks) appendToFile(file, chunk);
+    let append = false;
+    for await (const chunk of chunks) {
+      // Android's handle never closes a picked document, so its drive is not told that it is whole.
+      if (Platform.OS === 'android') file.write(chunk, { append });
+      else appendToFile(file, chunk);
+      append = true;
+    }
   } catch (error) {
     if (file.exists) file.delete();
     throw error;
