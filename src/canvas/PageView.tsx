@@ -1,5 +1,5 @@
 import { Canvas, Fill, Group, Picture, type SkImage } from '@shopify/react-native-skia';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { AppState, PixelRatio, StyleSheet } from 'react-native';
 import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { Viewport } from '@/gestures/viewport';
@@ -38,15 +38,35 @@ function Layer({ viewport: { state }, pinned }: LayerProps) {
   );
 }
 
+interface SceneProps extends Pick<PageViewProps, 'deskColor' | 'pageColor'> {
+  viewport: Viewport;
+  tiles: SharedValue<PinnedPicture>;
+  overlay: SharedValue<PinnedPicture>;
+}
+
+/** Skia records anew at each render, and the old recording holds its tiles until it is collected. */
+const Scene = memo(function Scene({ viewport, tiles, overlay, deskColor, pageColor }: SceneProps) {
+  const { state } = viewport;
+  const pixelRatio = PixelRatio.get();
+  const page = useDerivedValue(() => pageOnScreen(state.get(), pixelRatio));
+  return (
+    <Canvas style={styles.canvas}>
+      <Fill color={deskColor} />
+      <Group clip={page}>
+        <Fill color={PAGE_LOOKS[pageColor].page} />
+        <Layer viewport={viewport} pinned={tiles} />
+      </Group>
+      <Layer viewport={viewport} pinned={overlay} />
+    </Canvas>
+  );
+});
+
 /** The camera moves recorded pictures on the UI thread, whatever React Native's thread is doing. */
 export function PageView(props: PageViewProps) {
   const { viewport } = props.source;
-  const { state } = viewport;
-  const pixelRatio = PixelRatio.get();
   const [nothing] = useState(emptyPicture);
   const tiles = useSharedValue(nothing);
   const overlay = useSharedValue(nothing);
-  const page = useDerivedValue(() => pageOnScreen(state.get(), pixelRatio));
   const shown = useRef({ frame: null as Frame<SkImage> | null, tiles: nothing, overlay: nothing });
 
   const replace = (layer: 'tiles' | 'overlay', next: PinnedPicture) => {
@@ -58,7 +78,7 @@ export function PageView(props: PageViewProps) {
     const last = shown.current.frame;
     shown.current.frame = frame;
     if (frame.levels !== last?.levels)
-      tiles.set(replace('tiles', tilesPicture(frame.levels, state.get().camera.top)));
+      tiles.set(replace('tiles', tilesPicture(frame.levels, viewport.state.get().camera.top)));
     if (frame.overlay === last?.overlay) return;
     if (frame.overlay?.paint !== last?.overlay?.paint)
       replace('overlay', frame.overlay ? overlayPicture(frame.overlay, frame.pageColor) : nothing);
@@ -68,14 +88,13 @@ export function PageView(props: PageViewProps) {
   });
 
   return (
-    <Canvas style={styles.canvas}>
-      <Fill color={props.deskColor} />
-      <Group clip={page}>
-        <Fill color={PAGE_LOOKS[props.pageColor].page} />
-        <Layer viewport={viewport} pinned={tiles} />
-      </Group>
-      <Layer viewport={viewport} pinned={overlay} />
-    </Canvas>
+    <Scene
+      viewport={viewport}
+      tiles={tiles}
+      overlay={overlay}
+      deskColor={props.deskColor}
+      pageColor={props.pageColor}
+    />
   );
 }
 
