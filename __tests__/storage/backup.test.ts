@@ -101,12 +101,37 @@ test('a restored copy that was written in is not overwritten by the next restore
   expect(texts.sort()).toEqual(['Second', 'Third', '“Ça” 漢字 👩‍👩‍👧\tend']);
 });
 
+test('a backup that holds a document and its restored copy adds that copy once', async () => {
+  await write(library, essay, (draft) => type(draft, 'Rewritten'));
+  const other = await new MemoryDisk().launch();
+  await restoreBytes(other, await backupBytes(library));
+  await restoreBytes(library, backup);
+  await deleteItem(library, essay);
+  await restoreBytes(library, backup);
+  await restoreBytes(other, await backupBytes(library));
+  expect(titlesIn(other)).toEqual(['Essay', 'Essay (restored copy)', 'Notes']);
+});
+
 test('work that a full disk has not taken is in the backup', async () => {
   disk.capacity = disk.used;
   await write(library, notes, (draft) => draw(draft));
   const other = await new MemoryDisk().launch();
   await restoreBytes(other, await backupBytes(library));
   expect((await draftOf(other, notes)).strokesOn(0)).toHaveLength(1);
+});
+
+test('several unreadable documents are left out, and the rest are still backed up', async () => {
+  const unreadable = [notes, await newDocument(library, 'Outline')];
+  const { read } = library.files;
+  library.files.read = (path: string) =>
+    unreadable.some((id) => path.startsWith(id)) ? Promise.reject(new Error('EIO')) : read(path);
+  const [pieces, leftOut] = [[], []];
+  for await (const piece of backupOf(library, quietly, (id) => leftOut.push(id)))
+    pieces.push(piece);
+  expect(leftOut).toEqual(unreadable);
+  const other = await new MemoryDisk().launch();
+  await restoreBytes(other, new Uint8Array(Buffer.concat(pieces)));
+  expect(titlesIn(other)).toEqual(['Essay']);
 });
 
 test('a restore onto a full disk stops with the cause and leaves no half document', async () => {

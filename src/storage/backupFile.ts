@@ -31,7 +31,7 @@ export interface Progress {
 
 async function* readAll(library: Library, entries: Entry[], onLeftOut: (id: string) => void) {
   const read = async ({ id, sheetCount }: Entry) => {
-    const contents = await library.read(id).catch(() => onLeftOut(id));
+    const contents = await library.read(id).catch(() => void onLeftOut(id));
     return { id, sheetCount, contents };
   };
   for await (const lot of inLots(entries, ({ sheetCount }) => sheetCount)) {
