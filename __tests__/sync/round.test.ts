@@ -91,6 +91,15 @@ describe('an upload whose answer was lost', () => {
     expect([titlesIn(tablet), titlesIn(phone)]).toEqual([[], []]);
   });
 
+  test('stays restored when both devices had deleted it', async () => {
+    const backup = await backupBytes(tablet);
+    await sync(phone);
+    for (const library of [phone, tablet]) await deleteItem(library, id);
+    await restoreBytes(tablet, backup);
+    await sync(phone, tablet, phone);
+    expect([titlesIn(tablet), titlesIn(phone)]).toEqual([['Essay'], ['Essay']]);
+  });
+
   test('is kept beside the other when both devices went on to edit it', async () => {
     await say(tablet, 'older');
     await sync(phone);
@@ -98,6 +107,19 @@ describe('an upload whose answer was lost', () => {
     await sync(phone, tablet);
     expect(await textsOn(tablet)).toEqual({ Essay: 'newer', 'Essay (conflict copy)': 'older' });
   });
+});
+
+test('a document that is restored while its delete is being uploaded stays restored', async () => {
+  const backup = await backupBytes(tablet);
+  await sync(tablet, phone);
+  await deleteItem(tablet, id);
+  const slow = {
+    ...cloud,
+    push: (...given) => restoreBytes(tablet, backup).then(() => cloud.push(...given)),
+  };
+  await syncRound(tablet, slow, noPause);
+  await sync(tablet, phone);
+  expect([titlesIn(tablet), titlesIn(phone)]).toEqual([['Essay'], ['Essay']]);
 });
 
 test('one backup restored on two devices is no conflict', async () => {

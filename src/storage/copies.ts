@@ -34,8 +34,8 @@ export const sameWriting = (a: Contents, b: Contents) =>
 export function settleIn(library: Library, id: string, contents: Contents): Promise<boolean> {
   return library.use(id, async (journal) => {
     if (isLive(journal.contents)) return false;
-    // To sync, this is an edit of what was deleted.
-    const sync = { ...(journal.contents?.sync ?? NEVER_SYNCED), agreedAt: null };
+    // To sync, this is a new edit of what was deleted, even if that version was once uploaded.
+    const sync = { ...(journal.contents?.sync ?? NEVER_SYNCED), agreedAt: null, token: null };
     await journal.replace(contents.copy({ sync }));
     return true;
   });
