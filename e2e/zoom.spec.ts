@@ -96,6 +96,24 @@ test('the zoom lock turns a pinch into a scroll', async ({ page }) => {
   expect(await zoomPercent(page)).toBe(200);
 });
 
+test('Zoom in and Zoom out are dimmed at their limits, and keys still work there', async ({
+  page,
+}) => {
+  await newDocument(page);
+  for (const [way, back, steps, percent] of [
+    ['in', 'out', 4, '400%'],
+    ['out', 'in', 8, '50%'],
+  ] as const) {
+    await page.getByTestId('editor-zoom').click();
+    for (let step = 0; step < steps; step++) await page.getByTestId(`zoom-${way}`).press('Enter');
+    await expect(page.getByTestId('editor-zoom')).toHaveText(percent);
+    await expect(page.getByTestId(`zoom-${way}`)).toBeDisabled();
+    await expect(page.getByTestId(`zoom-${back}`)).toBeEnabled();
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+});
+
 test('a flick glides on, unless motion is reduced', async ({ page }) => {
   for (const reducedMotion of ['no-preference', 'reduce'] as const) {
     await page.emulateMedia({ reducedMotion });

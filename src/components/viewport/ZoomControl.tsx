@@ -10,12 +10,18 @@ import type { Viewport } from '@/gestures/viewport';
 import { usePalette } from '@/theme/usePalette';
 import { Icon } from '@/components/common/Icon';
 import type { ScreenPoint } from '@/viewport/camera';
+import { zoomByStep } from '@/viewport/moves';
 
 const VIEWS = [
   { mode: 'fit', icon: 'swap-horizontal' },
   { mode: 'actual', icon: 'scan-outline' },
   { mode: 'sheet', icon: 'document-outline' },
 ] as const;
+
+const STEPS = {
+  in: { direction: 1, icon: 'add' },
+  out: { direction: -1, icon: 'remove' },
+} as const;
 
 interface ZoomControlProps {
   viewport: Viewport;
@@ -37,6 +43,29 @@ function LivePercentage({ viewport }: Pick<ZoomControlProps, 'viewport'>) {
   );
 }
 
+interface StepRowProps extends Pick<ZoomControlProps, 'viewport' | 'focus'> {
+  way: keyof typeof STEPS;
+}
+
+function StepRow({ way, viewport, focus }: StepRowProps) {
+  const { t } = useTranslation();
+  const { direction, icon } = STEPS[way];
+  const atLimit = useViewportValue(
+    viewport,
+    (state) => zoomByStep(state, direction) === state,
+    false,
+  );
+  return (
+    <MenuRow
+      testID={`zoom-${way}`}
+      icon={icon}
+      label={t(`common.zoom.${way}`)}
+      disabled={atLimit}
+      onPress={() => viewport.send({ type: 'zoomByStep', direction, about: focus?.() })}
+    />
+  );
+}
+
 /** The live percentage, and the menu of views that it opens. */
 export function ZoomControl({ viewport, testID, wholeLabel, focus }: ZoomControlProps) {
   const { t } = useTranslation();
@@ -48,8 +77,6 @@ export function ZoomControl({ viewport, testID, wholeLabel, focus }: ZoomControl
     () => viewport.send({ type: 'setRules', change: { zoomLocked } }),
     [viewport, zoomLocked],
   );
-  const step = (direction: 1 | -1) =>
-    viewport.send({ type: 'zoomByStep', direction, about: focus?.() });
   return (
     <>
       <Tappable
@@ -87,18 +114,8 @@ export function ZoomControl({ viewport, testID, wholeLabel, focus }: ZoomControl
             ))}
           </View>
           <View style={[styles.group, { borderColor: palette.line }]}>
-            <MenuRow
-              testID="zoom-in"
-              icon="add"
-              label={t('common.zoom.in')}
-              onPress={() => step(1)}
-            />
-            <MenuRow
-              testID="zoom-out"
-              icon="remove"
-              label={t('common.zoom.out')}
-              onPress={() => step(-1)}
-            />
+            <StepRow way="in" viewport={viewport} focus={focus} />
+            <StepRow way="out" viewport={viewport} focus={focus} />
             <MenuRow
               testID="zoom-lock"
               role="checkbox"
