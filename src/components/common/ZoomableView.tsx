@@ -2,7 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { RestingScaleContext } from '@/components/viewport/Sharpened';
 import { usePagePlacement } from '@/components/viewport/usePagePlacement';
+import { useRestingScale } from '@/components/viewport/useRestingScale';
 import { ViewportFrame } from '@/components/viewport/ViewportFrame';
 import { ZoomControl } from '@/components/viewport/ZoomControl';
 import { createViewport } from '@/gestures/viewport';
@@ -35,6 +37,7 @@ export function ZoomableView({
   );
   const [measured, setMeasured] = useState(false);
   const placement = usePagePlacement(viewport, 0, 0);
+  const restingScale = useRestingScale(viewport);
   const measure = ({ nativeEvent }: LayoutChangeEvent) => {
     const { height } = nativeEvent.layout;
     if (height === 0) return;
@@ -59,7 +62,7 @@ export function ZoomableView({
         onLayout={measure}
         style={[styles.content, { width: contentWidth, opacity: measured ? 1 : 0 }, placement]}
       >
-        {children}
+        <RestingScaleContext value={restingScale}>{children}</RestingScaleContext>
       </Animated.View>
     </ViewportFrame>
   );

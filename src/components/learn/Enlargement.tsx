@@ -4,6 +4,7 @@ import { arrangementOf, findFigure } from '@/book/lookups';
 import { DRAWING_WIDTH } from '@/book/silhouette/measures';
 import type { Arrangement, Chapter, Figure, Structure } from '@/book/types';
 import { ZoomableView } from '@/components/common/ZoomableView';
+import { Sharpened } from '@/components/viewport/Sharpened';
 import { clamp } from '@/geometry/clamp';
 import { StructureDiagram } from './diagram/StructureDiagram';
 import { FullScreen } from './FullScreen';
@@ -27,7 +28,9 @@ function ZoomableFigure({ figure }: { figure: Figure }) {
           aria-label={figure.description}
           style={{ height: (FIGURE_WIDTH * figure.height) / DRAWING_WIDTH }}
         >
-          <Drawing figure={figure} />
+          <Sharpened>
+            <Drawing figure={figure} />
+          </Sharpened>
         </View>
       </View>
     </ZoomableView>

@@ -3,6 +3,7 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { DRAWING_WIDTH } from '@/book/silhouette/measures';
 import type { Arrangement } from '@/book/types';
 import { Tappable } from '@/components/common/Tappable';
+import { Sharpened } from '@/components/viewport/Sharpened';
 import type { Box } from '@/geometry/box';
 import type { LinkProps } from '../page/surface';
 import { SilhouetteArt } from './SilhouetteArt';
@@ -28,7 +29,9 @@ export function SilhouetteMap({ arrangement, lit, linkTo }: SilhouetteMapProps) 
   return (
     <View testID="silhouette" style={{ aspectRatio: DRAWING_WIDTH / height }}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <SilhouetteArt lettered arrangement={arrangement} lit={lit} />
+        <Sharpened>
+          <SilhouetteArt lettered arrangement={arrangement} lit={lit} />
+        </Sharpened>
       </View>
       {linkTo &&
         arrangement.rows.map(({ paragraphIndex: number, role }, index) => (
