@@ -24,7 +24,7 @@ import { rulerOnPage, type RulerPose } from './rulerPose';
 const FOOTROOM = 48;
 
 /** What the canvas asks of, and tells, the screen around it. */
-export interface CanvasHost {
+interface CanvasHost {
   newBlockId(): string;
   tool(): Tool;
   ruler(): RulerPose | null;

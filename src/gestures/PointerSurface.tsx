@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { Platform, StyleSheet, View, type PointerEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { PointerSurfaceProps } from './contracts';
+import type { PointerSurfaceProps } from './pointerSurfaceContract';
 import { touchGesture } from './touchGesture';
 import { TouchIdentifier } from './touchIdentifier';
 

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type CSSProperties } from 'react';
-import type { PointerSurfaceProps } from './contracts';
+import type { PointerSurfaceProps } from './pointerSurfaceContract';
 import { listenToPointers } from './domPointers';
 
 export function PointerSurface({ viewport, onPointer, children, controls }: PointerSurfaceProps) {

@@ -1,20 +1,7 @@
-import type { ReactNode } from 'react';
-import type { PointerSample } from '@/viewport/pointerRouter';
-import type { Viewport } from './viewport';
-
 export type OnUiThread = <Argument>(
   worklet: (argument: Argument) => void,
   argument: Argument,
 ) => void;
-
-export interface PointerSurfaceProps {
-  viewport: Viewport;
-  /** Hears every pointer. Without it nothing draws, so a pen or mouse steers like a finger. */
-  onPointer?: (sample: PointerSample) => void;
-  children: ReactNode;
-  /** Lies over the surface and takes its own pointers. */
-  controls?: ReactNode;
-}
 
 /** Actions by key, such as "PageDown", or "mod+z" with Ctrl or ⌘, or "mod+shift+z". */
 export type UseShortcuts = (actions: Record<string, () => void>) => void;

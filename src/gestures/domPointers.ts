@@ -1,6 +1,6 @@
 import type { ScreenPoint } from '@/viewport/camera';
 import type { PointerSample } from '@/viewport/pointerRouter';
-import type { PointerSurfaceProps } from './contracts';
+import type { PointerSurfaceProps } from './pointerSurfaceContract';
 
 const WHEEL_LINE = 32;
 /** A mouse wheel's notch is far larger than a trackpad's step, and would zoom too much at once. */

@@ -2,9 +2,7 @@ import { useEffect, useState } from 'react';
 import { reasonOf, type RefusalReason } from '@/storage/refusal';
 import { openDocument, type OpenDocument } from '@/store/openDocument';
 
-export type { OpenDocument };
-
-export type Opening =
+type Opening =
   | { status: 'opening' }
   | { status: 'unavailable'; reason: RefusalReason; retry: () => void }
   | { status: 'open'; document: OpenDocument };

@@ -1,7 +1,7 @@
 import type { DocumentInfo, Folder } from './document';
 
 export const SORT_ORDERS = ['modified', 'title'] as const;
-export type SortOrder = (typeof SORT_ORDERS)[number];
+type SortOrder = (typeof SORT_ORDERS)[number];
 
 /** A folder's id, `null` for Unfiled, or `undefined` for all documents. */
 export type FolderScope = string | null | undefined;

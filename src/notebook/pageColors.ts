@@ -3,7 +3,7 @@ import type { InkColor, InkStyle } from '@/ink/stroke';
 export const PAGE_COLORS = ['black', 'white'] as const;
 export type PageColor = (typeof PAGE_COLORS)[number];
 
-export interface PageLook {
+interface PageLook {
   page: string;
   rule: string;
   sheetEdge: string;

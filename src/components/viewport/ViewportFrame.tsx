@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { PointerSurfaceProps } from '@/gestures/contracts';
+import type { PointerSurfaceProps } from '@/gestures/pointerSurfaceContract';
 import { PointerSurface } from '@/gestures/PointerSurface';
 import { useShortcuts } from '@/gestures/useShortcuts';
 import { ScrollThumb } from './ScrollThumb';

@@ -8,7 +8,7 @@ import { wrap } from './wrap';
 export type { TextRun };
 
 /** Line `n` fills the row that starts at `block.y + n * ROW_HEIGHT`. */
-export type TextLine = readonly TextRun[];
+type TextLine = readonly TextRun[];
 
 /** Windows and old Mac line ends, and the breaks that word processors put on the clipboard. */
 const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
