@@ -83,6 +83,28 @@ test('the wheel scrolls, and with Ctrl zooms at the cursor; keys zoom too', asyn
   expect(await page.evaluate(() => [visualViewport.scale, devicePixelRatio])).toEqual([1, 1]);
 });
 
+test('the percentage changes in the same frame as the page', async ({ page }) => {
+  await newDocument(page);
+  const watched = await page.evaluateHandle(() => {
+    const sheet = document.querySelector('[style*="var(--page)"]');
+    const label = document.querySelector('[data-testid=editor-zoom]');
+    const gap = () => sheet.getBoundingClientRect().width / 6.12 - parseInt(label.textContent);
+    const gaps = [];
+    const note = () => requestAnimationFrame(() => gaps.push(Math.abs(gap())));
+    addEventListener('pointermove', note, true);
+    return gaps;
+  });
+  const { fingers } = await handsOn(page);
+  await fingers.sweep(
+    line({ x: 400, y: 600 }, { x: 300, y: 600 }),
+    line({ x: 600, y: 600 }, { x: 700, y: 600 }),
+  );
+  expect(await zoomPercent(page)).toBeGreaterThan(300);
+  const gaps = await watched.jsonValue();
+  expect(gaps.length).toBeGreaterThan(5);
+  expect(Math.max(...gaps)).toBeLessThan(1);
+});
+
 test('the zoom lock turns a pinch into a scroll', async ({ page }) => {
   await newDocument(page);
   await choose(page, 'lock');

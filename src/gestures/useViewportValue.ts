@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import type { Steering } from '@/viewport/steeringState';
 import type { Viewport } from './viewport';
 
@@ -8,12 +9,13 @@ export function useViewportValue<Value>(
   read: (state: Steering) => Value,
   initial: Value,
 ): Value {
-  const [value, setValue] = useState(initial);
-  const update = useEffectEvent(() => setValue(read(viewport.state.get())));
+  // A store renders in the frame that moves the page. React's state would cost a frame of its own.
+  const [value] = useState(() => createStore(() => initial));
+  const update = useEffectEvent(() => value.setState(read(viewport.state.get()), true));
   useEffect(() => {
     const listener = () => update();
     listener();
     return viewport.subscribe(listener);
   }, [viewport]);
-  return value;
+  return useStore(value);
 }
