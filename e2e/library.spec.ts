@@ -86,6 +86,7 @@ test('a document is renamed, and any characters stay as typed', async ({ page })
   await actionsFor(page, 'First');
   await page.getByTestId('document-rename').click();
   await expect(page.getByTestId('rename-title')).toBeFocused();
+  await expect.poll(() => page.evaluate(() => String(getSelection()))).toBe('First');
   await page.keyboard.insertText(odd);
   await page.keyboard.press('Enter');
   await expect(page.getByRole('dialog')).toBeHidden();
