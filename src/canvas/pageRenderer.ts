@@ -3,7 +3,7 @@ import { commonBox } from '@/geometry/box';
 import type { PageStyle } from '@/notebook/paintPage';
 import { pageBox } from '@/notebook/paper';
 import type { Overlay } from '@/notebook/tools/toolRun';
-import type { Steering } from '@/viewport/steeringState';
+import { isInMotion, type Steering } from '@/viewport/steeringState';
 import type { BitmapMaker } from './bitmapContract';
 import type { Frame, PageSource } from './pageViewContract';
 import { TileCache, type Look } from './tileCache';
@@ -73,9 +73,10 @@ export class PageRenderer<Image> {
       this.request ??= requestAnimationFrame(() => this.paintFrame());
   }
 
-  private activityOf({ camera, grip, motion, held }: Steering): Look['activity'] {
+  private activityOf(state: Steering): Look['activity'] {
+    const { camera, grip, held } = state;
     const now = performance.now();
-    const inMotion = grip !== null || motion !== null;
+    const inMotion = isInMotion(state);
     if (camera.scale !== this.zoom.scale) {
       this.zoom = { scale: camera.scale, since: now, eased: inMotion || this.zoom.eased };
       this.overlayOutdated = true;
@@ -114,7 +115,7 @@ export class PageRenderer<Image> {
       levels: this.shown.levels,
       overlay: this.overlay,
       pageColor: this.style.pageColor,
-      sharp: sharp && !state.motion && !state.grip,
+      sharp: sharp && !isInMotion(state),
     });
     if (!done || activity === 'zooming') this.wake();
   }

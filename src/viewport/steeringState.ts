@@ -90,3 +90,7 @@ export function placeOf({ camera, motion, mode }: Steering): ViewPlace {
   const { left, top, scale } = motion?.goal ?? camera;
   return { zoomMode: mode, zoomScale: scale, left, top };
 }
+
+export function isInMotion({ grip, motion }: Steering): boolean {
+  return grip !== null || motion !== null;
+}
