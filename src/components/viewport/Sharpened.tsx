@@ -5,7 +5,7 @@ import { clamp } from '@/geometry/clamp';
 /** A square of this side takes 64 MB, and Android refuses to draw a bitmap of over 100. */
 const MOST_PIXELS_A_SIDE = 4096;
 
-/** How far a zoomable view enlarges its content. Null outside one. */
+/** How far a zoomable view enlarges its content. Null outside one, and in a browser. */
 export const RestingScaleContext = createContext<number | null>(null);
 
 interface SharpenedProps {
