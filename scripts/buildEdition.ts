@@ -15,7 +15,7 @@ buildSync({
   platform: 'node',
   mainFields: ['module', 'main'],
   alias: { 'react-native': 'react-native-web' },
-  resolveExtensions: ['.web.js', '.tsx', '.ts', '.js', '.json'],
+  resolveExtensions: ['.web.js', '.web.tsx', '.tsx', '.ts', '.js', '.json'],
   loader: { '.js': 'jsx' },
   jsx: 'automatic',
   define: { __DEV__: 'false', 'process.env.NODE_ENV': '"production"' },

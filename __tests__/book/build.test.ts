@@ -33,25 +33,39 @@ const KIND = '---\ntitle: Kind\nsummary: A summary.\nkind: process\n---\n\n```mo
 
 const row = (role) => ({
   role,
+  term: 'Body paragraph',
   job: 'claim',
   weight: 2,
   purpose: 'Does a job.',
-  moves: ['Begin', 'End'].map((name) => ({ name, detail: 'A detail.' })),
+  moves: ['Begin', 'End'].map((name) => ({ name, detail: 'A detail.', starter: 'So …' })),
   breakingMistake: 'Going wrong.',
 });
-const paragraph = () => ({ text: '{1|A.} B. {2|C.}', broken: 'X.', sound: 'B. C.', reason: 'Y.' });
+const paragraph = () => ({ text: '{1|A.} B. {2|C.}', broken: 'X.', repaired: 'Z.', reason: 'Y.' });
 const piece = (top) => ({ form: 'block', x: [10, 210], y: [top, null] });
 
 const BOOK = {
   'shelves.yaml': SHELVES,
+  'moves.yaml': '{}',
   'plain/chapter.md': PLAIN,
   'plain/figures/hinge.svg': DRAWING,
   'kind/chapter.md': KIND,
   'kind/structure.yaml': stringify({
     breaksWhen: 'It breaks.',
-    arrangements: [{ id: 'main', name: 'Main', chooseWhen: 'Now.', rows: [row('A'), row('B')] }],
+    arrangements: [
+      {
+        id: 'main',
+        name: 'Main',
+        chooseWhen: 'Now.',
+        impliedThesis: 'Implied.',
+        rows: [row('A'), row('B')],
+      },
+    ],
   }),
-  'kind/model.yaml': stringify({ title: 'T', note: 'N', paragraphs: [paragraph(), paragraph()] }),
+  'kind/models/main.yaml': stringify({
+    title: 'T',
+    note: 'N',
+    paragraphs: [paragraph(), paragraph()],
+  }),
   'kind/silhouettes.yaml': stringify({
     main: { caption: 'Two.', height: 200, unit: 4000, pieces: [piece(10), piece(100)] },
   }),
@@ -70,11 +84,11 @@ const drawing = (before, after) => replacing('plain/figures/hinge.svg', before, 
 const secondRow = (change) =>
   editing('kind/structure.yaml', (data) => Object.assign(data.arrangements[0].rows[1], change));
 const secondParagraph = (change) =>
-  editing('kind/model.yaml', (data) => Object.assign(data.paragraphs[1], change));
+  editing('kind/models/main.yaml', (data) => Object.assign(data.paragraphs[1], change));
 const plan = (change) => editing('kind/silhouettes.yaml', (data) => change(data.main));
 
 const ROW = 'kind/structure.yaml, arrangement 1, paragraph 2';
-const MODEL = 'kind/model.yaml, paragraph 2';
+const MODEL = 'kind/models/main.yaml, paragraph 2';
 const PIECE = 'kind/silhouettes.yaml, main';
 const line = (number) => `plain/chapter.md, line ${number}`;
 
@@ -91,10 +105,10 @@ test.each([
   [`${MODEL}: must mark its 2 moves once`, secondParagraph({ text: '{2|A.} B. {1|C.}' })],
   [`${MODEL}: must mark its 2 moves once`, secondParagraph({ text: '{1|A.} {2|B.} {3|C.}' })],
   [`${MODEL}: has a mark that is unclosed`, secondParagraph({ text: '{1|A. {2|C.}' })],
-  [`${MODEL}: the sound version is not quoted`, secondParagraph({ sound: 'D.' })],
+  [`${MODEL}: the repair changes nothing`, secondParagraph({ repaired: 'X.' })],
   [
-    'kind/model.yaml: has 1 paragraphs for 2 rows',
-    editing('kind/model.yaml', (data) => data.paragraphs.pop()),
+    'kind/models/main.yaml: has 1 paragraphs for 2 rows',
+    editing('kind/models/main.yaml', (data) => data.paragraphs.pop()),
   ],
   [`${PIECE}: is missing`, replacing('kind/silhouettes.yaml', 'main', 'other')],
   [`${PIECE}: has 1 pieces for 2 paragraphs`, plan((main) => main.pieces.pop())],
@@ -104,8 +118,8 @@ test.each([
   [`${PIECE}, paragraph 1: “A” does not fit`, plan((main) => (main.unit = 500))],
   ['kind/chapter.md: the model is never placed', replacing('kind/chapter.md', /```[^]*/, '')],
   [
-    'kind/chapter.md, line 9: the diagram other is unknown',
-    { 'kind/chapter.md': `${KIND}\`\`\`diagram\nother\n\`\`\`` },
+    'kind/chapter.md, line 9: the chapter has no arrangement other',
+    { 'kind/chapter.md': `${KIND}\`\`\`only other\nWords.\n\`\`\`` },
   ],
   [
     'kind/chapter.md: takes `kind` or `thumbnail`, not both',
@@ -116,7 +130,7 @@ test.each([
     editing('kind/structure.yaml', ({ arrangements }) => arrangements.push({ ...arrangements[0] })),
   ],
   ['kind/chapter.md: is missing', { 'kind/chapter.md': undefined }],
-  ['kind/model.yaml: ', { 'kind/model.yaml': 'title: [' }],
+  ['kind/models/main.yaml: ', { 'kind/models/main.yaml': 'title: [' }],
   ['shelves.yaml: plain is listed twice', replacing('shelves.yaml', 'kind]', 'kind, plain]')],
   ['plain/chapter.md: must begin with front matter', text('---', '')],
   ['plain/chapter.md: `thumbnail` must name', text('thumbnail: hinge', 'thumbnail: door')],
@@ -153,7 +167,7 @@ test('a sound book is read into blocks', () => {
 });
 
 test('files saved on Windows give the same book', () => {
-  const saved = readBook((path) => `\uFEFF${BOOK[path].replaceAll('\n', '\r\n')}`);
+  const saved = readBook((path) => BOOK[path] && `\uFEFF${BOOK[path].replaceAll('\n', '\r\n')}`);
   expect(saved).toEqual(readWith({}));
 });
 
@@ -162,8 +176,8 @@ test('marks split a paragraph without losing a character', () => {
   fc.assert(
     fc.property(words, words, words, (first, between, second) => {
       const text = `{1|${first}}${between}{2|${second}.}`;
-      const { shelves } = readWith(secondParagraph({ text, sound: '.' }));
-      expect(shelves[0].chapters[1].structure.model.paragraphs[1].runs).toEqual([
+      const { shelves } = readWith(secondParagraph({ text }));
+      expect(shelves[0].chapters[1].structure.arrangements[0].model.paragraphs[1].runs).toEqual([
         { text: first, move: 1 },
         { text: between },
         { text: `${second}.`, move: 2 },

@@ -2,6 +2,7 @@ import MarkdownIt from 'markdown-it';
 import { linkedChapterId } from '@/book/chapterLink';
 import type { Block, Figure } from '@/book/types';
 import { readDrawing } from './readDrawing';
+import { readEssay, readReferences } from './readSample';
 import { exampleSchema } from './schemas';
 import { BookFault, parseYaml, readSource, type ReadFile } from './source';
 
@@ -32,19 +33,6 @@ function topLevelGroups(tokens: Token[]): Token[][] {
   return groups;
 }
 
-function fencedBlock({ info, content }: Token, where: string): Block {
-  switch (info.trim()) {
-    case 'example':
-      return { type: 'example', example: parseYaml(content, exampleSchema, where) };
-    case 'diagram':
-      return { type: 'diagram', arrangementId: content.trim() };
-    case 'model':
-      return { type: 'model' };
-    default:
-      throw new BookFault(where, 'a fenced block must be `example`, `diagram` or `model`');
-  }
-}
-
 function figureOf(image: Token, { read, chapterId }: ChapterSource, where: string): Figure {
   const id = /^figures\/([a-z0-9-]+)\.svg$/.exec(image.attrGet('src')!)?.[1];
   const caption = image.attrGet('title')?.trim();
@@ -69,17 +57,58 @@ function checkProse(tokens: Token[], { chapterIds }: ChapterSource, where: strin
   }
 }
 
+function proseOf([first]: Token[], text: string) {
+  const lines = text.split('\n').slice(...first!.map!);
+  return { type: 'prose', markdown: lines.join('\n').trim() } as const;
+}
+
+function arrangementProse(only: string, text: string, source: ChapterSource, where: string) {
+  const groups = topLevelGroups(markdown.parse(text, {}));
+  if (groups.length === 0) throw new BookFault(where, 'the `only` block is empty');
+  return groups.map((tokens): Block => {
+    if (tokens[0]!.type !== 'paragraph_open' || tokens.some(({ type }) => type === 'image'))
+      throw new BookFault(where, 'an `only` block holds nothing but paragraphs');
+    checkProse(tokens, source, where);
+    return { ...proseOf(tokens, text), only };
+  });
+}
+
+function fencedBlocks({ info, content }: Token, source: ChapterSource, where: string): Block[] {
+  const type = info.trim();
+  const only = /^only\s+(\S+)$/.exec(type)?.[1];
+  if (only) return arrangementProse(only, content, source, where);
+  switch (type) {
+    case 'example':
+      return [{ type, example: parseYaml(content, exampleSchema, where) }];
+    case 'essay':
+      return [{ type, sample: readEssay(content, where) }];
+    case 'references':
+      return [{ type, sample: readReferences(content, where) }];
+    case 'diagram':
+      return [{ type, arrangementId: content.trim() }];
+    case 'model':
+      return [{ type }];
+    default:
+      throw new BookFault(
+        where,
+        'a fenced block must be `example`, `essay`, `references`, `model` or `only <arrangement>`',
+      );
+  }
+}
+
+function blocksOf(tokens: Token[], body: string, source: ChapterSource, where: string): Block[] {
+  const [first, inline, image] = tokens as [Token, ...Token[]];
+  if (first.type === 'fence') return fencedBlocks(first, source, where);
+  if (image?.type === 'image' && inline?.children?.length === 1)
+    return [{ type: 'figure', figure: figureOf(image, source, where) }];
+  checkProse(tokens, source, where);
+  return [proseOf(tokens, body)];
+}
+
 /** One block for each paragraph, heading, list, quotation, figure and fence. */
 export function readBlocks(body: string, source: ChapterSource): PlacedBlock[] {
-  const lines = body.split('\n');
-  return topLevelGroups(markdown.parse(body, {})).map((tokens) => {
-    const [first, inline, image] = tokens as [Token, ...Token[]];
-    const [start, end] = first.map!;
-    const where = `${source.chapterId}/chapter.md, line ${start + 1}`;
-    if (first.type === 'fence') return { where, block: fencedBlock(first, where) };
-    if (image?.type === 'image' && inline?.children?.length === 1)
-      return { where, block: { type: 'figure', figure: figureOf(image, source, where) } };
-    checkProse(tokens, source, where);
-    return { where, block: { type: 'prose', markdown: lines.slice(start, end).join('\n').trim() } };
+  return topLevelGroups(markdown.parse(body, {})).flatMap((tokens) => {
+    const where = `${source.chapterId}/chapter.md, line ${tokens[0]!.map![0] + 1}`;
+    return blocksOf(tokens, body, source, where).map((block) => ({ block, where }));
   });
 }

@@ -1,7 +1,9 @@
 import { existsSync, readFileSync } from 'node:fs';
 import type { Shelf } from '@/book/types';
+import { isInEarlierFormat, withEarlierFormat } from './earlierFormat';
 import { readChapter } from './readChapter';
 import { shelvesSchema } from './schemas';
+import { sharedMoveFaults } from './sharedMoves';
 import { BookFault, readYaml, type ReadFile } from './source';
 
 export const readFromDisk: ReadFile = (path) =>
@@ -14,19 +16,29 @@ export function readBook(read: ReadFile): { shelves: Shelf[]; faults: string[] }
   const faults = chapterIds
     .filter((id, index) => chapterIds.indexOf(id) < index)
     .map((id) => `shelves.yaml: ${id} is listed twice`);
+  function attempt<Value>(step: () => Value): Value[] {
+    try {
+      return [step()];
+    } catch (error) {
+      if (!(error instanceof BookFault)) throw error;
+      faults.push(error.message);
+      return [];
+    }
+  }
   const shelves = listed.map((shelf, index) => ({
     ...shelf,
     order: index + 1,
-    chapters: shelf.chapters.flatMap((chapterId) => {
-      try {
-        const chapter = readChapter({ read, chapterId, chapterIds });
-        return { ...chapter, shelfId: shelf.id, order: chapterIds.indexOf(chapterId) + 1 };
-      } catch (error) {
-        if (!(error instanceof BookFault)) throw error;
-        faults.push(error.message);
-        return [];
-      }
-    }),
+    chapters: shelf.chapters.flatMap((chapterId) =>
+      attempt(() => ({
+        ...readChapter({ read: withEarlierFormat(read, chapterId), chapterId, chapterIds }),
+        shelfId: shelf.id,
+        order: chapterIds.indexOf(chapterId) + 1,
+      })),
+    ),
   }));
+  const chapters = shelves.flatMap((shelf) => shelf.chapters);
+  // A chapter that could not be read would make its moves look unused.
+  if (faults.length === 0 && !chapterIds.some((id) => isInEarlierFormat(read, id)))
+    faults.push(...attempt(() => sharedMoveFaults(read, chapters)).flat());
   return { shelves, faults };
 }

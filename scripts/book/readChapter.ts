@@ -18,16 +18,16 @@ function checkSections(placed: PlacedBlock[], isKind: boolean): void {
   });
 }
 
-/** The model and each further arrangement must be placed once, and nothing else may be. */
 function checkPlacements(placed: PlacedBlock[], structure: Structure | null, path: string): void {
-  const further = structure?.arrangements.slice(1).map(({ id }) => `the diagram ${id}`);
-  const unplaced = new Set(further && ['the model', ...further]);
+  const models = placed.filter(({ block }) => block.type === 'model');
+  const extra = models[structure ? 1 : 0];
+  if (extra) throw new BookFault(extra.where, 'the model is unknown or already placed');
+  if (structure && models.length === 0) throw new BookFault(path, 'the model is never placed');
   for (const { block, where } of placed) {
-    if (block.type !== 'model' && block.type !== 'diagram') continue;
-    const name = block.type === 'model' ? 'the model' : `the diagram ${block.arrangementId}`;
-    if (!unplaced.delete(name)) throw new BookFault(where, `${name} is unknown or already placed`);
+    const only = block.type === 'prose' && block.only;
+    if (only && !structure?.arrangements.some(({ id }) => id === only))
+      throw new BookFault(where, `the chapter has no arrangement ${only}`);
   }
-  for (const name of unplaced) throw new BookFault(path, `${name} is never placed`);
 }
 
 export function readChapter(source: ChapterSource): Omit<Chapter, 'shelfId' | 'order'> {
@@ -44,6 +44,9 @@ export function readChapter(source: ChapterSource): Omit<Chapter, 'shelfId' | 'o
   const structure = kind ? readStructure(read, chapterId) : null;
   checkSections(placed, structure !== null);
   checkPlacements(placed, structure, path);
+  if (structure && !blocks.some(({ type }) => type === 'diagram'))
+    for (const { id } of structure.arrangements.slice(1))
+      blocks.push({ type: 'diagram', arrangementId: id });
   if (!structure && !findFigure(blocks, front.thumbnail))
     throw new BookFault(path, '`thumbnail` must name one of the chapter’s figures');
   return { id: chapterId, ...front, kind: kind ?? 'none', blocks, structure };

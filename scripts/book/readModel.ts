@@ -22,8 +22,7 @@ function markFault(runs: ModelParagraph['runs'], { moves }: StructureRow): strin
   return undefined;
 }
 
-export function readModel(read: ReadFile, chapterId: string, rows: StructureRow[]): ModelEssay {
-  const path = `${chapterId}/model.yaml`;
+export function readModel(read: ReadFile, path: string, rows: StructureRow[]): ModelEssay {
   const { paragraphs, ...heading } = readYaml(read, path, modelSchema);
   if (paragraphs.length !== rows.length)
     throw new BookFault(path, `has ${paragraphs.length} paragraphs for ${rows.length} rows`);
@@ -34,9 +33,8 @@ export function readModel(read: ReadFile, chapterId: string, rows: StructureRow[
       const runs = splitMarks(text);
       const fault = markFault(runs, rows[index]!);
       if (fault) throw new BookFault(where, fault);
-      const unmarked = runs.map((run) => run.text).join('');
-      if (!unmarked.includes(repair.sound))
-        throw new BookFault(where, 'the sound version is not quoted word for word');
+      if (repair.repaired === repair.broken)
+        throw new BookFault(where, 'the repair changes nothing');
       return { runs, ...repair };
     }),
   };

@@ -28,16 +28,23 @@ function silhouetteOf(plan: Plan | undefined, rows: StructureRow[], where: strin
   }
 }
 
+function checkThesis(rows: StructureRow[], implied: boolean, where: string): void {
+  const stated = rows.flatMap((row) => row.moves).filter(({ term }) => term === 'thesis statement');
+  if (stated.length + Number(implied) !== 1)
+    throw new BookFault(where, 'needs either one thesis statement or `impliedThesis`');
+}
+
 export function readStructure(read: ReadFile, chapterId: string): Structure {
   const path = `${chapterId}/structure.yaml`;
   const plansPath = `${chapterId}/silhouettes.yaml`;
-  const { breaksWhen, subjects, ...source } = readYaml(read, path, structureSchema);
+  const { breaksWhen, subjects, sampleOpenings, ...source } = readYaml(read, path, structureSchema);
   const plans = readYaml(read, plansPath, silhouettesSchema);
   const arrangements = source.arrangements.map((arrangement, at) => {
+    const where = `${path}, arrangement ${at + 1}`;
     const rows = arrangement.rows.map(({ covers, ...row }, index): StructureRow => {
       if (covers && !subjects)
         throw new BookFault(
-          `${path}, arrangement ${at + 1}, paragraph ${index + 1}`,
+          `${where}, paragraph ${index + 1}`,
           'has `covers`, but the file names no `subjects`',
         );
       return {
@@ -46,8 +53,10 @@ export function readStructure(read: ReadFile, chapterId: string): Structure {
         subjects: covers?.map((which) => ({ letter: 'AB'[which]!, name: subjects![which] })),
       };
     });
+    checkThesis(rows, arrangement.impliedThesis !== undefined, where);
     const silhouette = silhouetteOf(plans[arrangement.id], rows, `${plansPath}, ${arrangement.id}`);
-    return { ...arrangement, rows, silhouette };
+    const model = readModel(read, `${chapterId}/models/${arrangement.id}.yaml`, rows);
+    return { ...arrangement, sampleOpenings, rows, silhouette, model };
   }) as Structure['arrangements'];
-  return { breaksWhen, arrangements, model: readModel(read, chapterId, arrangements[0].rows) };
+  return { breaksWhen, arrangements };
 }

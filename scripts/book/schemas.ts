@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { planSchema } from '@/book/silhouette/plan';
-import { ESSAY_KINDS, JOBS } from '@/book/types';
+import { ESSAY_KINDS, JOBS, MOVE_TERMS } from '@/book/types';
 
 const words = z.string().check(z.trim(), z.minLength(1));
 const id = z.string().check(z.regex(/^[a-z0-9-]+$/, 'must be lower-case words and hyphens'));
@@ -33,21 +33,37 @@ export const exampleSchema = z.strictObject({
   ),
 });
 
+const heading = { title: words, note: words };
+const passages = z.array(words).check(z.minLength(1));
+
+export const essaySchema = z.strictObject({ ...heading, paragraphs: passages });
+export const referencesSchema = z.strictObject({ ...heading, entries: passages });
+
+/** The one meaning of each move that several kinds share, by its name. */
+export const sharedMovesSchema = z.record(z.string(), words);
+
+const move = z.strictObject({
+  name: words.check(z.maxLength(24)),
+  term: z.optional(z.enum(MOVE_TERMS)),
+  detail: words,
+  starter: words,
+});
+
 const row = z.strictObject({
   role: words.check(z.maxLength(26)),
+  term: words.check(z.maxLength(26)),
   job: z.enum(JOBS),
   weight: z.int().check(z.gte(1), z.lte(5)),
   repeats: z.optional(words),
   covers: z.optional(z.array(z.literal([0, 1]))),
   purpose: words,
-  moves: z
-    .array(z.strictObject({ name: words.check(z.maxLength(24)), detail: words }))
-    .check(z.minLength(2), z.maxLength(4)),
+  moves: z.array(move).check(z.minLength(2), z.maxLength(4)),
   breakingMistake: words,
 });
 
 export const structureSchema = z.strictObject({
   breaksWhen: words,
+  sampleOpenings: z.optional(z.boolean()),
   subjects: z.optional(z.tuple([words, words])),
   arrangements: z
     .array(
@@ -55,6 +71,7 @@ export const structureSchema = z.strictObject({
         id,
         name: words,
         chooseWhen: words,
+        impliedThesis: z.optional(words),
         rows: z.array(row).check(z.minLength(2)),
       }),
     )
@@ -68,9 +85,10 @@ export const structureSchema = z.strictObject({
 });
 
 export const modelSchema = z.strictObject({
-  title: words,
-  note: words,
-  paragraphs: z.array(z.strictObject({ text: words, broken: words, sound: words, reason: words })),
+  ...heading,
+  paragraphs: z.array(
+    z.strictObject({ text: words, broken: words, repaired: words, reason: words }),
+  ),
 });
 
 /** Keyed by arrangement id. */

@@ -25,6 +25,7 @@ const ITEM_NAMES: Record<string, string> = {
   pieces: 'paragraph',
   moves: 'move',
   options: 'option',
+  entries: 'entry',
 };
 
 /** Turns `['rows', 2, 'purpose']` into "paragraph 3, purpose". */

@@ -17,15 +17,22 @@ export const ESSAY_KINDS = [
 export const JOBS = ['claim', 'context', 'support', 'turn', 'close'] as const;
 export type Job = (typeof JOBS)[number];
 
-interface Move {
+/** The sentences that instructors have a usual name for. */
+export const MOVE_TERMS = ['thesis statement', 'topic sentence', 'hook', 'transition'] as const;
+
+export interface Move {
   name: string;
+  term?: (typeof MOVE_TERMS)[number];
   detail: string;
+  starter: string;
 }
 
 export interface StructureRow {
   /** Counted from 1, as the reader sees it. */
   paragraphIndex: number;
   role: string;
+  /** Its usual name in a classroom. */
+  term: string;
   job: Job;
   /** Its length beside the other paragraphs, from 1 to 5. */
   weight: number;
@@ -80,22 +87,27 @@ export interface Arrangement {
   id: string;
   name: string;
   chooseWhen: string;
+  /** Says what carries the thesis, where no move states it. */
+  impliedThesis?: string;
+  /** Its starters are whole sample openings, with no blanks. */
+  sampleOpenings?: boolean;
   rows: StructureRow[];
   silhouette: Silhouette;
+  model: ModelEssay;
 }
 
 export interface ModelParagraph {
   /** `move` counts from 1, and is absent from unmarked words. */
   runs: { text: string; move?: number }[];
   broken: string;
-  sound: string;
+  repaired: string;
   reason: string;
 }
 
 export interface ModelEssay {
   title: string;
   note: string;
-  /** One for each row of the main arrangement. */
+  /** One for each row of its arrangement. */
   paragraphs: ModelParagraph[];
 }
 
@@ -103,7 +115,6 @@ export interface Structure {
   breaksWhen: string;
   /** The first is the main one. */
   arrangements: [Arrangement, ...Arrangement[]];
-  model: ModelEssay;
 }
 
 export interface Figure {
@@ -121,8 +132,22 @@ export interface WorkedExample {
   options: { text: string; best: boolean; reason: string }[];
 }
 
+export interface StyledRun {
+  text: string;
+  style?: 'em' | 'strong';
+}
+
+/** A whole essay or a reference list. */
+export interface Sample {
+  title: string;
+  note: string;
+  paragraphs: StyledRun[][];
+}
+
 export type Block =
-  | { type: 'prose'; markdown: string }
+  /** With `only`, it is shown while that arrangement is chosen. */
+  | { type: 'prose'; markdown: string; only?: string }
+  | { type: 'essay' | 'references'; sample: Sample }
   | { type: 'figure'; figure: Figure }
   | { type: 'example'; example: WorkedExample }
   | { type: 'diagram'; arrangementId: string }

@@ -39,7 +39,7 @@ export function Stepper({ structure, arrangement }: StepperProps) {
   const total = arrangement.rows.length;
   const row = arrangement.rows[number - 1]!;
   const isMain = arrangement === structure.arrangements[0];
-  const paragraph = isMain ? structure.model.paragraphs[number - 1] : undefined;
+  const paragraph = isMain ? arrangement.model.paragraphs[number - 1] : undefined;
   const position = t('learn.position', { number, total });
 
   const step = useCallback((by: number) => setNumber((at) => clamp(at + by, 1, total)), [total]);

@@ -48,8 +48,8 @@ interface ModelEssayViewProps {
 export const ModelEssayView = memo(function ModelEssayView({ structure }: ModelEssayViewProps) {
   const { t } = useTranslation();
   const rule = { borderColor: useBookColors().faint };
-  const { title, note, paragraphs } = structure.model;
   const [arrangement] = structure.arrangements;
+  const { title, note, paragraphs } = arrangement.model;
   return (
     <View testID="model-essay" style={styles.essay}>
       <View style={[styles.titlePage, rule]}>

@@ -10,13 +10,13 @@ interface RepairProps {
 }
 
 /** A paragraph's breaking mistake beside the sound version, with the reason. */
-export function Repair({ paragraph: { broken, sound, reason } }: RepairProps) {
+export function Repair({ paragraph: { broken, repaired, reason } }: RepairProps) {
   const { t } = useTranslation();
   return (
     <View testID="repair" style={styles.repair}>
       <View style={styles.pair}>
         <JudgedText holds={false} mark={t('learn.broken')} words={broken} style={styles.half} />
-        <JudgedText holds mark={t('learn.sound')} words={sound} style={styles.half} />
+        <JudgedText holds mark={t('learn.sound')} words={repaired} style={styles.half} />
       </View>
       <BookText>{reason}</BookText>
     </View>

@@ -11,6 +11,7 @@ import { BookText, faces } from './BookText';
 import { FigureView } from './FigureView';
 import { Place } from './Place';
 import { Prose } from './Prose';
+import { EssayView, ReferenceList } from './SampleViews';
 import { textLength } from './textUnits';
 import { WorkedExampleView } from './WorkedExampleView';
 
@@ -23,6 +24,10 @@ function BlockView({ block, structure }: { block: Block; structure: Structure | 
       return <FigureView figure={block.figure} />;
     case 'example':
       return <WorkedExampleView example={block.example} />;
+    case 'essay':
+      return <EssayView essay={block.sample} />;
+    case 'references':
+      return <ReferenceList list={block.sample} />;
     case 'model':
       return <ModelEssayView structure={structure!} />;
     case 'diagram': {
@@ -65,15 +70,22 @@ export const ChapterBody = memo(function ChapterBody({ chapter, openingOnly }: C
           arrangement={structure.arrangements[0]}
         />
       )}
-      {shown.map((block, index) => (
-        <Place
-          key={index}
-          name={places.block(index)}
-          style={block.type !== 'diagram' && styles.column}
-        >
-          <BlockView block={block} structure={structure} />
-        </Place>
-      ))}
+      {shown.map(
+        (block, index) =>
+          !(
+            block.type === 'prose' &&
+            block.only &&
+            block.only !== structure?.arrangements[0].id
+          ) && (
+            <Place
+              key={index}
+              name={places.block(index)}
+              style={block.type !== 'diagram' && styles.column}
+            >
+              <BlockView block={block} structure={structure} />
+            </Place>
+          ),
+      )}
     </View>
   );
 });

@@ -9,3 +9,5 @@ export const typeSize = (points: number) => (Platform.OS === 'web' ? inRems(poin
 /** Any other length that should grow with the text. */
 export const textLength = (points: number) =>
   Platform.OS === 'web' ? inRems(points) : points * PixelRatio.getFontScale();
+
+export const HANGING_INDENT = textLength(32);
