@@ -1,20 +1,8 @@
 import { SaxesParser } from 'saxes';
-import { figureColors } from '@/book/figureColors';
-import { expandFigure, FONT_BY_CLASS } from '@/book/figureMarkup';
+import { expandFigure } from '@/book/figureMarkup';
 import type { Figure } from '@/book/types';
+import { elementFault, textFault } from './portableSvg';
 import { BookFault } from './source';
-
-const ELEMENTS = 'svg g path line polyline polygon rect circle ellipse text tspan'.split(' ');
-
-const isColor = (name = '') => Object.hasOwn(figureColors.light, name);
-
-function isAllowed(attribute: string, value: string): boolean {
-  if (attribute === 'fill' || attribute === 'stroke')
-    return value === 'none' || isColor(/^var\(--(.+)\)$/.exec(value)?.[1]);
-  if (attribute === 'marker-end') return isColor(/^url\(#arrow-([a-z]+)\)$/.exec(value)?.[1]);
-  if (attribute === 'class') return Object.hasOwn(FONT_BY_CLASS, value);
-  return !/^(style$|on|href$|id$)/.test(attribute);
-}
 
 /** Accepts only the SVG that a browser and a device draw alike. */
 export function readDrawing(svg: string, where: string): Pick<Figure, 'markup' | 'height'> {
@@ -22,11 +10,14 @@ export function readDrawing(svg: string, where: string): Pick<Figure, 'markup' |
   parser.on('error', (error) => {
     throw new BookFault(where, error.message);
   });
+  const report = (fault?: string) => fault && parser.fail(fault);
+  let runs: string[] = [];
   parser.on('opentag', ({ name, attributes }) => {
-    if (!ELEMENTS.includes(name)) parser.fail(`<${name}> is not supported`);
-    for (const [attribute, value] of Object.entries(attributes))
-      if (!isAllowed(attribute, value)) parser.fail(`${attribute}="${value}" is not supported`);
+    if (name === 'text') runs = [];
+    report(elementFault(name, attributes));
   });
+  parser.on('text', (run) => runs.push(run));
+  parser.on('closetag', ({ name }) => name === 'text' && report(textFault(runs)));
   parser.write(svg).close();
 
   const height = Number(/<svg[^>]* viewBox="0 0 360 (\d+)"/.exec(svg)?.[1]);
