@@ -138,6 +138,34 @@ export const gestureScripts = {
     expect(await page.undoSteps()).toBe(1);
   },
 
+  async 'a long finger line goes on through another touch, on a page that holds still'(
+    hands,
+    page,
+    expect,
+  ) {
+    await hands.fingers.down(0, at(200, 400));
+    await slide(hands, 0, line(at(200, 400), at(500, 400)));
+    await hands.fingers.down(1, at(600, 900));
+    await slide(hands, 0, line(at(500, 400), at(800, 400)));
+    await stopAndLift(hands, 0, 1);
+    for (const x of [210, 490, 790]) expect(await page.inkAt(at(x, 400))).toBe(true);
+    expect(await page.percent()).toBe(163);
+    expect(await page.undoSteps()).toBe(1);
+  },
+
+  async 'a long finger line is kept when the pen or the system cuts it short'(hands, page, expect) {
+    await page.toggleFingerDraw();
+    await hands.fingers.down(0, at(200, 300));
+    await slide(hands, 0, line(at(200, 300), at(600, 300)));
+    await hands.fingers.cancel();
+    await hands.fingers.down(0, at(200, 400));
+    await slide(hands, 0, line(at(200, 400), at(600, 400)));
+    await hands.pen.draw([at(300, 800)]);
+    await hands.fingers.up(0);
+    for (const y of [300, 400, 800]) expect(await page.inkAt(at(300, y))).toBe(true);
+    expect(await page.undoSteps()).toBe(3);
+  },
+
   async 'a palm neither moves the page nor bends the stroke while the pen is down'(
     hands,
     page,

@@ -25,6 +25,7 @@ function heard(history, job) {
   const router = new PointerRouter({
     jobOf: () => job,
     penNear() {},
+    confirmed() {},
     ...Object.fromEntries(
       ['landed', 'lifted', 'begin', 'extend', 'finish', 'abandon', 'tap'].map((name) => [
         name,

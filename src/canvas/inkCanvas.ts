@@ -189,18 +189,21 @@ export class InkCanvas implements PageSource {
       ...(this.lastWritten = toPage(camera(), point)),
       pressure: point.pressure,
     });
+    const holdPage = () => {
+      const { camera, mode } = restHand(viewport.state.get());
+      this.camera = camera;
+      viewport.send({ type: 'hold', pose: { camera, mode } });
+    };
     return {
       jobOf: (kind) => this.jobOf(kind),
       penNear: (time) => viewport.send({ type: 'penNear', time }),
       landed: (kind) => {
-        if (kind === 'touch') return;
-        const { camera, mode } = restHand(viewport.state.get());
-        this.camera = camera;
-        viewport.send({ type: 'hold', pose: { camera, mode } });
+        if (kind !== 'touch') holdPage();
       },
-      lifted: (kind) => {
+      confirmed: holdPage,
+      lifted: () => {
+        if (this.camera) viewport.send({ type: 'letGo' });
         this.camera = null;
-        if (kind !== 'touch') viewport.send({ type: 'letGo' });
         host.drawing(false);
         this.overlayChanged();
       },

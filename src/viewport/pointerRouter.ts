@@ -1,6 +1,6 @@
 import { clamp } from '@/geometry/clamp';
 import { screenDistance, type ScreenPoint } from './camera';
-import { hasMoved, penIsNear } from './hand';
+import { hasMoved, PALM_DRIFT, penIsNear } from './hand';
 
 export type PointerKind = 'pen' | 'touch' | 'mouse';
 
@@ -25,6 +25,8 @@ export interface DrawingTarget {
   penNear(time: number): void;
   /** A pointer that may draw has landed; `lifted` always follows. */
   landed(kind: PointerKind): void;
+  /** A finger's stroke has gone too far to be a palm's, or the start of a pinch. */
+  confirmed(): void;
   lifted(kind: PointerKind): void;
   begin(point: PressedPoint, kind: PointerKind): void;
   extend(point: PressedPoint): void;
@@ -39,6 +41,9 @@ interface Contact {
   job: PointerJob;
   /** Points held back until it is clear that this is no tap; null once drawing. */
   undecided: PressedPoint[] | null;
+  /** The length of its path up to `measuredTo`, in steps too long to be a tremor. */
+  travel: number;
+  measuredTo: ScreenPoint;
 }
 
 /** A slow line is a little heavier than a quick one, as with real ink. */
@@ -68,34 +73,39 @@ export class PointerRouter {
     if (!ours) return;
     if (sample.phase === 'move') this.move(sample);
     else if (sample.phase === 'up') this.lift(sample);
-    else this.interrupt();
+    // The system cancels what it takes for a palm, so it takes more to prove it wrong.
+    else this.interrupt(2 * PALM_DRIFT);
   }
 
-  /** Ends a contact that was never lifted. A pen's ink is kept; a finger may have been a palm. */
-  interrupt(): void {
+  /** Ends a contact that was never lifted. Its ink is kept, unless a palm could have left it. */
+  interrupt(palmTravel = PALM_DRIFT): void {
     const { contact } = this;
     if (!contact) return;
     this.contact = null;
     const { kind } = contact.first;
     if (!contact.undecided) {
-      if (kind === 'touch') this.target.abandon();
+      if (kind === 'touch' && contact.travel <= palmTravel) this.target.abandon();
       else this.target.finish(kind);
     }
     this.target.lifted(kind);
   }
 
+  private isWriting(): boolean {
+    const { contact } = this;
+    return contact !== null && (contact.first.kind !== 'touch' || contact.travel > PALM_DRIFT);
+  }
+
   private noticePen(sample: PointerSample): void {
     this.penSeenAt = sample.time;
     this.fingers.clear();
-    if (this.contact?.first.kind === 'touch') this.interrupt();
+    if (!this.isWriting()) this.interrupt();
     if (sample.phase !== 'move') this.target.penNear(sample.time);
   }
 
   private land(landing: PointerSample): void {
     const { kind } = landing;
     if (kind === 'touch') {
-      const penOrMouseIsDown = this.contact && this.contact.first.kind !== 'touch';
-      if (penOrMouseIsDown || penIsNear(this.penSeenAt, landing.time)) return;
+      if (this.isWriting() || penIsNear(this.penSeenAt, landing.time)) return;
       this.fingers.add(landing.id);
       if (this.fingers.size > 1) return this.interrupt();
     } else if (kind === 'mouse' && this.contact?.first.kind === 'pen') {
@@ -104,7 +114,8 @@ export class PointerRouter {
     this.interrupt();
     const first = { ...landing, pressure: landing.pressure || 0.5 };
     const job = this.target.jobOf(kind);
-    this.contact = { first, last: first, job, undecided: job === 'draw' ? null : [first] };
+    const undecided = job === 'draw' ? null : [first];
+    this.contact = { first, last: first, job, undecided, travel: 0, measuredTo: first };
     this.target.landed(kind);
     if (job === 'draw') this.target.begin(first, kind);
   }
@@ -113,6 +124,7 @@ export class PointerRouter {
     const contact = this.contact!;
     const sample = { ...moved, pressure: moved.pressure || pressureFromSpeed(contact.last, moved) };
     contact.last = sample;
+    if (contact.job !== 'tap') this.measure(contact);
     if (!contact.undecided) return this.target.extend(sample);
     contact.undecided.push(sample);
     if (!hasMoved(contact.first, sample)) return;
@@ -121,6 +133,14 @@ export class PointerRouter {
     contact.undecided = null;
     this.target.begin(contact.first, sample.kind);
     for (const point of heldBack) this.target.extend(point);
+  }
+
+  private measure(contact: Contact): void {
+    if (!hasMoved(contact.measuredTo, contact.last)) return;
+    const wasWriting = this.isWriting();
+    contact.travel += screenDistance(contact.measuredTo, contact.last);
+    contact.measuredTo = contact.last;
+    if (!wasWriting && this.isWriting()) this.target.confirmed();
   }
 
   private lift(sample: PointerSample): void {
