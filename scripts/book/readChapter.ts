@@ -6,7 +6,7 @@ import { frontMatterSchema } from './schemas';
 import { BookFault, parseYaml, readSource } from './source';
 
 const isHeading = (block: Block) => block.type === 'prose' && block.markdown.startsWith('## ');
-const isDrawn = ({ type }: Block) => type === 'figure' || type === 'diagram' || type === 'model';
+const isDrawn = ({ type }: Block) => type !== 'prose' && type !== 'example';
 
 function checkSections(placed: PlacedBlock[], isKind: boolean): void {
   const marks = placed.filter(({ block }) => isHeading(block) || isDrawn(block));
