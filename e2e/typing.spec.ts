@@ -2,26 +2,12 @@ import { expect, test, type Page } from '@playwright/test';
 import { handsOn, line } from './support/hands';
 import { editorReady, newDocument } from './support/notebook';
 import { lookAt } from './support/screen';
+import { dragHandle, typeAt } from './support/typing';
 
 const at = (x: number, y: number) => ({ x, y });
 const PARAGRAPH =
   'The office staff waived every fine, and AVA’s “Sunday” trial filled the reading room by noon. Nobody had expected the queue.';
 const wordsOn = async (page: Page) => (await lookAt(page)).find(at(20, 390), at(1005, 1300));
-
-async function typeAt(page: Page, x: number, y: number, text: string) {
-  await newDocument(page, 'Typed', { paper: 'plain' });
-  await page.getByTestId('editor-keyboard').click();
-  await page.touchscreen.tap(x, y);
-  await expect(page.getByTestId('text-field')).toBeFocused();
-  await page.keyboard.insertText(text);
-}
-
-async function drag(page: Page, testID: string, by: { x: number; y: number }) {
-  const { x, y } = await page.getByTestId(testID).boundingBox();
-  await (
-    await handsOn(page)
-  ).fingers.sweep(line(at(x + 22, y + 22), at(x + 22 + by.x, y + 22 + by.y)));
-}
 
 test('check 3: ink drawn over typed text lies on top, and both stay put', async ({ page }) => {
   await typeAt(page, 100, 400, PARAGRAPH);
@@ -77,8 +63,8 @@ test('a block is edited at the tapped word, moved, resized, deleted and brought 
   await expect(field).toHaveValue('one two, three');
 
   const placed = await field.boundingBox();
-  await drag(page, 'text-resize', at(-780, 0));
-  await drag(page, 'text-move', at(200, 157));
+  await dragHandle(page, 'text-resize', at(-780, 0));
+  await dragHandle(page, 'text-move', at(200, 157));
   const moved = await field.boundingBox();
   expect(moved.x - placed.x).toBeCloseTo(200, -1);
   expect(moved.y - placed.y).toBeCloseTo(157, -1);
@@ -88,6 +74,11 @@ test('a block is edited at the tapped word, moved, resized, deleted and brought 
   expect(await wordsOn(page)).toBeNull();
   await page.getByTestId('editor-undo').click();
   expect((await wordsOn(page)).left).toBeCloseTo(before.left + 200, -1);
+  await page.getByTestId('editor-undo').click();
+  const narrow = await wordsOn(page);
+  expect(narrow.left).toBeCloseTo(before.left, -1);
+  await page.getByTestId('editor-undo').click();
+  expect((await wordsOn(page)).bottom).toBeLessThan(narrow.bottom - 20);
   await page.getByTestId('editor-undo').click();
   expect(await wordsOn(page)).toEqual(before);
   await page.getByTestId('editor-undo').click();

@@ -1,8 +1,8 @@
-import { boxesOverlap, commonBox } from '@/geometry/box';
+import { boxesOverlap, boxHolds, commonBox, joinBoxes, type Box } from '@/geometry/box';
 import { createViewport, type Viewport } from '@/gestures/viewport';
 import { decodeStrokes, encodeStrokes } from '@/ink/encoding';
-import { boundsOfEach, type Draft } from '@/notebook/draft';
-import { editOf, type Edit } from '@/notebook/edit';
+import type { Draft } from '@/notebook/draft';
+import { editOf } from '@/notebook/edit';
 import { Editor, type Tool } from '@/notebook/editor';
 import { pageBox, SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
 import { nextTypingSpot } from '@/notebook/textBlocks';
@@ -60,7 +60,11 @@ export class InkCanvas implements PageSource {
     place: ViewPlace,
     private readonly host: CanvasHost,
   ) {
-    this.editor = new Editor(draft, () => host.newBlockId());
+    this.editor = new Editor(
+      draft,
+      () => host.newBlockId(),
+      (places) => this.bringIntoView(places),
+    );
     this.viewport = createViewport(
       openingSteering(
         { content: contentOf(draft), sheetHeight: SHEET_HEIGHT, footroom: FOOTROOM },
@@ -128,17 +132,9 @@ export class InkCanvas implements PageSource {
     return inView ? spot : undefined;
   }
 
-  undo(): void {
-    this.bringIntoView(this.editor.undo());
-  }
-
-  redo(): void {
-    this.bringIntoView(this.editor.redo());
-  }
-
   /** Opens a text block with no tap to say where. */
   typeInView(): void {
-    const region = this.pageInView();
+    const region = commonBox(pageBox(this.draft.sheetCount), this.view());
     this.editor.saveTyping();
     this.editor.typeAt(nextTypingSpot(this.draft.marksIn(region), region));
   }
@@ -149,18 +145,23 @@ export class InkCanvas implements PageSource {
     this.editor.saveTyping();
   }
 
-  private pageInView() {
+  private view(): Box {
     const { camera, stage } = this.viewport.state.get();
-    return commonBox(pageBox(this.draft.sheetCount), visibleBox(camera, stage.window));
+    return visibleBox(this.camera ?? camera, stage.window);
   }
 
-  /** Writing must not come or go unseen. */
-  private bringIntoView(change: Edit | null): void {
-    if (!change) return;
-    const regions = [change.added, change.removed].flatMap(boundsOfEach);
-    const seen = this.pageInView();
-    if (!regions.some((region) => boxesOverlap(region, seen)))
-      this.viewport.send({ type: 'reveal', region: regions[0]! });
+  /** Writing must not come or go unseen: shows all of a change, or some if it is too large. */
+  private bringIntoView(places: Box[]): void {
+    const view = this.view();
+    const shows = ({ left, top, right, bottom }: Box) =>
+      boxHolds(view, { x: (left + right) / 2, y: (top + bottom) / 2 });
+    if (places.every(shows)) return;
+    const all = joinBoxes(places);
+    const fits =
+      all.right - all.left <= view.right - view.left &&
+      all.bottom - all.top <= view.bottom - view.top;
+    if (fits || !places.some((place) => boxesOverlap(place, view)))
+      this.viewport.send({ type: 'reveal', region: fits ? all : places[0]! });
   }
 
   private allStrokes() {
@@ -215,6 +216,7 @@ export class InkCanvas implements PageSource {
           inkPoint(point),
           1 / camera().scale,
           ruler && rulerOnPage(ruler, camera()),
+          this.view(),
         );
         this.overlayChanged();
       },

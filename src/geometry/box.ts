@@ -1,3 +1,5 @@
+import { clamp } from './clamp';
+
 /** A place on the page, in points. Places on the screen are `ScreenPoint`s. */
 export interface PagePoint {
   x: number;
@@ -55,4 +57,8 @@ export function boxesOverlap(a: Box, b: Box): boolean {
 
 export function boxHolds(box: Box, { x, y }: PagePoint): boolean {
   return x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;
+}
+
+export function nearestIn(box: Box, { x, y }: PagePoint): PagePoint {
+  return { x: clamp(x, box.left, box.right), y: clamp(y, box.top, box.bottom) };
 }

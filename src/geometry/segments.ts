@@ -1,4 +1,4 @@
-import type { PagePoint } from './box';
+import type { Box, PagePoint } from './box';
 import { clamp } from './clamp';
 
 export type Segment = readonly [PagePoint, PagePoint];
@@ -13,6 +13,25 @@ export function distanceToSegment(point: PagePoint, [from, to]: Segment): number
     1,
   );
   return Math.hypot(from.x + along * dx - point.x, from.y + along * dy - point.y);
+}
+
+/** The part of a segment that lies in a box, if any. */
+export function clipSegment([from, to]: Segment, box: Box): Segment | null {
+  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  let [enters, leaves] = [0, 1];
+  for (const [outwards, room] of [
+    [-dx, from.x - box.left],
+    [dx, box.right - from.x],
+    [-dy, from.y - box.top],
+    [dy, box.bottom - from.y],
+  ] as const) {
+    if (outwards > 0) leaves = Math.min(leaves, room / outwards);
+    else if (outwards < 0) enters = Math.max(enters, room / outwards);
+    else if (room < 0) return null;
+  }
+  if (enters > leaves) return null;
+  const along = (share: number) => ({ x: from.x + share * dx, y: from.y + share * dy });
+  return [along(enters), along(leaves)];
 }
 
 const sideOf = (point: PagePoint, [from, to]: Segment) =>

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { UseShortcuts } from './contracts';
 
-const EDITS_TEXT = /^(mod\+(shift\+)?[yz]|(?!Escape)[A-Z].*)$/;
+const EDITS_TEXT = /^(?!Escape)[A-Z]/;
 const EDITS_PAGE = /^(mod\+(shift\+)?[yz]|mod\+Enter|Delete|Backspace|Escape)$/;
 
 function chordOf({ key, ctrlKey, metaKey, shiftKey }: KeyboardEvent): string {

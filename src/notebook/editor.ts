@@ -1,18 +1,20 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { boxAround, boxHolds, growBox, type Box, type PagePoint } from '@/geometry/box';
 import type { InkPoint, InkStyle } from '@/ink/stroke';
 import type { Draft } from './draft';
 import { editOf, isBlank, reversed, type Edit, type Marks, type TextBlock } from './edit';
-import { pageBox } from './paper';
+import { ENDLESS_PAGE } from './paper';
 import { ShownPage } from './shownPage';
-import { blockAt, caretOffsetAt, hasWords, reachOfTap } from './textBlocks';
+import { blockAt, caretBox, caretOffsetAt, hasWords, reachOfTap } from './textBlocks';
+import type { TextRange } from './textChange';
 import { startEraser, type EraserMode } from './tools/eraser';
 import { startLasso } from './tools/lasso';
 import { startPen } from './tools/pen';
 import type { Ruler } from './tools/ruler';
-import { frameOverlay, selectionFrame, startMove } from './tools/selection';
+import { frameOverlay, selectionFrame, startMove, writtenBounds } from './tools/selection';
 import type { Overlay, ToolContext, ToolRun } from './tools/toolRun';
-import { Typing } from './typing';
+import { Typing, withoutEmptyBlocks, type Step } from './typing';
 
 export type Tool =
   { name: 'ink'; style: InkStyle } | { name: 'eraser'; mode: EraserMode } | { name: 'lasso' };
@@ -21,8 +23,27 @@ export interface EditorStatus {
   canUndo: boolean;
   canRedo: boolean;
   selection: Marks | null;
-  /** The block in the text field, and where its caret began. */
-  typing: { block: TextBlock; firstCaret: number } | null;
+  /** The block in the text field, and where the editor last put its caret. */
+  typing: { block: TextBlock; placedCaret: TextRange } | null;
+}
+
+const caretAt = (offset: number): TextRange => ({ start: offset, end: offset });
+
+function changesDraft(step: Step): boolean {
+  const { removed, added } = withoutEmptyBlocks(step);
+  return !isBlank(removed) || !isBlank(added);
+}
+
+/** Where a change of text ends, in the block that it leaves. */
+function caretAfter({ added, charactersAfter }: Step): number | null {
+  return charactersAfter === undefined ? null : added.blocks[0]!.text.length - charactersAfter;
+}
+
+/** Where to look to see a step made. */
+function placesOf(step: Step): Box[] {
+  const caret = caretAfter(step);
+  if (caret !== null) return [caretBox(step.added.blocks[0]!, caret)];
+  return writtenBounds(isBlank(step.added) ? step.removed : step.added);
 }
 
 /** The notebook's editing rules, with no screen: tools, typing, selection and undo. */
@@ -34,21 +55,29 @@ export class Editor {
     selection: null,
     typing: null,
   }));
-  private readonly done: Edit[] = [];
-  private undone: Edit[] = [];
+  private done: Step[] = [];
+  private undone: Step[] = [];
   private run: ToolRun | null = null;
   private typing: Typing | null = null;
 
   constructor(
     readonly draft: Draft,
     private readonly newBlockId: () => string,
+    /** Told of each change that is made from a distance, and so may be out of view. */
+    private readonly bringIntoView: (places: Box[]) => void = () => undefined,
   ) {
     this.page = new ShownPage(draft);
   }
 
-  begin(tool: Tool, start: InkPoint, screenUnit: number, ruler: Ruler | null = null): void {
+  begin(
+    tool: Tool,
+    start: InkPoint,
+    screenUnit: number,
+    ruler: Ruler | null = null,
+    view: Box = ENDLESS_PAGE,
+  ): void {
     this.settle();
-    this.run = this.startTool(tool, { page: this.page, start, screenUnit }, ruler);
+    this.run = this.startTool(tool, { page: this.page, start, screenUnit, view }, ruler);
   }
 
   extend(point: InkPoint): void {
@@ -80,6 +109,7 @@ export class Editor {
     this.deselect();
     this.page.preview(edit);
     this.keepPreview();
+    this.bringIntoView(placesOf(edit));
   }
 
   deleteSelection(): void {
@@ -92,15 +122,12 @@ export class Editor {
     this.publish({ selection: null });
   }
 
-  /** Returns the change that it made, as `redo` does. */
-  undo(): Edit | null {
-    this.deselect();
-    return this.replay(this.done, this.undone);
+  undo(): void {
+    this.replay('done', 'undone');
   }
 
-  redo(): Edit | null {
-    this.deselect();
-    return this.replay(this.undone, this.done);
+  redo(): void {
+    this.replay('undone', 'done');
   }
 
   /** Edits the block at a point, or starts one there. */
@@ -111,18 +138,29 @@ export class Editor {
     const tapped = under(growBox(boxAround([point]), 0.01)) ?? under(reachOfTap(point));
     if (tapped && tapped.id === current?.id) return;
     this.deselect();
-    if (!boxHolds(pageBox(this.draft.sheetCount), point)) return;
+    if (!boxHolds(ENDLESS_PAGE, point)) return;
     const block = tapped ?? blockAt(point, this.newBlockId());
-    this.typing = new Typing(this.page, block);
-    this.publish({ typing: { block, firstCaret: caretOffsetAt(block, point) } });
+    this.typing = new Typing(this.page, block, (step) => this.record(step));
+    this.publish({ typing: { block, placedCaret: caretAt(caretOffsetAt(block, point)) } });
   }
 
-  changeBlock(change: Partial<Omit<TextBlock, 'id'>>): void {
+  /** `caret` is where a change of text left the caret. */
+  changeBlock(change: Partial<Omit<TextBlock, 'id'>>, caret = Infinity): void {
     const { typing } = this.status.getState();
     if (!typing) return;
     const block = { ...typing.block, ...change };
-    this.typing?.change(block);
-    this.status.setState({ typing: { ...typing, block }, canUndo: true });
+    if (shallow(block, typing.block)) return;
+    this.typing?.change(block, caret);
+    this.publish({ typing: { ...typing, block }, canUndo: true, canRedo: false });
+  }
+
+  /** Ends a move or resize of the block, which is one undo step however long it took. */
+  dropBlock(): void {
+    const block = this.status.getState().typing?.block;
+    if (!block) return;
+    this.typing?.endStep();
+    this.publish({});
+    this.bringIntoView(writtenBounds({ strokes: [], blocks: [block] }));
   }
 
   /** Two undo steps, so that undoing the deletion brings back what was just typed. */
@@ -141,9 +179,11 @@ export class Editor {
   settle(): void {
     this.finish();
     if (!this.typing) return;
-    const step = this.typing.end();
+    this.typing.end();
     this.typing = null;
-    if (step) this.record(step);
+    // With the field closed, undoing a change to a block with no words would seem to do nothing.
+    this.done = this.done.filter(changesDraft);
+    this.undone = this.undone.filter(changesDraft);
     this.publish({ typing: null });
   }
 
@@ -158,27 +198,45 @@ export class Editor {
 
   private keepPreview(): void {
     const edit = this.page.takePreview();
-    if (isBlank(edit.removed) && isBlank(edit.added)) return;
+    if (!changesDraft(edit)) return;
     this.draft.apply(edit);
     this.record(edit);
   }
 
-  private record(step: Edit): void {
+  private record(step: Step): void {
     this.done.push(step);
     this.undone = [];
     this.publish({});
   }
 
   /** Reverses the last step of one stack, and keeps that reversal on the other. */
-  private replay(from: Edit[], to: Edit[]): Edit | null {
-    const step = from.pop();
-    if (!step) return null;
-    const reversal = reversed(step);
-    this.page.preview(reversal);
-    this.draft.apply(this.page.takePreview());
-    to.push(reversal);
-    this.publish({});
-    return reversal;
+  private replay(from: 'done' | 'undone', to: 'done' | 'undone'): void {
+    this.finish();
+    this.typing?.endStep();
+    const step = this[from].pop();
+    if (!step) return;
+    const reversal = { ...step, ...reversed(step) };
+    this[to].push(reversal);
+    if (!this.replayInField(reversal)) {
+      this.deselect();
+      this.page.preview(withoutEmptyBlocks(reversal));
+      this.draft.apply(this.page.takePreview());
+    }
+    this.bringIntoView(placesOf(reversal));
+  }
+
+  /** A step that changes only the open block leaves its field open. */
+  private replayInField(step: Step): boolean {
+    const { typing } = this.status.getState();
+    const [block, ...others] = step.added.blocks;
+    if (!typing || block?.id !== typing.block.id || !isBlank({ ...step.added, blocks: others }))
+      return false;
+    this.typing?.restore(block);
+    const caret = caretAfter(step);
+    this.publish({
+      typing: { block, placedCaret: caret === null ? typing.placedCaret : caretAt(caret) },
+    });
+    return true;
   }
 
   private publish(change: Partial<EditorStatus>): void {

@@ -46,3 +46,6 @@ export function sheetBox(sheet: number): Box {
 export function pageBox(sheetCount: number): Box {
   return { ...sheetBox(0), bottom: sheetCount * SHEET_HEIGHT };
 }
+
+/** Wherever one may write: marks below the last sheet add the sheets that they need. */
+export const ENDLESS_PAGE = pageBox(Infinity);

@@ -40,6 +40,10 @@ export const useHand = create(() => PEN_IN_HAND);
 
 export const putToolsAway = () => useHand.setState(PEN_IN_HAND);
 
+/** A stroke over typed text is meant to mark it, so the keyboard puts eraser and lasso away. */
+export const switchKeyboard = (keyboard: boolean) =>
+  useHand.setState(({ tool }) => ({ keyboard, tool: tool === 'marker' ? tool : 'pen' }));
+
 export function toolInHand(): Tool {
   const { tool } = useHand.getState();
   const choices = useToolChoices.getState();

@@ -1,6 +1,12 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState, type KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, TextInput, type TextStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputKeyPressEvent,
+  type TextStyle,
+} from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { InkCanvas } from '@/canvas/inkCanvas';
 import { usePagePlacement } from '@/components/viewport/usePagePlacement';
@@ -11,6 +17,7 @@ import { ROW_HEIGHT } from '@/notebook/paper';
 import { layOutText } from '@/notebook/text/layout';
 import { PAGE_FONT } from '@/notebook/text/pageFont';
 import { BLOCK_LIMIT, caretBox, withPlainMarks } from '@/notebook/textBlocks';
+import { indented, type TextRange } from '@/notebook/textChange';
 import { showToast } from '@/store/toast';
 
 interface BlockFieldProps {
@@ -22,17 +29,23 @@ interface BlockFieldProps {
 /** The platform's text field, lying exactly where the page will paint the block. */
 export function BlockField({
   canvas: { editor, viewport },
-  typing: { block, firstCaret },
+  typing: { block, placedCaret },
   pageColor,
 }: BlockFieldProps) {
   const { t } = useTranslation();
   const placement = usePagePlacement(viewport, block.x, block.y);
-  const caret = useRef(firstCaret);
+  const field = useRef<TextInput>(null);
+  const caret = useRef(placedCaret.end);
   // Controlled only until it takes hold, since a controlled selection breaks input methods.
-  const [selection, setSelection] = useState<{ start: number; end: number } | undefined>({
-    start: firstCaret,
-    end: firstCaret,
-  });
+  const [selection, setSelection] = useState<TextRange | undefined>(placedCaret);
+  const [lastPlaced, setLastPlaced] = useState(placedCaret);
+  if (lastPlaced !== placedCaret) {
+    setLastPlaced(placedCaret);
+    setSelection(placedCaret);
+  }
+  useEffect(() => void (caret.current = placedCaret.end), [placedCaret]);
+  // Undo and the handles take the focus when clicked, and typing must go on after them.
+  useEffect(() => field.current?.focus(), [block]);
   const room = useViewportValue(
     viewport,
     ({ stage }) => `${stage.window.height} ${stage.content.height}`,
@@ -46,12 +59,32 @@ export function BlockField({
   // Also when a keyboard takes room away, or a new sheet gives more.
   useEffect(showCaret, [showCaret, block.text, room]);
 
+  /** `range` is for text that the field did not make itself, which would send its caret to the end. */
+  const changeText = (text: string, range?: TextRange) => {
+    if (text.length > BLOCK_LIMIT)
+      return showToast(t('editor.textTooLong', { limit: BLOCK_LIMIT.toLocaleString('en') }));
+    const end = range?.end ?? caret.current + text.length - block.text.length;
+    const plain = withPlainMarks(text);
+    caret.current = end;
+    setSelection(plain === text ? range : { start: end, end });
+    editor.changeBlock({ text: plain }, end);
+  };
+  const indentOnTab = (press: TextInputKeyPressEvent) => {
+    const event = press as unknown as KeyboardEvent<HTMLTextAreaElement>;
+    if (event.key !== 'Tab' || event.shiftKey || event.nativeEvent.isComposing) return;
+    event.preventDefault();
+    const { value, selectionStart: start, selectionEnd: end } = event.currentTarget;
+    const { text, ...range } = indented(value, { start, end });
+    changeText(text, range);
+  };
+
   const look = PAGE_LOOKS[pageColor];
   // A system font may wrap other scripts onto more rows than the layout estimates.
   const minHeight = layOutText(block).length * ROW_HEIGHT;
   return (
     <Animated.View style={[styles.frame, { outlineColor: look.selection }, placement]}>
       <TextInput
+        ref={field}
         testID="text-field"
         aria-label={t('editor.typedText')}
         multiline
@@ -64,15 +97,9 @@ export function BlockField({
         spellCheck={Platform.OS !== 'web'}
         value={block.text}
         selection={selection}
-        onChangeText={(text) => {
-          if (text.length > BLOCK_LIMIT)
-            return showToast(t('editor.textTooLong', { limit: BLOCK_LIMIT.toLocaleString('en') }));
-          caret.current += text.length - block.text.length;
-          const plain = withPlainMarks(text);
-          // Replacing a field's text would send its caret to the end.
-          setSelection(plain === text ? undefined : { start: caret.current, end: caret.current });
-          editor.changeBlock({ text: plain });
-        }}
+        onChangeText={changeText}
+        // iOS types the tab itself, and Android does not report the key.
+        onKeyPress={Platform.OS === 'web' ? indentOnTab : undefined}
         onSelectionChange={({ nativeEvent }) => {
           const { start, end } = nativeEvent.selection;
           setSelection(undefined);

@@ -43,7 +43,8 @@ export function BlockHandle({
           y: (absoluteY - grabbed.y) / scale,
         });
         editor.changeBlock({ x, y, width });
-      });
+      })
+      .onFinalize(() => editor.dropBlock());
   });
   return (
     <GestureDetector gesture={drag}>

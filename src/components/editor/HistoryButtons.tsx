@@ -12,8 +12,8 @@ export function HistoryButtons({ canvas }: HistoryButtonsProps) {
   const { t } = useTranslation();
   const canUndo = useStore(canvas.editor.status, (status) => status.canUndo);
   const canRedo = useStore(canvas.editor.status, (status) => status.canRedo);
-  const undo = () => canvas.undo();
-  const redo = () => canvas.redo();
+  const undo = () => canvas.editor.undo();
+  const redo = () => canvas.editor.redo();
   useShortcuts({ 'mod+z': undo, 'mod+shift+z': redo, 'mod+y': redo });
   return (
     <>

@@ -6,7 +6,7 @@ import { useShortcuts } from '@/gestures/useShortcuts';
 import { blockBounds } from '@/notebook/text/layout';
 import { movedBlock, widenedBlock } from '@/notebook/textBlocks';
 import { selectionFrame } from '@/notebook/tools/selection';
-import { useHand } from '@/store/tools';
+import { switchKeyboard } from '@/store/tools';
 import { BlockHandle } from './BlockHandle';
 import { PinnedControls } from './PinnedControls';
 
@@ -23,7 +23,7 @@ export function MarkControls({ canvas }: MarkControlsProps) {
   const deleteSelection = () => editor.deleteSelection();
   useShortcuts({
     'mod+Enter': () => {
-      useHand.setState({ keyboard: true });
+      switchKeyboard(true);
       canvas.typeInView();
     },
     ...((selection || block) && { Escape: () => editor.deselect() }),
@@ -37,6 +37,8 @@ export function MarkControls({ canvas }: MarkControlsProps) {
           icon="trash-outline"
           testID="text-delete"
           label={t('editor.deleteText')}
+          // Android keeps Tab for moving the focus, and the next space must not press this.
+          focusable={false}
           onPress={() => editor.deleteBlock()}
         />
         <BlockHandle

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/common/Sheet';
 import type { PageColor } from '@/notebook/pageColors';
 import { chooseFingerDraw } from '@/store/fingerDraw';
 import { useSettings } from '@/store/settings';
-import { TOOL_NAMES, useHand } from '@/store/tools';
+import { switchKeyboard, TOOL_NAMES, useHand } from '@/store/tools';
 import { ToolIcon } from './ToolIcon';
 import { ToolOptions } from './ToolOptions';
 
@@ -46,7 +46,7 @@ export function ToolTray({ pageColor, roomy }: ToolTrayProps) {
     <View style={[styles.tray, roomy && styles.roomyTray]}>
       <View role="radiogroup" aria-label={t('editor.toolGroup')} style={styles.tools}>
         {TOOL_NAMES.map((tool) => {
-          const inHand = tool === hand.tool && !hand.keyboard;
+          const inHand = tool === hand.tool;
           return (
             <IconButton
               key={tool}
@@ -57,7 +57,9 @@ export function ToolTray({ pageColor, roomy }: ToolTrayProps) {
               label={t(`editor.tools.${tool}`)}
               icon={<ToolIcon name={tool} active={inHand} />}
               onPress={() =>
-                inHand ? setOptionsOpen(!roomy) : useHand.setState({ tool, keyboard: false })
+                inHand && !hand.keyboard
+                  ? setOptionsOpen(!roomy)
+                  : useHand.setState({ tool, keyboard: false })
               }
             />
           );
@@ -75,7 +77,7 @@ export function ToolTray({ pageColor, roomy }: ToolTrayProps) {
         testID="editor-keyboard"
         label={t('editor.keyboard')}
         on={hand.keyboard}
-        onChange={(keyboard) => useHand.setState({ keyboard })}
+        onChange={switchKeyboard}
       />
       <View style={styles.options}>{roomy && <ToolOptions pageColor={pageColor} />}</View>
       <ToolSwitch

@@ -1,5 +1,5 @@
-import { boxAround, growBox, type PagePoint } from '@/geometry/box';
-import type { Segment } from '@/geometry/segments';
+import { boxAround, growBox, nearestIn, type PagePoint } from '@/geometry/box';
+import { clipSegment, type Segment } from '@/geometry/segments';
 import { piecesLeft, sweepTouches } from '@/ink/erase';
 import { strokeThrough, type Stroke } from '@/ink/stroke';
 import { editOf } from '../edit';
@@ -12,12 +12,19 @@ export type EraserMode = (typeof ERASER_MODES)[number];
 /** In layout points. */
 const RADII: Record<EraserMode, number> = { stroke: 6, part: 10 };
 
-export function startEraser({ page, start, screenUnit }: ToolContext, mode: EraserMode): ToolRun {
+export function startEraser(
+  { page, start, screenUnit, view }: ToolContext,
+  mode: EraserMode,
+): ToolRun {
   const radius = RADII[mode] * screenUnit;
+  // Its rim stops at the edge, not its middle.
+  const reach = growBox(view, -radius);
   let at: PagePoint = start;
   const extend = (point: PagePoint) => {
-    const sweep: Segment = [at, point];
+    const seen = clipSegment([at, point], view);
     at = point;
+    if (!seen) return;
+    const sweep: Segment = [nearestIn(reach, seen[0]), nearestIn(reach, seen[1])];
     const touched = page
       .marksIn(growBox(boxAround(sweep), radius))
       .strokes.filter((stroke) => sweepTouches(stroke, sweep, radius));

@@ -1,4 +1,4 @@
-import { boxAround, boxHolds, type PagePoint } from '@/geometry/box';
+import { boxAround, boxHolds, nearestIn, type PagePoint } from '@/geometry/box';
 import { distanceBetween, loopHolds } from '@/geometry/segments';
 import { pathOf } from '@/ink/stroke';
 import { isBlank, type TextBlock } from '../edit';
@@ -20,10 +20,11 @@ function middlesOfRuns(block: TextBlock): PagePoint[] {
 }
 
 /** Selects each stroke and text block that lies mostly inside the loop. */
-export function startLasso({ page, start, screenUnit }: ToolContext): ToolRun {
+export function startLasso({ page, start, screenUnit, view }: ToolContext): ToolRun {
   const loop: PagePoint[] = [start];
   return {
-    extend(point) {
+    extend(pointer) {
+      const point = nearestIn(view, pointer);
       if (distanceBetween(loop[loop.length - 1]!, point) >= LOOP_STEP * screenUnit)
         loop.push(point);
     },

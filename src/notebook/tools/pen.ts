@@ -1,9 +1,9 @@
-import { boxesOverlap } from '@/geometry/box';
-import { distanceBetween } from '@/geometry/segments';
+import { boxHolds, commonBox, joinBoxes } from '@/geometry/box';
+import { clipSegment, distanceBetween } from '@/geometry/segments';
 import { strokeThrough, type InkStyle } from '@/ink/stroke';
 import { editOf } from '../edit';
 import { paintMarks } from '../paintPage';
-import { pageBox } from '../paper';
+import { ENDLESS_PAGE } from '../paper';
 import { edgeFollower, type Ruler } from './ruler';
 import type { ToolContext, ToolRun } from './toolRun';
 
@@ -11,32 +11,43 @@ import type { ToolContext, ToolRun } from './toolRun';
 const FINEST_STEP = 0.7;
 
 export function startPen(
-  { page, start, screenUnit }: ToolContext,
+  { page, start, screenUnit, view }: ToolContext,
   style: InkStyle,
   ruler: Ruler | null,
 ): ToolRun {
   const follow = edgeFollower(ruler, start, style.width, screenUnit);
-  const path = [follow(start)];
+  const paper = commonBox(view, ENDLESS_PAGE);
+  let last = follow(start);
+  /** One for each time that the pen comes onto the paper in view. */
+  const paths = boxHolds(paper, last) ? [[last]] : [];
   return {
     extend(point) {
       const next = follow(point);
-      const last = path[path.length - 1]!;
-      if (distanceBetween(last, next) >= FINEST_STEP * screenUnit) path.push(next);
-      // A pen that presses without moving makes a heavier dot.
-      else last.pressure = Math.max(last.pressure, next.pressure);
+      if (distanceBetween(last, next) < FINEST_STEP * screenUnit) {
+        // A pen that presses without moving makes a heavier dot.
+        last.pressure = Math.max(last.pressure, next.pressure);
+        return;
+      }
+      const drawn = clipSegment([last, next], paper);
+      if (drawn) {
+        if (!boxHolds(paper, last)) paths.push([{ ...last, ...drawn[0] }]);
+        paths.at(-1)!.push(boxHolds(paper, next) ? next : { ...next, ...drawn[1] });
+      }
+      last = next;
     },
     finish() {
-      const stroke = strokeThrough(path, style, page.draft.takeStrokeId());
-      if (boxesOverlap(stroke.bounds, pageBox(page.draft.sheetCount)))
-        page.preview(editOf({ added: { strokes: [stroke] } }));
+      const strokes = paths.map((path) => strokeThrough(path, style, page.draft.takeStrokeId()));
+      page.preview(editOf({ added: { strokes } }));
       return null;
     },
     overlay() {
-      const stroke = strokeThrough(path, style, 0);
+      if (paths.length === 0) return null;
+      const strokes = paths.map((path) => strokeThrough(path, style, 0));
+      const bounds = joinBoxes(strokes.map((stroke) => stroke.bounds));
       return {
-        bounds: stroke.bounds,
+        bounds,
         paint: (painter, pageColor) =>
-          paintMarks(painter, stroke.bounds, { strokes: [stroke], blocks: [] }, pageColor),
+          paintMarks(painter, bounds, { strokes, blocks: [] }, pageColor),
       };
     },
   };

@@ -1,7 +1,6 @@
-import { boxAround, growBox, joinBoxes, type Box, type PagePoint } from '@/geometry/box';
+import { boxAround, growBox, joinBoxes, nearestIn, type Box, type PagePoint } from '@/geometry/box';
 import { clamp } from '@/geometry/clamp';
 import { moveStroke, snapToGrid } from '@/ink/stroke';
-import { boundsOfEach } from '../draft';
 import { editOf, type Marks, type TextBlock } from '../edit';
 import { paintMarks } from '../paintPage';
 import { ROW_HEIGHT, SHEET_WIDTH } from '../paper';
@@ -19,8 +18,12 @@ function wordsBounds(block: TextBlock): Box {
   return { ...blockBounds(block), right: block.x + Math.max(0, boxAround(ends).right) };
 }
 
-const boundsOf = ({ strokes, blocks }: Marks) =>
-  joinBoxes([...boundsOfEach({ strokes, blocks: [] }), ...blocks.map(wordsBounds)]);
+export const writtenBounds = ({ strokes, blocks }: Marks): Box[] => [
+  ...strokes.map((stroke) => stroke.bounds),
+  ...blocks.map(wordsBounds),
+];
+
+const boundsOf = (marks: Marks) => joinBoxes(writtenBounds(marks));
 
 export const selectionFrame = (selection: Marks) => growBox(boundsOf(selection), FRAME_MARGIN);
 
@@ -37,8 +40,11 @@ export function frameOverlay(selection: Marks, screenUnit: number): Overlay {
   );
 }
 
-/** Drags the selection, which stays on the page and all of a piece. */
-export function startMove({ page, start, screenUnit }: ToolContext, selection: Marks): ToolRun {
+/** Drags the selection, which stays on the page, in view and all of a piece. */
+export function startMove(
+  { page, start, screenUnit, view }: ToolContext,
+  selection: Marks,
+): ToolRun {
   const bounds = boundsOf(selection);
   const frame = frameOverlay(selection, screenUnit);
   const paint: Overlay['paint'] = (painter, pageColor) => {
@@ -50,10 +56,13 @@ export function startMove({ page, start, screenUnit }: ToolContext, selection: M
     selection.blocks.length > 0
       ? (y: number) => Math.round(y / ROW_HEIGHT) * ROW_HEIGHT
       : snapToGrid;
+  // Short of the edge, since the selection may be held by the margin of its frame.
+  const reach = joinBoxes([growBox(view, -2 * FRAME_MARGIN), boxAround([start])]);
   let shift: PagePoint = { x: 0, y: 0 };
   page.preview(editOf({ removed: selection }));
   return {
-    extend({ x, y }) {
+    extend(pointer) {
+      const { x, y } = nearestIn(reach, pointer);
       shift = {
         x: snapToGrid(
           clamp(x - start.x, Math.min(0, -bounds.left), Math.max(0, SHEET_WIDTH - bounds.right)),

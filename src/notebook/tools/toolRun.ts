@@ -18,6 +18,8 @@ export interface ToolContext {
   start: InkPoint;
   /** The size of a layout point on the page, so that tools feel alike at every zoom. */
   screenUnit: number;
+  /** What the window shows. The pointer may run on past it, but the tool stops at its edge. */
+  view: Box;
 }
 
 /**
@@ -28,5 +30,5 @@ export interface ToolRun {
   extend(point: InkPoint): void;
   /** Returns what is selected afterwards. */
   finish(): Marks | null;
-  overlay(): Overlay;
+  overlay(): Overlay | null;
 }
