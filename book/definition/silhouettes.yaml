@@ -1,19 +1,22 @@
 center-to-edge:
   caption: Your meaning draws a boundary, and its traits fill it in. The clear case sits at the center, the near miss falls just outside, and the borderline case lands on the line.
-  height: 330
-  unit: 2900
+  height: 336
+  unit: 2400
   pieces:
-    - { form: block, x: [4, 144], y: [4, null] }
-    - { form: sector, around: [140, 192], inner: 91, angles: [0, 360], number: [62, 248], label: [38, 306] }
-    - { form: sector, around: [140, 192], inner: 59, angles: [0, 360], number: [140, 264], label: [140, 314] }
-    - { form: disc, x: 140, y: 192 }
-    - { form: disc, x: 274, y: 88 }
-    - { form: disc, x: 269, y: 243 }
+    - { form: block, x: [4, 140], y: [4, null] }
+    - { form: sector, around: [140, 202], inner: 106, angles: [-25, 25] }
+    - { form: sector, around: [140, 202], inner: 51, angles: [-70.5, 70.5] }
+    - { form: disc, x: 140, y: 202 }
+    - { form: disc, x: 291, y: 102 }
+    - { form: disc, x: 249, y: 265 }
+  scenery:
+    - { path: M14 202a126 126 0 0 1 252 0a126 126 0 0 1 -252 0z, color: claim, width: 5 }
+    - { path: M38 202a102 102 0 0 1 204 0a102 102 0 0 1 -204 0z, fill: support-tint, width: 0 }
   arrows:
-    - { from: [46, 50], via: [[46, 90]], to: [67, 114] }
+    - { from: [40, 44], via: [[40, 80]], to: [76, 80] }
   notes:
-    - { text: outside, at: [290, 159], color: turn }
-    - { text: on the line, at: [272, 322], color: close }
+    - { text: outside, at: [312, 167], color: turn }
+    - { text: on the line, at: [318, 330], color: close }
 
 by-negation:
   caption: The look-alikes are cut away from the word, one after the other. What remains in the middle is the meaning.
