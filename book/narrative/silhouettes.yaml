@@ -1,5 +1,5 @@
 late-peak:
-  caption: Pressure climbs slowly to a late peak, where the story slows down and takes the most room. The point comes only on the way down.
+  caption: Pressure climbs slowly to a late climax, where the story slows down and takes the most room. The point is stated only on the way down.
   height: 316
   unit: 2350
   pieces:
@@ -10,15 +10,16 @@ late-peak:
     - { form: [[0, 0], [0, -160], [1, -92], [1, 0]], x: [254, null], y: [110, 270], number: [272, 190], label: [324, 124] }
     - { form: [[0, 0], [0, -90], [1, -62], [1, 0]], x: [294.5, null], y: [180, 270], number: [325, 240], label: [324, 292] }
   scenery:
-    - { path: M225 30V6, color: turn }
-    - { path: M225 6l20 6l-20 6z, color: turn, fill: turn }
+    - { path: M225 30V6, color: claim }
+    - { path: M225 6l20 6l-20 6z, color: claim, fill: claim }
   arrows:
     - { from: [14, 104], via: [[130, 90]], to: [192, 24], dashed: true }
   notes:
     - { text: pressure builds, at: [72, 62] }
+    - { text: climax, at: [272, 17], color: claim }
 
 flashback-frame:
-  caption: A scene in the present stops while the story drops into the past. When the memory has reached its turning moment, the same scene starts again.
+  caption: A scene in the present stops while the story drops into the past. When the memory has reached its climax, the same scene starts again.
   height: 320
   unit: 2700
   pieces:
@@ -37,3 +38,4 @@ flashback-frame:
   notes:
     - { text: now, at: [172, 113] }
     - { text: then, at: [172, 142] }
+    - { text: climax, at: [300, 148], color: claim }

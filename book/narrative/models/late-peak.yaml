@@ -8,10 +8,14 @@ paragraphs:
       English}. He was a tailor, and he had come straight from the shop. {3|His yellow tape measure still hung
       around his neck}, and when I pointed at it he only straightened the ends.
     broken: >-
-      The day I went to the eye clinic with my father taught me that hiding the truth from people does not
-      protect them.
-    sound: In Room 4 of the county eye clinic, my father was turning up the hem of the doctor’s spare coat to see how it had been sewn.
-    reason: The last paragraph has been moved to the front. The reader knows that she will hide something and regret it, so the scenes can only confirm what has been announced.
+      The day I went to the eye clinic with my father, I learned that hiding the truth from people does not
+      protect them. I was thirteen, and I was there to be his English.
+    repaired: >-
+      The day I went to the eye clinic with my father, he turned up the hem of the doctor’s coat to see how it
+      was sewn. I was thirteen, and I was there to be his English.
+    reason: >-
+      Once the lesson is announced, the scenes can only confirm it. The repair gives the reader a man to watch
+      and leaves the ending to be found.
   - text: >-
       {1|I had been interpreting for him since I was nine, and like him I had learned to trim things to fit.}
       When the landlord said, “Pay by Friday or get out,” my father heard that Friday would be convenient. I
@@ -19,10 +23,14 @@ paragraphs:
       customer had brought back a crooked seam. {2|Four of us lived on what his eyes could do. That was what I
       was thinking about when the door opened.}
     broken: >-
-      My father was born in Gyumri, the youngest of five. He served in the army, met my mother at a wedding
-      and tried two other cities before this one.
-    sound: I had been interpreting for him since I was nine, and like him I had learned to trim things to fit.
-    reason: Nothing later depends on the army or the wedding. The scene stands waiting, and the one habit that explains the turning moment goes unmentioned.
+      My father was born in Gyumri, the youngest of five, and he met my mother at a wedding. Now we sat
+      waiting for the eye doctor’s news.
+    repaired: >-
+      My father had used me as his interpreter since I was nine, and I had learned to trim bad news to fit.
+      Now we sat waiting for the eye doctor’s news.
+    reason: >-
+      Nothing later depends on the birthplace or the wedding. The repair spends the same space on the one
+      habit that the climax will test.
   - text: >-
       Dr. Whitlock rolled her stool up close and showed us two printed circles, one of them nearly half black.
       She spoke to me. {1|“The sight he has lost in the right eye is not coming back,” she said.} “The drops
@@ -31,10 +39,14 @@ paragraphs:
       take the drops, and I wanted him to go on looking the way he looked right then}, with one ankle up on
       his knee. {3|I turned to him and said, “She has some drops that will help.”}
     broken: >-
-      Then the printer jammed, and we had to wait in the hall. Then the snack machine took my dollar and gave
-      me nothing.
-    sound: “The sight he has lost in the right eye is not coming back,” she said.
-    reason: The printer and the snack machine are annoying, but they ask nothing of her. Time passes and the pressure stays where it was.
+      The eye doctor came in with my father’s results. She said that the printer had jammed, and I turned to
+      put that into Armenian.
+    repaired: >-
+      The eye doctor came in with my father’s results. She said that his lost sight was not coming back, and I
+      turned to put that into Armenian.
+    reason: >-
+      A jammed printer asks nothing of the girl, so time passes and the pressure stays where it was. The lost
+      sight forces her to choose between hurting him and misleading him.
   - text: >-
       He did not answer. {1|The stool creaked. He looked at the doctor, whose pen had stopped, and then at the
       black half of the circle. He lifted the tape measure off his neck} and drew it out between his hands
@@ -47,25 +59,42 @@ paragraphs:
       each sentence whole.} When I came to “not coming back,” my voice cracked, and I said it a second time to
       be sure he had it. He took his ankle down from his knee. Then he turned to the doctor and asked her his
       first question of the day: “How do I keep the other one?”
-    broken: My father noticed that I had left some things out, so I told him the rest. It was a very emotional moment.
-    sound: “She gave you this much,” he said. He slid his thumbs together until only a few numbers showed between them.
-    reason: The minute that the whole essay was written for gets about as much room as the landlord. The reader is told about a feeling without seeing its cause.
+    broken: >-
+      I told my father only that the doctor had some drops. He noticed that I had left things out, so I told
+      him the rest. It was very emotional.
+    repaired: >-
+      I told my father only that the doctor had some drops. He stretched his tape measure wide. “She gave you
+      this much,” he said, and slid his thumbs together. “You gave me this much.” I asked the doctor to start
+      again.
+    reason: >-
+      The minute that the whole essay was written for goes by in a summary, with a feeling named and its cause
+      unseen. The repair plays the same minute as a scene.
   - text: >-
       {1|That night} he stood the little bottle beside the alarm clock and made my mother watch him put the
       drops in. By Sunday he had moved his worktable so that the window was on his good side. The next time
       the landlord came, {2|I translated all of it, including a word I was not allowed to say}. My father
       listened, nodded, and gave me a long answer about the broken radiator. I translated all of that too.
     broken: >-
-      On the way home our bus hit a parked van, and the driver began shouting at a passenger. What happened
-      next was the most frightening hour of my life.
-    sound: The next time the landlord came, I translated all of it, including a word I was not allowed to say.
-    reason: A new story begins before the first has settled. We never see what the clinic changed.
+      At the clinic I had finally translated every word for my father. The next week the landlord came, and
+      while he was talking a fire broke out across the street.
+    repaired: >-
+      At the clinic I had finally translated every word for my father. The next week the landlord came, and I
+      translated all of that too, including a word I was not allowed to say.
+    reason: >-
+      The fire starts a new story before the first has settled. The repair uses the same visit to show what
+      the clinic changed.
   - text: >-
       {1|I am twenty-four now}, and he still sews, slowly, with one good eye. I know that no child should have
       been given that job, and I book him a trained interpreter. I also know what I did with the job while I
       had it. {2|I believed I was sparing him pain, but each thing I cut was a decision he never got to make.}
       Sometimes I wonder how many years he had been listening to long English and short Armenian before he
       said so. {3|He had the tape around his neck the whole time.}
-    broken: That day I learned that honesty is the best policy and that family is the most important thing in life.
-    sound: I believed I was sparing him pain, but each thing I cut was a decision he never got to make.
-    reason: The same moral could end a story about a broken vase. It is stuck on after the events and owes nothing to them.
+    broken: >-
+      As a child, I cut the bad news out of whatever I translated for my father. Now I know that honesty is
+      the best policy.
+    repaired: >-
+      As a child, I cut the bad news out of whatever I translated for my father. Now I know that each thing I
+      cut was a decision he never got to make.
+    reason: >-
+      “Honesty is the best policy” could end a story about a broken vase. The repaired thought could have come
+      only from these events.
