@@ -1,4 +1,4 @@
-import { boxesOverlap, commonBox } from '@/geometry/box';
+import { boxesOverlap, commonBox, type Box } from '@/geometry/box';
 import { boxOf } from '@/notebook/painter';
 import { visibleBox } from '@/viewport/camera';
 import type { Steering } from '@/viewport/steeringState';
@@ -15,19 +15,22 @@ const ANCHOR_PIXELS = 16_384;
 export class DomScreen {
   private readonly layers = new Map<TileLevel<HTMLCanvasElement>, Layer>();
   private readonly page: HTMLElement;
-  private readonly head: HTMLElement;
-  private readonly foot: HTMLElement;
-  private readonly overlay: DomOverlay;
+  private readonly desk: Record<keyof Box, HTMLElement>;
+  readonly overlay: DomOverlay;
   private levels: Frame<HTMLCanvasElement>['levels'] = [];
   /** The topmost level fills the window, and every tile of the others is hidden. */
   private covered = false;
 
   constructor(private readonly root: HTMLElement) {
     this.page = this.append(`${MOVABLE};width:1px;height:1px;background:var(--page)`);
-    // These cover what the first and last rows of tiles hold beyond the sheets.
+    // These cover what tiles hold beyond the sheets. WebKit cannot clip a layer on one axis alone.
     const desk = `${MOVABLE};width:100%;height:100%;background:var(--desk)`;
-    this.head = this.append(`${desk};top:-100%`);
-    this.foot = this.append(desk);
+    this.desk = {
+      top: this.append(`${desk};top:-100%`),
+      bottom: this.append(desk),
+      left: this.append(`${desk};left:-100%`),
+      right: this.append(desk),
+    };
     this.overlay = new DomOverlay(root);
   }
 
@@ -44,8 +47,10 @@ export class DomScreen {
     this.overlay.follow(state.camera);
     const { x, y, width, height } = pageOnScreen(state, devicePixelRatio);
     this.page.style.transform = `translate(${x}px,${y}px) scale(${width},${height})`;
-    this.head.style.transform = `translateY(${y}px)`;
-    this.foot.style.transform = `translateY(${y + height}px)`;
+    this.desk.top.style.transform = `translateY(${y}px)`;
+    this.desk.bottom.style.transform = `translateY(${y + height}px)`;
+    this.desk.left.style.transform = `translateX(${x}px)`;
+    this.desk.right.style.transform = `translateX(${x + width}px)`;
     delete this.root.dataset.sharp;
   }
 
@@ -75,10 +80,7 @@ export class DomScreen {
     }
   }
 
-  private showLevels(
-    levels: Frame<HTMLCanvasElement>['levels'],
-    { camera, stage }: Steering,
-  ): void {
+  private showLevels(levels: Frame<HTMLCanvasElement>['levels'], { camera }: Steering): void {
     this.levels = levels;
     this.covered = false;
     for (const [level, { element }] of this.layers) {
@@ -90,8 +92,7 @@ export class DomScreen {
       const { density } = level;
       const element =
         this.layers.get(level)?.element ??
-        this.root.insertBefore(this.append(`${MOVABLE};overflow-x:clip`), this.head);
-      element.style.width = `${Math.round(stage.content.width * density)}px`;
+        this.root.insertBefore(this.append(MOVABLE), this.desk.top);
       const anchor = Math.floor((camera.top * density) / ANCHOR_PIXELS) * ANCHOR_PIXELS;
       this.layers.set(level, { element, density, origin: { x: 0, y: anchor / density } });
       for (const bitmap of level.bitmaps) {
