@@ -2,6 +2,7 @@ import { useEffect, useRef, type CSSProperties } from 'react';
 import { PAGE_LOOKS } from '@/notebook/pageColors';
 import { bitmaps } from './bitmaps.web';
 import { DomScreen } from './domScreen';
+import { onLostPixels } from './lostPixels';
 import type { PageViewProps } from './pageViewContract';
 import { usePageRenderer } from './usePageRenderer';
 
@@ -18,7 +19,17 @@ export function PageView(props: PageViewProps) {
       opened.dispose();
     };
   }, [viewport]);
-  usePageRenderer(props, bitmaps, (frame) => screen.current?.show(frame, viewport.state.get()));
+  const renderer = usePageRenderer(props, bitmaps, (frame) =>
+    screen.current?.show(frame, viewport.state.get()),
+  );
+  useEffect(() => {
+    const mounted = new AbortController();
+    onLostPixels(() => {
+      screen.current?.overlay.hide();
+      renderer.current?.repaint();
+    }, mounted.signal);
+    return () => mounted.abort();
+  }, [renderer]);
   const colors = { '--page': PAGE_LOOKS[props.pageColor].page, '--desk': props.deskColor };
   return <div ref={root} aria-hidden style={{ ...DESK, ...colors }} />;
 }

@@ -59,7 +59,8 @@ export class DomOverlay {
     placeLayer({ element: this.canvas, origin: { x, y }, density: area.density }, camera);
   }
 
-  private hide(): void {
+  /** The next `show` paints afresh. */
+  hide(): void {
     this.canvas.remove();
     this.shown = null;
   }

@@ -56,7 +56,11 @@ export class PageRenderer<Image> {
   restyle(style: PageStyle): void {
     if (style.paper === this.style.paper && style.pageColor === this.style.pageColor) return;
     this.style = style;
-    this.tiles.restyle(style);
+    this.repaint();
+  }
+
+  repaint(): void {
+    this.tiles.restyle(this.style);
     this.overlayOutdated = true;
     this.wake();
   }

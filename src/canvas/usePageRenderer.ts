@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { BitmapMaker } from './bitmapContract';
 import { PageRenderer } from './pageRenderer';
 import type { Frame, PageViewProps } from './pageViewContract';
@@ -8,7 +8,7 @@ export function usePageRenderer<Image>(
   { source, paper, pageColor }: PageViewProps,
   maker: BitmapMaker<Image>,
   show: (frame: Frame<Image>) => void,
-): void {
+): RefObject<PageRenderer<Image> | null> {
   const renderer = useRef<PageRenderer<Image>>(null);
   const showFrame = useEffectEvent(show);
   const currentStyle = useEffectEvent(() => ({ paper, pageColor }));
@@ -18,4 +18,5 @@ export function usePageRenderer<Image>(
     return () => started.dispose();
   }, [source, maker]);
   useEffect(() => renderer.current?.restyle({ paper, pageColor }), [paper, pageColor]);
+  return renderer;
 }
