@@ -3,8 +3,11 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { create, type Font } from '@cantoo/fontkit';
 import { zlibSync } from 'fflate';
+import { buildPageFont } from './buildPageFont';
 
 const FONT_FILE = require.resolve('@expo-google-fonts/literata/400Regular/Literata_400Regular.ttf');
+
+buildPageFont(FONT_FILE);
 
 const font = create(readFileSync(FONT_FILE)) as Font;
 const inThousandths = (length: number) => (length * 1000) / font.unitsPerEm;

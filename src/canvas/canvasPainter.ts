@@ -40,10 +40,7 @@ function canvasPainter(context: Context, { origin, density }: PixelArea): Painte
     },
     drawRun(run, { x, y }, fontSize, color) {
       context.font = `${fontSize}px ${PAGE_FONT}`;
-      context.fontKerning = 'none';
       context.textRendering = 'geometricPrecision';
-      // Any letter spacing turns ligatures off, and other scripts need theirs.
-      context.letterSpacing = run.bundled ? '0.0001px' : '0px';
       startAt(x, y, run.bundled ? 1 : run.width / context.measureText(run.text).width);
       setFill(color);
       context.fillText(run.text, 0, 0);

@@ -1,12 +1,6 @@
 import { useCallback, useEffect, useRef, useState, type KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Platform,
-  StyleSheet,
-  TextInput,
-  type TextInputKeyPressEvent,
-  type TextStyle,
-} from 'react-native';
+import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { InkCanvas } from '@/canvas/inkCanvas';
 import { usePagePlacement } from '@/components/viewport/usePagePlacement';
@@ -19,6 +13,7 @@ import { PAGE_FONT } from '@/notebook/text/pageFont';
 import { BLOCK_LIMIT, caretBox, withPlainMarks } from '@/notebook/textBlocks';
 import { indented, type TextRange } from '@/notebook/textChange';
 import { showToast } from '@/store/toast';
+import { PageTextInput } from './PageTextInput';
 
 interface BlockFieldProps {
   canvas: InkCanvas;
@@ -83,7 +78,7 @@ export function BlockField({
   const minHeight = layOutText(block).length * ROW_HEIGHT;
   return (
     <Animated.View style={[styles.frame, { outlineColor: look.selection }, placement]}>
-      <TextInput
+      <PageTextInput
         ref={field}
         testID="text-field"
         aria-label={t('editor.typedText')}
@@ -108,28 +103,12 @@ export function BlockField({
         }}
         style={[
           styles.field,
-          AS_THE_PAGE_LAYS_IT_OUT,
           { width: block.width, minHeight, fontSize: block.fontSize, color: look.ink.default },
         ]}
       />
     </Animated.View>
   );
 }
-
-const AS_THE_PAGE_LAYS_IT_OUT = Platform.select({
-  web: {
-    fontKerning: 'none',
-    fontVariantLigatures: 'none',
-    textRendering: 'geometricPrecision',
-    fieldSizing: 'content',
-    overflow: 'hidden',
-    touchAction: 'none',
-    userSelect: 'text',
-    outlineStyle: 'none',
-  } as unknown as TextStyle,
-  // iOS has no way to turn ligatures off.
-  android: { fontVariant: ['no-common-ligatures'] },
-} satisfies Record<string, TextStyle>);
 
 const styles = StyleSheet.create({
   frame: {

@@ -1,0 +1,18 @@
+// Writes the face of typed text: Literata without its kerning and ligatures. The page's layout uses
+// neither, and WebKit's canvas and the text fields of iOS and Android cannot turn both off.
+import { readFileSync, writeFileSync } from 'node:fs';
+import { createFont } from 'fonteditor-core';
+import { PAGE_FONT } from '../src/notebook/text/pageFont';
+
+export function buildPageFont(source: string): void {
+  // It reads only outlines, metrics and names unless asked for more.
+  const font = createFont(readFileSync(source), { type: 'ttf' });
+  // iOS knows a font by its own names, and the book uses the whole Literata.
+  Object.assign(font.get().name, {
+    fontFamily: PAGE_FONT,
+    fullName: PAGE_FONT,
+    postScriptName: PAGE_FONT,
+    uniqueSubFamily: PAGE_FONT,
+  });
+  writeFileSync('src/theme/pageFont.generated.ttf', font.write({ type: 'ttf', toBuffer: true }));
+}
