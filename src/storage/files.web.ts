@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { openDB, type DBSchema, type IDBPDatabase, type IDBPTransaction } from 'idb';
 import { joinBytes } from './bytes';
 import type { FileEntry, Files } from './filesContract';
+import { pageLeft } from './pageLeft';
 
 /** A file's chunks are keyed by `key` and offset, so that renaming it moves no data. */
 interface StoredFile extends FileEntry {
@@ -20,9 +21,26 @@ let connection: Promise<IDBPDatabase<Schema>> | undefined;
 /** Lets an append be sent in one go, with no answer to wait for, so that a closing tab completes it. */
 const lastSeen = new Map<string, StoredFile>();
 
-function database() {
+/** A page that has been left answers no request, so its transaction would never end. */
+function abortOnLeaving<Transaction extends Pick<Writing, 'abort' | 'done'>>(begun: Transaction) {
+  const abort = () => {
+    try {
+      begun.abort();
+    } catch {
+      // It is already committing, and needs nothing more from this page.
+    }
+  };
+  const forget = () => pageLeft.removeEventListener('abort', abort);
+  pageLeft.addEventListener('abort', abort);
+  begun.done.then(forget, forget);
+  return begun;
+}
+
+async function database() {
+  pageLeft.throwIfAborted();
   connection ??= openDB<Schema>('library', 1, {
-    upgrade(created) {
+    upgrade(created, _from, _to, upgrading) {
+      abortOnLeaving(upgrading);
       created.createObjectStore('files', { keyPath: 'path' });
       created.createObjectStore('chunks');
     },
@@ -38,7 +56,9 @@ async function transact<Result>(
   work: (writing: Writing) => Promise<Result>,
   durability: IDBTransactionDurability = 'relaxed',
 ): Promise<Result> {
-  const writing = (await database()).transaction(STORES, 'readwrite', { durability });
+  const writing = abortOnLeaving(
+    (await database()).transaction(STORES, 'readwrite', { durability }),
+  );
   try {
     return (await Promise.all([work(writing), writing.done]))[0];
   } catch (error) {
@@ -47,6 +67,7 @@ async function transact<Result>(
   }
 }
 
+const beginReading = async () => abortOnLeaving((await database()).transaction(STORES));
 const chunksOf = ({ key }: StoredFile) => IDBKeyRange.bound([key, 0], [key, Infinity]);
 const emptyFile = (path: string): StoredFile => ({ path, key: randomUUID(), size: 0 });
 
@@ -73,11 +94,11 @@ async function dropFile(writing: Writing, path: string) {
 export const files: Files = {
   async list(folder) {
     const range = folder ? IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`) : undefined;
-    const found = await (await database()).getAll('files', range);
+    const found = await (await beginReading()).objectStore('files').getAll(range);
     return found.map(({ path, size }) => ({ path, size }));
   },
   async read(path) {
-    const reading = (await database()).transaction(STORES);
+    const reading = await beginReading();
     const file = await reading.objectStore('files').get(path);
     if (!file) return null;
     lastSeen.set(path, file);
