@@ -82,8 +82,9 @@ export function listenToPointers(
     );
   }
 
-  // A long press would open a menu, a tap would take the focus, and Safari would zoom the page.
-  for (const type of ['contextmenu', 'touchend', 'gesturestart']) {
+  // A long press would open a menu, a tap would take the focus, and Safari would zoom the page or
+  // give the Pencil's strokes to Scribble.
+  for (const type of ['contextmenu', 'touchstart', 'touchmove', 'touchend', 'gesturestart']) {
     surface.addEventListener(
       type,
       (event) => isField(event.target) || !event.cancelable || event.preventDefault(),
