@@ -1,7 +1,10 @@
+import { join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { findBrowser } from './scripts/findBrowser';
 
 const port = Number(process.env.PORT ?? 4173);
+// Every browser that the tests start inherits this.
+process.env.FONTCONFIG_FILE = join(__dirname, 'e2e/support/fonts.conf');
 
 export default defineConfig({
   testDir: 'e2e',
