@@ -128,7 +128,7 @@
 - term: block quotation
   also: [block quote, long quotation]
   meaning: A long quotation, indented half an inch and given without quotation marks.
-  example: Five lines of prose in MLA style, or forty words in APA style.
+  example: A passage of five lines or more in an MLA paper, or of forty words or more in an APA paper.
   chapter: evidence
   section: Fit a quotation into your own sentence
 - term: body paragraph
@@ -436,7 +436,7 @@
 - term: DOI
   also: [digital object identifier]
   meaning: A permanent link that identifies an article and goes at the end of its entry.
-  example: Look for it on the article’s first page or in the database’s record.
+  example: An address that begins with “https://doi.org/” on an article’s first page.
   chapter: sources
   section: Cite in MLA style
 - term: dominant impression
@@ -463,7 +463,7 @@
 - term: ellipsis
   also: [ellipses]
   meaning: Three spaced periods that show where you cut words from a quotation.
-  example: “Staff must remain . . . until the kitchen is clean.”
+  example: “The last bus . . . leaves at 10:40,” with “from downtown” cut.
   chapter: evidence
   section: Fit a quotation into your own sentence
 - term: equal examples
