@@ -22,6 +22,18 @@
   example: The baker opposes the plan, but he’s just greedy.
   chapter: reasoning
   section: Know the common fallacies by name
+- term: adjective
+  also: [adj]
+  meaning: A word that describes a noun and usually goes in front of it.
+  example: “Broken” in “the broken elevator.”
+  chapter: sentences
+  section: Put a modifier beside what it describes
+- term: adverb
+  also: [adv]
+  meaning: A word that tells how, when, where or how often.
+  example: “Often” in “She often calls him.”
+  chapter: sentences
+  section: Put a modifier beside what it describes
 - term: AI tool
   also: [generative AI, chatbot, ChatGPT, artificial intelligence]
   meaning: Software that writes or rewrites text, which each course allows, limits or forbids.
@@ -272,7 +284,7 @@
   example: An online course and a classroom course.
   chapter: compare-contrast
 - term: complex sentence
-  meaning: A sentence with an independent clause and at least one dependent clause.
+  meaning: A sentence with one independent clause and at least one dependent clause.
   example: Because he walks with a cane, we carried up his groceries.
   chapter: sentences
   section: Let length follow meaning
@@ -283,7 +295,7 @@
   chapter: narrative
   section: A story needs pressure
 - term: compound sentence
-  meaning: A sentence with two or more independent clauses.
+  meaning: A sentence with two or more independent clauses and no dependent clause.
   example: The elevator stopped, and the crew never came.
   chapter: sentences
   section: Let length follow meaning
@@ -387,7 +399,7 @@
 - term: dependent clause
   also: [subordinate clause]
   meaning: A clause that cannot stand alone, often beginning with “although,” “because” or “when.”
-  example: Although the bus is cheap
+  example: “Although the bus is cheap” in “Although the bus is cheap, it is slow.”
   chapter: sentences
   section: Put the point in the independent clause
 - term: descriptive essay
@@ -620,7 +632,7 @@
   section: Choose a hook that leads to the thesis
 - term: hyphen
   also: [hyph]
-  meaning: The short mark that joins words that describe a noun together.
+  meaning: The short mark that joins words acting as one description before a noun.
   example: A ten-hour shift.
   chapter: proofreading
   section: Give punctuation a reading of its own
@@ -664,7 +676,7 @@
   chapter: introductions
 - term: introductory comma
   also: [intro comma, introductory element]
-  meaning: The comma after a word, phrase or dependent clause that comes before the subject.
+  meaning: The comma after a word, phrase or dependent clause that leads up to the independent clause.
   example: While we were cooking, the inspector arrived.
   chapter: proofreading
   section: Give punctuation a reading of its own
@@ -673,6 +685,12 @@
   example: There are twelve chairs, a clock, a table and a plant.
   chapter: descriptive
   section: The impression chooses the details
+- term: irregular verb
+  also: [verb form, vf, vb]
+  meaning: A verb whose past tense or past participle is not made by adding “-ed.”
+  example: They go, they went, they have gone.
+  chapter: flow
+  section: Change tense only when the time changes
 - term: key term
   also: [keyword]
   meaning: A word for one of the main things in your essay, kept the same throughout.
@@ -828,6 +846,17 @@
   example: The head cook, who came in late, must stay.
   chapter: proofreading
   section: Check the marks that change meaning
+- term: noun
+  meaning: A word that names a person, place, thing or idea.
+  example: Tenant, hallway, elevator, decision.
+  chapter: sentences
+  section: Give the action to someone
+- term: object
+  also: [direct object]
+  meaning: The person or thing that a verb acts on, or that follows a preposition.
+  example: “The landlord” in “The tenant called the landlord.”
+  chapter: sentences
+  section: Put a modifier beside what it describes
 - term: objective report
   also: [objective description]
   meaning: A description in which measurements replace feelings.
@@ -906,6 +935,11 @@
   example: The elevator was built in 1962.
   chapter: sentences
   section: Give the action to someone
+- term: past participle
+  meaning: The form of a verb that follows “have,” “has” or “had,” and that the passive voice uses.
+  example: “Broken” in “The ice had broken the pavement.”
+  chapter: flow
+  section: Change tense only when the time changes
 - term: patchwriting
   also: [mosaic plagiarism, too close to the source]
   meaning: Keeping a source’s sentence and replacing its words one at a time.
@@ -926,7 +960,7 @@
   section: Ask a reader where the trouble is
 - term: placeholder
   also: [expletive, there is, there are]
-  meaning: A word such as “there” that fills the subject’s usual place; the verb agrees with what follows.
+  meaning: The word “there” when it fills the subject’s usual place; the verb agrees with what follows.
   example: There was a decision. There were two decisions.
   chapter: sentences
   section: Give the action to someone
@@ -962,7 +996,7 @@
 - term: preposition
   also: [prep]
   meaning: A small linking word such as “of,” “in” or “from,” often fixed by the word before it.
-  example: Afraid of him, not afraid from him.
+  example: “Afraid of him,” not “afraid from him.”
   chapter: placement-readers
   section: Readers mind some errors more than others
 - term: pressure
@@ -995,6 +1029,12 @@
   also: [pro, pron]
   meaning: A word that stands in for a noun.
   example: “It” in “The box fell, and it broke.”
+  chapter: proofreading
+  section: Match the verb to its real subject
+- term: pronoun case
+  also: [case, I or me, who or whom]
+  meaning: The form that a pronoun takes for its job, such as “I” for a subject and “me” for an object.
+  example: The cook and I mopped. She thanked the cook and me.
   chapter: proofreading
   section: Match the verb to its real subject
 - term: pronoun reference
@@ -1150,7 +1190,7 @@
   chapter: placement-readers
 - term: run-on
   also: [RO, run-on sentence, fused sentence, FS]
-  meaning: Two independent clauses with no mark between them.
+  meaning: Two independent clauses with no mark or joining word between them.
   example: The freezer was off the fish spoiled.
   chapter: proofreading
   section: Show where each sentence ends
@@ -1218,7 +1258,7 @@
   section: Let length follow meaning
 - term: serial comma
   also: [Oxford comma, commas in a series]
-  meaning: The comma before the last item in a list of three or more.
+  meaning: The comma before the final “and” or “or” in a list of three or more.
   example: Fish, peas, and ice.
   chapter: proofreading
   section: Give punctuation a reading of its own
@@ -1247,7 +1287,7 @@
   chapter: descriptive
   section: Senses do what labels cannot
 - term: simple sentence
-  meaning: A sentence with one clause.
+  meaning: A sentence with one independent clause and no other clause.
   example: He stayed inside nine days.
   chapter: sentences
   section: Let length follow meaning
@@ -1329,7 +1369,7 @@
   section: Narrow until you can go and look
 - term: subject-verb agreement
   also: [s-v agr, agr, SVA, s-v]
-  meaning: The matching of a verb to its subject, as one thing or several.
+  meaning: The matching of a verb to its subject, singular with singular and plural with plural.
   example: The box of frozen peas is leaking.
   chapter: proofreading
   section: Match the verb to its real subject
@@ -1516,6 +1556,12 @@
   example: I have confidence, so I am confident.
   chapter: placement-readers
   section: Readers mind some errors more than others
+- term: word order
+  also: [wo, syntax]
+  meaning: The sequence of words in a sentence, which in an English statement is normally subject, verb, object.
+  example: “She often calls him,” not “She calls often him.”
+  chapter: sentences
+  section: Put a modifier beside what it describes
 - term: working thesis
   also: [tentative thesis]
   meaning: A best guess at your point that lets you begin, and that the draft may correct.
