@@ -1489,7 +1489,7 @@
 - term: Toulmin model
   also: [Toulmin argument, Toulmin method]
   meaning: A way to lay out an argument as claim, grounds, warrant and backing, with its limits and exceptions.
-  example: Close the street, for strollers go into the road, and safety comes first, as the town’s plan says.
+  example: Strollers go into the road (grounds), and safety comes first (warrant), so close the street (claim).
   chapter: reasoning
   section: Back up the step itself
 - term: trait
@@ -1582,7 +1582,7 @@
 - term: writing center
   also: [writing lab, tutoring]
   meaning: A college service where a tutor will read and discuss a draft with you.
-  example: Bring the assignment, your draft and a question.
+  example: A tutor reads your draft and shows you where she got lost.
   chapter: revising
   section: Ask a reader where the trouble is
 - term: writing process
