@@ -96,7 +96,7 @@ arrangements:
           - name: State the thesis
             term: thesis statement
             detail: Sets what you thought then beside what you see now.
-            starter: I thought that she liked being in charge. Now I see that nobody had offered her a rest.
+            starter: I thought that she liked being in charge, but now I see that nobody had offered her a rest.
           - name: Return to the opening
             detail: Brings back the planted object with its new meaning.
             starter: I still keep my keys on that shoelace.
@@ -121,10 +121,10 @@ arrangements:
             starter: Then the first drop of rain hits the windshield.
         breakingMistake: Finishing the present scene, so that there is no reason to come back to it.
       - role: Step into the past
-        term: Transition
+        term: Transition paragraph
         job: context
         weight: 2
-        purpose: Carries the reader across the years without losing them.
+        purpose: Takes the reader back through the years without losing them.
         moves:
           - name: Link back
             term: transition
@@ -152,7 +152,7 @@ arrangements:
         term: Climax
         job: claim
         weight: 5
-        purpose: Plays in full the moment that you still carry.
+        purpose: Plays in full the moment that you have never forgotten.
         moves:
           - name: Slow the clock
             detail: Records small sights and gestures in the order they came.

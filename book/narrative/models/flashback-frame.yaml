@@ -4,7 +4,7 @@ paragraphs:
   - text: >-
       {1|I am stapling a bag shut at the pharmacy counter, ten minutes before closing, with six people in
       line.} The pharmacist has just explained a blood thinner to an old woman in a green coat: when to take
-      it, what to avoid, which kinds of bleeding mean the emergency room. Her grandson, who is about eleven,
+      it, what to avoid, which kinds of bleeding mean the emergency room. Her grandson, who is about ten,
       turns to her and says perhaps five words. {2|I ask what he told her. “That it will help,” he says, and
       my hand stops on the stapler.}
     broken: >-
@@ -30,7 +30,7 @@ paragraphs:
       in an eye clinic. My father sat down, and the doctor came in.
     reason: >-
       With no signal, the father seems to have walked into the pharmacy. An age, a place and a change of tense
-      carry the reader across eleven years.
+      tell the reader that the story has gone back in time.
   - text: >-
       {1|All I wanted that day was to take home the same father I had brought.} He was in a fine mood. He had
       been asking me to thread his needles since winter, but he had decided that he needed only glasses, and
@@ -72,17 +72,18 @@ paragraphs:
   - text: >-
       {1|The stapler is still in my hand. The boy is watching me with a helpful, finished expression that I
       know from the inside,} and the man behind him has begun to sigh. {2|I put the bag down. “You did that
-      fast,” I tell him. “It’s a lot to carry, though, and we have somebody whose job it is.” I ask which
-      language, dial the interpreter line and call the pharmacist back. It takes fourteen minutes.} The
+      fast,” I tell the boy. “It’s a lot to carry, though, and we have somebody whose job it is.” I ask which
+      language, dial the interpreter line and call the pharmacist back. The call runs past closing time.} The
       grandmother holds the receiver with both hands, and it turns out that she has five questions, one of
-      them about the aspirin she takes every morning. {3|Halfway through, I look around for the boy. He has
-      wandered over to the rack of sunglasses and is trying them on, one pair after another.}
+      them about the aspirin she takes every morning. {3|Halfway through, I look around for her grandson. He
+      has wandered over to the rack of sunglasses and is trying them on, one pair after another.}
     broken: >-
-      A boy shortening a warning at my pharmacy counter had sent me back to the clinic, where I finally told
-      my father everything. Afterward my father and I took the bus home.
+      The boy who is translating at my pharmacy counter waits while I remember the eye clinic. That day I
+      finally told my father everything, and we took the bus home.
     repaired: >-
-      A boy shortening a warning at my pharmacy counter had sent me back to the clinic, where I finally told
-      my father everything. Now the boy is still waiting. I put down the bag and dial the interpreter line.
+      The boy who is translating at my pharmacy counter waits while I remember the eye clinic. That day I
+      finally told my father everything, and we took the bus home. Now, at the counter, I tell the boy that he
+      can stop, and I call an interpreter.
     reason: >-
       Ending on the bus leaves the boy at the counter forever. The repair closes the frame, and what the
       writer does there shows what the memory taught her.

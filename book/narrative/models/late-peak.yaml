@@ -2,8 +2,8 @@ title: The Rest of the Cloth
 note: An invented essay. Its family, doctor and clinic are made up.
 paragraphs:
   - text: >-
-      {1|In Room 4 of the county eye clinic, my father was turning up the hem of the doctor’s spare coat} to
-      see how it had been sewn. “Glue,” he said in Armenian, and let it drop. The clinic’s telephone
+      {1|In Room 4 of the county eye clinic, my father was turning up the hem of the doctor’s spare coat to
+      see how it had been sewn.} “Glue,” he said in Armenian, and let it drop. The clinic’s telephone
       interpreter had not picked up, so {2|I was there, thirteen years old and missing gym, to be his
       English}. He was a tailor, and he had come straight from the shop. {3|His yellow tape measure still hung
       around his neck}, and when I pointed at it he only straightened the ends.
@@ -17,11 +17,11 @@ paragraphs:
       Once the lesson is announced, the scenes can only confirm it. The repair gives the reader a man to watch
       and leaves the ending to be found.
   - text: >-
-      {1|I had been interpreting for him since I was nine, and like him I had learned to trim things to fit.}
+      {1|I had been interpreting for him since I was nine, and like him I had learned to trim things to fit.
       When the landlord said, “Pay by Friday or get out,” my father heard that Friday would be convenient. I
-      thought I was very good at it. But since winter he had been asking me to thread his needles, and twice a
-      customer had brought back a crooked seam. {2|Four of us lived on what his eyes could do. That was what I
-      was thinking about when the door opened.}
+      thought I was very good at it.} But since winter he had been asking me to thread his needles, and twice
+      a customer had brought back a crooked seam. {2|Four of us lived on what his eyes could do. That was what
+      I was thinking about when the door opened.}
     broken: >-
       My father was born in Gyumri, the youngest of five, and he met my mother at a wedding. Now we sat
       waiting for the eye doctor’s news.
@@ -33,11 +33,11 @@ paragraphs:
       habit that the climax will test.
   - text: >-
       Dr. Whitlock rolled her stool up close and showed us two printed circles, one of them nearly half black.
-      She spoke to me. {1|“The sight he has lost in the right eye is not coming back,” she said.} “The drops
+      She spoke to me. {1|“The sight he has lost in the right eye is not coming back,” she said. “The drops
       can’t repair it. They are to protect what he has left, and he will need them every night for the rest of
-      his life, even though he won’t feel them doing anything.” I understood every word. {2|I wanted him to
-      take the drops, and I wanted him to go on looking the way he looked right then}, with one ankle up on
-      his knee. {3|I turned to him and said, “She has some drops that will help.”}
+      his life, even though he won’t feel them doing anything.”} I understood every word. {2|I wanted him to
+      take the drops, and I wanted him to go on looking the way he looked right then, with one ankle up on his
+      knee.} {3|I turned to him and said, “She has some drops that will help.”}
     broken: >-
       The eye doctor came in with my father’s results. She said that the printer had jammed, and I turned to
       put that into Armenian.
@@ -49,12 +49,12 @@ paragraphs:
       sight forces her to choose between hurting him and misleading him.
   - text: >-
       He did not answer. {1|The stool creaked. He looked at the doctor, whose pen had stopped, and then at the
-      black half of the circle. He lifted the tape measure off his neck} and drew it out between his hands
-      until his arms were wide. {2|“She gave you this much,” he said.} He slid his thumbs together until only
-      a few numbers showed between them. “You gave me this much. Ani, where is the rest of my cloth?” His
+      black half of the circle. He lifted the tape measure off his neck and drew it out between his hands
+      until his arms were wide.} {2|“She gave you this much,” he said. He slid his thumbs together until only
+      a few numbers showed between them. “You gave me this much. Ani, where is the rest of my cloth?”} His
       voice was the quiet one he used with pins in his mouth. {3|I thought that if I said it in Armenian it
-      would become true. In English it was only something a doctor had said}, and we could leave it in the
-      building. I looked for a smaller way to say it and could not find one in either language. The tape hung
+      would become true. In English it was only something a doctor had said, and we could leave it in the
+      building.} I looked for a smaller way to say it and could not find one in either language. The tape hung
       there between his thumbs. {4|I asked Dr. Whitlock to start again, one sentence at a time, and I gave him
       each sentence whole.} When I came to “not coming back,” my voice cracked, and I said it a second time to
       be sure he had it. He took his ankle down from his knee. Then he turned to the doctor and asked her his
@@ -70,9 +70,9 @@ paragraphs:
       The minute that the whole essay was written for goes by in a summary, with a feeling named and its cause
       unseen. The repair plays the same minute as a scene.
   - text: >-
-      {1|That night} he stood the little bottle beside the alarm clock and made my mother watch him put the
-      drops in. By Sunday he had moved his worktable so that the window was on his good side. The next time
-      the landlord came, {2|I translated all of it, including a word I was not allowed to say}. My father
+      {1|That night he stood the little bottle beside the alarm clock and made my mother watch him put the
+      drops in. By Sunday he had moved his worktable so that the window was on his good side.} {2|The next
+      time the landlord came, I translated all of it, including a word I was not allowed to say}. My father
       listened, nodded, and gave me a long answer about the broken radiator. I translated all of that too.
     broken: >-
       At the clinic I had finally translated every word for my father. The next week the landlord came, and
@@ -84,7 +84,7 @@ paragraphs:
       The fire starts a new story before the first has settled. The repair uses the same visit to show what
       the clinic changed.
   - text: >-
-      {1|I am twenty-four now}, and he still sews, slowly, with one good eye. I know that no child should have
+      {1|I am twenty-four now, and he still sews, slowly, with one good eye.} I know that no child should have
       been given that job, and I book him a trained interpreter. I also know what I did with the job while I
       had it. {2|I believed I was sparing him pain, but each thing I cut was a decision he never got to make.}
       Sometimes I wonder how many years he had been listening to long English and short Armenian before he
