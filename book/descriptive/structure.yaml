@@ -14,7 +14,7 @@ arrangements:
           - name: Set the scene
             detail: Says what you are looking at, from where and when.
             starter: At six in the evening, from the top row of seats, I can see the whole pool.
-          - name: Give the impression
+          - name: State the thesis
             term: thesis statement
             detail: Names the dominant impression, the one quality that the details will build.
             starter: Even when it is full, it is a lonely place.
@@ -25,15 +25,15 @@ arrangements:
         weight: 3
         purpose: Lays out the whole space, so that later details have somewhere to go.
         moves:
-          - name: Draw the outline
+          - name: Give size and shape
             term: topic sentence
-            detail: Gives the size and shape of the place in a sentence or two.
+            detail: Shows the place as a whole, in a sentence or two.
             starter: The hall is as high and bare as a train station.
           - name: Place the landmarks
             detail: Puts a few large things in order, with words such as “left” and “beyond.”
             starter: On the left stands the diving board, and beyond it hangs a clock.
           - name: Bring in a sense
-            detail: Adds the light, sound or smell that reaches the whole space and carries the impression.
+            detail: Adds the light, sound or smell that reaches the whole space and suits the impression.
             starter: Every splash comes back from the roof a second late.
         breakingMistake: Listing everything in the place, with no positions and no reason for choosing.
       - role: Middle distance
@@ -99,7 +99,7 @@ arrangements:
           - name: Point down the route
             detail: Says where the walk will end.
             starter: Somewhere at the far end, my aunt is selling soup.
-          - name: Give the impression
+          - name: State the thesis
             term: thesis statement
             detail: Names the dominant impression, the quality that the stops will share.
             starter: Everything here looks ready to be gone in five minutes.
@@ -115,7 +115,7 @@ arrangements:
             detail: Steps through the entrance and says what changes in light, sound or air.
             starter: One step past the vans, the air turns hot and smoky.
           - name: Choose a few details
-            detail: Gives two or three things within reach that carry the impression.
+            detail: Gives two or three things within reach that build the impression.
             starter: The nearest table is a door laid across two buckets.
         breakingMistake: Spending every good detail here, so the later stops feel empty.
       - role: Next stop
@@ -123,7 +123,7 @@ arrangements:
         job: support
         weight: 3
         repeats: Once for each stop that adds something new.
-        purpose: Carries the reader farther in and adds to the impression.
+        purpose: Leads the reader farther in and adds to the impression.
         moves:
           - name: Link back
             term: transition
@@ -144,8 +144,8 @@ arrangements:
             detail: Describes the spot that looks or feels unlike the rest.
             starter: Between two tents stands one stall built of brick.
           - name: Refine the thesis
-            detail: Says what this corner changes about the rooms already seen.
-            starter: After that, the other stalls look less like visitors and more like seedlings.
+            detail: Says what this corner changes about the stops already seen.
+            starter: After that, every tent looks like a shop that is hoping to stay.
         breakingMistake: Walking on as if nothing had changed, which leaves two impressions in conflict.
       - role: Destination
         term: Conclusion

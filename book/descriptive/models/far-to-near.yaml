@@ -2,11 +2,11 @@ title: Varga’s, Before Dawn
 note: An invented essay. Its bakery and people are made up.
 paragraphs:
   - text: >-
-      I deliver milk to fourteen kitchens before class, and in thirteen of them somebody is shouting. The
-      other is Varga’s Bakery. {1|At half past four every morning I stand just inside its back door}, with my
-      crates on the mat, and wait for Ilse Varga to sign for them. She has four hundred loaves to finish by
-      seven and one nephew to help her. {2|It ought to be the most frantic room in town, and it is the calmest
-      place I know.}
+      I deliver milk to eight kitchens before class, and in seven of them somebody is shouting. {1|The other
+      is Varga’s Bakery. At half past four every morning I stand just inside its back door}, with my crates on
+      the mat, and wait for Ilse Varga to sign for them. She has four hundred loaves to finish by seven and
+      one nephew to help her. {2|It ought to be the most frantic room in town, and it is the calmest place I
+      know.}
     broken: >-
       Every morning I deliver milk to Varga’s Bakery. It is busy, peaceful, old-fashioned, a little sad and
       full of interesting things.
@@ -17,8 +17,8 @@ paragraphs:
   - text: >-
       {1|The room is long and low, about the shape of a train car}, and from the door I can see all of it.
       {2|Down the left wall stand the racks, where rows of loaves lie under linen like children at nap time.
-      The black oven fills the far end. On the right, beneath the only window, a maple worktable that she
-      calls the bench runs almost back to where I stand.} The ceiling lights are off, because Ilse does not
+      The black oven fills the far end. On the right, beneath the only window, a maple worktable that Ilse
+      calls the bench runs almost back to where I stand.} The ceiling lights are off, because she does not
       care for them. {3|Two hanging lamps do the work, and flour drifts through their light so slowly that it
       never seems to land. Under everything is the hum of the oven, one low note that I feel through my
       boots.}
@@ -28,10 +28,10 @@ paragraphs:
       The bakery has racks of resting loaves down its left wall, an oven humming at the far end and a
       worktable on the right, beneath the window.
     reason: >-
-      The list is accurate, but nobody could build a room from it. The repair keeps the things that carry the
+      The list is accurate, but nobody could build a room from it. The repair keeps the things that add to the
       calm and gives each a place, so the closer views have somewhere to go.
   - text: >-
-      {1|Halfway along the bench, under the nearer lamp,} Ilse and her nephew Benedek work side by side. {2|He
+      {1|Halfway along the bench, under the nearer lamp, Ilse and her nephew Benedek work side by side.} {2|He
       cuts a piece from a slope of dough, drops it on the scale and slides it to his left. She folds it, turns
       it and drags it toward her until it tightens into a ball.} By then the next piece has arrived. Neither
       of them looks up, and I have never seen one wait for the other. Her sleeve is white to the elbow. {3|His
@@ -48,7 +48,7 @@ paragraphs:
       street and then upstairs. The repair stays on one spot and keeps moving inward.
   - text: >-
       Before she signs my sheet, she always stops at the tray on my end of the bench, close enough for me to
-      touch. She turns back the cloth and {1|presses one finger into a risen loaf}. {2|The finger is broad and
+      touch. {1|She turns back the cloth and presses one finger into a risen loaf.} {2|The finger is broad and
       short-nailed, with a shiny old burn across the knuckle. It leaves a dent the size of a thimble. The skin
       of the dough is dry as paper, and tiny bubbles show beneath it. For a moment nothing happens. Then the
       floor of the dent begins to lift, as slowly as the chest of someone asleep, and stops a little short of

@@ -20,7 +20,7 @@ paragraphs:
       cardboard and weak vanilla.} The front room must have walls, but I have never seen them. {2|On the left,
       paperbacks rise from banana boxes in waist-high stacks that lean on one another like friends leaving a
       party. On the right, an armchair has been given over to cookbooks, which sit in it up to the shoulders.
-      Straight ahead, under a sign that says GARDENING, are eleven murder mysteries and a guide to raising
+      Straight ahead, under a sign that says GARDENING, are a dozen murder mysteries and a guide to raising
       twins.} The floor slopes, and whenever a bus goes by, something somewhere slides gently off something
       else.
     broken: >-
@@ -46,14 +46,14 @@ paragraphs:
       The bookshop’s front room is stacked with paperbacks. Behind them a staircase climbs to the right, and a
       cat is asleep on an atlas on the ninth step.
     reason: >-
-      The reader is on the ninth step of a staircase that was never mentioned. A few words of route join the
-      two pictures into one building.
+      The reader is on the ninth step of a staircase that was never mentioned. A few words of direction join
+      the two pictures into one building.
   - text: >-
-      {1|At the head of the stairs, around a corner, is one perfect shelf. Forty books about birds stand on it
-      in order of height, their edges as level as a ruler, without a speck of dust.} A typed label reads, “Mr.
-      Abara’s. Not for sale.” His reading glasses lie folded at one end. People lower their voices here. {2|So
-      she does know how to keep a shelf. The happy confusion downstairs begins to look like something that she
-      has allowed, as a widow might leave a radio on.}
+      {1|At the head of the stairs, around a corner, is one perfect shelf. Thirty books about birds stand on
+      it in order of height, their edges as level as a ruler, without a speck of dust.} A typed label reads,
+      “Mr. Abara’s. Not for sale.” His reading glasses lie folded at one end. People lower their voices here.
+      {2|So Mrs. Abara does know how to keep a shelf. The happy confusion downstairs begins to look like
+      something that she has allowed, as a widow might leave a radio on.}
     broken: >-
       In the middle of the messy shop is one spotless shelf, which holds the books of the owner’s late
       husband. Past it are more funny heaps of paperbacks.
