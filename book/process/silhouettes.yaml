@@ -1,5 +1,5 @@
 directions:
-  caption: Each stage is a stair that rests on the one below, so none can be skipped. A reader who fails the final check loops back to the tricky stage.
+  caption: Each stage is a stair that rests on the one below, so none can be skipped. A reader who fails the final check goes back to an earlier stage.
   height: 336
   unit: 2450
   pieces:
@@ -22,7 +22,7 @@ directions:
     - { text: go back, at: [316, 184], color: close }
 
 explanation:
-  caption: The essay begins at the outcome and goes round to find how it came about. Each stage drives the next, until the last arrives where the first began.
+  caption: The essay begins at the outcome and goes around to find how it came about. Each stage drives the next, until the last arrives where the first began.
   height: 320
   unit: 4400
   pieces:

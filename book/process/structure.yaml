@@ -36,7 +36,7 @@ arrangements:
             starter: A … is a small … that is used to …
           - name: Set the starting point
             detail: Says how things must stand before the first step.
-            starter: Start with the … placed so that …
+            starter: To get ready, make sure that the … is …
         breakingMistake: Leaving out an item, which then turns up in the middle of a step.
       - role: Preparing stage
         term: Body paragraph
@@ -83,7 +83,7 @@ arrangements:
         term: Body paragraph
         job: support
         weight: 3
-        purpose: Carries the work all the way to the promised result.
+        purpose: Takes the work all the way to the promised result.
         moves:
           - name: Name the goal
             term: topic sentence
@@ -125,7 +125,7 @@ arrangements:
           - name: Show the outcome
             term: hook
             detail: Describes the end result as a passerby meets it.
-            starter: Most people have seen …, but few have seen it form.
+            starter: Most people have seen …, but few know how it comes about.
           - name: State the thesis
             term: thesis statement
             detail: Says in one sentence what turns into what.
@@ -138,6 +138,7 @@ arrangements:
         purpose: Introduces the parts before any of them moves.
         moves:
           - name: Lay out the parts
+            term: topic sentence
             detail: Names each thing involved and says where it is.
             starter: 'Three things are involved: …, … and …'
           - name: Name the driving force
@@ -168,10 +169,10 @@ arrangements:
         weight: 4
         purpose: Slows down at the stage after which there is no going back.
         moves:
-          - name: Mark the threshold
+          - name: Name the tipping point
             term: topic sentence
             detail: Says what has built up and can no longer hold.
-            starter: The turning point comes when … can no longer …
+            starter: The tipping point comes when … can no longer …
           - name: Slow the clock
             detail: Follows the decisive event moment by moment.
             starter: At that moment, … An instant later, …

@@ -2,8 +2,8 @@ title: Twenty Minutes on the Curb
 note: An invented essay. Its people and places are made up, though the repair is a real one for a tire with an inner tube.
 paragraphs:
   - text: >-
-      {1|The first time my bicycle had a flat, I pushed it three miles to my shift at the cannery} and lost an
-      hour’s pay. At lunch a forklift driver named Odalys turned it upside down and showed me what I am about
+      {1|The first time my bicycle had a flat, I pushed it three miles to my shift at the cannery and lost an
+      hour’s pay.} At lunch a forklift driver named Odalys turned it upside down and showed me what I am about
       to show you. {2|In about twenty minutes, with a patch that costs less than a bus fare, you can make a
       punctured tube hold air again.} {3|You will find the hole, seal it, and put the tire back together.} You
       will not even have to take off the wheel.
@@ -15,8 +15,8 @@ paragraphs:
       A beginner who is handed a step cannot tell what it leads to, how long the job takes or whether it is
       the job they need. One sentence of promise answers all three.
   - text: >-
-      Lay out {1|a pump with a gauge, two tire levers, a pen, a rag and a patch kit}. The kit should hold
-      patches, sandpaper and glue. {2|The levers are flat plastic sticks for lifting the tire over the rim,
+      {1|Lay out a pump with a gauge, two tire levers, a pen, a rag and a patch kit. The kit should hold
+      patches, sandpaper and glue.} {2|The levers are flat plastic sticks for lifting the tire over the rim,
       the metal hoop of the wheel. The tube is the soft ring inside the tire, and the valve is the stem where
       air goes in.} Find a spot away from traffic, and {3|turn the bicycle upside down, so that it stands on
       its seat and handlebars.}
@@ -30,15 +30,16 @@ paragraphs:
       miles from the drawer where the levers are.
   - text: >-
       {1|Your first goal is to find the hole and whatever made it.} {2|Unscrew the valve’s cap, and its nut if
-      it has one. Press the tip of the valve to let out any air, loosening the tip first if it is the thin
-      kind. On the side away from the chain, slide one lever under the edge of the tire and pry that edge over
-      the rim. Put the second lever in beside it and run it all the way around. Push the valve through the rim
-      and pull out the tube, which will stay looped through the frame. Pump the tube until it is plump, then
-      pass it slowly in front of your lips, which can feel a leak too small to hear. Draw a circle around the
-      spot, wider than a patch.} Now comes the step that Odalys did so quickly I missed it. {3|The thorn or
-      glass may still be in the tire, ready to puncture your mended tube or your finger. Wipe the rag around
-      the inside until it snags, and pull out what you find.} If nothing snags, the thorn has probably dropped
-      out. Let the air out again. {4|You should now have a flat tube with a circle on it, and a clean tire.}
+      it has one. If the valve is the thin kind, loosen its tip too. Press the pin in its center to let out
+      any air. On the side away from the chain, slide one lever under the edge of the tire and pry that edge
+      over the rim. Put the second lever in beside it and run it all the way around. Push the valve through
+      the rim and pull out the tube, which will stay looped through the frame. Pump the tube until it is
+      plump, then pass it slowly in front of your lips, which can feel a leak too small to hear. Draw a circle
+      around the spot, wider than a patch.} Now comes the step that Odalys did so quickly I missed it. {3|The
+      thorn or glass may still be in the tire, ready to puncture your mended tube or your finger. Wipe the rag
+      around the inside until it snags, and pull out what you find.} If nothing snags, the thorn has probably
+      dropped out. Let the air out of the tube again. {4|You should now have a flat tube with a circle on it,
+      and a clean tire.}
     broken: >-
       Feel for the leak and circle it. You should have pumped in some air before this, after pulling the tube
       out of the tire.
@@ -51,14 +52,14 @@ paragraphs:
       glue, know that a patch laid on wet glue will slide off, and you will have wasted it.} This is hard to
       believe, because most glue you have used worked the other way. I ruined two patches while Odalys ate her
       sandwich and watched. Spit and skin oil weaken the bond too, so never blow on the glue or test it with a
-      finger. {3|Sand the rubber inside your circle until it loses its shine. Squeeze out a pea of glue and
-      spread it thinly, a little wider than the patch. Then wait about five minutes, and tilt the tube toward
-      the light. Wet glue is glossy, and glue that is ready looks dull all over, like a dry spot on a
-      sidewalk. When you see that, peel the foil from a patch, holding it by the edge. Center the side that
-      the foil covered on the hole, and press with both thumbs for a full minute, working from the middle
-      outward. Leave the clear film on top where it is.} Now bend the tube gently. {4|If an edge lifts, pull
-      the patch off, go back to the sandpaper and start again with a new one. You are ready to go on when you
-      have a sealed tube, with a patch that bends as if it had grown there.}
+      finger. {3|Sand the rubber inside your circle until it loses its shine. Squeeze out a pea-sized drop of
+      glue and spread it thinly, a little wider than the patch. Then wait about five minutes, and tilt the
+      tube toward the light. Wet glue is glossy, and glue that is ready looks dull all over, like a dry spot
+      on a sidewalk. When you see that, hold a patch by its edge and peel off the foil. With the peeled side
+      down, center it on the hole. Press with both thumbs for a full minute, working from the middle outward.
+      Leave the clear film on top where it is.} {4|Now bend the tube gently. If an edge lifts, pull the patch
+      off, go back to the sandpaper and start again with a new one. You are ready to go on when you have a
+      sealed tube, with a patch that bends as if it had grown there.}
     broken: >-
       Spread the glue and press on the patch. Let the glue dry before the patch touches it, or the patch will
       slide off.
@@ -84,11 +85,11 @@ paragraphs:
       A whole stage has been squeezed into the word “everything,” and the beginner is left with a tube hanging
       out of the wheel. The repair unfolds it into steps.
   - text: >-
-      Press the tire with your thumb, pack up your tools, and press it again. {1|If it is just as hard, ride;
-      if it is still hard tomorrow, the patch is good.} A tire that softens has a second hole or a loose
-      patch, and you know how to find either. My back tube has four patches now. {2|I used to ride only as far
-      from home as I was willing to walk back. Last Sunday I rode out to the reservoir, nineteen miles, with
-      the kit in my pocket.}
+      {1|Press the tire with your thumb, pack up your tools, and press it again. If it is just as hard, ride;
+      if it is still hard tomorrow, the patch is good. A tire that softens probably has a second hole or a
+      loose patch, and you know how to find either.} My back tube has four patches now. {2|I used to ride only
+      as far from home as I was willing to walk back. Last Sunday I rode out to the reservoir, twenty-five
+      miles, with the kit in my pocket.}
     broken: Pump up the mended tire and pack your tools. That is how you patch a tube.
     repaired: >-
       Pump up the mended tire and pack your tools. Then press the tire with your thumb. If it is as hard as

@@ -14,12 +14,12 @@ paragraphs:
       with a thin crack.
     reason: >-
       “Always changing” has no first stage and no last one, so the essay could begin or stop anywhere. The
-      repair fixes both ends: a crack and a hole.
+      repair names both ends: a crack and a hole.
   - text: >-
-      {1|A road has three layers. On top is a few inches of asphalt, under that is a bed of packed gravel, and
-      under that is soil.} The asphalt is less like a floor than a raincoat. The bed carries the weight of the
-      traffic, and the asphalt keeps the bed dry, until age opens a crack in it. {2|After that, all that is
-      needed is rain and a temperature that keeps crossing the freezing point.}
+      {1|A road has three layers. On top is a thin sheet of asphalt, under that is a bed of packed gravel, and
+      under that is soil.} The bed carries the weight of the traffic. The asphalt is its raincoat, and keeps
+      it dry until age opens a crack. {2|After that, all that is needed is rain and a temperature that keeps
+      crossing the freezing point.}
     broken: >-
       A road is a layer of asphalt with a few cracks in it. The trouble starts when rain reaches the bed.
     repaired: >-
