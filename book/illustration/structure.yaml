@@ -27,7 +27,7 @@ arrangements:
           - name: Set the scene
             term: topic sentence
             detail: Names the one place or situation that this group of cases comes from.
-            starter: Several examples can be found in … alone.
+            starter: There are several examples of this in …
           - name: Give cases in a row
             detail: Names three or four, each with a detail that someone could go and check.
             starter: For example, … has …, and … has …
@@ -45,10 +45,10 @@ arrangements:
           - name: Introduce a case
             term: topic sentence
             detail: Moves to a different place and a different kind of person.
-            starter: The same thing happens in a very different place, …
+            starter: The same thing also happens to …, in …
           - name: Follow one case
             detail: Tells in a few sentences who met the thing and what happened.
-            starter: When … tried to …, she found that …
+            starter: When … tried to …, the result was that …
           - name: Tie it to the thesis
             detail: Points to what stayed the same when everything else changed.
             starter: The setting was new, but once again …
@@ -62,13 +62,13 @@ arrangements:
           - name: Introduce a case
             term: topic sentence
             detail: Names the person, the place and what they needed.
-            starter: The case that shows this best is …, who needed …
+            starter: The strongest example is the story of …, who needed …
           - name: Follow one case
             detail: Shows what happened in order, keeping only what bears on the pattern.
             starter: It began when … After that, …
           - name: Show the cost
             detail: Says what was lost or gained as a result.
-            starter: As a result, he lost …
+            starter: As a result, … lost …
           - name: Say what it shows
             detail: States what this case reveals that the shorter ones could not.
             starter: 'This case shows something that the others do not: …'
@@ -149,7 +149,7 @@ arrangements:
             detail: Stays with the same case and names a cost or habit that appears only over time.
             starter: It took me longer to see that …
           - name: Follow one case
-            detail: Shows it in a later moment, or through another person in the same situation.
+            detail: Shows it in a later incident from the same case.
             starter: Some weeks later, …
           - name: Refine the thesis
             detail: Says what the generalization must now include.

@@ -31,8 +31,8 @@ paragraphs:
       “For example” is followed by two more generalizations, so the reader hears the claim three times and
       never sees it. A stranger could go and find the doorknob and the menu.
   - text: >-
-      I might have decided that this was a problem of old age and old streets, until {1|I saw it happen to a
-      healthy nineteen-year-old on our college’s new website}. {2|My classmate Thuy Le tried to register for
+      {1|I might have decided that this was a problem of old age and old streets, until I saw it happen to a
+      healthy nineteen-year-old on our college’s new website.} {2|My classmate Thuy Le tried to register for
       spring classes, and the form told her that a last name must have at least three letters. It asked her to
       enter a valid one. By the time the help desk answered, two days later, the only statistics section that
       fit her work schedule was full.} Some programmer had written that rule to catch typing mistakes. {3|It
@@ -48,15 +48,15 @@ paragraphs:
       With the same man on the same street, a reader can still blame one old block. The repair changes both
       the person and the place, and the pattern survives.
   - text: >-
-      {1|The smallest choice on my list did the most harm. My grandfather gets his heart medicine at Dunmore
-      Pharmacy, which has one step at its door, five inches high.} His chair cannot climb it and is too heavy
-      for me to lift. {2|So he raps on the window with his ring, and waits until the pharmacist, Ms. Rahimi,
-      can leave the counter. She brings the bag out to the sidewalk, in any weather, and she is always kind.
-      Last October she brought out his first refill of a new pill and asked whether he had any questions. Two
-      women from his church were standing at the bus stop, a few feet away. He said no.} He did have a
-      question. The pills were sending him to the bathroom all night, and he was not going to say so in front
-      of them. Inside the pharmacy, twenty feet from where he sat, there is a private booth for exactly that
-      conversation. {3|Instead he quietly stopped taking the pills, and three weeks later he was in the
+      {1|The choice that did the most harm is one step, five inches high, at the door of Dunmore Pharmacy,
+      where my grandfather gets his heart medicine.} His chair cannot climb the step and is too heavy for me
+      to lift. {2|So he raps on the window with his ring, and waits until the pharmacist, Ms. Rahimi, can
+      leave the counter. She brings the bag out to the sidewalk, in any weather, and she is always kind. Last
+      October she brought out his first refill of a new pill and asked whether he had any questions. Two women
+      from his church were standing at the bus stop, a few feet away. He said no. He did have a question. The
+      pills were sending him to the bathroom all night, and he was not going to say so in front of them.
+      Inside the pharmacy, twenty feet from where he sat, there is a private booth for exactly that
+      conversation.} {3|Instead he quietly stopped taking the pills, and three weeks later he was in the
       hospital with his ankles swollen over his shoes.} The answer, when he finally got it, was to take them
       in the morning. I told Ms. Rahimi afterward, and she was horrified. In nine years, she said, nobody had
       ever complained about the step. {4|That is how such a choice survives. From inside the store, it looked
@@ -74,13 +74,13 @@ paragraphs:
       show what being kept outside has cost him.
   - text: >-
       {1|Five examples from one town cannot show how many people are shut out, and I know that some barriers
-      are costly to remove.} These five are fairly cheap. A lever handle, darker ink, a few paving stones, one
-      changed line of code and a short ramp would deal with them all. {2|They have lasted because the people
-      they shut out seldom make a scene. Those people wait outside or go home, and the people inside see a
-      place that works for everyone who is there.} {3|So a place with no complaints is where I would look
-      next. At the gym where I work, members sign in on a screen bolted five feet up the wall. My manager says
-      that it has never been a problem, since none of our members uses a wheelchair.} I have asked him why he
-      thinks that is.
+      are costly to remove.} These five are fairly cheap. A lever handle, a reprinted menu, a few paving
+      stones, one changed line of code and a short ramp would deal with them all. {2|They have lasted because
+      the people they shut out seldom make a scene. Those people wait outside or go home, and the people
+      inside see a place that works for everyone who is there.} {3|So a place with no complaints is where I
+      would look next. At the gym where I work, members sign in on a screen bolted five feet up the wall. My
+      manager says that it has never been a problem, since none of our members uses a wheelchair.} I have
+      asked him why he thinks that is.
     broken: >-
       I have described five barriers in one town. They prove that every designer is thoughtless and every
       building shuts people out.

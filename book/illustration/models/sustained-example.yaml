@@ -1,11 +1,11 @@
-title: Ten Minutes from Home
+title: Walter’s Circle
 note: An invented essay. Its people and figures are made up.
 paragraphs:
   - text: >-
       The county has a form for people who look after a sick parent. It lists the tasks, such as bathing,
       feeding and giving medicine, with a box beside each for the minutes. {1|But caring for a parent takes
       far more time than the tasks add up to.} I could give a dozen brief examples, and they would look just
-      like the form. To see where the rest of the time goes, {2|it is better to watch one person, my uncle
+      like the form. {2|To see where the rest of the time goes, it is better to watch one person, my uncle
       Walter.}
     broken: >-
       Caring for a parent takes more time than the tasks add up to, falls mostly on daughters and is handled
@@ -14,7 +14,7 @@ paragraphs:
       Caring for a parent takes more time than the tasks add up to. My uncle Walter’s life shows this.
     reason: >-
       One man in one town can show nothing about daughters or other countries. The repair keeps the one part
-      of the claim that his case can carry.
+      of the claim that his case can support.
   - text: >-
       {1|Walter is fifty-eight and repairs lawn mowers in his garage. Three years ago his mother, my
       grandmother, had a stroke and moved into his dining room. Her mind is sharp, but she cannot stand up
@@ -55,11 +55,11 @@ paragraphs:
       barber he does not like. His fishing rods had cobwebs on them. One Saturday, when she had been fed and
       was happily insulting a baseball game, I suggested that we drive out to the lake. He took me into the
       garage and showed me a town map with a circle drawn on it in pencil. She had slid out of her chair once
-      while he was across town, he said, and had lain on the floor for forty minutes. The circle was
-      everywhere that he could get home from in ten. The grocery and the barber were inside it. The lake was
-      outside, and so was a woman named Carol, whom he had been seeing before the stroke. My grandmother did
-      not need him once that afternoon.} {3|The time that care takes, then, includes all the time when it
-      might be needed. By that count, Walter’s total is twenty-four hours.}
+      while he was across town, he said, and had lain on the floor for most of an hour. The circle was
+      everywhere that he could get home from in ten minutes. The grocery and the barber were inside it. The
+      lake was outside, and so was a woman named Carol, whom he had been seeing before the stroke. My
+      grandmother did not need him once that afternoon.} {3|The time that care takes, then, includes all the
+      time when it might be needed. By that count, Walter’s total is twenty-four hours.}
     broken: >-
       Care also fills the hours when my uncle has no task to do. Our neighbor has a similar problem, since her
       father phones her at work all day.
