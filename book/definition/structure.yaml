@@ -67,10 +67,10 @@ arrangements:
             starter: The clearest example I know is …
           - name: Follow one case
             detail: Tells a short incident in which the traits can be seen.
-            starter: One day, when …, she …
+            starter: I saw this on the day when …
           - name: Tie it to the thesis
             detail: Points to each trait in the incident, using the definition’s own words.
-            starter: 'Every part of the meaning is here: she …, and she …'
+            starter: 'This case has every part of the meaning: …, … and …'
         breakingMistake: Praising the example without showing the traits in it.
       - role: Near miss
         term: Body paragraph
@@ -98,7 +98,7 @@ arrangements:
         moves:
           - name: Pose the hard case
             detail: Gives a case with one reason to count it and one reason to refuse.
-            starter: A harder case is …, who … but does not …
+            starter: A harder case is …, which has … but lacks …
           - name: Give a ruling
             detail: Rules it in or out, and names the trait that settles the matter.
             starter: I count this as …, because …

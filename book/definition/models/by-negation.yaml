@@ -5,7 +5,7 @@ paragraphs:
       Nine years ago my cousin Denny borrowed four thousand dollars from my uncle Ray and four thousand from
       my mother, to buy a food truck. There was never any truck. {1|“Oh, I forgave him long ago,” Uncle Ray
       likes to say. “I never even think about it. Anyway, he was just a kid.”} The family considers Ray a
-      saint. I think that he has mixed up forgiveness with {2|two easier things, forgetting and excusing.}
+      saint. {2|I think that he has mixed up forgiveness with two easier things, forgetting and excusing.}
     broken: Forgiveness is not forgetting, and it is not excusing.
     repaired: >-
       “I forgave him,” my uncle says of the cousin who cheated him. “I never think about it, and he was just a
@@ -51,10 +51,10 @@ paragraphs:
       Two rejections for one reason leave the writer with a single clue. The repair finds a second trait, and
       the boundary tightens.
   - text: >-
-      Two things are left on the table. {1|From forgetting I learned that forgiveness must be chosen, and from
-      excusing I learned that it must admit the wrong.} The two pull against each other, since the more
-      clearly you see what was done to you, the less you feel like choosing. That is why the real thing is
-      rare. {2|Forgiveness is a decision to stop collecting a debt that you still believe you were owed.}
+      I now have two clues. {1|From forgetting I learned that forgiveness must be chosen, and from excusing I
+      learned that it must admit the wrong.} The two pull against each other, since the more clearly you see
+      what was done to you, the less you feel like choosing. That is why the real thing is rare.
+      {2|Forgiveness is a decision to stop collecting a debt that you still believe you were owed.}
     broken: >-
       Forgiveness must be chosen, and it must admit the wrong. It is, then, neither forgetting nor excusing,
       but something much deeper.

@@ -2,11 +2,11 @@ title: Ten Inches Away
 note: An invented essay. Its building and people are made up.
 paragraphs:
   - text: >-
-      {1|A neighbor, most of us would say, is anyone who lives close by.} By that measure nobody is more my
-      neighbor than the man in 2B. {2|His bed is ten inches from mine, with a wall between, and I could not
-      pick him out of a line at the bus stop.} This never bothered me until my knee surgery last winter, when
-      a nurse asked whether I had a neighbor who would know if I fell. {3|My answer would decide whether I
-      could go home that night}, and she was clearly asking about more than a wall.
+      {1|A neighbor, most of us would say, is anyone who lives close by.} {2|By that measure nobody is more my
+      neighbor than the man in 2B. His bed is ten inches from mine, with a wall between, and I could not pick
+      him out of a line at the bus stop.} This never bothered me until my knee surgery last winter, when a
+      nurse asked whether I had a neighbor who would know if I fell. {3|My answer would decide whether I could
+      go home that night}, and she was clearly asking about more than a wall.
     broken: >-
       The dictionary says that a neighbor is someone who lives near you. That is true of the man in the next
       apartment, whose bed is ten inches from mine.
@@ -37,8 +37,8 @@ paragraphs:
       something is wrong, but who lives two buses away and will never smell smoke in my hallway. Take away the
       noticing and you have a well-meaning nuisance, like the couple who once left me a plate of walnut
       cookies after I had twice mentioned my allergy. Take away the acting and you have a spectator, the face
-      at the window that knows exactly how long your car has had a flat tire.} People often want to add a
-      fourth part, friendliness. They picture waving, and long talks by the mailboxes. {3|Friendliness is
+      at the window that knows exactly how long your car has had a flat tire.} {3|People often want to add a
+      fourth part, friendliness. They picture waving, and long talks by the mailboxes. Friendliness is
       pleasant, but a neighbor can do the whole job without it.} I know this because of the woman upstairs.
     broken: >-
       I have said that a neighbor shares your place, notices and acts unasked. The meaning therefore has three
@@ -51,7 +51,7 @@ paragraphs:
       which one the cases must pass. The repair takes its traits from the meaning already given.
   - text: >-
       {1|The best neighbor I have is Mrs. Dragan in 3A, who does not like me.} She has complained about my
-      music, my bicycle and my onions. But on my third morning home from the hospital, {2|she came down and
+      music, my bicycle and my onions. {2|But on my third morning home from the hospital, she came down and
       banged on the door because she had not heard my shower run. I was on the bathroom floor, unhurt and
       unable to get up. She fetched the landlord’s key, hauled me onto a chair and told me that the place was
       filthy.} {3|She shares my building so closely that she knows its pipes. She noticed a silence, and she
@@ -82,21 +82,21 @@ paragraphs:
       The stranger lacks all three traits, so ruling him out teaches nothing about the edge. The landlord
       lacks exactly one.
   - text: >-
-      The hard case is Amos, our mail carrier. {1|He saw my letters piling up and began bringing them to the
+      {1|The hard case is Amos, our mail carrier. He saw my letters piling up and began bringing them to the
       second floor, which is no part of his job. Yet he sleeps in another town, and he comes here only because
-      he is paid to.} Does he share our street? He has walked it five days a week for eleven years, and he
+      he is paid to.} Does he share our street? He has walked it five days a week for twenty years, and he
       knows which gate sticks and whose dog has died. {2|I count him in. Sharing a place means spending your
       days where another person’s troubles can be seen, and Amos has seen more of this street than I have.}
-      But if a man can become a neighbor without living here, then I can live here without becoming one.
-      {3|The word names something I would have to do, and so far the man in 2B has no neighbor on my side of
-      the wall.} He has been coughing since Tuesday. This morning I bought lemons and honey, and when I hear
-      him get up, I am going to knock.
+      {3|But if a man can become a neighbor without living here, then I can live here without becoming one.
+      The word names something I would have to do, and so far the man in 2B has no neighbor on my side of the
+      wall.} He has been coughing since Tuesday. This morning I bought lemons and honey, and when I hear him
+      get up, I am going to knock.
     broken: >-
       Our mail carrier notices our troubles and helps unasked, but he lives in another town. Is he a neighbor?
       The word means something different to everyone.
     repaired: >-
       Our mail carrier notices our troubles and helps unasked, but he lives in another town. Is he a neighbor?
-      I count him in, because a man who has walked a street for eleven years shares it.
+      I count him in, because a man who has walked a street for twenty years shares it.
     reason: >-
       The essay spent five paragraphs building a test. Refusing to use it on the one hard case tells the
       reader that it does not work. The repair decides, and names the trait that settles it.
