@@ -71,7 +71,7 @@ paragraphs:
       soon the shoe is heavy.} Every pair on our wall is a different settlement of that quarrel. {3|So when a
       customer holds up an old shoe and shows me the clean cloth and the good tread, I ask how far it has
       gone. Then I have her put it on one foot, with a new one of the same model on the other, and jog to the
-      socks and back.} She usually returns with a slight limp and a look of surprise.
+      sock rack and back.} She usually returns with a slight limp and a look of surprise.
     broken: A running shoe, then, has an upper, an outsole and a midsole. Each has its own job.
     repaired: >-
       A running shoe, then, has an upper, an outsole and a midsole. In one stride, the outsole catches the
