@@ -14,7 +14,7 @@ arrangements:
         moves:
           - name: Introduce the topic
             detail: Introduces both subjects and the occasion for comparing them.
-            starter: I have known both … and …, because …
+            starter: I began to compare … and … when …
           - name: Give the usual view
             detail: Says how people expect the two to differ.
             starter: Most people expect … to be more … than …
@@ -31,8 +31,9 @@ arrangements:
         purpose: Shows that the two are alike enough for their differences to mean something.
         moves:
           - name: Show what they share
+            term: topic sentence
             detail: Lists the likenesses that make this a fair match.
-            starter: … and … have the same …
+            starter: It is fair to compare them, because both …
           - name: Preview the order
             detail: Names the criteria, the questions that will be put to both, in the order they will come.
             starter: I will compare them on …, … and …
@@ -69,7 +70,7 @@ arrangements:
           - name: Name the criterion
             term: topic sentence
             detail: Moves from the last finding to the next question for both.
-            starter: A second way to compare them is by how …
+            starter: The next question is how well each one …
           - name: Measure the first
             detail: Takes the same subject first, as before.
             starter: On this point, … is good at …
@@ -147,7 +148,7 @@ arrangements:
           - name: Preview the order
             detail: Names two or three criteria, few enough to remember.
             starter: They differ in …, … and …
-        breakingMistake: Setting more criteria than a reader can carry from one block to the next.
+        breakingMistake: Setting more criteria than a reader can remember from one block to the next.
       - role: First subject, whole
         term: Body paragraph
         job: support

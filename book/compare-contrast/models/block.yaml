@@ -45,14 +45,14 @@ paragraphs:
   - text: >-
       {1|The classroom course was far less convenient, and it would not leave me alone.} {2|The college chose
       my hours: eight in the morning, a forty-minute bus ride from that kitchen table. There could be no
-      hiding for eleven days, since I missed one Wednesday and my lab partner texted before nine to ask where
-      I was. Ideas were explained once, in a fading marker, and I often missed the replay button. But Dr.
-      Halvorsen could see our faces, as no video could, and when they went blank she started over with bread
-      and cheese. When I made a mistake, it was the very same one, in the very same chapter.} I had not raised
-      my hand, because I thought I was doing well. She was just passing behind my chair. {3|Where the quiz had
-      looked only at my answer, she looked at the line where it went wrong. What had lasted for six pages in
-      the fall lasted about a minute.} She borrowed my pencil, crossed out half of my work and wrote in the
-      margin, “You’re weighing them. Count them.”
+      hiding for eleven days. When I missed one Wednesday, my lab partner texted before nine to ask where I
+      was. Ideas were explained once, in a fading marker, and I often wished for a replay button. But Dr.
+      Halvorsen could see our faces, as no video could, and when they went blank she started over with an
+      example about making sandwiches. When I made a mistake, it was the very same one, in the very same
+      chapter. I had not raised my hand, because I thought I was doing well. She was just passing behind my
+      chair.} {3|Where the quiz had looked only at my answer, she looked at the line where it went wrong. What
+      had lasted for six pages in the fall lasted about a minute.} She explained it quietly, crossed out half
+      of my work and wrote in the margin, “You’re weighing them. Count them.”
     broken: >-
       In the classroom, the college chose my hours. When I made a mistake, the teacher looked at the line
       where it went wrong.
