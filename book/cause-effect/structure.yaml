@@ -33,7 +33,7 @@ arrangements:
             term: topic sentence
             detail: Says what people blame and why that seems reasonable.
             starter: Many people blame …, because …
-          - name: Test the explanation
+          - name: Test a rival cause
             detail: Says what else would be true if they were right.
             starter: If that were the cause, we would expect …
           - name: Give the evidence
@@ -181,8 +181,8 @@ arrangements:
           - name: Show why it lasts
             detail: Explains what keeps the change in place.
             starter: This has not gone away, because …
-          - name: Rule out other causes
-            detail: Compares with a place or group that the event did not touch.
+          - name: Test a rival cause
+            detail: Names something else that might be to blame, and checks a place or group that the event did not touch.
             starter: If … were to blame, the same would be true of …
         breakingMistake: Sliding from what has happened into disasters that only might.
       - role: Weighing
@@ -241,7 +241,7 @@ arrangements:
           - name: Link back
             term: topic sentence
             detail: Opens on the very thing that the last paragraph ended with, and names what it caused.
-            starter: That … in turn caused …
+            starter: In turn, the … caused …
           - name: Show how it works
             detail: Shows how that brought about the next change.
             starter: Once …, it became possible for … to …
@@ -269,14 +269,14 @@ arrangements:
           - name: Link back
             term: topic sentence
             detail: Opens on the last result and names it as the final cause.
-            starter: With … gone, … could no longer …
+            starter: Finally, the … made it impossible for … to …
           - name: Show how it works
             detail: Shows how the last cause produced the outcome.
-            starter: This meant that …, until finally …
+            starter: This meant that …, and in the end …
           - name: Return to the opening
             detail: Describes that outcome in the words the essay began with.
             starter: That is how … ended in …
-        breakingMistake: Arriving at a bigger result than the links can carry.
+        breakingMistake: Arriving at a bigger result than the links can explain.
       - role: Where it could break
         term: Conclusion
         job: close
@@ -288,5 +288,5 @@ arrangements:
             starter: The chain could have been broken when …
           - name: Take it away
             detail: Says what would have followed without that choice.
-            starter: If … had …, then … might still …
+            starter: If … had chosen to …, then … might never have happened.
         breakingMistake: Calling the result inevitable, although each link was only likely.

@@ -2,17 +2,17 @@ title: What Closed Pereira’s
 note: An invented essay. Its street, shop, people and figures are made up.
 paragraphs:
   - text: >-
-      {1|The worst flood in the history of Heron Street stopped thirty feet short of Pereira’s corner shop.
+      {1|The worst flood in the history of Heron Street stopped half a block short of Pereira’s corner shop.
       Mr. Pereira did not lose so much as a box of crackers. Two years later he pulled down the shutter for
       good and taped a thank-you note to it.} I had worked there on Saturdays, and I wanted to know what we
-      had done wrong. {2|I now think that the flood closed the shop after all, by leaving behind a mold that
+      had done wrong. {2|I now think that the flood closed the shop after all, by leaving behind mold that
       drove its best customers away.}
     broken: >-
       One September, Heron Street flooded. The water stopped short of the corner shop. A number of things
       happened over the next two years.
     repaired: >-
-      One September, Heron Street flooded. The water stopped short of the corner shop. Yet it closed that shop
-      within two years, by leaving a mold that drove the customers away.
+      One September, Heron Street flooded. The water stopped short of the corner shop. Yet the flood closed
+      that shop within two years, by leaving mold that drove the customers away.
     reason: >-
       A reader who does not know the destination cannot tell why the next paragraph is about wet walls. With
       both ends in view, every link is a step toward something.
@@ -20,10 +20,10 @@ paragraphs:
       {1|The trouble begins on the night of the flood, because until then Heron Terrace was a dry place to
       live, with a waiting list.} The Terrace is a row of thirty-two rented homes that runs downhill from the
       shop, and the water got into the lower sixteen. {2|It stood only ankle deep, but the walls there are
-      made of plasterboard, which draws up water as a sugar cube draws up tea. By morning the boards were
-      soaked to knee height, and so was the padding behind them. The owner sent a crew within the week. They
-      laid new floors and, to save opening the walls, covered the stains with two coats of glossy paint.} The
-      rooms looked new, and the water was now sealed inside the walls.
+      made of wallboard, which draws up water as a sugar cube draws up tea. By morning the boards were soaked
+      to knee height, and so was the padding behind them. The owner sent a crew within the week. They laid new
+      floors and, to save opening the walls, covered the stains with two coats of glossy paint. The rooms
+      looked new, and the water was now sealed inside the walls.}
     broken: >-
       The story of the shop’s closing begins in 1890, when the first houses were built on low ground beside a
       cart track.
@@ -35,12 +35,12 @@ paragraphs:
       last moment when all was well.
   - text: >-
       {1|The water sealed inside the walls turned them into a farm for mold.} {2|Mold needs moisture, warmth
-      and something to eat. The paper backing of the plasterboard was the food, and in October, when the
-      tenants closed their windows and turned on the heat, they supplied the warmth. It grew where nobody
-      could see it until it came out along the baseboards in black freckles.} Dolores Quaye, in Number 27,
-      showed me photographs. She scrubbed the same corner with bleach every Sunday, and by Friday the spots
-      were back, because she could reach only the outside of the wall. In February a city inspector cut a
-      square out of her bedroom and then went door to door. He found mold in all sixteen homes.
+      and something to eat. The paper backing of the wallboard was the food, and in October, when the tenants
+      closed their windows and turned on the heat, they supplied the warmth. It grew where nobody could see it
+      until it came out along the baseboards in black freckles.} Dolores Quaye, in Number 27, showed me
+      photographs. She scrubbed the same corner with bleach every Sunday, and by Friday the spots were back,
+      because she could reach only the outside of the wall. In February a city inspector cut a square out of
+      her bedroom and then went door to door. He found mold in all sixteen homes.
     broken: >-
       The wet walls were painted over. And then the tenants turned on the heat, and then there was mold.
     repaired: >-
@@ -56,16 +56,17 @@ paragraphs:
       rose for the whole Terrace, and only half of the Terrace had mold. If rent were the cause, both halves
       should have emptied alike. By the end of the summer, two of the sixteen dry homes had been given up, and
       thirteen of the sixteen moldy ones. I reached five of those thirteen families by telephone. Every one
-      mentioned the smell or a child’s cough before I asked, and four are paying more where they live now.}
-      People do not run from a rent increase to a higher rent. I cannot speak for the eight families that I
+      mentioned the smell or a child’s cough before I asked, and four are paying more where they live now.
+      People do not run from a rent increase to a higher rent.} I cannot speak for the eight families that I
       did not find, and one or two might have gone anyway. But the inspector would not let their homes be
       rented again without repairs, so thirteen families left, and nobody came in their place.
     broken: >-
-      The rent went up that spring, and thirteen families moved out of the row. Obviously, they left because
-      of the mold.
+      The rent went up that spring, and thirteen families moved out of the moldy half of Heron Terrace.
+      Obviously, they left because of the mold.
     repaired: >-
-      The rent went up that spring, and thirteen families moved out of the row’s moldy half. Only two left the
-      dry half, where the rent rose just as much, so most of the thirteen probably left because of the mold.
+      The rent went up that spring, and thirteen families moved out of the moldy half of Heron Terrace. Only
+      two left the dry half, where the rent rose just as much, so most of the thirteen probably left because
+      of the mold.
     reason: >-
       “Obviously” hurries past a rival cause that the reader has already spotted. The repair stops to test it,
       and the rest of the chain can hang on the result.
@@ -84,20 +85,20 @@ paragraphs:
       The thirteen families who left had bought a fifth of everything the corner shop sold. Losing them closed
       the shop.
     reason: >-
-      The links lead to one shop, and they cannot carry half a city. The repair claims only the result that
-      the evidence has reached.
+      The links lead to one shop, and they explain nothing about half a city. The repair claims only the
+      result that the evidence has reached.
   - text: >-
       Nobody on Heron Street could have stopped the rain, and nobody can blame a parent for moving. {1|But
       there was one morning when a person stood in a wet room and chose paint.} {2|If the crew had cut away
-      the bottom two feet of plasterboard and run fans for a week, there would probably have been no mold, and
-      I might still be working Saturdays.} The city could require that after every flood. Mr. Pereira had
+      the bottom two feet of wallboard and run fans for a week, there would probably have been no mold, and I
+      might still be working Saturdays.} The city could require that after every flood. Mr. Pereira had
       insured everything in his shop, but what he needed was a rule about other people’s walls.
     broken: >-
-      The owner painted over the wet walls, the mold grew, and the customers left. From the moment the rain
-      began, the shop was doomed.
+      A landlord painted over wet walls, mold grew, and the corner shop’s customers moved away. From the
+      moment the rain began, the shop was doomed.
     repaired: >-
-      The owner painted over the wet walls, the mold grew, and the customers left. If the walls had been
-      opened and dried, the shop might be there today.
+      A landlord painted over wet walls, mold grew, and the corner shop’s customers moved away. If the walls
+      had been opened and dried, the shop might be there today.
     reason: >-
       “Doomed” hides the fact that somebody made a choice. The repair finds the link that could have broken,
       which is where a reader could act next time.

@@ -3,11 +3,10 @@ note: An invented essay. Its street, people and records are made up.
 paragraphs:
   - text: >-
       My aunt Noor keeps her washing machine on cinder blocks. {1|Her end of Heron Street has flooded seven
-      times in the past ten years.} The latest was in June, when I helped carry her wet carpet to the curb.
-      {2|Yet in her first twenty years there it never flooded once, and Quarry Street, one block over and just
-      as low, still stays dry.} The same rain falls on both. {3|Sudden storms set off the floods and a blocked
-      drain makes them worse, but the deepest cause is a parking lot, half a mile uphill, that used to be a
-      marsh.}
+      times in the past ten years.} The latest was in June, when I helped her bail out the basement. {2|Yet in
+      her first twenty years there it never flooded once, and Quarry Street, one block over and just as low,
+      still stays dry.} The same rain falls on both. {3|Sudden storms set off the floods and a blocked drain
+      makes them worse, but the deepest cause is a parking lot, half a mile uphill, that used to be a marsh.}
     broken: Floods have troubled people all over the world since ancient times. Why do they happen?
     repaired: Floods have troubled one end of Heron Street seven times in ten years. Why do they happen?
     reason: >-
@@ -19,7 +18,7 @@ paragraphs:
       easy to believe. I believed it too. {2|But if the building were the cause, its water would have to reach
       the street’s storm drain.} I asked at the public works office, where an engineer named Mr. Baptiste
       unrolled the plans for me. {3|The building’s sinks and showers empty into a separate sewer, and its roof
-      drains the other way, toward the river.} None of its water comes down Heron Street. The building merely
+      drains the other way, toward the river. None of its water comes down Heron Street.} The building merely
       arrived at about the same time as the floods, and it was the change that everyone could see from the
       porch.
     broken: >-
@@ -35,9 +34,9 @@ paragraphs:
       {1|What sets off each flood is a short, violent storm.} My aunt writes the floods on her calendar, and
       all seven fell on days when the airport recorded more than an inch of rain in an hour. {2|Rain that fast
       reaches the low end of the street more quickly than the drain can swallow it, so it rises over the curb
-      and runs down her basement steps.} However, the airport recorded such storms just as often in her twenty
-      dry years. {3|The storms explain which days the street floods, but they cannot explain why the flooding
-      began.}
+      and runs down her basement steps.} {3|However, the airport recorded such storms just as often in her
+      twenty dry years. The storms explain which days the street floods, but they cannot explain why the
+      flooding began.}
     broken: >-
       All seven floods on Heron Street came during violent storms. The storms explain the flooding completely.
     repaired: >-
@@ -53,8 +52,8 @@ paragraphs:
       gutter and presses them flat against the bars, so water that could have drained away is already standing
       in the street when the worst arrives.} For a while I thought this was the whole answer. Then my aunt
       told me about the storm two summers ago, when she had raked the grate clean that very morning. {3|With
-      the drain clear, her basement took three inches of water instead of the usual eight.} That is a large
-      difference, but the basement still flooded.
+      the drain clear, her basement took three inches of water instead of the usual eight. That is a large
+      difference, but the basement still flooded.}
     broken: >-
       The street’s one drain is seldom cleaned. In a storm, this definitely plays a role in the flooding.
     repaired: >-
@@ -66,14 +65,14 @@ paragraphs:
   - text: >-
       {1|Even a clean drain gets more water than it was built for, because the hill above it has lost its
       marsh. Mr. Baptiste showed me the place on the city’s old map, marked with little tufts of grass: twelve
-      acres, paved for the Northgate shopping center eleven years ago.} The marsh used to hold a storm like a
-      sponge and let it go over several days. {2|Asphalt holds almost nothing, so the same rain now leaves the
+      acres, paved for the Northgate shopping center eleven years ago.} {2|The marsh used to hold a storm like
+      a sponge and let it go over several days. Asphalt holds almost nothing, so the same rain now leaves the
       hill in minutes, pours into the old marsh ditch, and enters a pipe that was sized for a trickle. That
-      pipe runs under Heron Street.} A clear grate helps for the first few minutes of a storm. Then the hill’s
-      water fills the pipe, and the street’s own rain has nowhere to go. In June I saw water coming up through
-      the bars, carrying a Northgate receipt. Unlike the apartments, the parking lot has both the right date
-      and a route to my aunt’s door. {3|It explains why the floods began when they did, and also why Quarry
-      Street escapes: the drain there is just as neglected, but it feeds a different pipe.}
+      pipe runs under Heron Street. A clear grate helps for the first few minutes of a storm. Then the hill’s
+      water fills the pipe, and the street’s own rain has nowhere to go.} In June I saw water coming up
+      through the bars, carrying a Northgate receipt. Unlike the apartments, the parking lot has both the
+      right date and a route to my aunt’s door. {3|It explains why the floods began when they did, and also
+      why Quarry Street escapes: the drain there is just as neglected, but it feeds a different pipe.}
     broken: >-
       Behind the storms and the blocked drain lies a deeper cause. Heron Street floods because modern society
       has no respect for nature.
