@@ -48,7 +48,7 @@ arrangements:
             starter: The first reason to … is that …
           - name: Give the evidence
             detail: Gives a count, record or observation and says where it came from.
-            starter: According to …, about …
+            starter: According to …, the number of … is …
           - name: Tie it to the thesis
             detail: Explains why that evidence should affect the decision.
             starter: This matters to the decision because …
@@ -170,8 +170,9 @@ arrangements:
         weight: 4
         purpose: Sets your position beside theirs and shows where it holds.
         moves:
-          - name: Start from that value
-            detail: Points to a person or case that their view cares about and misses.
+          - name: Link back
+            term: topic sentence
+            detail: Starts from the shared value, and points to a person or case that their view misses.
             starter: The same concern applies to …, who …
           - name: State the thesis
             term: thesis statement

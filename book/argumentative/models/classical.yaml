@@ -19,10 +19,10 @@ paragraphs:
       the writer takes a side, each of them has a job.
   - text: >-
       {1|The library is open from nine to six on weekdays and from nine to one on Saturdays.} It has twelve
-      computers, the town’s only public printer and a librarian at the help desk. Those hours were set when
-      most people here worked at the paper mill and went home at three. {2|The mill closed six years ago, and
-      the warehouse that replaced it, a long bus ride out of town, runs its day shift from nine to six, Monday
-      through Saturday.} That shift covers every hour that the library is open.
+      computers, the town’s only public printer and a librarian at the help desk. Its hours were set when most
+      people here worked at the paper mill and went home at three. {2|The mill closed six years ago, and the
+      warehouse that replaced it, a long bus ride out of town, runs its day shift from nine to six, Monday
+      through Saturday. That shift covers every hour that the library is open.}
     broken: >-
       The library was founded in 1911 by a mill owner’s widow, and its roof has been replaced twice. It is
       open six days a week and never past six. The town’s new warehouse keeps people at work for all of those
@@ -74,9 +74,9 @@ paragraphs:
       has to make every department fit inside the same tax bill.} She does not doubt that people would come.
       {2|She points out that the library needs three staff members to open safely, that their contract raises
       their pay by half on Sundays, and that four hours a week would therefore cost about $22,000 a year.
-      Evening hours, at ordinary pay, would cost a third less.} The library has neither sum to spare. The only
-      large item it could cut is the van that takes books to the nursing home and the outlying farms. {3|She
-      is unwilling to help people who cannot come on weekdays by abandoning people who cannot come at all.}
+      Evening hours, at ordinary pay, would cost a third less.} The library has neither sum to spare. {3|The
+      only large item it could cut is the van that takes books to the nursing home and the outlying farms. She
+      will not abandon people who cannot come at all for the sake of people who can come only on Sundays.}
     broken: >-
       The budget officer is against opening the library on Sundays. She seems to think that nobody reads
       anymore.

@@ -2,7 +2,7 @@ title: A Letter About the Van
 note: An invented essay, written as a letter to a town’s budget officer. The town, people and figures are made up.
 paragraphs:
   - text: >-
-      Dear Ms. Teague: {1|Last Sunday I counted nineteen cars outside our locked library, each with someone
+      Dear Ms. Teague: {1|Last Sunday I counted two dozen cars outside our locked library, each with someone
       inside it borrowing the Wi-Fi. Harlow Mills needs more from that building than its budget will buy.} I
       sat behind you at the April council meeting, so I know that the shortage is hard on us both. {2|It
       leaves my neighbors doing their paperwork on their steering wheels, and it leaves you to be booed for
@@ -51,14 +51,14 @@ paragraphs:
       {1|There is another group that is cut off, and it is easy to miss because its members look so able to
       get around. The warehouse day shift works from nine to six, Monday through Saturday, which covers every
       hour that the library is open.} They were not at the April meeting either. One of them, Renata Sokol,
-      gave up seventy-six dollars in wages this winter to come in on a Monday and print two pages for her
+      gave up seventy-six dollars in wages in February to come in on a Monday and print two pages for her
       son’s health insurance. {2|I believe that Sunday hours would do for these workers what the van does for
       the farms, and that the town owes them the same effort.} I know that you prefer counts to stories, so I
       asked the head librarian for his. {3|On an average Sunday afternoon last winter, forty-four devices
       connected from the parking lot. On Tuesday and Wednesday mornings, with the heat on and three people at
       work, about seven visitors come through the door. Evenings would be cheaper than Sundays, but your own
-      report on the trial two years ago found them nearly empty.} The warehouse bus does not get back until
-      half past seven.
+      report on the trial two years ago found them nearly empty, since the warehouse bus does not get back
+      until half past seven.}
     broken: >-
       Warehouse workers are cut off from the library too. If you ever looked up from your spreadsheets, you
       would have seen them in the parking lot.
