@@ -51,6 +51,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-dev-client', { addGeneratedScheme: false }],
+    // An app built with the iOS 27 SDK stops at launch unless it has the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     './plugins/withOfflineRelease.ts',
     './plugins/withoutCloudBackup.ts',
     './plugins/withPointerEvents.ts',

@@ -97,6 +97,33 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
+  /** The scene starts React Native with this, so whatever comes before it runs first. */
+  const FACTORY = 'reactNativeFactory = factory';
+
+  test('the app has one scene, whose delegate starts React Native', () => {
+    const info = plist(`${IOS}/Info.plist`);
+    expect(info).toContain('<key>UIApplicationSceneManifest</key>');
+    expect(info).toContain('<key>UIApplicationSupportsMultipleScenes</key><false/>');
+    const [name] = all(info, /<key>UISceneDelegateClassName<\/key><string>(\w+)</g);
+    const scene = read('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift');
+    expect(scene).toContain(`@objc(${name})`);
+    expect(scene).toMatch(/provider\.reactNativeFactory[^]*factory\.startReactNative\(/);
+
+    const swift = read(`${IOS}/AppDelegate.swift`);
+    expect(swift).toContain('AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+    expect(swift).not.toMatch(/startReactNative\(|UIWindow\(/);
+  });
+
+  test('each of our plugins runs at launch, before the scene connects', () => {
+    const swift = read(`${IOS}/AppDelegate.swift`);
+    const [launch] = swift.split('didFinishLaunchingWithOptions')[1].split(FACTORY);
+    expect(all(launch, /@generated begin (\S+)/g).sort()).toEqual([
+      'no-cloud-backup',
+      'pen-beside-palm',
+      'pointer-events',
+    ]);
+  });
+
   test('the privacy manifest declares no tracking and no collected data', () => {
     const manifest = plist(`${IOS}/PrivacyInfo.xcprivacy`);
     expect(manifest).toContain('<key>NSPrivacyTracking</key><false/>');
@@ -110,7 +137,7 @@ describe('iOS', () => {
   test('the library is excluded from backup before the app can write to it', () => {
     const swift = read(`${IOS}/AppDelegate.swift`);
     expect(swift).toContain('URL.documentsDirectory.appendingPathComponent("library")');
-    expectOnceBefore(swift, 'isExcludedFromBackup = true', 'startReactNative(');
+    expectOnceBefore(swift, 'isExcludedFromBackup = true', FACTORY);
   });
 
   test('updates are off, and neither iCloud nor the Files app is given the writing', () => {
@@ -128,12 +155,12 @@ describe('iOS', () => {
   test('pointer events are on before React Native starts', () => {
     const swift = read(`${IOS}/AppDelegate.swift`);
     expect(swift).toMatch(/^import React$/m);
-    expectOnceBefore(swift, 'RCTSetDispatchW3CPointerEvents(true)', 'startReactNative(');
+    expectOnceBefore(swift, 'RCTSetDispatchW3CPointerEvents(true)', FACTORY);
   });
 
   test('the recognizers hear pen and palm together, under names that their libraries still use', () => {
     const swift = read(`${IOS}/AppDelegate.swift`);
-    expectOnceBefore(swift, 'requiresExclusiveTouchType = false', 'startReactNative(');
+    expectOnceBefore(swift, 'requiresExclusiveTouchType = false', FACTORY);
     const manual = read(
       'node_modules/react-native-gesture-handler/apple/Handlers/RNManualHandler.m',
     );
