@@ -4,7 +4,9 @@ import { format } from 'node:util';
 import { BackHandler, Dimensions, Modal, Platform } from 'react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { SheetPosition } from '@/components/editor/SheetPosition';
 import { sharing } from '@/pdf/sharing';
+import { files } from '@/storage/files';
 import { useSettings } from '@/store/settings';
 import { showToast } from '@/store/toast';
 import App from '../App';
@@ -22,6 +24,9 @@ jest.mock('@/storage/files', () => ({
 }));
 jest.mock('@/pdf/sharing', () => ({
   sharing: { share: jest.fn(async () => {}), removeCopies: async () => {} },
+}));
+jest.mock('@/components/editor/SheetPosition', () => ({
+  SheetPosition: jest.fn(jest.requireActual('@/components/editor/SheetPosition').SheetPosition),
 }));
 jest.useFakeTimers();
 
@@ -177,6 +182,40 @@ test('the editor on a phone shows one sheet at a time, and a toast above it', as
   await letSheetLeave();
   expect(shows('structure-panel')).toBe(true);
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+});
+
+test('a screen that fails stores what was being typed, says so and leads back', async () => {
+  const drawPosition = jest.mocked(SheetPosition);
+  const asUsual = drawPosition.getMockImplementation();
+  const isStored = async (words: string) => {
+    const stored = await Promise.all((await files.list()).map(({ path }) => files.read(path)));
+    return stored.some((bytes) => Buffer.from(bytes).includes(words));
+  };
+  await openNewDocument(TABLET);
+  await press('editor-keyboard');
+  await pen([200, 600]);
+  // The first change is stored at once, and the next ones a moment later.
+  for (const text of ['-', '- Last words'])
+    fireEvent.changeText(screen.getByTestId('text-field'), text);
+  expect(await isStored('Last words')).toBe(false);
+
+  drawPosition.mockImplementation(() => {
+    throw new Error('Render failed');
+  });
+  await act(async () => Dimensions.set({ window: { ...PHONE, scale: 1, fontScale: 1 } }));
+  await wait(1);
+  expect(screen.getByText(/couldn’t be shown. Your writing is saved/)).toBeTruthy();
+  expect(await isStored('Last words')).toBe(true);
+
+  await press('failed-back');
+  expect(shows('library-new')).toBe(true);
+  await press('document-card', 'failed-home', 'home-write');
+  await layOut('library-grid', PHONE);
+  await press('document-card');
+  drawPosition.mockImplementation(asUsual);
+  await press('failed-retry');
+  expect(shows('editor-canvas')).toBe(true);
+  complaints = complaints.filter((words) => !words.includes('Render failed'));
 });
 
 test('Settings and its sheets, left by the system’s back button', async () => {

@@ -10,6 +10,7 @@ import { ShelvesScreen } from '@/screens/ShelvesScreen';
 import { useSettings } from '@/store/settings';
 import { usePalette, useScheme } from '@/theme/usePalette';
 import { deepLinks, type Routes } from './routes';
+import { ScreenBoundary } from './ScreenBoundary';
 
 const Screens = createNativeStackNavigator<Routes>();
 
@@ -36,7 +37,10 @@ export function AppRoutes() {
       // Browsers sync their history to a cloud, so a tab never bears a document's title.
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Screens.Navigator screenOptions={{ headerShown: false }}>
+      <Screens.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      >
         <Screens.Screen name="Home" component={HomeScreen} />
         <Screens.Screen name="Shelves" component={ShelvesScreen} listeners={remember('learn')} />
         <Screens.Screen name="Chapter" component={ChapterScreen} listeners={remember('learn')} />
