@@ -3,6 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { noteLanding } from '@/components/common/secondTap';
+import { SecondTapCover } from '@/components/common/SecondTapCover';
 import { ToastHost } from '@/components/common/ToastHost';
 import { useStartup } from '@/hooks/useStartup';
 import '@/i18n';
@@ -15,11 +17,12 @@ export default function App() {
   const ready = useStartup();
   if (!ready) return null;
   return (
-    <GestureHandlerRootView style={styles.app}>
+    <GestureHandlerRootView style={styles.app} onPointerDown={noteLanding}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
         <AppRoutes />
         <ToastHost />
+        <SecondTapCover />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

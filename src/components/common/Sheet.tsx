@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
   KeyboardAvoidingView,
-  Modal,
   Platform,
   Pressable,
   ScrollView,
@@ -16,6 +15,8 @@ import { RAISED_SHADOW, SPACING, WIDE_WINDOW } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
+import { ModalWindow } from './ModalWindow';
+import { withoutSecondTap } from './secondTap';
 import { ToastDock } from './ToastHost';
 
 interface SheetProps {
@@ -49,14 +50,11 @@ export function Sheet({
     if (!reportsDismissal) makeWayFor?.();
   }, [reportsDismissal, makeWayFor]);
   return (
-    <Modal
+    <ModalWindow
       visible={!(reportsDismissal && makeWayFor)}
       onDismiss={reportsDismissal ? makeWayFor : undefined}
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
       aria-label={title}
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -73,7 +71,7 @@ export function Sheet({
           tabIndex={-1}
           testID="sheet-backdrop"
           style={StyleSheet.absoluteFill}
-          onPress={holdsTyping ? Keyboard.dismiss : onClose}
+          onPress={withoutSecondTap(holdsTyping ? Keyboard.dismiss : onClose)}
         />
         <View
           style={[
@@ -101,7 +99,7 @@ export function Sheet({
         </View>
       </KeyboardAvoidingView>
       <ToastDock atTop />
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -6,18 +6,22 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_TARGET } from '@/theme/metrics';
+import { withoutSecondTap } from './secondTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   testID: string;
+  /** For a control that stays in place and is meant to be tapped in quick succession, like Undo. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a role, a thumb-sized target and a pressed state. */
-export function Tappable({ style, ...pressable }: TappableProps) {
+export function Tappable({ repeatable, onPress, style, ...pressable }: TappableProps) {
   return (
     <Pressable
       role="button"
       {...pressable}
+      onPress={onPress && withoutSecondTap(onPress, { repeatable })}
       style={({ pressed }) => [
         styles.target,
         style,

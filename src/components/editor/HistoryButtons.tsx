@@ -20,6 +20,7 @@ export function HistoryButtons({ canvas }: HistoryButtonsProps) {
       <IconButton
         icon="arrow-undo-outline"
         testID="editor-undo"
+        repeatable
         label={t('editor.undo')}
         disabled={!canUndo}
         onPress={undo}
@@ -27,6 +28,7 @@ export function HistoryButtons({ canvas }: HistoryButtonsProps) {
       <IconButton
         icon="arrow-redo-outline"
         testID="editor-redo"
+        repeatable
         label={t('editor.redo')}
         disabled={!canRedo}
         onPress={redo}

@@ -54,6 +54,7 @@ export function ToolTray({ pageColor, roomy }: ToolTrayProps) {
               role="radio"
               aria-checked={inHand}
               highlighted={inHand}
+              repeatable={!inHand}
               label={t(`editor.tools.${tool}`)}
               icon={<ToolIcon name={tool} active={inHand} />}
               onPress={() =>

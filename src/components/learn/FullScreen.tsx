@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
+import { ModalWindow } from '@/components/common/ModalWindow';
 import { useBookColors } from './page/surface';
 
 interface FullScreenProps {
@@ -25,13 +26,7 @@ export function FullScreen({ title, onClose, children }: FullScreenProps) {
     paddingLeft: insets.left,
   };
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <ModalWindow aria-label={title} onRequestClose={onClose}>
       {/* A modal is a window of its own, which the app's gesture root does not reach. */}
       <GestureHandlerRootView style={[styles.fill, frame]}>
         <View style={styles.bar}>
@@ -48,7 +43,7 @@ export function FullScreen({ title, onClose, children }: FullScreenProps) {
         </View>
         <View style={styles.fill}>{children}</View>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -5,6 +5,7 @@ import DropDownPicker from 'react-native-dropdown-picker';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Label } from '@/components/common/Label';
 import { MenuRow } from '@/components/common/MenuRow';
+import { withoutSecondTap } from '@/components/common/secondTap';
 import { TOUCH_TARGET, typeScale } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
@@ -32,6 +33,10 @@ export function Dropdown<Value extends string>({
   const [open, setOpen] = useState(false);
   const choiceOf = (wanted: Value) => choices.find((choice) => choice.value === wanted);
   const surface = { backgroundColor: palette.ground, borderColor: palette.strongLine };
+  const toggle = () => {
+    Keyboard.dismiss();
+    setOpen(!open);
+  };
   return (
     <View style={styles.field}>
       <Label variant="section" color="quietText">
@@ -44,7 +49,6 @@ export function Dropdown<Value extends string>({
         setValue={(next) => onChange(next(value) as Value)}
         open={open}
         setOpen={setOpen}
-        onOpen={Keyboard.dismiss}
         listMode="SCROLLVIEW"
         dropDownDirection="BOTTOM"
         maxHeight={LIST_HEIGHT}
@@ -52,6 +56,7 @@ export function Dropdown<Value extends string>({
           role: 'button',
           'aria-label': t('library.chosen', { label, choice: choiceOf(value)?.label }),
           'aria-expanded': open,
+          onPress: withoutSecondTap(toggle),
         }}
         labelProps={{ numberOfLines: 1 }}
         scrollViewProps={{

@@ -58,6 +58,7 @@ function StepRow({ way, viewport, focus }: StepRowProps) {
   return (
     <MenuRow
       testID={`zoom-${way}`}
+      repeatable
       icon={icon}
       label={t(`common.zoom.${way}`)}
       disabled={atLimit}

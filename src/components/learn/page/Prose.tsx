@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import Markdown, { AstRenderer, MarkdownIt } from 'react-native-markdown-display';
 import type { ASTNode, RenderRules } from 'react-native-markdown-display';
 import { linkedChapterId } from '@/book/chapterLink';
+import { withoutSecondTap } from '@/components/common/secondTap';
 import { BookText, faces } from './BookText';
 import { useBookColors, useSurface } from './surface';
 import { textLength } from './textUnits';
@@ -10,8 +11,13 @@ import { textLength } from './textUnits';
 function ChapterLink({ href, children }: { href: string; children: ReactNode }) {
   const { linkToChapter } = useSurface();
   const color = useBookColors().claim;
+  const link = linkToChapter?.(linkedChapterId(href)!);
   return (
-    <Text {...linkToChapter?.(linkedChapterId(href)!)} style={[styles.link, { color }]}>
+    <Text
+      {...link}
+      onPress={link?.onPress && withoutSecondTap(link.onPress)}
+      style={[styles.link, { color }]}
+    >
       {children}
     </Text>
   );
