@@ -3,6 +3,7 @@ import { openDB, type DBSchema, type IDBPDatabase, type IDBPTransaction } from '
 import { joinBytes } from './bytes';
 import type { FileEntry, Files } from './filesContract';
 import { pageLeft } from './pageLeft';
+import { withKeptTails } from './unsavedTails';
 
 /** A file's chunks are keyed by `key` and offset, so that renaming it moves no data. */
 interface StoredFile extends FileEntry {
@@ -91,7 +92,7 @@ async function dropFile(writing: Writing, path: string) {
   await writing.objectStore('files').delete(path);
 }
 
-export const files: Files = {
+export const files: Files = withKeptTails({
   async list(folder) {
     const range = folder ? IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`) : undefined;
     const found = await (await beginReading()).objectStore('files').getAll(range);
@@ -129,4 +130,4 @@ export const files: Files = {
     lastSeen.set(to, renamed);
   },
   remove: (path) => transact((writing) => dropFile(writing, path)),
-};
+});

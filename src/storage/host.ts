@@ -4,6 +4,7 @@ export const host: Host = {
   claim: async () => () => {},
   announce() {},
   onAnnouncement() {},
+  keepOnLeaving() {},
   warnBeforeClosing() {},
   askToKeepFiles: async () => 'device',
 };

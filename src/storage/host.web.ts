@@ -1,5 +1,6 @@
 import type { Host } from './hostContract';
 import { pageLeft } from './pageLeft';
+import { keepTail } from './unsavedTails';
 
 /** Long enough for another window to finish a rename, or to close. */
 const CLAIM_WAIT_MS = 1500;
@@ -20,6 +21,9 @@ export const host: Host = {
     }),
   announce: () => channel.postMessage('changed'),
   onAnnouncement: (listener) => channel.addEventListener('message', listener),
+  keepOnLeaving(unsaved) {
+    pageLeft.addEventListener('abort', () => void Promise.allSettled(unsaved().map(keepTail)));
+  },
   warnBeforeClosing(hasUnsavedWork) {
     window.addEventListener(
       'beforeunload',

@@ -3,6 +3,7 @@ import { checkpointOf, type Pause } from './checkpoint';
 import type { Contents } from './contents';
 import type { Files } from './filesContract';
 import { framed } from './frames';
+import type { Tail } from './hostContract';
 import { isOutOfSpace } from './isOutOfSpace';
 import { journalPath, leftovers, oldestFirst, partPath, thumbnailPath } from './paths';
 import type { JournalEnd, Recovered } from './recovery';
@@ -51,6 +52,17 @@ export class Journal {
     return this.isSaved ? { path: journalPath(this.id, generation), size } : null;
   }
 
+  /** What the next save will append, if it can. */
+  get unsavedTail(): Tail | null {
+    if (this.needsCheckpoint || this.unsaved.length === 0) return null;
+    const { generation, size: offset, nextNumber } = this.end;
+    return {
+      path: journalPath(this.id, generation),
+      offset,
+      bytes: framed(this.unsaved, nextNumber),
+    };
+  }
+
   get isDueForCompaction(): boolean {
     const { size, checkpointSize } = this.end;
     const log = size - Math.max(checkpointSize, this.failedCompactionAt);
@@ -82,12 +94,12 @@ export class Journal {
   save(): Promise<void> {
     return this.writes.take(async () => {
       const count = this.unsaved.length;
+      const tail = this.unsavedTail;
       if (this.needsCheckpoint) {
         await this.writeGeneration(this.contents!.copy());
-      } else if (count > 0) {
-        const bytes = framed(this.unsaved, this.end.nextNumber);
-        await this.files.append(journalPath(this.id, this.end.generation), bytes);
-        this.end = advanced(this.end, bytes, count);
+      } else if (tail) {
+        await this.files.append(tail.path, tail.bytes);
+        this.end = advanced(this.end, tail.bytes, count);
       }
       this.unsaved.splice(0, count);
     });

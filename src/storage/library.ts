@@ -1,7 +1,7 @@
 import type { Contents } from './contents';
 import { entryOf, unknownEntry, type Entry } from './entry';
 import type { Files } from './filesContract';
-import type { Unclaim, Windows } from './hostContract';
+import type { Tail, Unclaim, Windows } from './hostContract';
 import { isOutOfSpace } from './isOutOfSpace';
 import { Journal } from './journal';
 import { groupByItem, oldestFirst } from './paths';
@@ -43,6 +43,10 @@ export class Library {
 
   get hasUnsavedWork(): boolean {
     return [...this.held.values()].some(({ journal }) => !journal.isSaved);
+  }
+
+  get unsavedTails(): Tail[] {
+    return [...this.held.values()].flatMap(({ journal }) => journal.unsavedTail ?? []);
   }
 
   /** Calls `listener` whenever entries or `failure` change, until the returned function is called. */

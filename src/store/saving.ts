@@ -46,5 +46,6 @@ export function watchSaving(): void {
   AppState.addEventListener('change', (state) => {
     void deviceLibrary.saveAll().then(state === 'background' ? writeIndex : null);
   });
+  host.keepOnLeaving(() => deviceLibrary.unsavedTails);
   host.warnBeforeClosing(() => deviceLibrary.hasUnsavedWork);
 }
