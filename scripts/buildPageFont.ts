@@ -5,8 +5,10 @@ import { createFont } from 'fonteditor-core';
 import { PAGE_FONT } from '../src/notebook/text/pageFont';
 
 export function buildPageFont(source: string): void {
-  // It reads only outlines, metrics and names unless asked for more.
-  const font = createFont(readFileSync(source), { type: 'ttf' });
+  const options = { type: 'ttf', hinting: true } as const;
+  const font = createFont(readFileSync(source), options);
+  // Ligatures are never read, and kerning comes along with the hinting.
+  Reflect.deleteProperty(font.get(), 'GPOS');
   // iOS knows a font by its own names, and the book uses the whole Literata.
   Object.assign(font.get().name, {
     fontFamily: PAGE_FONT,
@@ -14,5 +16,5 @@ export function buildPageFont(source: string): void {
     postScriptName: PAGE_FONT,
     uniqueSubFamily: PAGE_FONT,
   });
-  writeFileSync('src/theme/pageFont.generated.ttf', font.write({ type: 'ttf', toBuffer: true }));
+  writeFileSync('src/theme/pageFont.generated.ttf', font.write({ ...options, toBuffer: true }));
 }
