@@ -12,6 +12,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   fullyParallel: true,
   workers: 2,
+  globalSetup: './e2e/engines/support/reportMissing',
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${port}`,

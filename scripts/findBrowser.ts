@@ -8,9 +8,14 @@ const USUAL_PLACES = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+/** The path of the first of these commands that is on the PATH, or else in one of `places`. */
+export function findProgram(commands: string[], places: string[] = []): string | undefined {
+  const folders = String(process.env.PATH).split(delimiter);
+  const onPath = commands.flatMap((command) => folders.map((folder) => join(folder, command)));
+  return [...onPath, ...places].find((path) => existsSync(path));
+}
+
 /** An installed Chrome or Chromium. Without one, Playwright uses its own download. */
 export function findBrowser(): string | undefined {
-  const folders = String(process.env.PATH).split(delimiter);
-  const onPath = COMMANDS.flatMap((command) => folders.map((folder) => join(folder, command)));
-  return process.env.CHROME_PATH ?? [...onPath, ...USUAL_PLACES].find((path) => existsSync(path));
+  return process.env.CHROME_PATH ?? findProgram(COMMANDS, USUAL_PLACES);
 }

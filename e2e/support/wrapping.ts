@@ -25,7 +25,23 @@ export const linesOnPage = (blocks) =>
   );
 
 /**
- * The same, as the browser's field wraps them. It runs in the page. A textarea does not tell where
+ * The samples less what Firefox breaks by rules of its own: slashes, `?!` or a hyphen between digits
+ * inside a word, a tab at a line's end, and a line that fits by less than its rounding of letters.
+ */
+export const PROSE_BLOCKS = SAMPLE_BLOCKS.map((block) => ({
+  ...block,
+  text:
+    (block.width > 250 ? '\t' : '') +
+    block.text.replace(/\S*(\/|\?!|\d-\d)\S*/g, 'word').replaceAll('\t', ' '),
+})).filter((block) => {
+  const [narrower, wider] = linesOnPage(
+    [-0.2, 0.2].map((by) => ({ ...block, width: block.width + by })),
+  );
+  return narrower.join('\n') === wider.join('\n');
+});
+
+/**
+ * Each block's lines as the browser's field wraps them. It runs in the page. A textarea does not tell where
  * its lines break, so a block with the same styles stands in.
  */
 export const linesInField = (field, blocks) => {
