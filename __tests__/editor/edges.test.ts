@@ -8,7 +8,7 @@ import { BLANK_SOURCE, Draft } from '@/notebook/draft';
 import { pageBox } from '@/notebook/paper';
 import { caretBox } from '@/notebook/textBlocks';
 import { putToolsAway, switchKeyboard, toolInHand, useHand, useToolChoices } from '@/store/tools';
-import { toScreen, visibleBox } from '@/viewport/camera';
+import { toScreen, visibleBox } from '@/viewport/camera/camera';
 
 const at = (x: number, y: number) => ({ x, y });
 
@@ -38,7 +38,7 @@ function openCanvas(window: { width: number; height: number }, sheetCount = 1) {
     viewport.send({ type: 'scrollBy', by: { screenX, screenY } });
     camera();
   };
-  viewport.send({ type: 'restage', change: { window } });
+  viewport.send({ type: 'setLayout', change: { window } });
   viewport.send({ type: 'showView', mode: 'actual' });
   scroll(-9999, -9999);
   const use = (tool, ...points) => {

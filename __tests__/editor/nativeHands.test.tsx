@@ -12,7 +12,7 @@ import { Draft } from '@/notebook/draft';
 import { pageBox } from '@/notebook/paper';
 import { chooseFingerDraw } from '@/store/fingerDraw';
 import { useSettings } from '@/store/settings';
-import { toPage } from '@/viewport/camera';
+import { toPage } from '@/viewport/camera/camera';
 import { gestureScripts } from '../support/gestureScripts';
 
 jest.mock('@shopify/react-native-skia', () => require('../support/skia').skiaWithPageFont());
@@ -123,7 +123,7 @@ function nativeHands({ pointerEvents = true } = {}) {
 function observerOf({ editor, viewport }) {
   const restingCamera = async () => {
     do await wait(100);
-    while (viewport.state.get().motion);
+    while (viewport.state.get().animation);
     return viewport.state.get().camera;
   };
   return {

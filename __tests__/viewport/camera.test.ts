@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
-import { toPage, toScreen } from '@/viewport/camera';
-import { resist, unresist } from '@/viewport/resistance';
-import { confine, scaleOfView, sheetInView } from '@/viewport/stage';
-import { steer } from '@/viewport/steering';
-import { openingSteering, placeOf } from '@/viewport/steeringState';
+import { toPage, toScreen } from '@/viewport/camera/camera';
+import { rubberBand, inverseRubberBand } from '@/viewport/camera/rubberBand';
+import { clampCamera, scaleOfView, sheetInView } from '@/viewport/camera/layout';
+import { reduceViewport } from '@/viewport/camera/reducer';
+import { initialViewportState, restingPlace } from '@/viewport/camera/state';
 
 const real = (min: number, max: number) =>
   fc.integer({ min: min * 100, max: max * 100 }).map((hundredths) => hundredths / 100);
@@ -14,22 +14,26 @@ const windows = fc.record({
 });
 
 function opened(sheets: number, window, place = {}) {
-  const content = { content: { width: 612, height: sheets * 792 }, sheetHeight: 792, footroom: 48 };
-  const state = openingSteering(content, {
+  const content = {
+    content: { width: 612, height: sheets * 792 },
+    sheetHeight: 792,
+    bottomInset: 48,
+  };
+  const state = initialViewportState(content, {
     zoomMode: 'fit',
     zoomScale: 1,
     left: 0,
     top: 0,
     ...place,
   });
-  return steer(state, { type: 'restage', change: { window } });
+  return reduceViewport(state, { type: 'setLayout', change: { window } });
 }
 
 function atRest(moving) {
   let state = moving;
-  for (let frame = 0; frame < 400 && state.motion; frame++)
-    state = steer(state, { type: 'tick', elapsed: 16 });
-  expect(state.motion).toBeNull();
+  for (let frame = 0; frame < 400 && state.animation; frame++)
+    state = reduceViewport(state, { type: 'tick', elapsed: 16 });
+  expect(state.animation).toBeNull();
   return state;
 }
 
@@ -61,9 +65,9 @@ const anyEvent = fc.oneof(
     type: fc.constant('scrollBy'),
     by: fc.record({ screenX: real(-9e3, 9e3), screenY: real(-9e3, 9e3) }),
   }),
-  fc.record({ type: fc.constant('restage'), change: fc.record({ window: windows }) }),
+  fc.record({ type: fc.constant('setLayout'), change: fc.record({ window: windows }) }),
   fc.record({
-    type: fc.constant('setRules'),
+    type: fc.constant('setOptions'),
     change: fc.record({ oneFingerScrolls: fc.boolean(), reducedMotion: fc.boolean() }),
   }),
 );
@@ -75,11 +79,11 @@ const histories = fc.array(fc.tuple(anyEvent, fc.integer({ min: 0, max: 120 })),
 function play(start, history, afterEach = (_before, _event, _after) => {}) {
   let [state, time] = [start, 0];
   for (const [event, pause] of history) {
-    const next = steer(state, { ...event, time: (time += pause) });
+    const next = reduceViewport(state, { ...event, time: (time += pause) });
     afterEach(state, event, next);
     state = next;
   }
-  return [0, 1, 2].reduce((held, id) => steer(held, { type: 'touchUp', id, time }), state);
+  return [0, 1, 2].reduce((held, id) => reduceViewport(held, { type: 'touchUp', id, time }), state);
 }
 
 test('whatever happens, the camera comes to rest on the page and within its limits', () => {
@@ -89,16 +93,16 @@ test('whatever happens, the camera comes to rest on the page and within its limi
       windows,
       histories,
       (sheets, window, history) => {
-        const { camera, stage, mode, grip, fingers } = atRest(
+        const { camera, layout, mode, gesture, fingers } = atRest(
           play(opened(sheets, window), history),
         );
-        expect([grip, fingers]).toEqual([null, []]);
-        expectSameCamera(camera, confine(stage, camera));
+        expect([gesture, fingers]).toEqual([null, []]);
+        expectSameCamera(camera, clampCamera(layout, camera));
         expect(camera.scale).toBeLessThanOrEqual(4);
-        if (mode !== 'custom') expect(camera.scale).toBeCloseTo(scaleOfView(stage, mode), 9);
+        if (mode !== 'custom') expect(camera.scale).toBeCloseTo(scaleOfView(layout, mode), 9);
         else
           expect(camera.scale).toBeGreaterThanOrEqual(
-            Math.min(0.5, scaleOfView(stage, 'sheet')) - 1e-9,
+            Math.min(0.5, scaleOfView(layout, 'sheet')) - 1e-9,
           );
       },
     ),
@@ -113,13 +117,13 @@ test('a finger that joins or leaves a gesture never moves the page', () => {
         const relanded = before.fingers.some((finger) => finger.id === event.touch?.id);
         if (
           relanded ||
-          !before.grip ||
-          !after.grip ||
+          !before.gesture ||
+          !after.gesture ||
           !['touchDown', 'touchUp'].includes(event.type)
         )
           return;
         expectSameCamera(
-          steer(after, { type: 'touchesMove', touches: [], time: 0 }).camera,
+          reduceViewport(after, { type: 'touchesMove', touches: [], time: 0 }).camera,
           before.camera,
         );
       });
@@ -151,8 +155,8 @@ test('the point between two fingers stays under them, anywhere in a long documen
           screenY: y + side * half * Math.sin(angle),
         }));
       for (const touch of fingers(500, 500, 100, 0))
-        state = steer(state, { type: 'touchDown', touch, time: 0 });
-      state = steer(state, {
+        state = reduceViewport(state, { type: 'touchDown', touch, time: 0 });
+      state = reduceViewport(state, {
         type: 'touchesMove',
         touches: fingers(500 + across, 500 + down, 100 * ratio, turn),
         time: 16,
@@ -168,10 +172,10 @@ test('resistance is bounded, keeps order and can be undone', () => {
   fc.assert(
     fc.property(real(-5000, 5000), (value) => {
       const range = { from: -10, to: 10 };
-      const resisted = resist(value, range, 50);
+      const resisted = rubberBand(value, range, 50);
       expect(Math.abs(resisted)).toBeLessThan(60);
-      expect(resist(value + 1, range, 50)).toBeGreaterThan(resisted);
-      expect(unresist(resisted, range, 50)).toBeCloseTo(value, 4);
+      expect(rubberBand(value + 1, range, 50)).toBeGreaterThan(resisted);
+      expect(inverseRubberBand(resisted, range, 50)).toBeCloseTo(value, 4);
     }),
   );
 });
@@ -179,10 +183,10 @@ test('resistance is bounded, keeps order and can be undone', () => {
 test('a change of view is eased, and keeps the line in the middle of the window', () => {
   const start = opened(20, { width: 1024, height: 1200 }, { top: 5000 });
   const line = toPage(start.camera, { screenX: 512, screenY: 600 });
-  let state = steer(start, { type: 'showView', mode: 'actual' });
+  let state = reduceViewport(start, { type: 'showView', mode: 'actual' });
   let frames = 0;
-  for (; state.motion; frames++) {
-    state = steer(state, { type: 'tick', elapsed: 16 });
+  for (; state.animation; frames++) {
+    state = reduceViewport(state, { type: 'tick', elapsed: 16 });
     expect(toScreen(state.camera, line).screenY).toBeCloseTo(600, 4);
   }
   expect(frames).toBeGreaterThan(8);
@@ -193,12 +197,12 @@ test('a fit under 50% is where a pinch starts from', () => {
   let state = opened(3, { width: 280, height: 600 });
   const { scale } = state.camera;
   for (const id of [0, 1])
-    state = steer(state, {
+    state = reduceViewport(state, {
       type: 'touchDown',
       touch: { id, screenX: 90 + 100 * id, screenY: 300 },
       time: 0,
     });
-  state = steer(state, {
+  state = reduceViewport(state, {
     type: 'touchesMove',
     touches: [{ id: 1, screenX: 200, screenY: 300 }],
     time: 16,
@@ -214,13 +218,13 @@ test('every sheet can be jumped to, and is then the one in view, at any zoom', (
       real(0.5, 4),
       fc.integer({ min: 0, max: 11 }),
       (window, zoomScale, sheet) => {
-        const { stage, camera } = atRest(
-          steer(opened(12, window, { zoomMode: 'custom', zoomScale }), {
+        const { layout, camera } = atRest(
+          reduceViewport(opened(12, window, { zoomMode: 'custom', zoomScale }), {
             type: 'showSheet',
             sheet,
           }),
         );
-        expect(sheetInView(stage, camera)).toBe(sheet);
+        expect(sheetInView(layout, camera)).toBe(sheet);
       },
     ),
   );
@@ -230,9 +234,9 @@ test('a saved place reopens as it was, and a new sheet moves nothing', () => {
   fc.assert(
     fc.property(windows, histories, (window, history) => {
       const state = atRest(play(opened(4, window), history));
-      expectSameCamera(opened(4, state.stage.window, placeOf(state)).camera, state.camera);
-      const grown = steer(state, {
-        type: 'restage',
+      expectSameCamera(opened(4, state.layout.window, restingPlace(state)).camera, state.camera);
+      const grown = reduceViewport(state, {
+        type: 'setLayout',
         change: { content: { width: 612, height: 5 * 792 } },
       });
       expect(grown.camera).toEqual(state.camera);
@@ -244,11 +248,14 @@ test('a new window waits for the stroke in hand, and is then followed as usual',
   fc.assert(
     fc.property(windows, windows, fc.constantFrom('fit', 'sheet'), (first, second, zoomMode) => {
       const start = opened(5, first, { zoomMode, top: 900 });
-      const resize = { type: 'restage', change: { window: second } };
-      const held = steer(start, { type: 'hold', pose: { camera: start.camera, mode: zoomMode } });
-      const resized = steer(held, resize);
+      const resize = { type: 'setLayout', change: { window: second } };
+      const held = reduceViewport(start, {
+        type: 'freeze',
+        view: { camera: start.camera, mode: zoomMode },
+      });
+      const resized = reduceViewport(held, resize);
       expect(resized.camera).toEqual(start.camera);
-      expect(steer(resized, { type: 'letGo' })).toEqual(steer(start, resize));
+      expect(reduceViewport(resized, { type: 'unfreeze' })).toEqual(reduceViewport(start, resize));
     }),
   );
 });

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { PointerRouter } from '@/viewport/pointerRouter';
+import { PointerRouter } from '@/viewport/input/pointerRouter';
 
 const POINTERS = [
   { id: 1, kind: 'pen' },

@@ -1,6 +1,6 @@
 import { pageOnScreen } from '@/canvas/placement';
-import { steer } from '@/viewport/steering';
-import { openingSteering } from '@/viewport/steeringState';
+import { reduceViewport } from '@/viewport/camera/reducer';
+import { initialViewportState } from '@/viewport/camera/state';
 
 /** Rebuilds a worklet from its code and closure alone, as a device's UI thread does. */
 function onOwnRuntime(worklet, name = 'worklet') {
@@ -17,7 +17,7 @@ function onOwnRuntime(worklet, name = 'worklet') {
 test('the camera needs nothing that the UI thread lacks', () => {
   const touch = (id, screenX) => ({ id, screenX, screenY: 300 });
   const events = [
-    { type: 'restage', change: { window: { width: 800, height: 600 } } },
+    { type: 'setLayout', change: { window: { width: 800, height: 600 } } },
     { type: 'touchDown', touch: touch(0, 300), time: 0 },
     { type: 'touchDown', touch: touch(1, 400), time: 0 },
     { type: 'touchesMove', touches: [touch(1, 500)], time: 16 },
@@ -30,12 +30,12 @@ test('the camera needs nothing that the UI thread lacks', () => {
     { type: 'showSheet', sheet: 1 },
     { type: 'reveal', region: { left: 0, top: 900, right: 1, bottom: 924 } },
   ];
-  const start = openingSteering(
-    { content: { width: 612, height: 2376 }, sheetHeight: 792, footroom: 0 },
+  const start = initialViewportState(
+    { content: { width: 612, height: 2376 }, sheetHeight: 792, bottomInset: 0 },
     { zoomMode: 'fit', zoomScale: 1, left: 0, top: 0 },
   );
-  const end = events.reduce((state, event) => steer(state, event), start);
-  const steerThere = onOwnRuntime(steer);
-  expect(events.reduce((state, event) => steerThere(state, event), start)).toEqual(end);
+  const end = events.reduce((state, event) => reduceViewport(state, event), start);
+  const reduceThere = onOwnRuntime(reduceViewport);
+  expect(events.reduce((state, event) => reduceThere(state, event), start)).toEqual(end);
   expect(onOwnRuntime(pageOnScreen)(end, 2)).toEqual(pageOnScreen(end, 2));
 });

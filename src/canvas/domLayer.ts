@@ -1,5 +1,5 @@
 import type { PagePoint } from '@/geometry/box';
-import type { Camera } from '@/viewport/camera';
+import type { Camera } from '@/viewport/camera/camera';
 import { pixelAligned } from './placement';
 
 /** An element that holds pixels of the page, from `origin` on. */

@@ -2,8 +2,8 @@ import { boxHolds, commonBox, shiftBox, type Box } from '@/geometry/box';
 import type { PageColor } from '@/notebook/pageColors';
 import { boxOf, type PixelArea } from '@/notebook/painter';
 import type { Overlay } from '@/notebook/tools/toolRun';
-import { visibleBox, type Camera } from '@/viewport/camera';
-import type { Steering } from '@/viewport/steeringState';
+import { visibleBox, type Camera } from '@/viewport/camera/camera';
+import type { ViewportState } from '@/viewport/camera/state';
 import { paintOnCanvas } from './canvasPainter';
 import { MOVABLE, placeLayer } from './domLayer';
 
@@ -36,10 +36,10 @@ export class DomOverlay {
     this.canvas.style.cssText = MOVABLE;
   }
 
-  show(overlay: Overlay | null, pageColor: PageColor, { camera, stage }: Steering): void {
+  show(overlay: Overlay | null, pageColor: PageColor, { camera, layout }: ViewportState): void {
     if (!overlay) return this.hide();
     const { x, y } = overlay.shift ?? UNSHIFTED;
-    const seen = shiftBox(visibleBox(camera, stage.window), { x: -x, y: -y });
+    const seen = shiftBox(visibleBox(camera, layout.window), { x: -x, y: -y });
     const needed = commonBox(overlay.bounds, seen);
     if (needed.left >= needed.right || needed.top >= needed.bottom) return this.hide();
 

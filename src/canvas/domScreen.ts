@@ -1,7 +1,7 @@
 import { boxesOverlap, commonBox, type Box } from '@/geometry/box';
 import { boxOf } from '@/notebook/painter';
-import { visibleBox } from '@/viewport/camera';
-import type { Steering } from '@/viewport/steeringState';
+import { visibleBox } from '@/viewport/camera/camera';
+import type { ViewportState } from '@/viewport/camera/state';
 import { MOVABLE, placeLayer, type Layer } from './domLayer';
 import { DomOverlay } from './domOverlay';
 import type { Frame } from './pageViewContract';
@@ -34,14 +34,14 @@ export class DomScreen {
     this.overlay = new DomOverlay(root);
   }
 
-  show(frame: Frame<HTMLCanvasElement>, state: Steering): void {
+  show(frame: Frame<HTMLCanvasElement>, state: ViewportState): void {
     if (frame.levels !== this.levels) this.showLevels(frame.levels, state);
     this.overlay.show(frame.overlay, frame.pageColor, state);
     this.follow(state);
     if (frame.sharp) this.root.dataset.sharp = 'true';
   }
 
-  follow(state: Steering): void {
+  follow(state: ViewportState): void {
     for (const layer of this.layers.values()) placeLayer(layer, state.camera);
     this.hideCoveredTiles(state);
     this.overlay.follow(state.camera);
@@ -65,9 +65,9 @@ export class DomScreen {
   }
 
   /** While it scales them, the compositor would draw even the tiles that lie under others. */
-  private hideCoveredTiles({ camera, stage }: Steering): void {
-    const page = { left: 0, top: 0, right: stage.content.width, bottom: stage.content.height };
-    const visible = commonBox(page, visibleBox(camera, stage.window));
+  private hideCoveredTiles({ camera, layout }: ViewportState): void {
+    const page = { left: 0, top: 0, right: layout.content.width, bottom: layout.content.height };
+    const visible = commonBox(page, visibleBox(camera, layout.window));
     const topmost = this.levels.at(-1);
     if (!topmost) return;
     const wasCovered = this.covered;
@@ -80,7 +80,7 @@ export class DomScreen {
     }
   }
 
-  private showLevels(levels: Frame<HTMLCanvasElement>['levels'], { camera }: Steering): void {
+  private showLevels(levels: Frame<HTMLCanvasElement>['levels'], { camera }: ViewportState): void {
     this.levels = levels;
     this.covered = false;
     for (const [level, { element }] of this.layers) {

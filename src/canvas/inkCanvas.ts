@@ -6,7 +6,13 @@ import { editOf } from '@/notebook/edit';
 import { Editor, type Tool } from '@/notebook/editor';
 import { pageBox, SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
 import { nextTypingSpot } from '@/notebook/textBlocks';
-import { toPage, toScreen, visibleBox, type Camera, type ScreenPoint } from '@/viewport/camera';
+import {
+  toPage,
+  toScreen,
+  visibleBox,
+  type Camera,
+  type ScreenPoint,
+} from '@/viewport/camera/camera';
 import {
   PointerRouter,
   type DrawingTarget,
@@ -14,14 +20,14 @@ import {
   type PointerKind,
   type PointerSample,
   type PressedPoint,
-} from '@/viewport/pointerRouter';
-import { openingSteering } from '@/viewport/steeringState';
-import { restHand } from '@/viewport/touches';
-import type { ViewPlace } from '@/viewport/views';
+} from '@/viewport/input/pointerRouter';
+import { initialViewportState } from '@/viewport/camera/state';
+import { rejectTouches } from '@/viewport/camera/touches';
+import type { ViewPlace } from '@/viewport/camera/views';
 import type { PageSource } from './pageViewContract';
 import { rulerOnPage, type RulerPose } from './rulerPose';
 
-const FOOTROOM = 48;
+const BOTTOM_INSET = 48;
 
 /** What the canvas asks of, and tells, the screen around it. */
 interface CanvasHost {
@@ -66,8 +72,8 @@ export class InkCanvas implements PageSource {
       (places) => this.bringIntoView(places),
     );
     this.viewport = createViewport(
-      openingSteering(
-        { content: contentOf(draft), sheetHeight: SHEET_HEIGHT, footroom: FOOTROOM },
+      initialViewportState(
+        { content: contentOf(draft), sheetHeight: SHEET_HEIGHT, bottomInset: BOTTOM_INSET },
         place,
       ),
     );
@@ -77,7 +83,7 @@ export class InkCanvas implements PageSource {
     this.onStrokeChanged(() => {
       if (draft.sheetCount === sheetCount) return;
       sheetCount = draft.sheetCount;
-      this.viewport.send({ type: 'restage', change: { content: contentOf(draft) } });
+      this.viewport.send({ type: 'setLayout', change: { content: contentOf(draft) } });
       host.sheetAdded();
     });
   }
@@ -110,25 +116,25 @@ export class InkCanvas implements PageSource {
 
   setFingerDraw(fingerDraw: FingerDraw): void {
     this.fingerDraw = fingerDraw;
-    this.sendRules();
+    this.sendOptions();
   }
 
   setKeyboardMode(on: boolean): void {
     this.tapsType = on;
     if (!on && this.editor.status.getState().typing) this.editor.settle();
-    this.sendRules();
+    this.sendOptions();
   }
 
   /** Where the writer last wrote, if that is in view: the place that a change of zoom keeps. */
   writingSpot(): ScreenPoint | undefined {
-    const { camera, stage } = this.viewport.state.get();
+    const { camera, layout } = this.viewport.state.get();
     const spot = this.lastWritten && toScreen(camera, this.lastWritten);
     const inView =
       spot &&
       spot.screenX > 0 &&
-      spot.screenX < stage.window.width &&
+      spot.screenX < layout.window.width &&
       spot.screenY > 0 &&
-      spot.screenY < stage.window.height;
+      spot.screenY < layout.window.height;
     return inView ? spot : undefined;
   }
 
@@ -146,8 +152,8 @@ export class InkCanvas implements PageSource {
   }
 
   private view(): Box {
-    const { camera, stage } = this.viewport.state.get();
-    return visibleBox(this.camera ?? camera, stage.window);
+    const { camera, layout } = this.viewport.state.get();
+    return visibleBox(this.camera ?? camera, layout.window);
   }
 
   /** Writing must not come or go unseen: shows all of a change, or some if it is too large. */
@@ -173,10 +179,10 @@ export class InkCanvas implements PageSource {
     return this.fingerDraw && !this.tapsType ? 'drawOrTap' : 'tap';
   }
 
-  private sendRules(): void {
+  private sendOptions(): void {
     const oneFingerScrolls = this.jobOf('touch') === 'tap';
     const doubleTapZooms = this.fingerDraw !== true && !this.tapsType;
-    this.viewport.send({ type: 'setRules', change: { oneFingerScrolls, doubleTapZooms } });
+    this.viewport.send({ type: 'setOptions', change: { oneFingerScrolls, doubleTapZooms } });
   }
 
   private overlayChanged(): void {
@@ -190,20 +196,20 @@ export class InkCanvas implements PageSource {
       ...(this.lastWritten = toPage(camera(), point)),
       pressure: point.pressure,
     });
-    const holdPage = () => {
-      const { camera, mode } = restHand(viewport.state.get());
+    const freezeCamera = () => {
+      const { camera, mode } = rejectTouches(viewport.state.get());
       this.camera = camera;
-      viewport.send({ type: 'hold', pose: { camera, mode } });
+      viewport.send({ type: 'freeze', view: { camera, mode } });
     };
     return {
       jobOf: (kind) => this.jobOf(kind),
       penNear: (time) => viewport.send({ type: 'penNear', time }),
       landed: (kind) => {
-        if (kind !== 'touch') holdPage();
+        if (kind !== 'touch') freezeCamera();
       },
-      confirmed: holdPage,
+      confirmed: freezeCamera,
       lifted: () => {
-        if (this.camera) viewport.send({ type: 'letGo' });
+        if (this.camera) viewport.send({ type: 'unfreeze' });
         this.camera = null;
         host.drawing(false);
         this.overlayChanged();
@@ -233,7 +239,7 @@ export class InkCanvas implements PageSource {
         editor.abandon();
       },
       tap: (point) => {
-        if (this.tapsType && !viewport.state.get().caughtGlide)
+        if (this.tapsType && !viewport.state.get().stoppedFling)
           editor.typeAt((this.lastWritten = toPage(camera(), point)));
       },
     };

@@ -3,15 +3,15 @@ import { commonBox } from '@/geometry/box';
 import type { PageStyle } from '@/notebook/paintPage';
 import { pageBox } from '@/notebook/paper';
 import type { Overlay } from '@/notebook/tools/toolRun';
-import { isInMotion, type Steering } from '@/viewport/steeringState';
+import { isMoving, type ViewportState } from '@/viewport/camera/state';
 import type { BitmapMaker } from './bitmapContract';
 import type { Frame, PageSource } from './pageViewContract';
 import { TileCache, type Look } from './tileCache';
 import type { TileLevel } from './tileLevel';
 
-/** How long the zoom must stay the same before it is worth painting for: by wheel, and in hand. */
+/** How long the zoom must stay the same before it is worth painting for: by wheel, and by pinch. */
 const STEADY_MS = 70;
-const STEADY_IN_HAND_MS = 300;
+const STEADY_IN_PINCH_MS = 300;
 
 /** Paints in frames, for as long as there is something to paint, and hands each to `show`. */
 export class PageRenderer<Image> {
@@ -77,30 +77,30 @@ export class PageRenderer<Image> {
       this.request ??= requestAnimationFrame(() => this.paintFrame());
   }
 
-  private activityOf(state: Steering): Look['activity'] {
-    const { camera, grip, held } = state;
+  private activityOf(state: ViewportState): Look['activity'] {
+    const { camera, gesture, frozen } = state;
     const now = performance.now();
-    const inMotion = isInMotion(state);
+    const inMotion = isMoving(state);
     if (camera.scale !== this.zoom.scale) {
       this.zoom = { scale: camera.scale, since: now, eased: inMotion || this.zoom.eased };
       this.overlayOutdated = true;
     }
     // The end of a pinch or an easing is known, and a wheel's can only be waited for.
     if (!inMotion && this.zoom.eased) this.zoom = { ...this.zoom, since: -Infinity, eased: false };
-    if (held) return 'writing';
-    if (now - this.zoom.since < (grip ? STEADY_IN_HAND_MS : STEADY_MS)) return 'zooming';
+    if (frozen) return 'writing';
+    if (now - this.zoom.since < (gesture ? STEADY_IN_PINCH_MS : STEADY_MS)) return 'zooming';
     return inMotion ? 'moving' : 'idle';
   }
 
   private paintFrame(): void {
     this.request = null;
     const state = this.source.viewport.state.get();
-    const { camera, stage } = state;
-    if (stage.window.width === 0) return;
+    const { camera, layout } = state;
+    if (layout.window.width === 0) return;
     const activity = this.activityOf(state);
     const { sharp, done } = this.tiles.advance({
       camera,
-      window: stage.window,
+      window: layout.window,
       pixelRatio: PixelRatio.get(),
       activity,
     });
@@ -119,7 +119,7 @@ export class PageRenderer<Image> {
       levels: this.shown.levels,
       overlay: this.overlay,
       pageColor: this.style.pageColor,
-      sharp: sharp && !isInMotion(state),
+      sharp: sharp && !isMoving(state),
     });
     if (!done || activity === 'zooming') this.wake();
   }

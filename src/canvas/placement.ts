@@ -1,8 +1,8 @@
 'worklet';
 import type { PagePoint } from '@/geometry/box';
 import { clamp } from '@/geometry/clamp';
-import { toScreen, type Camera, type ScreenPoint } from '@/viewport/camera';
-import type { Steering } from '@/viewport/steeringState';
+import { toScreen, type Camera, type ScreenPoint } from '@/viewport/camera/camera';
+import type { ViewportState } from '@/viewport/camera/state';
 
 /** Where pixels that start at `origin` go: on a whole device pixel, so that they stay sharp. */
 export function pixelAligned(camera: Camera, origin: PagePoint, pixelRatio: number): ScreenPoint {
@@ -14,10 +14,10 @@ export function pixelAligned(camera: Camera, origin: PagePoint, pixelRatio: numb
 }
 
 /** The part of the window that the page fills. */
-export function pageOnScreen({ camera, stage }: Steering, pixelRatio: number) {
+export function pageOnScreen({ camera, layout }: ViewportState, pixelRatio: number) {
   const start = pixelAligned(camera, { x: 0, y: 0 }, pixelRatio);
-  const end = pixelAligned(camera, { x: 0, y: stage.content.height }, pixelRatio);
-  const y = clamp(start.screenY, 0, stage.window.height);
-  const width = Math.round(stage.content.width * camera.scale * pixelRatio) / pixelRatio;
-  return { x: start.screenX, y, width, height: clamp(end.screenY, 0, stage.window.height) - y };
+  const end = pixelAligned(camera, { x: 0, y: layout.content.height }, pixelRatio);
+  const y = clamp(start.screenY, 0, layout.window.height);
+  const width = Math.round(layout.content.width * camera.scale * pixelRatio) / pixelRatio;
+  return { x: start.screenX, y, width, height: clamp(end.screenY, 0, layout.window.height) - y };
 }

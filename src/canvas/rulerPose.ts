@@ -1,5 +1,5 @@
 import type { Ruler } from '@/notebook/tools/ruler';
-import { toPage, type Camera, type ScreenPoint } from '@/viewport/camera';
+import { toPage, type Camera, type ScreenPoint } from '@/viewport/camera/camera';
 
 export const RULER_BREADTH = 64;
 

@@ -4,8 +4,8 @@ import { isBlank, type Edit } from '@/notebook/edit';
 import { paintMarks, paintPaper, type PageStyle } from '@/notebook/paintPage';
 import { pageBox } from '@/notebook/paper';
 import type { ShownPage } from '@/notebook/shownPage';
-import { visibleBox, type Camera, type Size } from '@/viewport/camera';
-import { LOWEST_SCALE } from '@/viewport/stage';
+import { visibleBox, type Camera, type Size } from '@/viewport/camera/camera';
+import { MIN_SCALE } from '@/viewport/camera/layout';
 import type { BitmapMaker } from './bitmapContract';
 import { TileLevel, type PaintRegion } from './tileLevel';
 
@@ -103,7 +103,7 @@ export class TileCache<Image> {
     const span = TILE_PIXELS / sharp.density;
     const useful = Math.abs(Math.log(density / sharp.density)) < Math.log(USEFUL_RATIO);
     // As far as the widest zoom could show, and at least half a window beyond that zoom's own.
-    const widest = window.height / LOWEST_SCALE;
+    const widest = window.height / MIN_SCALE;
     const screenful = seen.bottom - seen.top;
     const far = Math.max(widest - screenful, widest / 2);
 

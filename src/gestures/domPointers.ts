@@ -1,5 +1,5 @@
-import type { ScreenPoint } from '@/viewport/camera';
-import type { PointerSample } from '@/viewport/pointerRouter';
+import type { ScreenPoint } from '@/viewport/camera/camera';
+import type { PointerSample } from '@/viewport/input/pointerRouter';
 import type { PointerSurfaceProps } from './pointerSurfaceContract';
 
 const WHEEL_LINE = 32;
@@ -23,9 +23,9 @@ export function listenToPointers(
     screenY: event.clientY - corner.top,
   });
 
-  const steerBy = (phase: PointerSample['phase'], event: PointerEvent) => {
+  const sendToCamera = (phase: PointerSample['phase'], event: PointerEvent) => {
     const { pointerId: id, timeStamp: time } = event;
-    const touch = { id, ...pointOf(event), breadth: Math.max(event.width, event.height) };
+    const touch = { id, ...pointOf(event), size: Math.max(event.width, event.height) };
     if (phase === 'down') viewport.send({ type: 'touchDown', touch, time });
     else if (phase === 'move') viewport.send({ type: 'touchesMove', touches: [touch], time });
     else if (phase !== 'hover')
@@ -34,7 +34,7 @@ export function listenToPointers(
   const report = (phase: PointerSample['phase'], event: PointerEvent) => {
     const kind =
       event.pointerType === 'pen' || event.pointerType === 'touch' ? event.pointerType : 'mouse';
-    if (kind === 'touch' || !onPointer) steerBy(phase, event);
+    if (kind === 'touch' || !onPointer) sendToCamera(phase, event);
     const batch = phase === 'move' ? (event.getCoalescedEvents?.() ?? []) : [];
     for (const sample of batch.length > 0 ? batch : [event]) {
       onPointer?.({

@@ -19,7 +19,7 @@ export function touchGesture({ dispatch }: Viewport, onTouch?: (touch: RawTouch)
     const touches = event.changedTouches.map(({ id, x, y }) => ({ id, screenX: x, screenY: y }));
     if (phase === 'move') dispatch({ type: 'touchesMove', touches, time });
     touches.forEach((touch, index) => {
-      // A pen that lands after a palm steers for a moment, which holding the page then undoes.
+      // A pen that lands after a palm pans for a moment, which freezing the camera then undoes.
       if (phase === 'down' && (guess === 'touch' || !onTouch))
         dispatch({ type: 'touchDown', touch, time });
       if (phase === 'up' || phase === 'cancel')

@@ -1,4 +1,4 @@
-import type { PointerKind, PointerSample } from '@/viewport/pointerRouter';
+import type { PointerKind, PointerSample } from '@/viewport/input/pointerRouter';
 
 /** The two sources report one landing within this distance, in layout points, and this time. */
 const SAME_PLACE = 24;

@@ -1,35 +1,35 @@
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { steer, type SteeringEvent } from '@/viewport/steering';
-import type { Steering } from '@/viewport/steeringState';
+import { reduceViewport, type ViewportEvent } from '@/viewport/camera/reducer';
+import type { ViewportState } from '@/viewport/camera/state';
 import { onUiThread } from './onUiThread';
 
 const ONE_FRAME_MS = 16;
 
 /** A running camera. On a device its state lives on the UI thread. */
 export interface Viewport {
-  state: SharedValue<Steering>;
+  state: SharedValue<ViewportState>;
   /** A worklet, for callers that are already on the UI thread. */
-  dispatch(event: SteeringEvent): void;
-  send(event: SteeringEvent): void;
+  dispatch(event: ViewportEvent): void;
+  send(event: ViewportEvent): void;
   /** Tells React Native's thread of each change, until the returned function is called. */
   subscribe(listener: () => void): () => void;
 }
 
-export function createViewport(opening: Steering): Viewport {
+export function createViewport(opening: ViewportState): Viewport {
   const state = makeMutable(opening);
   const ticking = makeMutable(false);
   const listeners = new Set<() => void>();
   const announce = () => listeners.forEach((listener) => listener());
 
-  const dispatch = (event: SteeringEvent) => {
+  const dispatch = (event: ViewportEvent) => {
     'worklet';
-    const apply = (next: SteeringEvent) => {
-      state.set(steer(state.get(), next));
+    const apply = (next: ViewportEvent) => {
+      state.set(reduceViewport(state.get(), next));
       scheduleOnRN(announce);
     };
     const awaitFrame = (previous: number | null) => {
-      ticking.set(state.get().motion !== null);
+      ticking.set(state.get().animation !== null);
       if (!ticking.get()) return;
       requestAnimationFrame((now) => {
         apply({ type: 'tick', elapsed: previous === null ? ONE_FRAME_MS : now - previous });

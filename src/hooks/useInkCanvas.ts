@@ -9,7 +9,7 @@ import { fingerDrawOf, noticeFingerStroke, noticeStylus } from '@/store/fingerDr
 import type { OpenDocument } from '@/store/openDocument';
 import { useSettings } from '@/store/settings';
 import { putToolsAway, toolInHand, useHand } from '@/store/tools';
-import { placeOf } from '@/viewport/steeringState';
+import { restingPlace } from '@/viewport/camera/state';
 
 function openCanvas(document: OpenDocument) {
   const ruler = makeMutable<RulerPose>({ screenX: 0, screenY: 0, angle: 0, length: 0 });
@@ -48,8 +48,8 @@ export function useInkCanvas(document: OpenDocument) {
       }),
       canvas.viewport.subscribe(() => {
         const state = canvas.viewport.state.get();
-        if (!state.grip && !state.held && state.stage.window.width > 0)
-          document.saveView(placeOf(state));
+        if (!state.gesture && !state.frozen && state.layout.window.width > 0)
+          document.saveView(restingPlace(state));
       }),
     ];
     return () => {

@@ -1,4 +1,4 @@
-import { FITTED_AT_START, type ViewPlace } from '@/viewport/views';
+import { FITTED_AT_START, type ViewPlace } from '@/viewport/camera/views';
 import type { PageColor } from './pageColors';
 import type { Paper } from './paper';
 

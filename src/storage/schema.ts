@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { FIRST_VIEW } from '@/notebook/document';
 import { PAGE_COLORS } from '@/notebook/pageColors';
 import { PAPERS } from '@/notebook/paper';
-import { ZOOM_MODES } from '@/viewport/views';
+import { ZOOM_MODES } from '@/viewport/camera/views';
 
 /** An id names a folder on disk, so nothing else may pass for one. */
 export const isId = (text: string) => /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/.test(text);

@@ -8,8 +8,8 @@ import { useRestingScale } from '@/components/viewport/useRestingScale';
 import { ViewportFrame } from '@/components/viewport/ViewportFrame';
 import { ZoomControl } from '@/components/viewport/ZoomControl';
 import { createViewport } from '@/gestures/viewport';
-import { openingSteering } from '@/viewport/steeringState';
-import { FITTED_AT_START } from '@/viewport/views';
+import { initialViewportState } from '@/viewport/camera/state';
+import { FITTED_AT_START } from '@/viewport/camera/views';
 
 interface ZoomableViewProps {
   contentWidth: number;
@@ -29,8 +29,8 @@ export function ZoomableView({
   const { t } = useTranslation();
   const [viewport] = useState(() =>
     createViewport(
-      openingSteering(
-        { content: { width: contentWidth, height: 100_000 }, footroom: 0 },
+      initialViewportState(
+        { content: { width: contentWidth, height: 100_000 }, bottomInset: 0 },
         { ...FITTED_AT_START, zoomMode: opening },
       ),
     ),
@@ -41,7 +41,7 @@ export function ZoomableView({
   const measure = ({ nativeEvent }: LayoutChangeEvent) => {
     const { height } = nativeEvent.layout;
     if (height === 0) return;
-    viewport.send({ type: 'restage', change: { content: { width: contentWidth, height } } });
+    viewport.send({ type: 'setLayout', change: { content: { width: contentWidth, height } } });
     setMeasured(true);
   };
   return (

@@ -43,7 +43,7 @@ export function BlockField({
   useEffect(() => field.current?.focus(), [block]);
   const room = useViewportValue(
     viewport,
-    ({ stage }) => `${stage.window.height} ${stage.content.height}`,
+    ({ layout }) => `${layout.window.height} ${layout.content.height}`,
     '',
   );
 

@@ -6,7 +6,7 @@ import { clamp } from '@/geometry/clamp';
 import type { Viewport } from '@/gestures/viewport';
 import { RAISED_SHADOW, TOUCH_TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
-import { toScreen } from '@/viewport/camera';
+import { toScreen } from '@/viewport/camera/camera';
 
 const GAP = 12;
 
@@ -28,15 +28,15 @@ export function PinnedControls({
   const palette = usePalette();
   const { top, right, bottom } = beside;
   const placement = useAnimatedStyle(() => {
-    const { camera, stage } = state.get();
+    const { camera, layout } = state.get();
     const corner = toScreen(camera, { x: right, y: top });
     const above = corner.screenY - TOUCH_TARGET - GAP;
     const below = toScreen(camera, { x: right, y: bottom }).screenY + GAP;
-    const lowest = stage.window.height - TOUCH_TARGET - GAP;
+    const lowest = layout.window.height - TOUCH_TARGET - GAP;
     const width = count * TOUCH_TARGET;
     return {
       transform: [
-        { translateX: clamp(corner.screenX - width, GAP, stage.window.width - width - GAP) },
+        { translateX: clamp(corner.screenX - width, GAP, layout.window.width - width - GAP) },
         { translateY: clamp(above < 0 && below < lowest ? below : above, 0, lowest) },
       ],
     };

@@ -15,7 +15,7 @@ import { useViewportValue } from '@/gestures/useViewportValue';
 import type { Viewport } from '@/gestures/viewport';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
-import { middleOf } from '@/viewport/camera';
+import { middleOf } from '@/viewport/camera/camera';
 
 const LONGEST = 760;
 const TICK_SPACING = 10;
@@ -41,11 +41,11 @@ export function RulerView({ viewport, pose }: RulerViewProps) {
   const { state } = viewport;
   const length = useViewportValue(
     viewport,
-    ({ stage }) => Math.min(LONGEST, Math.round(stage.window.width) - 48),
+    ({ layout }) => Math.min(LONGEST, Math.round(layout.window.width) - 48),
     LONGEST,
   );
   useLayoutEffect(
-    () => pose.set({ ...middleOf(state.get().stage.window), angle: 0, length }),
+    () => pose.set({ ...middleOf(state.get().layout.window), angle: 0, length }),
     [pose, state, length],
   );
   const grabbed = useSharedValue({ x: 0, y: 0, angle: 0 });
@@ -58,7 +58,7 @@ export function RulerView({ viewport, pose }: RulerViewProps) {
     // A hand that steadies the ruler must not move it under the pen.
     const place = (change: Partial<RulerPose>) => {
       'worklet';
-      if (!state.get().held) pose.set({ ...pose.get(), ...change });
+      if (!state.get().frozen) pose.set({ ...pose.get(), ...change });
     };
     const turnTo = (angle: number) => {
       'worklet';
@@ -71,7 +71,7 @@ export function RulerView({ viewport, pose }: RulerViewProps) {
       .onBegin(grab)
       .onChange(({ changeX, changeY }) => {
         'worklet';
-        const { width, height } = state.get().stage.window;
+        const { width, height } = state.get().layout.window;
         place({
           screenX: clamp(pose.get().screenX + changeX, 0, width),
           screenY: clamp(pose.get().screenY + changeY, 0, height),

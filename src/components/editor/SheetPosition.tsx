@@ -10,7 +10,7 @@ import { TextField } from '@/components/common/TextField';
 import { useViewportValue } from '@/gestures/useViewportValue';
 import type { Viewport } from '@/gestures/viewport';
 import { SHEET_HEIGHT } from '@/notebook/paper';
-import { sheetInView } from '@/viewport/stage';
+import { sheetInView } from '@/viewport/camera/layout';
 
 interface SheetChooserProps {
   count: number;
@@ -57,10 +57,10 @@ export function SheetPosition({ viewport }: SheetPositionProps) {
   const [choosing, setChoosing] = useState(false);
   const sheet = useViewportValue(
     viewport,
-    ({ stage, camera }) => sheetInView(stage, camera) + 1,
+    ({ layout, camera }) => sheetInView(layout, camera) + 1,
     1,
   );
-  const count = useViewportValue(viewport, ({ stage }) => stage.content.height / SHEET_HEIGHT, 1);
+  const count = useViewportValue(viewport, ({ layout }) => layout.content.height / SHEET_HEIGHT, 1);
   return (
     <>
       <Tappable

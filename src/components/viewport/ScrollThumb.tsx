@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { clamp } from '@/geometry/clamp';
 import type { Viewport } from '@/gestures/viewport';
 import { usePalette } from '@/theme/usePalette';
-import { topRange } from '@/viewport/stage';
+import { topRange } from '@/viewport/camera/layout';
 
 const LENGTH = 56;
 const INSET = 4;
@@ -15,12 +15,12 @@ interface ScrollThumbProps {
 export function ScrollThumb({ viewport: { state } }: ScrollThumbProps) {
   const palette = usePalette();
   const place = useAnimatedStyle(() => {
-    const { stage, camera } = state.get();
-    const { from, to } = topRange(stage, camera.scale);
+    const { layout, camera } = state.get();
+    const { from, to } = topRange(layout, camera.scale);
     const progress = to > from ? clamp((camera.top - from) / (to - from), 0, 1) : 0;
     return {
       opacity: to > from ? 1 : 0,
-      transform: [{ translateY: progress * (stage.window.height - LENGTH - 2 * INSET) }],
+      transform: [{ translateY: progress * (layout.window.height - LENGTH - 2 * INSET) }],
     };
   });
   return (

@@ -18,14 +18,14 @@ export function ViewportFrame({ testID, label, controls, ...surface }: ViewportF
   const { viewport } = surface;
   const reducedMotion = useReducedMotion();
   useEffect(
-    () => viewport.send({ type: 'setRules', change: { reducedMotion } }),
+    () => viewport.send({ type: 'setOptions', change: { reducedMotion } }),
     [viewport, reducedMotion],
   );
 
   const zoom = (direction: 1 | -1) => () => viewport.send({ type: 'zoomByStep', direction });
   const scroll = (screenY: number) =>
     viewport.send({ type: 'scrollBy', by: { screenX: 0, screenY } });
-  const screenful = () => viewport.state.get().stage.window.height - ARROW_STEP;
+  const screenful = () => viewport.state.get().layout.window.height - ARROW_STEP;
   useShortcuts({
     'mod+=': zoom(1),
     'mod++': zoom(1),
@@ -41,7 +41,7 @@ export function ViewportFrame({ testID, label, controls, ...surface }: ViewportF
     const { width, height } = nativeEvent.layout;
     // A screen that is covered by another has no size, and must not lose its place.
     if (width > 0 && height > 0)
-      viewport.send({ type: 'restage', change: { window: { width, height } } });
+      viewport.send({ type: 'setLayout', change: { window: { width, height } } });
   };
   return (
     <View

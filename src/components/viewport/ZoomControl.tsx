@@ -9,8 +9,8 @@ import { useViewportValue } from '@/gestures/useViewportValue';
 import type { Viewport } from '@/gestures/viewport';
 import { usePalette } from '@/theme/usePalette';
 import { Icon } from '@/components/common/Icon';
-import type { ScreenPoint } from '@/viewport/camera';
-import { zoomByStep } from '@/viewport/moves';
+import type { ScreenPoint } from '@/viewport/camera/camera';
+import { zoomByStep } from '@/viewport/camera/commands';
 
 const VIEWS = [
   { mode: 'fit', icon: 'swap-horizontal' },
@@ -75,7 +75,7 @@ export function ZoomControl({ viewport, testID, wholeLabel, focus }: ZoomControl
   const [zoomLocked, setZoomLocked] = useState(false);
   const current = useViewportValue(viewport, (state) => state.mode, 'fit');
   useEffect(
-    () => viewport.send({ type: 'setRules', change: { zoomLocked } }),
+    () => viewport.send({ type: 'setOptions', change: { zoomLocked } }),
     [viewport, zoomLocked],
   );
   return (

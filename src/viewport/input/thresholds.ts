@@ -1,11 +1,11 @@
 'worklet';
-import { screenDistance, type ScreenPoint } from './camera';
+import { screenDistance, type ScreenPoint } from '../camera/camera';
 
 /** For this long after the pen lifts or hovers, a lone touch is the writing hand. */
 const PEN_NEAR_MS = 600;
 /** Fingers that land together, as in a pinch, do so within this time. */
 export const TOGETHER_MS = 300;
-export const PALM_BREADTH = 56;
+export const PALM_SIZE = 56;
 /** In layout points: the wobble of a tap, and the most that a settling palm slides. */
 export const TAP_SLOP = 10;
 export const PALM_DRIFT = 64;

@@ -2,7 +2,7 @@
 import type { Box } from '@/geometry/box';
 import type { ScreenPoint } from './camera';
 import {
-  restage,
+  setLayout,
   reveal,
   scrollBy,
   showSheet,
@@ -10,10 +10,10 @@ import {
   tick,
   zoomByFactor,
   zoomByStep,
-} from './moves';
-import type { Stage } from './stage';
-import type { Pose, Steering, SteeringRules, Touch } from './steeringState';
-import { penHovers, restHand, touchDown, touchesMove, touchUp } from './touches';
+} from './commands';
+import type { ViewportLayout } from './layout';
+import type { CameraView, ViewportState, ViewportOptions, Touch } from './state';
+import { penHovers, rejectTouches, touchDown, touchesMove, touchUp } from './touches';
 import type { ZoomMode } from './views';
 
 type Command =
@@ -24,20 +24,20 @@ type Command =
   | { type: 'showSheet'; sheet: number }
   | { type: 'reveal'; region: Box };
 
-export type SteeringEvent =
+export type ViewportEvent =
   | Command
   | { type: 'touchDown'; touch: Touch; time: number }
   | { type: 'touchesMove'; touches: Touch[]; time: number }
   | { type: 'touchUp' | 'touchCancel'; id: number; time: number }
   | { type: 'penNear'; time: number }
-  /** The pose is the sender's, so that ink and page agree even across threads. */
-  | { type: 'hold'; pose: Pose }
-  | { type: 'letGo' }
+  /** The view is the sender's, so that ink and page agree even across threads. */
+  | { type: 'freeze'; view: CameraView }
+  | { type: 'unfreeze' }
   | { type: 'tick'; elapsed: number }
-  | { type: 'restage'; change: Partial<Stage> }
-  | { type: 'setRules'; change: Partial<SteeringRules> };
+  | { type: 'setLayout'; change: Partial<ViewportLayout> }
+  | { type: 'setOptions'; change: Partial<ViewportOptions> };
 
-function obey(state: Steering, command: Command): Steering {
+function applyCommand(state: ViewportState, command: Command): ViewportState {
   switch (command.type) {
     case 'showView':
       return showView(state, command.mode, command.about);
@@ -55,7 +55,7 @@ function obey(state: Steering, command: Command): Steering {
 }
 
 /** Everything that moves the camera passes through here. */
-export function steer(state: Steering, event: SteeringEvent): Steering {
+export function reduceViewport(state: ViewportState, event: ViewportEvent): ViewportState {
   switch (event.type) {
     case 'touchDown':
       // A finger whose lift was never reported must not stay on the page.
@@ -67,21 +67,23 @@ export function steer(state: Steering, event: SteeringEvent): Steering {
       return touchUp(state, event.id, event.time, event.type === 'touchCancel');
     case 'penNear':
       return penHovers(state, event.time);
-    case 'hold':
-      return { ...restHand(state), ...event.pose, held: true, caughtGlide: false };
-    case 'letGo': {
-      const freed = { ...state, held: false, nextWindow: null };
-      return state.nextWindow ? restage(freed, { window: state.nextWindow }) : freed;
+    case 'freeze':
+      return { ...rejectTouches(state), ...event.view, frozen: true, stoppedFling: false };
+    case 'unfreeze': {
+      const freed = { ...state, frozen: false, pendingWindow: null };
+      return state.pendingWindow ? setLayout(freed, { window: state.pendingWindow }) : freed;
     }
     case 'tick':
       return tick(state, event.elapsed);
-    case 'restage':
-      return state.held && event.change.window
-        ? { ...state, nextWindow: event.change.window }
-        : restage(state, event.change);
-    case 'setRules':
-      return { ...state, rules: { ...state.rules, ...event.change } };
+    case 'setLayout':
+      return state.frozen && event.change.window
+        ? { ...state, pendingWindow: event.change.window }
+        : setLayout(state, event.change);
+    case 'setOptions':
+      return { ...state, options: { ...state.options, ...event.change } };
     default:
-      return state.held ? state : obey(state.grip ? restHand(state) : state, event);
+      return state.frozen
+        ? state
+        : applyCommand(state.gesture ? rejectTouches(state) : state, event);
   }
 }

@@ -36,7 +36,7 @@ export function toScreen(camera: Camera, point: PagePoint): ScreenPoint {
 }
 
 /** The camera of this scale that shows `page` at `screen`. */
-export function pinning(page: PagePoint, screen: ScreenPoint, scale: number): Camera {
+export function cameraShowing(page: PagePoint, screen: ScreenPoint, scale: number): Camera {
   return { left: page.x - screen.screenX / scale, top: page.y - screen.screenY / scale, scale };
 }
 

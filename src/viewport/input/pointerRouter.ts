@@ -1,6 +1,6 @@
 import { clamp } from '@/geometry/clamp';
-import { screenDistance, type ScreenPoint } from './camera';
-import { hasMoved, PALM_DRIFT, penIsNear } from './hand';
+import { screenDistance, type ScreenPoint } from '../camera/camera';
+import { hasMoved, PALM_DRIFT, penIsNear } from './thresholds';
 
 export type PointerKind = 'pen' | 'touch' | 'mouse';
 
@@ -52,7 +52,7 @@ function pressureFromSpeed(previous: PointerSample, sample: PointerSample): numb
   return previous.pressure + (clamp(0.58 - 0.15 * speed, 0.38, 0.58) - previous.pressure) / 4;
 }
 
-/** Decides which one pointer, if any, is drawing. Fingers that steer are the camera's business. */
+/** Decides which one pointer, if any, is drawing. Fingers that pan are the camera's business. */
 export class PointerRouter {
   private contact: Contact | null = null;
   private penSeenAt = -Infinity;
