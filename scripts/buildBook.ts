@@ -1,7 +1,7 @@
 // Checks book/ and writes it as the one module that the app and the web edition read.
 import { writeFileSync } from 'node:fs';
-import { toTenths } from '@/book/silhouette/polygon';
 import { readBook, readFromDisk } from './book/readBook';
+import { toTenths } from './book/silhouette/polygon';
 
 const { shelves, faults } = readBook(readFromDisk);
 if (faults.length > 0) {

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { bookmarkAt, places, scrollTopOf } from '@/book/places';
-import { drawArrow } from '@/book/silhouette/arrow';
-import { FORMS } from '@/book/silhouette/forms';
-import { letterInside } from '@/book/silhouette/lettering';
-import { outlineOf, outlinePath } from '@/book/silhouette/outline';
-import { areaOf, centroidOf, pointAround, stepToward } from '@/book/silhouette/polygon';
-import { loopHolds } from '@/geometry/segments';
 import { boxAround, boxesOverlap } from '@/geometry/box';
+import { loopHolds } from '@/geometry/segments';
+import { drawArrow } from '../../scripts/book/silhouette/arrow';
+import { FORMS } from '../../scripts/book/silhouette/forms';
+import { letterInside } from '../../scripts/book/silhouette/lettering';
+import { outlineOf, outlinePath } from '../../scripts/book/silhouette/outline';
+import { areaOf, centroidOf, pointAround, stepToward } from '../../scripts/book/silhouette/polygon';
 
 const between = (min, max) => fc.integer({ min, max });
 const area = between(2000, 20_000);

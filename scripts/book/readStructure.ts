@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { create, type Font } from '@cantoo/fontkit';
-import { drawSilhouette, PlanFault } from '@/book/silhouette/drawSilhouette';
-import { LABEL_SIZE } from '@/book/silhouette/measures';
-import type { Plan } from '@/book/silhouette/plan';
+import { LABEL_SIZE } from '@/book/drawingMeasures';
 import type { Structure, StructureRow } from '@/book/types';
 import { readModel } from './readModel';
 import { silhouettesSchema, structureSchema } from './schemas';
+import { drawSilhouette, PlanFault } from './silhouette/drawSilhouette';
+import type { Plan } from './silhouette/plan';
 import { BookFault, readYaml, type ReadFile } from './source';
 
 const labelFont = create(

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { planSchema } from '@/book/silhouette/plan';
 import { ESSAY_KINDS, JOBS, MOVE_TERMS } from '@/book/types';
+import { planSchema } from './silhouette/plan';
 
 const words = z.string().check(z.trim(), z.minLength(1));
 const id = z.string().check(z.regex(/^[a-z0-9-]+$/, 'must be lower-case words and hyphens'));

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { DRAWING_WIDTH } from '@/book/drawingMeasures';
 import { arrangementOf, findFigure } from '@/book/lookups';
-import { DRAWING_WIDTH } from '@/book/silhouette/measures';
 import type { Arrangement, Chapter, Figure, Structure } from '@/book/types';
 import { ZoomableView } from '@/components/common/ZoomableView';
 import { Sharpened } from '@/components/viewport/Sharpened';

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { DRAWING_WIDTH } from '@/book/silhouette/measures';
+import { DRAWING_WIDTH } from '@/book/drawingMeasures';
 import type { Arrangement, Structure } from '@/book/types';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';

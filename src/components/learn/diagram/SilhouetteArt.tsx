@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
-import { DRAWING_WIDTH, LABEL_SIZE, NUMBER_RADIUS, REPEAT_ARROW } from '@/book/silhouette/measures';
+import { DRAWING_WIDTH, LABEL_SIZE, NUMBER_RADIUS, REPEAT_ARROW } from '@/book/drawingMeasures';
 import type { Arrangement, Join, Piece, StructureRow } from '@/book/types';
 import { useBookColors } from '../page/surface';
 

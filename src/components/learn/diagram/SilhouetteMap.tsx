@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
-import { DRAWING_WIDTH } from '@/book/silhouette/measures';
+import { DRAWING_WIDTH } from '@/book/drawingMeasures';
 import type { Arrangement } from '@/book/types';
 import { Tappable } from '@/components/common/Tappable';
 import { Sharpened } from '@/components/viewport/Sharpened';

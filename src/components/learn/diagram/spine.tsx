@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { REPEAT_ARROW } from '@/book/silhouette/measures';
+import { REPEAT_ARROW } from '@/book/drawingMeasures';
 import type { Job, StructureRow } from '@/book/types';
 import { BookText } from '../page/BookText';
 import { useBookColors } from '../page/surface';

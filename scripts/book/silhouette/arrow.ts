@@ -1,6 +1,6 @@
+import type { Join } from '@/book/types';
 import type { PagePoint } from '@/geometry/box';
 import { distanceBetween, loopHolds } from '@/geometry/segments';
-import type { Join } from '../types';
 import { toPoint } from './forms';
 import type { ArrowPlan } from './plan';
 import { centroidOf, closedPath, curvedPath, stepToward, type Polygon } from './polygon';

@@ -1,9 +1,9 @@
+import { DRAWING_WIDTH, NUMBER_RADIUS, REPEAT_RADIUS } from '@/book/drawingMeasures';
+import type { Silhouette, StructureRow } from '@/book/types';
 import { boxesOverlap, boxHolds, type Box } from '@/geometry/box';
-import type { Silhouette, StructureRow } from '../types';
 import { drawArrow } from './arrow';
 import { toPoint } from './forms';
 import { letterInside, letterOutside, type MeasureText } from './lettering';
-import { DRAWING_WIDTH, NUMBER_RADIUS, REPEAT_RADIUS } from './measures';
 import { outlineHolds, outlineOf, outlinePath } from './outline';
 import type { Plan } from './plan';
 import { centroidOf } from './polygon';

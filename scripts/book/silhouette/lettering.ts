@@ -1,8 +1,8 @@
+import { LABEL_SIZE } from '@/book/drawingMeasures';
+import type { Piece } from '@/book/types';
 import { boxAround, growBox, joinBoxes, shiftBox, type Box, type PagePoint } from '@/geometry/box';
 import { clamp } from '@/geometry/clamp';
 import { loopHolds } from '@/geometry/segments';
-import type { Piece } from '../types';
-import { LABEL_SIZE } from './measures';
 import { centroidOf, curvedPath, stepToward, type Polygon } from './polygon';
 
 const LINE_HEIGHT = 15;

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { figureColors, type FigureColor } from '../figureColors';
+import { figureColors, type FigureColor } from '@/book/figureColors';
 import { FORMS, type FormName } from './forms';
 
 const positive = z.number().check(z.positive());

@@ -1,6 +1,6 @@
+import type { Piece } from '@/book/types';
 import { boxAround, boxHolds, joinBoxes, type Box, type PagePoint } from '@/geometry/box';
 import { clamp } from '@/geometry/clamp';
-import type { Piece } from '../types';
 import type { Lettering } from './lettering';
 import { outlineHolds, type Outline } from './outline';
 
