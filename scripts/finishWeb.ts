@@ -1,6 +1,6 @@
 import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { parse } from 'yaml';
+import { chapters } from '@/book/contents';
 import { buildWorker } from './buildWorker';
 
 const ROOT = 'dist';
@@ -26,9 +26,11 @@ function addPolicy(path: string) {
 
 /** A static server has no routes, so each fixed route gets its own copy of the app's page. */
 function copyAppToRoutes() {
-  const shelves: { chapters: string[] }[] = parse(readFileSync('book/shelves.yaml', 'utf8'));
-  const chapters = shelves.flatMap((shelf) => shelf.chapters).map((id) => `learn/${id}`);
-  const routes = ['learn', 'write', 'settings', ...chapters];
+  const pages = chapters.flatMap(({ id, structure }) => [
+    `learn/${id}`,
+    ...(structure?.arrangements ?? []).map((arrangement) => `learn/${id}/${arrangement.id}`),
+  ]);
+  const routes = ['learn', 'write', 'settings', ...pages];
   for (const copy of ['404.html', ...routes.map((route) => `${route}/index.html`)]) {
     cpSync(join(ROOT, 'index.html'), join(ROOT, copy));
   }

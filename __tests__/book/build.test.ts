@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 import { parse, stringify } from 'yaml';
+import { places } from '@/book/places';
+import { textOf } from '@/book/runs';
+import { markChanges } from '../../scripts/book/markChanges';
 import { readBook, readFromDisk } from '../../scripts/book/readBook';
 
 // The build runs in Node, whose TextDecoder reads the font; Expo's stand-in for it cannot.
@@ -87,6 +90,21 @@ const secondParagraph = (change) =>
   editing('kind/models/main.yaml', (data) => Object.assign(data.paragraphs[1], change));
 const plan = (change) => editing('kind/silhouettes.yaml', (data) => change(data.main));
 
+const firstMove = (change) =>
+  editing('kind/structure.yaml', (data) =>
+    Object.assign(data.arrangements[0].rows[1].moves[0], change),
+  );
+const fenced = (chapter, info, body) => ({
+  [`${chapter}/chapter.md`]: `${BOOK[`${chapter}/chapter.md`]}\`\`\`${info}\n${body}\n\`\`\``,
+});
+const sample = (type, list) => fenced('plain', type, stringify({ title: 'T', note: 'N', ...list }));
+const TWO_KINDS = {
+  ...Object.fromEntries(
+    Object.entries(BOOK).map(([path, file]) => [path.replace('kind/', 'twin/'), file]),
+  ),
+  'shelves.yaml': SHELVES.replace('kind]', 'kind, twin]'),
+};
+
 const ROW = 'kind/structure.yaml, arrangement 1, paragraph 2';
 const MODEL = 'kind/models/main.yaml, paragraph 2';
 const PIECE = 'kind/silhouettes.yaml, main';
@@ -99,6 +117,24 @@ test.each([
   [`${ROW}, breakingMistake: is missing`, secondRow({ breakingMistake: null })],
   [`${ROW}, job: must be one of claim,`, secondRow({ job: 'filler' })],
   [`${ROW}, role: allows at most 26 characters`, secondRow({ role: 'x'.repeat(27) })],
+  [`${ROW}, term: is missing`, secondRow({ term: undefined })],
+  [`${ROW}, move 1, starter: is missing`, firstMove({ starter: undefined })],
+  [`${ROW}, move 1, term: must be one of thesis statement,`, firstMove({ term: 'zinger' })],
+  ['arrangement 1: needs either one thesis statement or', firstMove({ term: 'thesis statement' })],
+  ['arrangement 1: needs either one', replacing('kind/structure.yaml', /impliedThesis.*/, '')],
+  ['kind/models/main.yaml: is missing', { 'kind/models/main.yaml': undefined }],
+  [`${MODEL}, repaired: is missing`, secondParagraph({ repaired: undefined })],
+  [`${MODEL}, broken: is missing`, secondParagraph({ broken: undefined })],
+  ['moves.yaml: “Begin” is used by fewer than two', { 'moves.yaml': 'Begin: Starts.' }],
+  [
+    'moves.yaml: “End” is used by kind and twin, and is not listed',
+    { ...TWO_KINDS, 'moves.yaml': 'Begin: Starts.' },
+  ],
+  ['line 9: an `only` block holds nothing but', fenced('kind', 'only main', '## Heading')],
+  ['line 9: the link to gone leads to no', fenced('kind', 'only main', '[A](gone)')],
+  ['line 9: the model is unknown or already placed', fenced('kind', 'model', '')],
+  ['line 19, paragraphs: is missing', sample('essay', {})],
+  ['line 19, entry 1: takes no Markdown but', sample('references', { entries: ['[A](b)'] })],
   [`${ROW}: has the unknown key repeat`, secondRow({ repeat: 'Often.' })],
   [`${ROW}: has \`covers\``, secondRow({ covers: [0] })],
   [`${MODEL}: move 2, “End”, is not marked`, secondParagraph({ text: '{1|A.} B. C.' })],
@@ -164,6 +200,52 @@ test('a sound book is read into blocks', () => {
     { figure: { caption: 'The caption.', markup: expect.stringContaining('Q & A') } },
     { example: { title: 'Two tries' } },
   ]);
+});
+
+test('prose for one arrangement is read paragraph by paragraph, each with a name of its own', () => {
+  const { shelves } = readWith(fenced('kind', 'only main', 'It’s _so_.\n\nIts so.'));
+  expect(shelves[0].chapters[1].blocks).toEqual([
+    { type: 'model', place: places.modelEssay },
+    { type: 'prose', markdown: 'It’s _so_.', only: 'main', place: 'passage-its-so' },
+    { type: 'prose', markdown: 'Its so.', only: 'main', place: 'passage-its-so_2' },
+  ]);
+});
+
+test('a reference keeps its italics, and its address stays text', () => {
+  const { shelves } = readWith(
+    sample('references', { entries: ['1. _Tides_. example.org/a_b_c'] }),
+  );
+  expect(shelves[0].chapters[0].blocks.at(-1).sample.paragraphs).toEqual([
+    [{ text: '1. ' }, { text: 'Tides', style: 'em' }, { text: '. example.org/a_b_c' }],
+  ]);
+});
+
+describe('a repair', () => {
+  const shown = (runs) => runs.map((run) => (run.changed ? `[${run.text}]` : run.text)).join('');
+
+  test('marks whole phrases, and not around each word that happens to match', () => {
+    const { broken, repaired } = markChanges(
+      'Online, I chose. The classroom had a very good lab.',
+      'Online, I chose. The classroom kept a fixed hour.',
+    );
+    expect(shown(broken)).toBe('Online, I chose. The classroom [had a very good lab].');
+    expect(shown(repaired)).toBe('Online, I chose. The classroom [kept a fixed hour].');
+  });
+
+  test('loses no character, and leaves unmarked only what both versions share', () => {
+    const passage = fc
+      .array(fc.constantFrom('a', 'the', 'bus,', 'didn’t', 'stop.', '“So”'), { minLength: 1 })
+      .map((words) => words.join(' '));
+    const unmarked = (runs) => textOf(runs.filter((run) => !run.changed)).replace(/\s/g, '');
+    fc.assert(
+      fc.property(passage, passage, (before, after) => {
+        const { broken, repaired } = markChanges(before, after);
+        expect([textOf(broken), textOf(repaired)]).toEqual([before, after]);
+        expect(unmarked(broken)).toBe(unmarked(repaired));
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
 });
 
 test('files saved on Windows give the same book', () => {

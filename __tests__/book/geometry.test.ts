@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { bookmarkAt, places, scrollTopOf } from '@/book/places';
+import { bookmarkAt, scrollTopOf } from '@/book/places';
 import { boxAround, boxesOverlap } from '@/geometry/box';
 import { loopHolds } from '@/geometry/segments';
 import { drawArrow } from '../../scripts/book/silhouette/arrow';
@@ -92,7 +92,7 @@ describe('a bookmark', () => {
     let top = 100;
     return heights.map((height, index) => {
       top += height;
-      return { place: places.block(index), top: top - height, height };
+      return { place: `passage-${index}`, top: top - height, height };
     });
   };
 
@@ -107,6 +107,14 @@ describe('a bookmark', () => {
         expect(bookmarkAt(narrow, scrollTopOf(narrow, bookmark)).place).toBe(bookmark.place);
       }),
     );
+  });
+
+  test('made in a drawing above the rows stays at the drawing once it is beside them', () => {
+    const span = (place, top, height) => ({ place, top, height });
+    const above = [span('shape', 100, 300), span('one', 400, 500), span('two', 900, 500)];
+    const beside = [span('shape', 100, 800), span('one', 100, 400), span('two', 500, 400)];
+    expect(scrollTopOf(beside, bookmarkAt(above, 350))).toBe(100);
+    expect(bookmarkAt(beside, 300)).toEqual({ place: 'one', scrollOffset: 0.5 });
   });
 
   test('leads to the opening when its passage has gone', () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { kindChapters } from '@/book/contents';
-import { REPEAT_ARROW } from '@/book/silhouette/measures';
+import { REPEAT_ARROW } from '@/book/drawingMeasures';
 import { pathFault } from '../../scripts/book/pathFault';
 import { readDrawing } from '../../scripts/book/readDrawing';
 

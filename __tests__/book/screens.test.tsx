@@ -2,10 +2,15 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { chapters, findChapter } from '@/book/contents';
 import { Drawing } from '@/components/learn/page/Drawing';
+import { HangingText } from '@/components/learn/page/HangingText';
+import { StickyColumn } from '@/components/learn/page/StickyColumn';
+import { ScrollContext } from '@/components/learn/page/stickyContract';
+import { HANGING_INDENT } from '@/components/learn/page/textUnits';
 import { StructurePanel } from '@/components/learn/StructurePanel';
 import '@/i18n';
 import { ChapterScreen } from '@/screens/ChapterScreen';
@@ -58,6 +63,62 @@ test('a kind shows every row, and its stepper follows a swipe', async () => {
     ]),
   );
   expect(screen.getByTestId('stepper-position')).toHaveTextContent('Paragraph 2 of 6');
+});
+
+test('the switch changes the diagram, model and stepper, and each is remembered', async () => {
+  const block = findChapter('compare-contrast').structure.arrangements[1];
+  openChapter('compare-contrast');
+  await act(async () =>
+    fireEvent.press(screen.getAllByTestId('arrangement-choice')[1], { preventDefault() {} }),
+  );
+  await press('diagram-step');
+  await press('stepper-next');
+  screen.unmount();
+
+  openChapter('compare-contrast');
+  expect((await screen.findAllByTestId('arrangement-choice'))[1]).toBeSelected();
+  expect(screen.getAllByTestId('row-term').map((text) => text.props.children)).toEqual(
+    block.rows.map((row) => row.term),
+  );
+  expect(screen.getByText(block.model.paragraphs[3].reason)).toBeTruthy();
+  await press('diagram-step');
+  expect(screen.getByTestId('stepper-position')).toHaveTextContent('Paragraph 2 of 5');
+});
+
+test('a sticky head follows the scroll from its column’s top to its foot', () => {
+  const scroll = { offset: new Animated.Value(0), contentRef: { current: {} } };
+  render(
+    <ScrollContext value={scroll}>
+      <StickyColumn sticks />
+    </ScrollContext>,
+  );
+  View.prototype.measureLayout.mockImplementationOnce((_, done) => done(0, 200, 400, 3000));
+  fireEvent(screen.getByTestId('sticky-column'), 'layout');
+  fireEvent(screen.getByTestId('sticky-head'), 'layout', {
+    nativeEvent: { layout: { height: 500 } },
+  });
+  for (const [offset, translateY] of [
+    [150, 0],
+    [1450, 1250],
+    [9000, 2500],
+  ]) {
+    act(() => scroll.offset.setValue(offset));
+    expect(screen.getByTestId('sticky-head')).toHaveStyle({ transform: [{ translateY }] });
+  }
+});
+
+test('a reference hangs from its first line', () => {
+  render(<HangingText runs={[{ text: 'Okafor. ' }, { text: 'The Night Shift', style: 'em' }]} />);
+  fireEvent(screen.getByTestId('hanging-measure', { includeHiddenElements: true }), 'textLayout', {
+    nativeEvent: { lines: [{ text: 'Okafor. The ' }, { text: 'Night Shift' }] },
+  });
+  const [first, rest] = screen.toJSON().children.slice(1);
+  expect([first, rest].map((text) => StyleSheet.flatten(text.props.style).marginLeft)).toEqual([
+    undefined,
+    HANGING_INDENT,
+  ]);
+  expect(screen.getByText('Okafor. The')).toBeTruthy();
+  expect(screen.getByText('Night Shift')).toHaveStyle({ fontFamily: 'Literata_400Regular_Italic' });
 });
 
 test('Android’s back button closes a full-screen figure and stays in the chapter', async () => {

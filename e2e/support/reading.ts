@@ -8,6 +8,15 @@ export const readBookFile = (path: string) => parse(readFileSync(`book/${path}`,
 export const SHELVES: { title: string; chapters: string[] }[] = readBookFile('shelves.yaml');
 export const KINDS = SHELVES[1].chapters;
 
+/** Every arrangement as its source has it. `folder` is its page in the web edition. */
+export const ARRANGEMENTS = KINDS.flatMap((kind) =>
+  readBookFile(`${kind}/structure.yaml`).arrangements.map((arrangement, index) => ({
+    ...arrangement,
+    kind,
+    folder: index === 0 ? `${kind}/` : `${kind}/${arrangement.id}/`,
+  })),
+);
+
 /** The links to other chapters are the last thing to be drawn. */
 export async function wholeChapterShown(page: Page) {
   await expect(page.getByTestId(/^chapter-(previous|next)$/).last()).toBeVisible();

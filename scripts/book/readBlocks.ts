@@ -84,8 +84,6 @@ function fencedBlocks({ info, content }: Token, source: ChapterSource, where: st
       return [{ type, sample: readEssay(content, where) }];
     case 'references':
       return [{ type, sample: readReferences(content, where) }];
-    case 'diagram':
-      return [{ type, arrangementId: content.trim() }];
     case 'model':
       return [{ type }];
     default:

@@ -1,6 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
 import type { Shelf } from '@/book/types';
-import { isInEarlierFormat, withEarlierFormat } from './earlierFormat';
 import { readChapter } from './readChapter';
 import { shelvesSchema } from './schemas';
 import { sharedMoveFaults } from './sharedMoves';
@@ -30,7 +29,7 @@ export function readBook(read: ReadFile): { shelves: Shelf[]; faults: string[] }
     order: index + 1,
     chapters: shelf.chapters.flatMap((chapterId) =>
       attempt(() => ({
-        ...readChapter({ read: withEarlierFormat(read, chapterId), chapterId, chapterIds }),
+        ...readChapter({ read, chapterId, chapterIds }),
         shelfId: shelf.id,
         order: chapterIds.indexOf(chapterId) + 1,
       })),
@@ -38,7 +37,6 @@ export function readBook(read: ReadFile): { shelves: Shelf[]; faults: string[] }
   }));
   const chapters = shelves.flatMap((shelf) => shelf.chapters);
   // A chapter that could not be read would make its moves look unused.
-  if (faults.length === 0 && !chapterIds.some((id) => isInEarlierFormat(read, id)))
-    faults.push(...attempt(() => sharedMoveFaults(read, chapters)).flat());
+  if (faults.length === 0) attempt(() => faults.push(...sharedMoveFaults(read, chapters)));
   return { shelves, faults };
 }

@@ -1,5 +1,6 @@
 import { findFigure } from '@/book/lookups';
 import type { Block, Chapter, Structure } from '@/book/types';
+import { nameBlocks } from './nameBlocks';
 import { readBlocks, type ChapterSource, type PlacedBlock } from './readBlocks';
 import { readStructure } from './readStructure';
 import { frontMatterSchema } from './schemas';
@@ -12,7 +13,7 @@ function checkSections(placed: PlacedBlock[], isKind: boolean): void {
   const marks = placed.filter(({ block }) => isHeading(block) || isDrawn(block));
   marks.forEach(({ block, where }, index) => {
     const next = marks[index + 1];
-    // A kind's last section may be about its main diagram, which is then its figure.
+    // A kind's last section may be about its diagram, which is then its figure.
     const drawn = next ? isDrawn(next.block) : isKind;
     if (isHeading(block) && !drawn) throw new BookFault(where, 'this section has no figure');
   });
@@ -40,13 +41,10 @@ export function readChapter(source: ChapterSource): Omit<Chapter, 'shelfId' | 'o
 
   // Blank lines stand in for the front matter, so that faults name the file's own lines.
   const placed = readBlocks(head[0].replace(/.+/g, '') + text.slice(head[0].length), source);
-  const blocks = placed.map(({ block }) => block);
+  const blocks = nameBlocks(placed.map(({ block }) => block));
   const structure = kind ? readStructure(read, chapterId) : null;
   checkSections(placed, structure !== null);
   checkPlacements(placed, structure, path);
-  if (structure && !blocks.some(({ type }) => type === 'diagram'))
-    for (const { id } of structure.arrangements.slice(1))
-      blocks.push({ type: 'diagram', arrangementId: id });
   if (!structure && !findFigure(blocks, front.thumbnail))
     throw new BookFault(path, '`thumbnail` must name one of the chapter’s figures');
   return { id: chapterId, ...front, kind: kind ?? 'none', blocks, structure };

@@ -1,4 +1,5 @@
 import type { ModelEssay, ModelParagraph, StructureRow } from '@/book/types';
+import { markChanges } from './markChanges';
 import { modelSchema } from './schemas';
 import { BookFault, readYaml, type ReadFile } from './source';
 
@@ -28,14 +29,13 @@ export function readModel(read: ReadFile, path: string, rows: StructureRow[]): M
     throw new BookFault(path, `has ${paragraphs.length} paragraphs for ${rows.length} rows`);
   return {
     ...heading,
-    paragraphs: paragraphs.map(({ text, ...repair }, index) => {
+    paragraphs: paragraphs.map(({ text, broken, repaired, reason }, index) => {
       const where = `${path}, paragraph ${index + 1}`;
       const runs = splitMarks(text);
       const fault = markFault(runs, rows[index]!);
       if (fault) throw new BookFault(where, fault);
-      if (repair.repaired === repair.broken)
-        throw new BookFault(where, 'the repair changes nothing');
-      return { runs, ...repair };
+      if (repaired === broken) throw new BookFault(where, 'the repair changes nothing');
+      return { runs, ...markChanges(broken, repaired), reason };
     }),
   };
 }

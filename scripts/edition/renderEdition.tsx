@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 import { StyleSheet } from 'react-native';
 import { chapters, shelves } from '@/book/contents';
-import type { Chapter } from '@/book/types';
+import type { Arrangement, Chapter } from '@/book/types';
 import { ChapterCard } from '@/components/learn/ChapterCard';
 import { ChapterNeighbors } from '@/components/learn/ChapterNeighbors';
 import { BookText } from '@/components/learn/page/BookText';
@@ -17,14 +17,17 @@ const bookSummary = i18n.t('common.learnSummary');
 
 // Every address is relative, so the folder works wherever it is put.
 const linkTo = (href: string) => ({ role: 'link', href }) as const;
-const linkToSibling = (chapterId: string) => linkTo(`../${chapterId}/`);
 
 const surface: Surface = {
   colors: variableColors,
   markPlace: (place) => ({ id: place }),
   linkToPlace: (place) => linkTo(`#${place}`),
-  linkToChapter: linkToSibling,
 };
+
+/** A chapter's folder shows its main arrangement, and holds a folder for each other one. */
+function folderOf({ id, structure }: Chapter, arrangementId?: string): string {
+  return arrangementId === structure?.arrangements[0].id ? `${id}/` : `${id}/${arrangementId}/`;
+}
 
 function Contents() {
   return (
@@ -58,19 +61,29 @@ function Contents() {
   );
 }
 
-function ChapterPage({ chapter }: { chapter: Chapter }) {
+interface ChapterPageProps {
+  chapter: Chapter;
+  arrangement?: Arrangement;
+  /** The way from this page up to the contents. */
+  root: string;
+}
+
+function ChapterPage({ chapter, arrangement, root }: ChapterPageProps) {
+  const linkToChapter = (chapterId: string) => linkTo(`${root}${chapterId}/`);
+  const linkToArrangement = (id: string, place?: string) =>
+    linkTo(root + folderOf(chapter, id) + (place ? `#${place}` : ''));
   return (
-    <>
+    <SurfaceContext value={{ ...surface, linkToChapter, linkToArrangement }}>
       <header>
-        <a href="../">{bookTitle}</a>
+        <a href={root}>{bookTitle}</a>
       </header>
       <main>
-        <ChapterBody chapter={chapter} />
-        <nav aria-label={i18n.t('learn.chapters')}>
-          <ChapterNeighbors chapter={chapter} linkTo={linkToSibling} />
+        <ChapterBody chapter={chapter} arrangement={arrangement} />
+        <nav className="neighbors" aria-label={i18n.t('learn.chapters')}>
+          <ChapterNeighbors chapter={chapter} linkTo={linkToChapter} />
         </nav>
       </main>
-    </>
+    </SurfaceContext>
   );
 }
 
@@ -93,17 +106,19 @@ function page(title: string, summary: string, root: string, body: ReactNode): st
   ).replace('<meta charSet', '<meta charset')}`;
 }
 
+function chapterFile(chapter: Chapter, arrangement?: Arrangement): [path: string, html: string] {
+  const folder = folderOf(chapter, arrangement?.id);
+  const root = folder.replace(/[^/]+/g, '..');
+  const title = [chapter.title, arrangement?.name, bookTitle].filter(Boolean).join(' · ');
+  const body = <ChapterPage chapter={chapter} arrangement={arrangement} root={root} />;
+  return [`${folder}index.html`, page(title, chapter.summary, root, body)];
+}
+
 /** The text of every page and of the style sheet, by path. */
 export function renderEdition(fontFiles: string[]): Record<string, string> {
-  const pages = chapters.map((chapter) => [
-    `${chapter.id}/index.html`,
-    page(
-      `${chapter.title} · ${bookTitle}`,
-      chapter.summary,
-      '../',
-      <ChapterPage chapter={chapter} />,
-    ),
-  ]);
+  const pages = chapters.flatMap((chapter) =>
+    (chapter.structure?.arrangements ?? [undefined]).map((one) => chapterFile(chapter, one)),
+  );
   // Only react-native-web has `getSheet`.
   const web = StyleSheet as unknown as { getSheet(): { textContent: string } };
   return {

@@ -1,4 +1,4 @@
-import type { Arrangement, Block, Figure, Structure } from './types';
+import type { Arrangement, Block, Chapter, Figure, StructureRow } from './types';
 
 export function findFigure(blocks: Block[], id: string | undefined): Figure | undefined {
   return blocks
@@ -6,7 +6,14 @@ export function findFigure(blocks: Block[], id: string | undefined): Figure | un
     .find((figure) => figure.id === id);
 }
 
-/** The book's build has checked every id that a chapter gives. */
-export function arrangementOf({ arrangements }: Structure, id: string): Arrangement {
-  return arrangements.find((arrangement) => arrangement.id === id)!;
+export function findArrangement(
+  { structure }: Chapter,
+  id?: string | null,
+): Arrangement | undefined {
+  return structure?.arrangements.find((arrangement) => arrangement.id === id);
+}
+
+/** The paragraph that states the thesis, unless it is implied. */
+export function thesisRowOf({ rows }: Arrangement): StructureRow | undefined {
+  return rows.find(({ moves }) => moves.some(({ term }) => term === 'thesis statement'));
 }

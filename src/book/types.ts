@@ -96,11 +96,17 @@ export interface Arrangement {
   model: ModelEssay;
 }
 
+export interface ChangeRun {
+  text: string;
+  /** The other version of the passage differs here. */
+  changed?: boolean;
+}
+
 export interface ModelParagraph {
   /** `move` counts from 1, and is absent from unmarked words. */
   runs: { text: string; move?: number }[];
-  broken: string;
-  repaired: string;
+  broken: ChangeRun[];
+  repaired: ChangeRun[];
   reason: string;
 }
 
@@ -144,14 +150,18 @@ export interface Sample {
   paragraphs: StyledRun[][];
 }
 
-export type Block =
-  /** With `only`, it is shown while that arrangement is chosen. */
-  | { type: 'prose'; markdown: string; only?: string }
+export type Block = {
+  /** It is shown only while this arrangement is chosen. */
+  only?: string;
+} & (
+  | { type: 'prose'; markdown: string }
   | { type: 'essay' | 'references'; sample: Sample }
   | { type: 'figure'; figure: Figure }
   | { type: 'example'; example: WorkedExample }
-  | { type: 'diagram'; arrangementId: string }
-  | { type: 'model' };
+  | { type: 'model' }
+);
+
+export type NamedBlock = Block & { place: string };
 
 export interface Chapter {
   id: string;
@@ -163,7 +173,7 @@ export interface Chapter {
   kind: (typeof ESSAY_KINDS)[number] | 'none';
   /** A figure's id. The nine kinds show their silhouette instead. */
   thumbnail?: string;
-  blocks: Block[];
+  blocks: NamedBlock[];
   structure: Structure | null;
 }
 

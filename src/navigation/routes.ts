@@ -4,7 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type Routes = {
   Home: undefined;
   Shelves: undefined;
-  Chapter: { chapterId: string };
+  Chapter: { chapterId: string; arrangementId?: string };
   Library: undefined;
   Editor: { documentId: string };
   Settings: undefined;
@@ -13,7 +13,10 @@ export type Routes = {
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 // A chapter's layers add nothing to its path, so a static host has a page for each address.
-const chapterLink = { path: 'learn/:chapterId', screens: { Page: {}, Enlargement: {} } };
+const chapterLink = {
+  path: 'learn/:chapterId/:arrangementId?',
+  screens: { Page: {}, Enlargement: {} },
+};
 
 export const deepLinks: LinkingOptions<Routes> = {
   prefixes: ['essaynotebook://'],

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Page } from '@/components/common/Page';
 import { ChapterDrawer } from '@/components/learn/ChapterDrawer';
 import { ChapterLayers } from '@/components/learn/ChapterLayers';
-import { Reader } from '@/components/learn/Reader';
+import { Reader } from '@/components/learn/reader/Reader';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>) {
@@ -16,7 +16,12 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>) {
   const inFront = useIsFocused();
   const chapter = findChapter(route.params.chapterId);
 
-  const turnTo = (chapterId: string) => navigation.setParams({ chapterId });
+  const turnTo = (chapterId: string) =>
+    navigation.setParams({ chapterId, arrangementId: undefined });
+  const arrange = useCallback(
+    (arrangementId: string) => navigation.setParams({ arrangementId }),
+    [navigation],
+  );
   const followLink = useCallback(
     (chapterId: string) => navigation.push('Chapter', { chapterId }),
     [navigation],
@@ -48,7 +53,9 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>) {
                 <Reader
                   key={chapter.id}
                   chapter={chapter}
+                  arrangementId={route.params.arrangementId}
                   inFront={inFront}
+                  onArrange={arrange}
                   onTurnTo={turnTo}
                   onFollowLink={followLink}
                   onEnlarge={enlarge}

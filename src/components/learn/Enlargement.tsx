@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DRAWING_WIDTH } from '@/book/drawingMeasures';
-import { arrangementOf, findFigure } from '@/book/lookups';
+import { findArrangement, findFigure } from '@/book/lookups';
 import type { Arrangement, Chapter, Figure, Structure } from '@/book/types';
 import { ZoomableView } from '@/components/common/ZoomableView';
 import { Sharpened } from '@/components/viewport/Sharpened';
@@ -10,7 +10,7 @@ import { StructureDiagram } from './diagram/StructureDiagram';
 import { FullScreen } from './FullScreen';
 import { Drawing } from './page/Drawing';
 import { useBookColors } from './page/surface';
-import { Stepper } from './Stepper';
+import { Stepper } from './steps/Stepper';
 
 const MARGIN = 8;
 const FIGURE_WIDTH = 480;
@@ -50,10 +50,8 @@ function ZoomableDiagram(diagram: { structure: Structure; arrangement: Arrangeme
   );
 }
 
-const DIAGRAM_VIEWS = { diagram: ZoomableDiagram, steps: Stepper };
-
 /** A view, and the id of the chapter's figure or arrangement that it shows. */
-export type EnlargementName = { view: 'figure' | keyof typeof DIAGRAM_VIEWS; id: string };
+export type EnlargementName = { view: 'figure' | 'diagram' | 'steps'; id: string };
 
 interface EnlargementProps {
   chapter: Chapter;
@@ -71,12 +69,14 @@ export function Enlargement({ chapter, name: { view, id }, onClose }: Enlargemen
       </FullScreen>
     );
   }
-  const structure = chapter.structure!;
-  const arrangement = arrangementOf(structure, id);
-  const DiagramView = DIAGRAM_VIEWS[view];
+  const arrangement = findArrangement(chapter, id)!;
   return (
     <FullScreen title={`${chapter.title} · ${arrangement.name}`} onClose={onClose}>
-      <DiagramView structure={structure} arrangement={arrangement} />
+      {view === 'steps' ? (
+        <Stepper chapterId={chapter.id} arrangement={arrangement} />
+      ) : (
+        <ZoomableDiagram structure={chapter.structure!} arrangement={arrangement} />
+      )}
     </FullScreen>
   );
 }

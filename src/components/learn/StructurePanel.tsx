@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { findChapter, kindChapters } from '@/book/contents';
-import { arrangementOf } from '@/book/lookups';
+import { findArrangement } from '@/book/lookups';
 import type { Bookmark } from '@/book/places';
 import type { Chapter, Structure } from '@/book/types';
 import { Chip } from '@/components/common/Chip';
@@ -15,7 +15,7 @@ import { StructureDiagram } from './diagram/StructureDiagram';
 import { SurfaceContext, useBookColors } from './page/surface';
 import { textLength } from './page/textUnits';
 import { Thumbnail } from './Thumbnail';
-import { usePlaces } from './usePlaces';
+import { usePlaces } from './reader/usePlaces';
 
 interface KindChooserProps {
   chosenId: string | null;
@@ -67,10 +67,12 @@ function KindDiagrams({ chapter, structure, onChangeKind }: KindDiagramsProps) {
   const { arrangements } = structure;
   const [opening] = useState(() => leftOff.get(chapter.id));
   const [shownId, setShownId] = useState(opening?.shownId ?? arrangements[0].id);
-  const { scrollProps, contentRef, markPlace, linkToPlace } = usePlaces(
-    opening?.bookmark,
-    (bookmark) => leftOff.set(chapter.id, { shownId, bookmark }),
-  );
+  const {
+    scrollProps,
+    scroll: { contentRef },
+    markPlace,
+    linkToPlace,
+  } = usePlaces(opening?.bookmark, (bookmark) => leftOff.set(chapter.id, { shownId, bookmark }));
   const show = (id: string) => {
     setShownId(id);
     leftOff.set(chapter.id, { shownId: id });
@@ -87,12 +89,15 @@ function KindDiagrams({ chapter, structure, onChangeKind }: KindDiagramsProps) {
           label={t('learn.arrangement')}
           testID="panel-arrangement"
           choices={arrangements.map(({ id }) => id)}
-          nameOf={(id) => arrangementOf(structure, id).name}
+          nameOf={(id) => findArrangement(chapter, id)!.name}
           value={shownId}
           onChange={show}
         />
         <SurfaceContext value={surface}>
-          <StructureDiagram structure={structure} arrangement={arrangementOf(structure, shownId)} />
+          <StructureDiagram
+            structure={structure}
+            arrangement={findArrangement(chapter, shownId)!}
+          />
         </SurfaceContext>
       </View>
     </ScrollView>

@@ -7,8 +7,9 @@ import { BookText, faces } from '../page/BookText';
 import { Place } from '../page/Place';
 import { useBookColors } from '../page/surface';
 import { textLength } from '../page/textUnits';
+import { MoveStop } from './MoveStop';
 import { RowHeading } from './RowHeading';
-import { MistakeSign, MoveSign, ParagraphSign, Spine, Stop } from './spine';
+import { MistakeSign, ParagraphSign, Spine, Stop } from './spine';
 
 interface DiagramRowProps {
   arrangement: Arrangement;
@@ -31,7 +32,7 @@ export function DiagramRow({ arrangement, row, locator, links }: DiagramRowProps
       <Spine job={job} />
       <Stop sign={<ParagraphSign row={row} />} style={styles.introduction}>
         <View style={styles.heading}>
-          <RowHeading arrangement={arrangement} row={row} />
+          <RowHeading arrangement={arrangement} row={row} termTestID="row-term" />
           {locator}
         </View>
         <BookText variant="lead" testID="row-purpose">
@@ -65,19 +66,14 @@ export function DiagramRow({ arrangement, row, locator, links }: DiagramRowProps
         )}
       </Stop>
       <View role="list" style={styles.moves}>
-        {row.moves.map(({ name, detail }, index) => (
-          <Stop
-            key={name}
-            role="listitem"
-            testID="row-move"
-            sign={<MoveSign job={job} number={index + 1} />}
-            style={styles.pair}
-          >
-            <BookText variant="strong" color={job} style={styles.term}>
-              {name}
-            </BookText>
-            <BookText style={styles.detail}>{detail}</BookText>
-          </Stop>
+        {row.moves.map((move, index) => (
+          <MoveStop
+            key={index}
+            move={move}
+            number={index + 1}
+            job={job}
+            sampleOpening={arrangement.sampleOpenings}
+          />
         ))}
       </View>
       <View style={styles.ending}>
@@ -104,9 +100,6 @@ const styles = StyleSheet.create({
   subjects: { ...wrapping, gap: 6, marginTop: 2 },
   subject: { paddingHorizontal: 10, borderWidth: 1.5, borderRadius: 12, flexShrink: 1 },
   moves: { gap: 10 },
-  pair: { ...wrapping, columnGap: 12, minHeight: 24 },
-  term: { flexShrink: 1, flexBasis: textLength(200) },
-  detail: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(280) },
   ending: { marginTop: 2 },
   mistake: {
     ...wrapping,
@@ -118,7 +111,7 @@ const styles = StyleSheet.create({
     paddingRight: 12,
     borderRadius: 8,
   },
-  mistakeTerm: { flexShrink: 1, flexBasis: textLength(168) },
-  mistakeDetail: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(268) },
+  mistakeTerm: { flexShrink: 1, flexBasis: textLength(158) },
+  mistakeDetail: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(318) },
   links: { ...wrapping, columnGap: 20 },
 });

@@ -1,9 +1,28 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text } from 'react-native';
 import type { ModelParagraph, StructureRow } from '@/book/types';
-import { BookText } from '../page/BookText';
+import { BookText, runIn } from '../page/BookText';
 import { useBookColors } from '../page/surface';
 
 const unbroken = (words: string) => ` ${words} `.replaceAll(' ', '\u00a0');
+
+function MoveLabel({ row: { job, moves }, number }: { row: StructureRow; number: number }) {
+  const { t } = useTranslation();
+  const backgroundColor = useBookColors()[job];
+  const { name, term } = moves[number - 1]!;
+  return (
+    <>
+      <BookText variant="tag" color="paper" style={[styles.tag, { backgroundColor }]}>
+        {unbroken(`${number} ${name}`)}
+      </BookText>
+      {term && (
+        <BookText variant="tag" color={job} style={runIn}>
+          {` (${t(`learn.moveTerms.${term}`).toLowerCase()})`}
+        </BookText>
+      )}
+    </>
+  );
+}
 
 interface MarkedParagraphProps {
   row: StructureRow;
@@ -19,14 +38,7 @@ export function MarkedParagraph({ row, paragraph }: MarkedParagraphProps) {
       {paragraph.runs.map(({ text, move }, index) =>
         move ? (
           <Text key={index} testID="model-move" style={tint}>
-            <BookText
-              variant="tag"
-              color="paper"
-              style={[styles.tag, { backgroundColor: colors[row.job] }]}
-            >
-              {unbroken(`${move} ${row.moves[move - 1]!.name}`)}
-            </BookText>{' '}
-            {text}
+            <MoveLabel row={row} number={move} /> {text}
           </Text>
         ) : (
           text
@@ -37,6 +49,5 @@ export function MarkedParagraph({ row, paragraph }: MarkedParagraphProps) {
 }
 
 const styles = StyleSheet.create({
-  // On iOS the first run sets the line height of the whole paragraph, so a tag must set none.
-  tag: { lineHeight: undefined, borderRadius: 4 },
+  tag: { ...runIn, borderRadius: 4 },
 });

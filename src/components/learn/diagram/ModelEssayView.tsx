@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { places } from '@/book/places';
 import type { Arrangement, Structure, StructureRow } from '@/book/types';
-import { BookText, faces } from '../page/BookText';
+import { BookText } from '../page/BookText';
 import { Place } from '../page/Place';
-import { PlaceLink } from '../page/PlaceLink';
-import { useBookColors } from '../page/surface';
+import { GlyphLink, PlaceLink } from '../page/PlaceLink';
+import { EssayTitle } from '../page/SampleViews';
+import { useBookColors, useSurface } from '../page/surface';
 import { MarkedParagraph } from './MarkedParagraph';
 import { Repair } from './Repair';
 import { RowHeading } from './RowHeading';
@@ -25,7 +26,7 @@ function Passage({ part, arrangement, row, children }: PassageProps) {
     <Place name={places[part](paragraph)} testID={`${part}-paragraph`} style={styles.passage}>
       <View style={styles.heading}>
         <ParagraphSign row={row} />
-        <RowHeading arrangement={arrangement} row={row} />
+        <RowHeading arrangement={arrangement} row={row} termTestID={`${part}-term`} />
       </View>
       {children}
       <View style={styles.wayBack}>
@@ -42,32 +43,59 @@ function Passage({ part, arrangement, row, children }: PassageProps) {
 
 interface ModelEssayViewProps {
   structure: Structure;
+  arrangement: Arrangement;
+}
+
+function OtherModels({ structure, arrangement }: ModelEssayViewProps) {
+  const { t } = useTranslation();
+  const { linkToArrangement } = useSurface();
+  const others = structure.arrangements.filter((other) => other !== arrangement);
+  return (
+    <View style={styles.others}>
+      {others.map(({ id, name }, index) => (
+        <GlyphLink
+          key={index}
+          glyph="swap"
+          testID="model-switch"
+          {...linkToArrangement?.(id, places.modelEssay)}
+        >
+          {t('learn.switchTo', { name })}
+        </GlyphLink>
+      ))}
+    </View>
+  );
 }
 
 /** The essay in one piece, and after it the mistake that would break each paragraph. */
-export const ModelEssayView = memo(function ModelEssayView({ structure }: ModelEssayViewProps) {
+export const ModelEssayView = memo(function ModelEssayView({
+  structure,
+  arrangement,
+}: ModelEssayViewProps) {
   const { t } = useTranslation();
   const rule = { borderColor: useBookColors().faint };
-  const [arrangement] = structure.arrangements;
   const { title, note, paragraphs } = arrangement.model;
   return (
     <View testID="model-essay" style={styles.essay}>
       <View style={[styles.titlePage, rule]}>
-        <BookText variant="heading" headingLevel={2} style={[styles.centred, faces.serifItalic]}>
-          {title}
+        <BookText variant="eyebrow" color="muted" style={styles.centered}>
+          {t('learn.modelOf', { name: arrangement.name })}
         </BookText>
-        <BookText variant="small" color="muted" style={styles.centred}>
-          {note}
-        </BookText>
+        <EssayTitle title={title} note={note} />
+        <OtherModels structure={structure} arrangement={arrangement} />
       </View>
       {arrangement.rows.map((row, index) => (
         <Passage key={index} part="model" arrangement={arrangement} row={row}>
           <MarkedParagraph row={row} paragraph={paragraphs[index]!} />
         </Passage>
       ))}
-      <BookText variant="heading" headingLevel={2} style={[styles.titlePage, rule]}>
-        {t('learn.repairs')}
-      </BookText>
+      <View style={[styles.titlePage, rule]}>
+        <BookText variant="heading" headingLevel={2}>
+          {t('learn.repairs')}
+        </BookText>
+        <BookText variant="small" color="muted">
+          {t('learn.changeKey')}
+        </BookText>
+      </View>
       {arrangement.rows.map((row, index) => (
         <Passage key={index} part="repair" arrangement={arrangement} row={row}>
           <BookText color="fault">{row.breakingMistake}</BookText>
@@ -81,7 +109,8 @@ export const ModelEssayView = memo(function ModelEssayView({ structure }: ModelE
 const styles = StyleSheet.create({
   essay: { gap: 8, paddingTop: 8 },
   titlePage: { gap: 4, paddingTop: 24, paddingBottom: 12, borderTopWidth: 1 },
-  centred: { textAlign: 'center' },
+  centered: { textAlign: 'center' },
+  others: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 20 },
   passage: { gap: 8 },
   heading: { flexDirection: 'row', gap: 10 },
   wayBack: { alignItems: 'flex-end', marginTop: -8 },

@@ -7,24 +7,42 @@ import { BookText } from '../page/BookText';
 import { useSurface } from '../page/surface';
 import { textLength } from '../page/textUnits';
 import { SilhouetteArt } from './SilhouetteArt';
+import { TermTag } from './TermTag';
 
 interface RowHeadingProps {
   arrangement: Arrangement;
   row: StructureRow;
 }
 
-/** Names a paragraph. */
-export function RowHeading({ arrangement, row }: RowHeadingProps) {
+/** Names a paragraph for what it does here, and as a classroom would. */
+export function RowHeading({
+  arrangement,
+  row,
+  termTestID,
+}: RowHeadingProps & { termTestID: string }) {
   const { t } = useTranslation();
+  const sameNames = row.role === row.term;
   const position = { number: row.paragraphIndex, total: arrangement.rows.length };
   return (
     <View style={styles.names}>
       <BookText variant="eyebrow" color={row.job}>
         {t('learn.position', position)} · {t(`learn.jobs.${row.job}`)}
       </BookText>
-      <BookText variant="subheading" headingLevel={3}>
-        {row.role}
-      </BookText>
+      <View style={styles.pair}>
+        <BookText
+          variant="subheading"
+          headingLevel={3}
+          testID={sameNames ? termTestID : undefined}
+          style={styles.role}
+        >
+          {row.role}
+        </BookText>
+        {!sameNames && (
+          <TermTag job={row.job} testID={termTestID}>
+            {row.term}
+          </TermTag>
+        )}
+      </View>
     </View>
   );
 }
@@ -54,5 +72,7 @@ export function RowLocator({ arrangement, row }: RowHeadingProps) {
 
 const styles = StyleSheet.create({
   names: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(130), minHeight: 46 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  role: { maxWidth: '100%' },
   locator: { width: 60, height: 54 },
 });

@@ -47,6 +47,8 @@ interface SilhouetteArtProps {
   lettered?: boolean;
   /** The paragraph to pick out from the rest. */
   lit?: number;
+  /** Its pieces stand up from the page, as buttons do. */
+  raised?: boolean;
 }
 
 /** An arrangement's whole shape, as large as fits in its parent. */
@@ -54,6 +56,7 @@ export const SilhouetteArt = memo(function SilhouetteArt({
   arrangement: { rows, silhouette },
   lettered = false,
   lit,
+  raised,
 }: SilhouetteArtProps) {
   const colors = useBookColors();
   const locator = !lettered && lit !== undefined;
@@ -65,9 +68,22 @@ export const SilhouetteArt = memo(function SilhouetteArt({
     <Svg width="100%" height="100%" viewBox={`0 0 ${DRAWING_WIDTH} ${silhouette.height}`}>
       <G strokeLinecap="round" strokeLinejoin="round">
         {joins(false)}
+        {raised && (
+          <G transform="translate(0 2)" strokeWidth={1.5}>
+            {rows.map(({ job }, index) => (
+              <Path
+                key={index}
+                d={silhouette.pieces[index]!.path}
+                fill={colors[job]}
+                stroke={colors[job]}
+              />
+            ))}
+          </G>
+        )}
         {rows.map((row, index) => (
           <Path
             key={index}
+            testID={raised ? `silhouette-piece-${row.paragraphIndex}` : undefined}
             d={silhouette.pieces[index]!.path}
             fill={colors[isSolid(row) ? row.job : locator ? 'faint' : (`${row.job}-tint` as const)]}
             stroke={lettered ? colors[row.job] : colors.paper}

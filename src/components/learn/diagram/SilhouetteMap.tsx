@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { DRAWING_WIDTH } from '@/book/drawingMeasures';
@@ -20,6 +21,12 @@ interface SilhouetteMapProps {
 export function SilhouetteMap({ arrangement, lit, linkTo }: SilhouetteMapProps) {
   const { t } = useTranslation();
   const { height, pieces } = arrangement.silhouette;
+  const [pressed, setPressed] = useState<number>();
+  const control = (number: number) => ({
+    ...linkTo?.(number),
+    onPressIn: () => setPressed(number),
+    onPressOut: () => setPressed(undefined),
+  });
   const over = ({ left, top, right, bottom }: Box) => ({
     left: share(left, DRAWING_WIDTH),
     top: share(top, height),
@@ -30,7 +37,12 @@ export function SilhouetteMap({ arrangement, lit, linkTo }: SilhouetteMapProps) 
     <View testID="silhouette" style={{ aspectRatio: DRAWING_WIDTH / height }}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Sharpened>
-          <SilhouetteArt lettered arrangement={arrangement} lit={lit} />
+          <SilhouetteArt
+            lettered
+            raised={!!linkTo}
+            arrangement={arrangement}
+            lit={pressed ?? lit}
+          />
         </Sharpened>
       </View>
       {linkTo &&
@@ -39,7 +51,7 @@ export function SilhouetteMap({ arrangement, lit, linkTo }: SilhouetteMapProps) 
             key={number}
             testID={`silhouette-paragraph-${number}`}
             aria-label={t('learn.paragraphNamed', { number, role })}
-            {...linkTo(number)}
+            {...control(number)}
             style={[styles.target, over(pieces[index]!.tapBox)]}
           />
         ))}
@@ -51,7 +63,7 @@ export function SilhouetteMap({ arrangement, lit, linkTo }: SilhouetteMapProps) 
               aria-hidden
               tabIndex={-1}
               testID={`silhouette-patch-${index + 1}`}
-              {...linkTo(index + 1)}
+              {...control(index + 1)}
               style={[styles.patch, over(patch)]}
             />
           )),

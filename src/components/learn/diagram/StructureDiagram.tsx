@@ -1,13 +1,26 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { places } from '@/book/places';
 import type { Arrangement, Structure } from '@/book/types';
+import { Place } from '../page/Place';
 import { PlaceLink } from '../page/PlaceLink';
-import { useBookColors } from '../page/surface';
-import { DiagramOverview } from './DiagramOverview';
+import { StickyColumn } from '../page/StickyColumn';
+import { useSurface } from '../page/surface';
+import { textLength } from '../page/textUnits';
+import { DiagramDrawing } from './DiagramDrawing';
+import { DiagramNotes } from './DiagramNotes';
 import { DiagramRow } from './DiagramRow';
 import { RowLocator } from './RowHeading';
 import { SpineEnd } from './spine';
+
+const DRAWING_COLUMN = 300;
+const ROWS_COLUMN = 380;
+const GUTTER = 24;
+/** The least width, at the usual text size, at which the drawing stands beside the rows. */
+export const TWO_COLUMNS = DRAWING_COLUMN + GUTTER + ROWS_COLUMN;
+/** The least window height in which a drawing that stays put is whole, with its buttons. */
+export const STICKY_HEIGHT = 600;
 
 function ModelLinks({ paragraph }: { paragraph: number }) {
   return (
@@ -31,45 +44,61 @@ function ModelLinks({ paragraph }: { paragraph: number }) {
 interface StructureDiagramProps {
   structure: Structure;
   arrangement: Arrangement;
-  /** The model essay is on the same page, so rows can lead to it. */
-  besideModel?: boolean;
-  /** Nothing stands above it, so no rule sets it off. */
+  /** It has a screen to itself, where the drawing stands large above the rows. */
   alone?: boolean;
 }
 
 export const StructureDiagram = memo(function StructureDiagram({
   structure,
   arrangement,
-  besideModel,
   alone,
 }: StructureDiagramProps) {
-  const borderColor = useBookColors().faint;
+  const { t } = useTranslation();
+  const { compact, stickyDrawing } = useSurface();
+  const { id, name, rows } = arrangement;
   const isMain = arrangement === structure.arrangements[0];
+  const notes = (
+    <DiagramNotes
+      arrangement={arrangement}
+      breaksWhen={isMain ? structure.breaksWhen : undefined}
+    />
+  );
   return (
-    <View
+    <Place
+      name={places.shape(id)}
+      role="region"
+      aria-label={t('learn.shape', { name, paragraphs: rows.length })}
       testID="structure-diagram"
-      style={[styles.diagram, !alone && { borderTopWidth: 1, borderColor }]}
+      style={[styles.diagram, !alone && styles.columns]}
     >
-      <DiagramOverview
-        arrangement={arrangement}
-        breaksWhen={isMain ? structure.breaksWhen : undefined}
-      />
-      <View>
-        {arrangement.rows.map((row) => (
+      <View testID="diagram-aside" style={!alone && styles.aside}>
+        <StickyColumn sticks={!!stickyDrawing} head={<DiagramDrawing arrangement={arrangement} />}>
+          {!compact && notes}
+        </StickyColumn>
+      </View>
+      <View style={!alone && styles.rows}>
+        {rows.map((row) => (
           <DiagramRow
             key={row.paragraphIndex}
             arrangement={arrangement}
             row={row}
-            locator={<RowLocator arrangement={arrangement} row={row} />}
-            links={isMain && besideModel && <ModelLinks paragraph={row.paragraphIndex} />}
+            locator={
+              !stickyDrawing &&
+              row.paragraphIndex > 1 && <RowLocator arrangement={arrangement} row={row} />
+            }
+            links={!alone && <ModelLinks paragraph={row.paragraphIndex} />}
           />
         ))}
-        <SpineEnd job={arrangement.rows.at(-1)!.job} />
+        <SpineEnd job={rows.at(-1)!.job} />
+        {compact && notes}
       </View>
-    </View>
+    </Place>
   );
 });
 
 const styles = StyleSheet.create({
-  diagram: { gap: 32, paddingVertical: 20 },
+  diagram: { columnGap: GUTTER, rowGap: 24, paddingBottom: 24 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 0 },
+  aside: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(DRAWING_COLUMN) },
+  rows: { flexGrow: 2, flexShrink: 1, flexBasis: textLength(ROWS_COLUMN), paddingTop: 8 },
 });

@@ -13,16 +13,21 @@ export const faces = StyleSheet.create({
   capitals: { fontFamily: 'Inter_600SemiBold', letterSpacing: 0.5, textTransform: 'uppercase' },
 });
 
+/** On iOS the first run sets the line height of its whole paragraph, so a label must set none. */
+export const runIn = { lineHeight: undefined };
+
 const VARIANTS = {
   title: [faces.serifStrong, 32, 40],
   heading: [faces.serifStrong, 24, 32],
   prose: [faces.serif, 18, 30],
   quoted: [faces.serif, 16, 26],
+  starter: [faces.serifItalic, 15, 24],
   subheading: [faces.sansStrong, 19, 26],
   lead: [faces.sans, 17, 25],
   strong: [faces.sansStrong, 15, 22],
   plain: [faces.sans, 15, 22],
   small: [faces.sans, 14, 20],
+  fine: [faces.sans, 13, 18],
   tag: [faces.sansStrong, 13, 20],
   eyebrow: [faces.capitals, 12, 18],
 } as const;

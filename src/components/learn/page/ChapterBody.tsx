@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shelves } from '@/book/contents';
-import { arrangementOf } from '@/book/lookups';
 import { places } from '@/book/places';
-import type { Block, Chapter, Structure } from '@/book/types';
+import type { Arrangement, Block, Chapter } from '@/book/types';
+import { ArrangementSwitch } from '../diagram/ArrangementSwitch';
 import { ModelEssayView } from '../diagram/ModelEssayView';
 import { StructureDiagram } from '../diagram/StructureDiagram';
 import { BookText, faces } from './BookText';
@@ -12,11 +12,12 @@ import { FigureView } from './FigureView';
 import { Place } from './Place';
 import { Prose } from './Prose';
 import { EssayView, ReferenceList } from './SampleViews';
+import { useSurface } from './surface';
 import { textLength } from './textUnits';
 import { WorkedExampleView } from './WorkedExampleView';
 
-// The book's build lets only a chapter with a structure place a model or a diagram.
-function BlockView({ block, structure }: { block: Block; structure: Structure | null }) {
+/** Any block that is the same under every arrangement. */
+const BlockView = memo(function BlockView({ block }: { block: Exclude<Block, { type: 'model' }> }) {
   switch (block.type) {
     case 'prose':
       return <Prose markdown={block.markdown} />;
@@ -28,64 +29,76 @@ function BlockView({ block, structure }: { block: Block; structure: Structure | 
       return <EssayView essay={block.sample} />;
     case 'references':
       return <ReferenceList list={block.sample} />;
-    case 'model':
-      return <ModelEssayView structure={structure!} />;
-    case 'diagram': {
-      const arrangement = arrangementOf(structure!, block.arrangementId);
-      return <StructureDiagram structure={structure!} arrangement={arrangement} />;
-    }
   }
+});
+
+/** A kind's title takes as little height as it can, to leave the first screen to its diagram. */
+function ChapterTitle({ chapter }: { chapter: Chapter }) {
+  const { t } = useTranslation();
+  const { compact } = useSurface();
+  const shelf = shelves.find(({ id }) => id === chapter.shelfId)!;
+  const brief = compact && chapter.structure;
+  return (
+    <View>
+      <BookText variant="eyebrow" color="muted">
+        {t('learn.chapter', { number: chapter.order })} · {shelf.title}
+      </BookText>
+      <View style={chapter.structure && styles.oneLine}>
+        <BookText variant={brief ? 'heading' : 'title'} headingLevel={1} style={styles.shrinking}>
+          {chapter.title}
+        </BookText>
+        {!brief && (
+          <BookText variant="prose" color="muted" style={[faces.serifItalic, styles.shrinking]}>
+            {chapter.summary}
+          </BookText>
+        )}
+      </View>
+    </View>
+  );
 }
 
 interface ChapterBodyProps {
   chapter: Chapter;
+  /** The one that a kind's diagram, model and prose follow. */
+  arrangement?: Arrangement;
   /** Draws only what fills the first screen. */
   openingOnly?: boolean;
 }
 
 const OPENING_BLOCKS = 8;
 
-export const ChapterBody = memo(function ChapterBody({ chapter, openingOnly }: ChapterBodyProps) {
-  const { t } = useTranslation();
-  const { structure, blocks } = chapter;
-  const shelf = shelves.find(({ id }) => id === chapter.shelfId)!;
+export const ChapterBody = memo(function ChapterBody({
+  chapter,
+  arrangement,
+  openingOnly,
+}: ChapterBodyProps) {
+  const { structure } = chapter;
+  const blocks = chapter.blocks.filter(({ only }) => !only || only === arrangement?.id);
   const shown = openingOnly ? blocks.slice(0, structure ? 0 : OPENING_BLOCKS) : blocks;
   return (
     <View testID="chapter-body" style={styles.body}>
-      <View style={[styles.opening, !structure && styles.column]}>
-        <BookText variant="eyebrow" color="muted">
-          {t('learn.chapter', { number: chapter.order })} · {shelf.title}
-        </BookText>
-        <BookText variant="title" headingLevel={1}>
-          {chapter.title}
-        </BookText>
-        <BookText variant="prose" color="muted" style={faces.serifItalic}>
-          {chapter.summary}
-        </BookText>
-      </View>
-      {structure && (
-        <StructureDiagram
-          besideModel
-          structure={structure}
-          arrangement={structure.arrangements[0]}
-        />
+      {structure && arrangement ? (
+        <View style={styles.kind}>
+          <Place name={places.opening} style={styles.kindOpening}>
+            <ChapterTitle chapter={chapter} />
+            <ArrangementSwitch arrangements={structure.arrangements} shown={arrangement} />
+          </Place>
+          <StructureDiagram structure={structure} arrangement={arrangement} />
+        </View>
+      ) : (
+        <Place name={places.opening} style={[styles.opening, styles.column]}>
+          <ChapterTitle chapter={chapter} />
+        </Place>
       )}
-      {shown.map(
-        (block, index) =>
-          !(
-            block.type === 'prose' &&
-            block.only &&
-            block.only !== structure?.arrangements[0].id
-          ) && (
-            <Place
-              key={index}
-              name={places.block(index)}
-              style={block.type !== 'diagram' && styles.column}
-            >
-              <BlockView block={block} structure={structure} />
-            </Place>
-          ),
-      )}
+      {shown.map((block) => (
+        <Place key={block.place} name={block.place} style={styles.column}>
+          {block.type === 'model' ? (
+            arrangement && <ModelEssayView structure={structure!} arrangement={arrangement} />
+          ) : (
+            <BlockView block={block} />
+          )}
+        </Place>
+      ))}
     </View>
   );
 });
@@ -98,7 +111,11 @@ export const readingColumn = {
 } as const;
 
 const styles = StyleSheet.create({
-  body: { ...readingColumn, maxWidth: textLength(820), gap: 16, paddingTop: 28 },
+  body: { ...readingColumn, maxWidth: textLength(1120), gap: 16 },
   column: readingColumn,
-  opening: { gap: 2, paddingBottom: 8 },
+  opening: { paddingTop: 28, paddingBottom: 8 },
+  kind: { gap: 6 },
+  kindOpening: { gap: 8, paddingTop: 12 },
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 16 },
+  shrinking: { maxWidth: '100%' },
 });

@@ -10,11 +10,15 @@ const PATHS = {
   up: 'M8 13V3M4 7l4-4l4 4',
   repeat: 'M13 9A5.2 5.2 0 1 1 11.6 4.4M12.5 1.5v3.6H8.9',
   sizes: 'M1.5 13.5v-3h3v3zM7.5 13.5v-9h7v9z',
+  tap: 'M6 10V5a1.2 1.2 0 0 1 2.4 0v3l4.4 1.2l-.8 5.3H7L3.4 10.4l.9-1zM3.5 4a3.8 3.8 0 0 1 7.4 0',
+  swap: 'M2.5 5.5h11l-3-3M13.5 10.5h-11l3 3',
   enlarge: 'M9.5 2.5h4v4M13.5 2.5L9.5 6.5M6.5 13.5h-4v-4M2.5 13.5l4-4',
 };
 
+export type GlyphName = keyof typeof PATHS;
+
 interface GlyphProps {
-  name: keyof typeof PATHS;
+  name: GlyphName;
   color: FigureColor;
 }
 

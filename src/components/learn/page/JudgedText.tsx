@@ -7,7 +7,7 @@ import { useBookColors } from './surface';
 interface JudgedTextProps {
   holds: boolean;
   mark: string;
-  words: string;
+  words: ReactNode;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }

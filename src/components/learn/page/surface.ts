@@ -16,9 +16,17 @@ export interface Surface {
   colors?: FigureColors;
   /** Enlarges all text, on top of the system's own text size. */
   magnify?: number;
+  /** The drawing has no room beside the rows, so all that stands above them is kept brief. */
+  compact?: boolean;
+  /** The window is too low for a compact switch to describe every arrangement at once. */
+  short?: boolean;
+  /** The drawing stays in view beside the rows. */
+  stickyDrawing?: boolean;
   markPlace?: (place: string) => { id?: string; ref?: Ref<View> };
   linkToPlace?: (place: string) => LinkProps;
   linkToChapter?: (chapterId: string) => LinkProps;
+  /** With a `place`, the reader stays there. */
+  linkToArrangement?: (arrangementId: string, place?: string) => LinkProps;
   enlargeFigure?: (figure: Figure) => void;
   diagramActions?: (arrangement: Arrangement) => ReactNode;
 }

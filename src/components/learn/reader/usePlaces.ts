@@ -1,6 +1,7 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import {
   AccessibilityInfo,
+  Animated,
   Platform,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -8,7 +9,7 @@ import {
   type View,
 } from 'react-native';
 import { bookmarkAt, scrollTopOf, type Bookmark, type PlaceSpan } from '@/book/places';
-import type { Surface } from './page/surface';
+import type { Surface } from '../page/surface';
 
 /** Left above a place that a link leads to. */
 const HEADROOM = 12;
@@ -31,12 +32,16 @@ function moveFocusTo(view: View): void {
  * Knows where each place is in a scrolling page. It follows links between them, and keeps the
  * reader on the same passage whenever the page is laid out again.
  */
-export function usePlaces(opening?: Bookmark, onMove?: (bookmark: Bookmark) => void) {
+export function usePlaces(
+  opening?: Bookmark,
+  onMove?: (bookmark: Bookmark, spans: PlaceSpan[], scrollTop: number) => void,
+) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const views = useRef(new Map<string, View>());
   const measured = useRef({ spans: [] as PlaceSpan[], height: 0 });
   const bookmark = useRef(opening);
+  const [scroll] = useState(() => ({ offset: new Animated.Value(0), contentRef }));
 
   const markPlace = useCallback<Required<Surface>['markPlace']>(
     (place) => ({
@@ -61,6 +66,11 @@ export function usePlaces(opening?: Bookmark, onMove?: (bookmark: Bookmark) => v
     [],
   );
 
+  /** Names the place to show once the page has changed. */
+  const holdAt = useCallback((place: string) => {
+    bookmark.current = { place, scrollOffset: 0 };
+  }, []);
+
   const onContentSizeChange = async (_width: number, height: number) => {
     const content = contentRef.current;
     if (!content || height === 0) return;
@@ -72,14 +82,19 @@ export function usePlaces(opening?: Bookmark, onMove?: (bookmark: Bookmark) => v
       scrollRef.current?.scrollTo({ y: scrollTopOf(spans, bookmark.current), animated: false });
   };
 
-  const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+  const listener = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
     const { spans, height } = measured.current;
     // A page of another height has been laid out again, and it was not the reader who moved.
     if (Math.abs(nativeEvent.contentSize.height - height) > 1) return;
     bookmark.current = bookmarkAt(spans, nativeEvent.contentOffset.y);
-    onMove?.(bookmark.current);
+    onMove?.(bookmark.current, spans, nativeEvent.contentOffset.y);
   };
+  // eslint-disable-next-line react-hooks/refs -- the listener runs on a scroll, not in a render
+  const onScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scroll.offset } } }], {
+    useNativeDriver: Platform.OS !== 'web',
+    listener,
+  });
 
-  const scrollProps = { ref: scrollRef, onContentSizeChange, onScroll, scrollEventThrottle: 100 };
-  return { scrollProps, contentRef, markPlace, linkToPlace };
+  const scrollProps = { ref: scrollRef, onContentSizeChange, onScroll, scrollEventThrottle: 16 };
+  return { scrollProps, scroll, markPlace, linkToPlace, holdAt };
 }

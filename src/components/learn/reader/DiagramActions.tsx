@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { Label } from '@/components/common/Label';
+import { Tappable, type TappableProps } from '@/components/common/Tappable';
+import { RADIUS } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+import { useSurface } from '../page/surface';
+import { textLength } from '../page/textUnits';
+
+interface ActionProps extends TappableProps {
+  icon: IconName;
+  label: string;
+  primary?: boolean;
+}
+
+function Action({ icon, label, primary, ...tappable }: ActionProps) {
+  const palette = usePalette();
+  const { compact } = useSurface();
+  const color = primary ? 'onAccent' : 'accentText';
+  return (
+    <Tappable
+      aria-label={label}
+      {...tappable}
+      style={[styles.action, { backgroundColor: primary ? palette.accent : palette.accentTint }]}
+    >
+      <Icon name={icon} size={20} color={color} />
+      <Label variant="small" color={color} style={[styles.label, compact && styles.railLabel]}>
+        {label}
+      </Label>
+    </Tappable>
+  );
+}
+
+interface DiagramActionsProps {
+  onStep: () => void;
+  onEnlarge: () => void;
+}
+
+/** A row under the drawing, or on a phone a column beside it. */
+export function DiagramActions({ onStep, onEnlarge }: DiagramActionsProps) {
+  const { t } = useTranslation();
+  const { compact } = useSurface();
+  return (
+    <View style={[styles.actions, compact && styles.rail]}>
+      <Action
+        primary
+        icon="play"
+        label={t('learn.stepThrough')}
+        testID="diagram-step"
+        onPress={onStep}
+      />
+      <Action
+        icon="expand"
+        label={t('learn.enlarge')}
+        testID="diagram-enlarge"
+        onPress={onEnlarge}
+      />
+    </View>
+  );
+}
+
+const oneColumn = { flexGrow: 1, flexBasis: textLength(60) };
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  rail: { ...oneColumn, marginHorizontal: 4 },
+  action: {
+    ...oneColumn,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 4,
+    paddingVertical: 8,
+    borderRadius: RADIUS,
+  },
+  label: { fontSize: 13, lineHeight: 16, fontWeight: '600', textAlign: 'center' },
+  railLabel: { fontSize: 12, lineHeight: 15 },
+});

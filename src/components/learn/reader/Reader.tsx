@@ -1,0 +1,127 @@
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { places, type PlaceSpan } from '@/book/places';
+import type { Arrangement, Chapter } from '@/book/types';
+import { SPACING } from '@/theme/metrics';
+import { ChapterNeighbors } from '../ChapterNeighbors';
+import { ParagraphInViewContext } from '../diagram/DiagramDrawing';
+import type { EnlargementName } from '../Enlargement';
+import { ChapterBody } from '../page/ChapterBody';
+import { ScrollContext } from '../page/stickyContract';
+import { SurfaceContext, useBookColors, type LinkProps, type Surface } from '../page/surface';
+import { DiagramActions } from './DiagramActions';
+import { useDiagramLayout } from './useDiagramLayout';
+import { usePlaces } from './usePlaces';
+import { useReadingPlace } from './useReadingPlace';
+
+/** A row is in view once its top has come this near the top of the page's window. */
+const READING_LINE = 200;
+
+function paragraphInView({ id, rows }: Arrangement, spans: PlaceSpan[], scrollTop: number) {
+  const passed = spans.filter(({ top }) => top <= scrollTop + READING_LINE);
+  const row = rows.findLast(({ paragraphIndex }) =>
+    passed.some(({ place }) => place === places.row(id, paragraphIndex)),
+  );
+  return row?.paragraphIndex ?? 1;
+}
+
+/** Has an address to copy, and is followed without loading a page. */
+const appLink = (href: string, follow: () => void): LinkProps => ({
+  role: 'link',
+  href,
+  onPress: (event) => {
+    event.preventDefault();
+    follow();
+  },
+});
+
+interface ReaderProps {
+  chapter: Chapter;
+  /** The one in the address. Without it, the chapter shows the one last read. */
+  arrangementId?: string;
+  /** False while another screen lies on top. */
+  inFront: boolean;
+  /** Puts an arrangement in the address. */
+  onArrange: (arrangementId: string) => void;
+  /** Puts another chapter in this one's place. */
+  onTurnTo: (chapterId: string) => void;
+  /** Opens another chapter on top of this one. */
+  onFollowLink: (chapterId: string) => void;
+  onEnlarge: (name: EnlargementName) => void;
+}
+
+export function Reader({
+  chapter,
+  arrangementId,
+  inFront,
+  onArrange,
+  onTurnTo,
+  onFollowLink,
+  onEnlarge,
+}: ReaderProps) {
+  const backgroundColor = useBookColors().paper;
+  const { bottom } = useSafeAreaInsets();
+  const layout = useDiagramLayout();
+
+  const { arrangement, openingBookmark, onMove } = useReadingPlace(chapter, arrangementId, inFront);
+  const addressed = arrangementId ?? chapter.structure?.arrangements[0].id;
+  useEffect(() => {
+    if (arrangement && arrangement.id !== addressed) onArrange(arrangement.id);
+  }, [arrangement, addressed, onArrange]);
+
+  const [paragraph, setParagraph] = useState(1);
+  const { scrollProps, scroll, markPlace, linkToPlace, holdAt } = usePlaces(
+    openingBookmark,
+    (bookmark, spans, scrollTop) => {
+      onMove(bookmark);
+      if (arrangement) setParagraph(paragraphInView(arrangement, spans, scrollTop));
+    },
+  );
+  const { contentRef } = scroll;
+  // The first screen comes first, unless the reader is returning to a later one.
+  const openingOnly = useDeferredValue(false, openingBookmark === undefined);
+
+  const surface = useMemo<Surface>(
+    () => ({
+      ...layout,
+      markPlace,
+      linkToPlace,
+      linkToChapter: (id) => appLink(`/learn/${id}`, () => onFollowLink(id)),
+      linkToArrangement: (id, place) =>
+        appLink(`/learn/${chapter.id}/${id}`, () => {
+          if (place) holdAt(place);
+          onArrange(id);
+        }),
+      enlargeFigure: ({ id }) => onEnlarge({ view: 'figure', id }),
+      diagramActions: ({ id }) => (
+        <DiagramActions
+          onStep={() => onEnlarge({ view: 'steps', id })}
+          onEnlarge={() => onEnlarge({ view: 'diagram', id })}
+        />
+      ),
+    }),
+    [chapter.id, layout, markPlace, linkToPlace, holdAt, onArrange, onFollowLink, onEnlarge],
+  );
+
+  return (
+    <Animated.ScrollView {...scrollProps} testID="chapter-scroller" style={{ backgroundColor }}>
+      <View ref={contentRef} collapsable={false} style={[styles.page, { paddingBottom: bottom }]}>
+        <SurfaceContext value={surface}>
+          <ScrollContext value={scroll}>
+            <ParagraphInViewContext value={layout.stickyDrawing ? paragraph : undefined}>
+              <ChapterBody chapter={chapter} arrangement={arrangement} openingOnly={openingOnly} />
+            </ParagraphInViewContext>
+          </ScrollContext>
+        </SurfaceContext>
+        {!openingOnly && (
+          <ChapterNeighbors chapter={chapter} linkTo={(id) => ({ onPress: () => onTurnTo(id) })} />
+        )}
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingHorizontal: SPACING },
+});
