@@ -171,7 +171,7 @@ for (const [pointer, gap] of [
       await expect(field).toHaveValue(/^Rivers/);
     });
 
-    test('opens no chapter from Home', async ({ page }) => {
+    test('opens no chapter from Home, and repeats Next', async ({ page }) => {
       await page.goto('/');
       const tile = await boxOf(page.getByTestId('home-learn'));
       await page.getByTestId('home-learn').click();
@@ -182,6 +182,8 @@ for (const [pointer, gap] of [
 
       await page.goto('/learn/argumentative');
       await doubleTap(page.getByTestId('diagram-step').first());
+      await doubleTap(page.getByTestId('stepper-next'));
+      await expect(page.getByTestId('stepper-position')).toContainText('3 of');
       // The chapter list's button lies under this one.
       await doubleTap(page.getByTestId('full-screen-close'));
       await expect(page.getByTestId('chapter-list')).not.toBeInViewport();
