@@ -26,6 +26,7 @@ export function StepControls({ number, total, onStep, testID }: StepControlsProp
         icon="chevron-back"
         label={t('learn.previous')}
         testID={`${testID}-previous`}
+        repeatable
         disabled={number === 1}
         onPress={() => onStep(-1)}
       />
@@ -37,6 +38,7 @@ export function StepControls({ number, total, onStep, testID }: StepControlsProp
         icon="chevron-forward"
         label={t('learn.next')}
         testID={`${testID}-next`}
+        repeatable
         disabled={number === total}
         onPress={() => onStep(1)}
       />
