@@ -5,7 +5,15 @@ const typescript = require('typescript-eslint');
 const PLAIN = ['geometry', 'book', 'ink', 'notebook', 'viewport'];
 const SERVICES = ['canvas', 'storage', 'pdf', 'sync', 'tips'];
 /** Each layer may import only from itself and those after it. */
-const LAYERS = [['screens'], ['components'], ['hooks'], ['store'], SERVICES, ['gestures'], PLAIN];
+const LAYERS = [
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['store'],
+  SERVICES,
+  ['gestures', 'platform'],
+  PLAIN,
+];
 const BOOK_SIDE = ['book', 'components/learn'];
 const NOTEBOOK_SIDE = ['ink', 'notebook', ...SERVICES, 'components/library', 'components/editor'];
 
@@ -15,6 +23,12 @@ const zones = [
   ...LAYERS.slice(1).map((layer, index) => forbid(layer, LAYERS.slice(0, index + 1).flat())),
   forbid(BOOK_SIDE, NOTEBOOK_SIDE),
   forbid(NOTEBOOK_SIDE, BOOK_SIDE),
+  {
+    target: ['./src/!(storage)/**/*', './*.{ts,tsx}'],
+    from: './src/storage',
+    except: ['./index.ts'],
+    message: 'Storage has one door: import from @/storage.',
+  },
 ];
 
 const NETWORK_GLOBALS = [

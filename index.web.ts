@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { keepAboveKeyboard } from '@/components/viewport/keepAboveKeyboard';
-import { watchLeavingAndReturning } from '@/storage/pageLeft';
+import { watchLeavingAndReturning } from '@/platform/windows/pageLeft';
 import App from './App';
 
 registerRootComponent(App);

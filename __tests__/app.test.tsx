@@ -5,8 +5,8 @@ import { BackHandler, Dimensions, Modal, Platform } from 'react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SheetPosition } from '@/components/editor/SheetPosition';
-import { sharing } from '@/pdf/sharing';
-import { files } from '@/storage/files';
+import { sharing } from '@/platform/sharing/shareMenu';
+import { files } from '@/platform/files/files';
 import { useSettings } from '@/store/settings';
 import { showToast } from '@/store/toast';
 import App from '../App';
@@ -19,10 +19,10 @@ jest.mock('@shopify/react-native-skia', () => {
   builders.Make = () => make({}, TypefaceFontProvider.Make());
   return skia;
 });
-jest.mock('@/storage/files', () => ({
+jest.mock('@/platform/files/files', () => ({
   files: new (require('./support/memoryDisk').MemoryDisk)().files(),
 }));
-jest.mock('@/pdf/sharing', () => ({
+jest.mock('@/platform/sharing/shareMenu', () => ({
   sharing: { share: jest.fn(async () => {}), removeCopies: async () => {} },
 }));
 jest.mock('@/components/editor/SheetPosition', () => ({

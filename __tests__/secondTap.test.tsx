@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { useState } from 'react';
 import { Modal, Platform, processColor, StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { noteLanding, useLastTap } from '@/components/common/secondTap';
 import { SecondTapCover } from '@/components/common/SecondTapCover';
 import '@/i18n';
@@ -20,7 +20,7 @@ function Controls() {
       <Button label="Save" testID="save" onPress={acted} />
       <Button repeatable label="Undo" testID="undo" onPress={acted} />
       {asking && (
-        <ConfirmSheet
+        <ConfirmDialog
           title="Delete?"
           message="For good"
           confirmLabel="Delete"

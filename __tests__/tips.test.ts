@@ -3,7 +3,7 @@ import type { TipOutcome } from '@/tips/tipStore';
 
 function tip(outcome: TipOutcome) {
   const leaving = leaveTip('tip.medium');
-  useCheckout.getState().waiting!.settle(outcome);
+  useCheckout.getState().waiting!.resolve(outcome);
   return leaving;
 }
 

@@ -4,8 +4,8 @@ import { InkCanvas } from '@/canvas/inkCanvas';
 import { BlockField } from '@/components/editor/BlockField';
 import { MarkControls } from '@/components/editor/MarkControls';
 import '@/i18n';
-import { FIRST_VIEW } from '@/notebook/document';
-import { Draft } from '@/notebook/draft';
+import { FIRST_VIEW } from '@/notebook/document/details';
+import { Draft } from '@/notebook/document/draft';
 
 function OpenBlock({ canvas }) {
   return (

@@ -3,26 +3,32 @@ import { InkCanvas } from '@/canvas/inkCanvas';
 import { boxesOverlap, boxHolds, commonBox, growBox } from '@/geometry/box';
 import { sweepTouches } from '@/ink/erase';
 import { pathOf } from '@/ink/stroke';
-import { FIRST_VIEW } from '@/notebook/document';
-import { BLANK_SOURCE, Draft } from '@/notebook/draft';
+import { FIRST_VIEW } from '@/notebook/document/details';
 import { pageBox } from '@/notebook/paper';
-import { caretBox } from '@/notebook/textBlocks';
-import { putToolsAway, switchKeyboard, toolInHand, useHand, useToolChoices } from '@/store/tools';
+import { caretBox } from '@/notebook/editor/textBlocks';
+import {
+  resetActiveTools,
+  switchKeyboard,
+  activeTool,
+  useActiveTools,
+  useToolChoices,
+} from '@/store/tools';
 import { toScreen, visibleBox } from '@/viewport/camera/camera';
+import { draftWithSheets } from '../support/writer';
 
 const at = (x: number, y: number) => ({ x, y });
 
 beforeEach(() => {
   jest.useFakeTimers();
-  putToolsAway();
+  resetActiveTools();
 });
 
 /** A canvas at actual size, scrolled to its top left corner. */
 function openCanvas(window: { width: number; height: number }, sheetCount = 1) {
-  const draft = new Draft({ ...BLANK_SOURCE, sheetCount });
+  const draft = draftWithSheets(sheetCount);
   const canvas = new InkCanvas(draft, FIRST_VIEW, {
     newBlockId: () => 'block',
-    tool: toolInHand,
+    tool: activeTool,
     ruler: () => null,
     stylusSeen() {},
     drawing() {},
@@ -42,7 +48,7 @@ function openCanvas(window: { width: number; height: number }, sheetCount = 1) {
   viewport.send({ type: 'showView', mode: 'actual' });
   scroll(-9999, -9999);
   const use = (tool, ...points) => {
-    useHand.setState({ tool });
+    useActiveTools.setState({ tool });
     const spots = points.map((point) => toScreen(camera(), point));
     const send = (phase, spot) =>
       canvas.route({ id: 1, kind: 'pen', phase, pressure: 0.5, time: Date.now(), ...spot });
@@ -124,12 +130,12 @@ describe('a tool that runs on past the window', () => {
 
 describe('the page goes to', () => {
   test('a selection that is deleted out of view', () => {
-    const { editor, use, scroll, view, strokes } = openCanvas(NARROW, 3);
+    const { editor, draft, use, scroll, view } = openCanvas(NARROW, 3);
     use('pen', at(100, 100), at(150, 100));
     use('lasso', at(50, 50), at(200, 50), at(200, 150), at(50, 150));
     scroll(0, 900);
     editor.deleteSelection();
-    expect([strokes(), boxHolds(view(), at(125, 100))]).toEqual([[], true]);
+    expect([draft.strokesOn(0), boxHolds(view(), at(125, 100))]).toEqual([[], true]);
   });
 
   test.each(['deleteBlock', 'dropBlock'])('a block out of view, on %s', (action) => {
@@ -155,7 +161,7 @@ describe('the page goes to', () => {
     editor.typeAt(at(100, 100));
     editor.changeBlock({ text });
     editor.changeBlock({ text: `${text.slice(0, 300)}x${text.slice(300)}` });
-    editor.settle();
+    editor.commit();
     for (const action of ['undo', 'redo']) {
       scroll(0, -9999);
       editor[action]();
@@ -169,7 +175,7 @@ test.each([
   ['lasso', 'pen'],
   ['marker', 'marker'],
 ])('after the %s, the keyboard leaves the %s in hand', (tool, nib) => {
-  useHand.setState({ tool });
+  useActiveTools.setState({ tool });
   switchKeyboard(true);
-  expect([useHand.getState().tool, toolInHand().style.nib]).toEqual([nib, nib]);
+  expect([useActiveTools.getState().tool, activeTool().style.nib]).toEqual([nib, nib]);
 });

@@ -3,8 +3,8 @@ import { distanceToSegment, loopHolds } from '@/geometry/segments';
 import { piecesLeft } from '@/ink/erase';
 import { outlineOf } from '@/ink/outline';
 import { pathOf, strokeThrough } from '@/ink/stroke';
-import { Draft } from '@/notebook/draft';
-import { Editor } from '@/notebook/editor';
+import { Draft } from '@/notebook/document/draft';
+import { Editor } from '@/notebook/editor/editor';
 import { pageBox } from '@/notebook/paper';
 
 const STYLE = { nib: 'pen', color: 'default', width: 1.5 };
@@ -58,7 +58,7 @@ const action = fc.oneof(
     editor.changeBlock({ text });
   }),
   fc
-    .constantFrom('undo', 'redo', 'deleteSelection', 'deleteBlock', 'saveTyping')
+    .constantFrom('undo', 'redo', 'deleteSelection', 'deleteBlock', 'dropBlock')
     .map((name) => (editor) => editor[name]()),
 );
 const sessions = fc.array(action, { maxLength: 30, size: 'max' });
@@ -68,9 +68,9 @@ test('undo leads back to a blank page, redo to the same work, and what shows is 
     fc.property(sessions, (actions) => {
       const editor = newEditor();
       const replayed = new Draft();
-      editor.draft.onEdit((edit) => replayed.apply(edit));
+      editor.draft.onEdit((changes) => changes.forEach((change) => replayed.apply(change)));
       for (const act of actions) act(editor);
-      editor.settle();
+      editor.commit();
       const work = contentsOf(editor.draft);
       expect(contentsOf(editor.page)).toEqual(work);
       expect(contentsOf(replayed)).toEqual(work);
@@ -89,7 +89,7 @@ test('a cancelled tool changes nothing', () => {
     fc.property(sessions, tool, path, (actions, tool, points) => {
       const editor = newEditor();
       for (const act of actions) act(editor);
-      editor.settle();
+      editor.commit();
       const before = [contentsOf(editor.page), editor.status.getState()];
       editor.draft.onEdit(() => {
         throw new Error('The draft was edited');
@@ -183,7 +183,7 @@ test('a tap in the margin beside a block edits it, and one well clear starts ano
   editor.typeAt(at(36, 100));
   editor.changeBlock({ text: 'A first line' });
   const textAt = (x: number, y: number) => {
-    editor.settle();
+    editor.commit();
     editor.typeAt(at(x, y));
     return editor.status.getState().typing.block.text;
   };

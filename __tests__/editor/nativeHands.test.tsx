@@ -7,8 +7,8 @@ import { WritingArea } from '@/components/editor/WritingArea';
 import { useInkCanvas } from '@/hooks/useInkCanvas';
 import '@/i18n';
 import { sweepTouches } from '@/ink/erase';
-import { FIRST_VIEW } from '@/notebook/document';
-import { Draft } from '@/notebook/draft';
+import { FIRST_VIEW } from '@/notebook/document/details';
+import { Draft } from '@/notebook/document/draft';
 import { pageBox } from '@/notebook/paper';
 import { chooseFingerDraw } from '@/store/fingerDraw';
 import { useSettings } from '@/store/settings';
@@ -27,7 +27,7 @@ beforeEach(() => {
 });
 
 async function openCanvas() {
-  const document = { draft: new Draft(), view: FIRST_VIEW, saveView() {}, holdUpkeep() {} };
+  const document = { draft: new Draft(), view: FIRST_VIEW, saveView() {}, setPenDown() {} };
   const report = jest.fn();
   function Harness() {
     const opened = useInkCanvas(document);

@@ -2,8 +2,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { InkCanvas } from '@/canvas/inkCanvas';
 import { PageView } from '@/canvas/PageView';
-import { FIRST_VIEW } from '@/notebook/document';
-import { Draft } from '@/notebook/draft';
+import { FIRST_VIEW } from '@/notebook/document/details';
+import { Draft } from '@/notebook/document/draft';
 import { PAGE_LOOKS } from '@/notebook/pageColors';
 
 jest.mock('@shopify/react-native-skia', () => require('../support/skia').skiaWithPageFont());

@@ -2,12 +2,14 @@
 import * as fc from 'fast-check';
 import { Skia } from '@shopify/react-native-skia';
 import { bitmaps } from '@/canvas/bitmaps';
-import { overlayPicture, tilesPicture } from '@/canvas/skiaPictures';
-import { TileCache } from '@/canvas/tileCache';
-import { Draft, BLANK_SOURCE } from '@/notebook/draft';
-import { Editor } from '@/notebook/editor';
+import { overlayPicture, tilesPicture } from '@/canvas/skia/skiaPictures';
+import { TileCache } from '@/canvas/tiles/tileCache';
+import { add } from '@/notebook/document/commands';
+import { Draft } from '@/notebook/document/draft';
+import { Editor } from '@/notebook/editor/editor';
 import { layOutText } from '@/notebook/text/layout';
 import { denseSheet } from '../support/handwriting';
+import { draftWithSheets } from '../support/writer';
 
 jest.mock('@shopify/react-native-skia', () => require('../support/skia').skiaWithPageFont());
 
@@ -26,7 +28,7 @@ function open(draft = new Draft(), maker = bitmaps) {
   return { editor, tiles };
 }
 
-function settle(tiles, camera, window = WINDOW) {
+function paintAll(tiles, camera, window = WINDOW) {
   while (!tiles.advance({ camera, window, pixelRatio: 2, activity: 'idle' }).done);
 }
 
@@ -64,14 +66,14 @@ function use(editor, tool, points) {
 test('ink, text and the live stroke are drawn in place, even on sheet 1,000', () => {
   const top = 999 * 792;
   const camera = { left: 20, top, scale: 1.37 };
-  const { editor, tiles } = open(new Draft({ ...BLANK_SOURCE, sheetCount: 1000 }));
+  const { editor, tiles } = open(draftWithSheets(1000));
   editor.begin(PEN, at(50, top + 30), 1);
   editor.extend(at(250, top + 30));
   expect(windowOf(overlayPicture(editor.overlay(1), 'black'), camera).at(150, top + 30)).toBe(255);
   editor.typeAt(at(48, top + 100));
   editor.changeBlock({ text: 'IIIIIIIIIIIIIIII' });
-  editor.settle();
-  settle(tiles, camera);
+  editor.commit();
+  paintAll(tiles, camera);
 
   const pixels = shown(tiles, camera);
   for (let x = 51; x < 250; x += 0.3) expect(pixels.at(x, top + 30)).toBe(255);
@@ -105,15 +107,15 @@ test('tiles kept up to date through edits match tiles painted afresh', () => {
         maxLength: 12,
       }),
       (uses) => {
-        const { editor, tiles } = open(new Draft({ ...BLANK_SOURCE, sheetCount: 2 }));
+        const { editor, tiles } = open(draftWithSheets(2));
         for (const [tool, points] of uses) {
-          settle(tiles, camera);
+          paintAll(tiles, camera);
           if (tool === 'undo') editor.undo();
           else use(editor, tool, points);
         }
-        settle(tiles, camera);
+        paintAll(tiles, camera);
         const fresh = open(editor.draft).tiles;
-        settle(fresh, camera);
+        paintAll(fresh, camera);
         const [kept, repainted] = [shown(tiles, camera).red, shown(fresh, camera).red];
         // Edges may be softened a little differently where a repaint cut through them.
         expect(kept.filter((red, index) => Math.abs(red - repainted[index]) > 90)).toHaveLength(0);
@@ -126,10 +128,9 @@ test('tiles kept up to date through edits match tiles painted afresh', () => {
 });
 
 test('zooming out shows ink at once, from pixels that were already there', () => {
-  const { tiles } = open(
-    new Draft({ ...BLANK_SOURCE, readSheet: (sheet) => (sheet === 0 ? denseSheet(0) : []) }),
-  );
-  settle(tiles, { left: 0, top: 0, scale: 4 });
+  const { editor, tiles } = open();
+  editor.perform(add({ strokes: denseSheet(0) }));
+  paintAll(tiles, { left: 0, top: 0, scale: 4 });
   const { red } = shown(tiles, { left: 0, top: 0, scale: 0.5 });
   const lastRows = red.slice(red.length * 0.9);
   expect(lastRows.filter((value) => value > 120).length).toBeGreaterThan(lastRows.length / 20);
@@ -154,7 +155,7 @@ test('cached pixels stay under 200 MB through any zooming and scrolling of a lon
           return { area, paint() {}, dispose: () => (bytes -= 4 * area.width * area.height) };
         },
       };
-      const { tiles } = open(new Draft({ ...BLANK_SOURCE, sheetCount: 100 }), counting);
+      const { tiles } = open(draftWithSheets(100), counting);
       // Twice, since the second frame paints ahead of what the first covered.
       for (const look of history.flatMap((look) => [look, look]))
         tiles.advance({ ...look, window: TABLET, pixelRatio: 2 });
@@ -175,12 +176,12 @@ test('the fewest tiles make a window sharp, and after a rest half a screenful ne
     fc.property(cameras, fc.constantFrom(-1, 1), (camera, direction) => {
       const paint = jest.fn();
       const maker = { create: (area) => ({ area, paint, dispose() {} }) };
-      const { tiles } = open(new Draft({ ...BLANK_SOURCE, sheetCount: 100 }), maker);
+      const { tiles } = open(draftWithSheets(100), maker);
       const look = { camera, window: { width: 1000, height: 1250 }, pixelRatio: 2 };
       while (!tiles.advance({ ...look, activity: 'writing' }).sharp);
       expect(paint).toHaveBeenCalledTimes(4 * 5);
 
-      settle(tiles, camera, look.window);
+      paintAll(tiles, camera, look.window);
       paint.mockClear();
       const top = Math.max(0, camera.top + (direction * 625) / camera.scale);
       const scrolled = { ...look, camera: { ...camera, top }, activity: 'moving' };

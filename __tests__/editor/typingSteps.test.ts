@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { Draft } from '@/notebook/draft';
-import { Editor } from '@/notebook/editor';
+import { Draft } from '@/notebook/document/draft';
+import { Editor } from '@/notebook/editor/editor';
 
 const ESSAY = 'An essay of many words. '.repeat(180);
 const PEN = { name: 'ink', style: { nib: 'pen', color: 'default', width: 1.5 } };
@@ -33,7 +33,7 @@ function openBlock() {
 }
 
 describe.each(['open', 'closed'])('with the field %s', (field) => {
-  const leave = (editor) => field === 'closed' && editor.settle();
+  const leave = (editor) => field === 'closed' && editor.commit();
 
   test('undo takes a wrong letter and leaves the pasted essay, in the draft too', () => {
     const { editor, typing, replace, type } = openBlock();
@@ -112,7 +112,7 @@ test('spaces alone are a step only while their field is open', () => {
   editor.undo();
   expect([text(), editor.draft.strokesOn(0).length]).toEqual(['', 1]);
   type('\t');
-  editor.settle();
+  editor.commit();
   editor.undo();
   expect(editor.draft.strokesOn(0)).toEqual([]);
 });

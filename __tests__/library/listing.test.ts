@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import type { DocumentInfo } from '@/notebook/document';
+import type { DocumentInfo } from '@/notebook/document/details';
 import { filterDocuments, SORT_ORDERS, sortDocuments, sortFolders } from '@/notebook/listing';
 import { cleanTitle, nameLength, TITLE_LIMIT } from '@/notebook/names';
 

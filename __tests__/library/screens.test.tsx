@@ -4,14 +4,14 @@ import { openBrowserAsync } from 'expo-web-browser';
 import '@/i18n';
 import { LibraryScreen } from '@/screens/LibraryScreen';
 import { PreferencesScreen } from '@/screens/PreferencesScreen';
-import { files } from '@/storage/files';
-import { deviceLibrary } from '@/store/deviceLibrary';
+import { files } from '@/platform/files/files';
+import { deviceLibrary } from '@/storage/deviceLibrary';
 import { createDocument, createFolder, deleteDocument, useLibrary } from '@/store/library';
 import { useSettings } from '@/store/settings';
 import { followSyncSetting } from '@/store/sync';
 import { useToastStore } from '@/store/toast';
 
-jest.mock('@/storage/files', () => ({
+jest.mock('@/platform/files/files', () => ({
   files: new (require('../support/memoryDisk').MemoryDisk)().files(),
 }));
 jest.mock('@/canvas/thumbnail', () => ({ drawThumbnail: async () => 'cGljdHVyZQ==' }));

@@ -1,7 +1,7 @@
 import { bitmaps } from '@/canvas/bitmaps';
 import { INK_COLORS, strokeThrough } from '@/ink/stroke';
-import { Draft } from '@/notebook/draft';
-import { editOf } from '@/notebook/edit';
+import { Draft } from '@/notebook/document/draft';
+import { add } from '@/notebook/document/commands';
 import { layOutText } from '@/notebook/text/layout';
 import { pdfExporter } from '@/pdf/exporter';
 import { denseSheet } from '../support/handwriting';
@@ -41,7 +41,7 @@ const typed = (text, x = 36, y = 48) => ({
 
 function documentOf(added, paper = 'plain') {
   const draft = new Draft();
-  draft.apply(editOf({ added }));
+  draft.perform(add(added));
   return { info: { title: 'Essay', paper, pageColor: 'black' }, draft };
 }
 const bytesOf = async (doc) => (await pdfExporter.render(doc)).file.bytes;
@@ -212,7 +212,7 @@ describe('a long export', () => {
     const doc = documentOf({ strokes: [0, 1, 2, 3].map((sheet) => across(sheet * 792 + 99)) });
     const onProgress = jest.fn();
     const rendering = pdfExporter.render(doc, { onProgress });
-    doc.draft.apply(editOf({ added: { strokes: [across(400), across(4000)] } }));
+    doc.draft.perform(add({ strokes: [across(400), across(4000)] }));
     const { pages } = readPdf((await rendering).file.bytes);
     expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);
     expect([pages.length, pages[0].colorAt(200, 400)]).toEqual([4, WHITE]);

@@ -5,9 +5,9 @@ import { Button } from '@/components/common/Button';
 import { ExportProgress } from '@/components/editor/ExportProgress';
 import { usePdfExport } from '@/hooks/usePdfExport';
 import '@/i18n';
-import { Draft } from '@/notebook/draft';
-import { sharing } from '@/pdf/sharing';
-import { files } from '@/storage/files';
+import { Draft } from '@/notebook/document/draft';
+import { sharing } from '@/platform/sharing/shareMenu';
+import { files } from '@/platform/files/files';
 import { showToast } from '@/store/toast';
 
 jest.mock('@/canvas/bitmaps', () => require('../support/paintedRuns'));

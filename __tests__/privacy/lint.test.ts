@@ -30,20 +30,26 @@ const ALLOWED = [
   'file.open();',
 ];
 
-test('lint refuses each way to reach the network or a log, and nothing else', () => {
-  const lines = [...FORBIDDEN, ...ALLOWED];
+function refusedAmong(lines: string[], rules: RegExp, file = 'src/leak.js') {
   const { stdout } = spawnSync(
     process.execPath,
-    [
-      'node_modules/eslint/bin/eslint.js',
-      '--format=json',
-      '--stdin',
-      '--stdin-filename=src/leak.js',
-    ],
+    ['node_modules/eslint/bin/eslint.js', '--format=json', '--stdin', `--stdin-filename=${file}`],
     { input: lines.join('\n'), encoding: 'utf8' },
   );
   const refused = JSON.parse(stdout)[0]
-    .messages.filter(({ ruleId }) => /^no-restricted|no-console|no-extraneous/.test(ruleId))
+    .messages.filter(({ ruleId }) => rules.test(ruleId))
     .map(({ line }) => lines[line - 1]);
-  expect([...new Set(refused)]).toEqual(FORBIDDEN);
+  return [...new Set(refused)];
+}
+
+test('lint refuses each way to reach the network or a log, and nothing else', () => {
+  const rules = /^no-restricted|no-console|no-extraneous/;
+  expect(refusedAmong([...FORBIDDEN, ...ALLOWED], rules)).toEqual(FORBIDDEN);
+});
+
+test('lint lets the app into storage only through its index', () => {
+  const inside = "import '../storage/errors';";
+  expect(
+    refusedAmong([inside, "import '../storage';"], /no-restricted-paths/, 'src/store/library.ts'),
+  ).toEqual([inside]);
 });

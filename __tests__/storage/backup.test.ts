@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
-import { BACKUP_LIMITS, backupOf, itemsIn } from '../../src/storage/backupFile';
-import { framed, wholeFrames } from '../../src/storage/frames';
-import { changeItem, createItem, deleteItem } from '../../src/storage/organise';
-import { checkBackup } from '../../src/storage/restore';
+import { BACKUP_LIMITS } from '@/storage/backup/backupFormat';
+import { itemsIn } from '@/storage/backup/readBackup';
+import { backupOf } from '@/storage/backup/writeBackup';
+import { framed, wholeFrames } from '@/storage/format/frames';
+import { changeItem, createItem, deleteItem } from '@/storage/library/organize';
+import { checkBackup } from '@/storage/backup/restore';
 import { MemoryDisk } from '../support/memoryDisk';
 import {
   backupBytes,
@@ -65,6 +67,15 @@ test('a new item is restored in two writes, even over what a stopped restore lef
   await restoreBytes(target, backup);
   expect(writes).toEqual(['overwrite', 'rename']);
   expect(await everythingIn(await other.launch())).toEqual(await everythingIn(library));
+});
+
+test('a backup lists its items before any of their writing', () => {
+  const manifest = new TextDecoder().decode(wholeFrames(backup)[1].body);
+  expect(JSON.parse(manifest.replace(/^Items /, ''))).toMatchObject([
+    { id: folder, details: { name: '../Ιστορία' } },
+    { id: essay, details: { title: 'Essay' } },
+    { id: notes, details: { title: 'Notes' } },
+  ]);
 });
 
 test('an empty library backs up and restores', async () => {
@@ -209,7 +220,7 @@ describe('a bad file', () => {
     ]) {
       await expect(backupBytes(library, limits)).rejects.toThrow('tooLarge');
       const readAll = async () => {
-        for await (const item of itemsIn(fileOf(backup), () => {}, limits))
+        for await (const item of itemsIn(fileOf(backup), quietly, limits))
           expect(item.id).toBeTruthy();
       };
       await expect(readAll()).rejects.toThrow('tooLarge');
@@ -218,7 +229,7 @@ describe('a bad file', () => {
 
   test('with a path in place of an id is refused', async () => {
     const label = (id: string) => new TextEncoder().encode(`Item ${id}`);
-    const bodies = wholeFrames(backup).map((body) =>
+    const bodies = wholeFrames(backup).map(({ body }) =>
       Buffer.from(body).equals(label(notes)) ? label('../'.repeat(12)) : body,
     );
     await expect(restoreBytes(library, framed(bodies))).rejects.toThrow('damagedFile');

@@ -1,9 +1,9 @@
 import 'fake-indexeddb/auto';
-import { files as deviceFiles } from '../../src/storage/files';
-import { host } from '../../src/storage/host';
-import { Library } from '../../src/storage/library';
-import { saveIndex, scan, sweep } from '../../src/storage/libraryIndex';
-import { deleteItem } from '../../src/storage/organise';
+import { files as deviceFiles } from '@/platform/files/files';
+import { windows } from '@/platform/windows/windows';
+import { Library } from '@/storage/library/library';
+import { saveIndex, scan, sweep } from '@/storage/library/libraryIndex';
+import { deleteItem } from '@/storage/library/organize';
 import { MemoryDisk } from '../support/memoryDisk';
 import {
   draftOf,
@@ -21,7 +21,7 @@ import {
 const cloneValue = (value) => (value instanceof Uint8Array ? value.slice() : { ...value });
 Object.defineProperty(globalThis, 'structuredClone', { value: cloneValue });
 
-const { files: browserFiles } = require('../../src/storage/files.web');
+const { files: browserFiles } = require('@/platform/files/files.web');
 
 const bytes = (...values: number[]) => Uint8Array.from(values);
 
@@ -37,7 +37,7 @@ describe.each([
   const list = async (folder?: string) =>
     (await files.list(folder)).map(({ path, size }) => `${path} ${size}`).sort();
   const launch = async () => {
-    const library = new Library(files, host);
+    const library = new Library(files, windows);
     await scan(library);
     await sweep(library);
     return library;
@@ -99,9 +99,9 @@ describe.each([
     const library = await launch();
     const id = await newDocument(library, 'Life');
     let written;
-    await write(library, id, async (draft, editing) => {
+    await write(library, id, async (draft, session) => {
       fillSheets(draft, 2);
-      await editing.upkeep(noPause);
+      await session.compactIfDue(noPause);
       type(draft, 'Ça va 👩‍👩‍👧');
       draw(draft, 790);
       written = pagesOf(draft);

@@ -1,11 +1,11 @@
-import { moveStroke, strokeThrough } from '../../src/ink/stroke';
-import { Draft } from '../../src/notebook/draft';
-import { editOf } from '../../src/notebook/edit';
-import { Editing } from '../../src/storage/editing';
-import { saveIndex } from '../../src/storage/libraryIndex';
-import { changeItem, createItem, deleteItem } from '../../src/storage/organise';
-import { scribble, seededRandom } from '../support/handwriting';
+import { Draft } from '@/notebook/document/draft';
+import { EditSession } from '@/storage/autosave/editSession';
+import { saveIndex } from '@/storage/library/libraryIndex';
+import { changeItem, createItem, deleteItem } from '@/storage/library/organize';
+import { seededRandom } from '../support/handwriting';
 import { MemoryDisk } from '../support/memoryDisk';
+import { randomCommand } from '../support/randomCommands';
+import { storedLibrary } from '../support/storedLibrary';
 import {
   backupBytes,
   draftOf,
@@ -15,7 +15,6 @@ import {
   newDocument,
   noPause,
   pagesOf,
-  PEN,
   restoreBytes,
   type,
   write,
@@ -23,37 +22,6 @@ import {
 
 const SEEDS = 150;
 const LIVES = 10;
-const WORDS = ['', 'a', ' thesis', 'é', '👍', '👎', '漢', '\n', '"'];
-
-function randomEdit(random: () => number, draft: Draft) {
-  const pick = (items) => items[Math.floor(random() * items.length)];
-  const stroke = pick(draft.strokesOn(Math.floor(random() * 2)));
-  const block = pick(draft.blocks);
-  const choice = random();
-  if (choice < 0.15 && stroke) return editOf({ removed: { strokes: [stroke] } });
-  if (choice < 0.3 && stroke && block) {
-    const moved = {
-      strokes: [moveStroke(stroke, { x: 3, y: random() * 500 })],
-      blocks: [{ ...block, x: block.x + 3 }],
-    };
-    return editOf({ removed: { strokes: [stroke], blocks: [block] }, added: moved });
-  }
-  if (choice < 0.5 && block) {
-    const letters = Array.from(block.text);
-    letters.splice(random() * (letters.length + 1), random() * 2, pick(WORDS));
-    return editOf({
-      removed: { blocks: [block] },
-      added: { blocks: [{ ...block, text: letters.join('') }] },
-    });
-  }
-  if (choice < 0.55 && block) return editOf({ removed: { blocks: [block] } });
-  if (choice < 0.65) {
-    const fresh = { id: `${random()}`, x: 9, y: 24, width: 300, fontSize: 12, text: pick(WORDS) };
-    return editOf({ added: { blocks: [fresh] } });
-  }
-  const path = scribble(random, 40, pick([100, 790, 900])).slice(0, 1 + random() * 12);
-  return editOf({ added: { strokes: [strokeThrough(path, PEN, draft.takeStrokeId())] } });
-}
 
 const GONE = 'null';
 
@@ -76,25 +44,46 @@ class Model {
 
   async check(library) {
     for (const id of new Set([...this.history.keys(), ...library.entries.keys()])) {
-      const contents = await library.read(id);
-      const { kind, name, title, folderId } = contents?.subject ?? { kind: 'deleted' };
-      const pages = kind === 'document' ? pagesOf(new Draft(contents.toSource())) : undefined;
-      const found =
-        kind === 'deleted' ? GONE : JSON.stringify({ kind, name, title, folderId, pages });
+      const item = await library.read(id);
+      const found = stateOf(item);
       expect(this.history.get(id)).toContain(found);
-      expect(contents?.damage.kept ?? []).toEqual([]);
+      expect(item?.damage.kept ?? []).toEqual([]);
       this.history.set(id, [found]);
     }
   }
 }
 
+function stateOf(item) {
+  const { kind, name, title, folderId } = item?.details ?? { kind: 'deleted' };
+  const pages = kind === 'document' ? pagesOf(item.draft) : undefined;
+  return kind === 'deleted' ? GONE : JSON.stringify({ kind, name, title, folderId, pages });
+}
+
+/** Every other run starts from a library of format 1, which is migrated as the kills fall. */
+async function startingPoint(seed: number) {
+  const model = new Model();
+  if (seed % 2) return { disk: new MemoryDisk(), model };
+  const library = await storedLibrary('format-1').launch();
+  for (const id of library.entries.keys()) model.history.set(id, [stateOf(await library.read(id))]);
+  return { disk: storedLibrary('format-1'), model };
+}
+
+const isMigrating = ({ stored }: MemoryDisk, path: string) => {
+  const journals = [...stored].filter(
+    ([other]) => other.startsWith(path.slice(0, 36)) && other.endsWith('journal'),
+  );
+  return (
+    path.endsWith('part') && journals.length > 0 && journals.every(([, bytes]) => bytes[2] === 1)
+  );
+};
+
 /** Writes at random until the disk kills it. */
 async function liveOnce(disk: MemoryDisk, library, model: Model, random, isDead: () => boolean) {
   const pick = (items) => items[Math.floor(random() * items.length)];
-  let open: { id: string; editing: Editing } | undefined;
+  let open: { id: string; session: EditSession } | undefined;
   const edit = () => {
-    const { draft } = open.editing;
-    draft.apply(randomEdit(random, draft));
+    const { draft } = open.session;
+    draft.perform(randomCommand(random, draft));
     model.become(open.id, { ...model.now(open.id), pages: pagesOf(draft) });
   };
   const create = async (details, state) => {
@@ -130,9 +119,9 @@ async function liveOnce(disk: MemoryDisk, library, model: Model, random, isDead:
         disk.capacity === Infinity ? disk.used + Math.floor(random() * 300) : Infinity;
       await library.saveAll();
     } else if (!open) {
-      open = { id: document, editing: await Editing.open(library, document) };
+      open = { id: document, session: await EditSession.open(library, document) };
     } else if (choice < 0.35) {
-      await open.editing.close();
+      await open.session.close();
       open = undefined;
     } else if (choice < 0.47) {
       await library.use(
@@ -151,11 +140,10 @@ async function liveOnce(disk: MemoryDisk, library, model: Model, random, isDead:
 
 test(`${SEEDS * LIVES} kills, with torn writes and full disks, lose nothing that was saved`, async () => {
   const killedIn = new Map<string, number>();
-  let killedWhenFull = 0;
+  let [killedWhenFull, killedMigrating] = [0, 0];
   for (let seed = 1; seed <= SEEDS; seed++) {
     const random = seededRandom(seed);
-    const disk = new MemoryDisk();
-    const model = new Model();
+    const { disk, model } = await startingPoint(seed);
     for (let life = 0; life < LIVES; life++) {
       let writesLeft = Math.floor(random() * 60);
       disk.killer = (operation, path) => {
@@ -163,6 +151,7 @@ test(`${SEEDS * LIVES} kills, with torn writes and full disks, lose nothing that
         const place = `${operation} ${path.replace(/.*\./, '')}`;
         killedIn.set(place, (killedIn.get(place) ?? 0) + 1);
         if (disk.capacity !== Infinity) killedWhenFull++;
+        if (isMigrating(disk, path)) killedMigrating++;
         return Math.min(1, Math.max(0, random() * 1.2 - 0.1));
       };
       const isDead = () => writesLeft < 0;
@@ -185,6 +174,7 @@ test(`${SEEDS * LIVES} kills, with torn writes and full disks, lose nothing that
   }
   expect([...killedIn.values()].reduce((a, b) => a + b)).toBe(SEEDS * LIVES);
   expect(killedWhenFull).toBeGreaterThan(100);
+  expect(killedMigrating).toBeGreaterThan(10);
   for (const place of [
     'append journal',
     'append part',
@@ -209,9 +199,9 @@ test('a stop at every byte of a stroke keeps the one before, and the next is sav
     const disk = new MemoryDisk();
     disk.stored.set(path, start.stored.get(path).slice(0, size));
     await write(await disk.launch(), id, (draft) => draw(draft, 300));
-    const contents = await (await disk.launch()).read(id);
-    expect(contents.readSheet(0).map(({ y }) => Math.round(y / 100))).toEqual([1, 3]);
-    expect(contents.damage.untold).toBe(false);
+    const item = await (await disk.launch()).read(id);
+    expect(item.draft.strokesOn(0).map(({ y }) => Math.round(y / 100))).toEqual([1, 3]);
+    expect(item.damage.untold).toBe(false);
   }
 });
 

@@ -18,12 +18,12 @@ import { SavingNotice } from '../../src/components/data/SavingNotice';
 import { YourData } from '../../src/components/data/YourData';
 import { useOpenDocument } from '../../src/hooks/useOpenDocument';
 import { useThumbnail } from '../../src/hooks/useThumbnail';
-import { files } from '../../src/storage/files';
-import { handOver } from '../../src/storage/handOver';
+import { files } from '@/platform/files/files';
+import { saveFile } from '@/platform/sharing/saveFile';
 import { eraseEverything } from '../../src/store/backup';
-import { deviceLibrary } from '../../src/store/deviceLibrary';
-import { createDocument, useLibrary } from '../../src/store/library';
-import { openDocument } from '../../src/store/openDocument';
+import { deviceLibrary } from '@/storage/deviceLibrary';
+import { createDocument, openDocument, useLibrary } from '../../src/store/library';
+import { setPenDown } from '@/platform/scheduling/timeSlices';
 import { useSettings } from '../../src/store/settings';
 import { followSyncSetting, useSyncStatus } from '../../src/store/sync';
 import { localSyncStore } from '../../src/sync/localSyncStore';
@@ -71,10 +71,10 @@ afterEach(async () => {
 test('the entry follows a steady writer within 2 s, and compaction waits for the pen', async () => {
   const document = await openDocument(id);
   fillSheets(document.draft, 2);
-  document.holdUpkeep(true);
+  setPenDown(true);
   await pass(5000);
   expect(await pathsOnDisk()).toEqual([`${id}/1.journal`]);
-  document.holdUpkeep(false);
+  setPenDown(false);
   await pass(200);
   expect(await pathsOnDisk()).toContain(`${id}/2.journal`);
 
@@ -183,16 +183,16 @@ test('back up, erase and restore, leaving no copy in the picker’s temporary fo
   expect([info().title, inbox.exists, saved[1].exists]).toEqual(['Essay', false, true]);
 });
 
-test('a hand-over joins its pieces, through a handle on iOS and never on Android', async () => {
+test('a saved file joins its pieces, through a handle on iOS and never on Android', async () => {
   const open = jest.spyOn(File.prototype, 'open');
   const chunks = [Uint8Array.of(1, 2), Uint8Array.of(3)];
-  await handOver({ name: 'a.pdf', mimeType: 'application/pdf', chunks });
+  await saveFile({ name: 'a.pdf', mimeType: 'application/pdf', chunks });
   expect(open).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 2);
   open.mockRestore();
   expect([...(await new File(chosenFolder, 'a.pdf').bytes())]).toEqual([1, 2, 3]);
 });
 
-test('a hand-over that is cancelled or fails leaves no file', async () => {
+test('a saved file that is cancelled or fails leaves no file', async () => {
   function* failing() {
     yield Uint8Array.of(1);
     throw new Error('Broke');
@@ -201,8 +201,8 @@ test('a hand-over that is cancelled or fails leaves no file', async () => {
   jest
     .mocked(Directory.pickDirectoryAsync)
     .mockRejectedValueOnce(new Error('The file picker was cancelled by the user'));
-  expect(await handOver(file)).toBe('cancelled');
-  await expect(handOver(file)).rejects.toThrow('Broke');
+  expect(await saveFile(file)).toBe('cancelled');
+  await expect(saveFile(file)).rejects.toThrow('Broke');
   expect(chosenFolder.list()).toEqual([]);
 });
 

@@ -1,9 +1,10 @@
 import { buf as crc32 } from 'crc-32';
-import { FIRST_VIEW } from '../../src/notebook/document';
-import { editOf } from '../../src/notebook/edit';
-import { Editing } from '../../src/storage/editing';
-import { saveIndex, scan } from '../../src/storage/libraryIndex';
-import { changeItem, createItem, deleteItem } from '../../src/storage/organise';
+import { FIRST_VIEW } from '@/notebook/document/details';
+import { add, remove } from '@/notebook/document/commands';
+import { EditSession } from '@/storage/autosave/editSession';
+import { FORMAT } from '@/storage/format/frames';
+import { saveIndex, scan } from '@/storage/library/libraryIndex';
+import { changeItem, createItem, deleteItem } from '@/storage/library/organize';
 import { denseSheet } from '../support/handwriting';
 import { MemoryDisk } from '../support/memoryDisk';
 import {
@@ -35,46 +36,46 @@ const afterKill = () => {
 };
 const settled = () => new Promise((resolve) => setTimeout(resolve));
 const compacted = (sheets: number) =>
-  write(library, id, async (draft, editing) => {
+  write(library, id, async (draft, session) => {
     fillSheets(draft, sheets);
-    await editing.upkeep(noPause);
+    await session.compactIfDue(noPause);
   });
 
 describe('saving', () => {
   test('a stroke is on disk with no timer, pause or close', async () => {
-    const { draft } = await Editing.open(library, id);
+    const { draft } = await EditSession.open(library, id);
     const stroke = draw(draft);
     await settled();
     expect((await draftOf(await afterKill(), id)).strokesOn(0)).toEqual([stroke]);
   });
 
   test('an edit that comes during or after the close is saved', async () => {
-    const editing = await Editing.open(library, id);
-    const closing = editing.close();
-    type(editing.draft, 'during', 'a');
+    const session = await EditSession.open(library, id);
+    const closing = session.close();
+    type(session.draft, 'during', 'a');
     await closing;
-    type(editing.draft, 'after', 'b');
+    type(session.draft, 'after', 'b');
     await settled();
     const { blocks } = await draftOf(await afterKill(), id);
     expect(blocks.map(({ text }) => text)).toEqual(['during', 'after']);
   });
 
   test('a stroke is saved while a compaction waits for the pen', async () => {
-    const editing = await Editing.open(library, id);
-    fillSheets(editing.draft, 2);
-    void editing.upkeep(() => new Promise(() => {}));
+    const session = await EditSession.open(library, id);
+    fillSheets(session.draft, 2);
+    void session.compactIfDue(() => new Promise(() => {}));
     await settled();
     expect(disk.paths).toContain(`${id}/next.part`);
-    draw(editing.draft);
+    draw(session.draft);
     await settled();
-    expect(pagesOf(await draftOf(await afterKill(), id))).toEqual(pagesOf(editing.draft));
+    expect(pagesOf(await draftOf(await afterKill(), id))).toEqual(pagesOf(session.draft));
   });
 
   test('a snapshot still reads as it was after its ink is erased and compacted away', async () => {
     await compacted(2);
     await write(library, id, async (draft) => {
       const snapshot = draft.snapshot();
-      draft.apply(editOf({ removed: { strokes: denseSheet(1) } }));
+      draft.perform(remove({ strokes: denseSheet(1) }));
       await library.use(id, (journal) => journal.compact(noPause));
       expect(snapshot.strokesOn(1)).toEqual(denseSheet(1));
     });
@@ -84,7 +85,7 @@ describe('saving', () => {
     const stopped = await disk.launch(() => 5);
     const dateNow = () => listed(stopped).documents[0].updatedAt;
     const [before, view] = [dateNow(), { ...FIRST_VIEW, top: 40 }];
-    await write(stopped, id, (_, editing) => editing.note({ view }));
+    await write(stopped, id, (_, session) => session.saveView(view));
     await changeItem(stopped, id, { title: '  Hamlet ', paper: undefined });
     expect([dateNow(), (await stopped.read(id)).view]).toEqual([before, view]);
     await write(stopped, id, (draft) => draw(draft));
@@ -108,11 +109,11 @@ describe('saving', () => {
   });
 
   test('a compaction that finds no room costs nothing and raises no alarm', async () => {
-    await write(library, id, async (draft, editing) => {
+    await write(library, id, async (draft, session) => {
       fillSheets(draft, 2);
       await library.saveAll();
       disk.capacity = disk.used + 5000;
-      await editing.upkeep(noPause);
+      await session.compactIfDue(noPause);
       draw(draft);
     });
     expect([library.failure, disk.paths]).toEqual([null, [`${id}/1.journal`]]);
@@ -128,21 +129,21 @@ describe('cost', () => {
 
   test('a stroke writes the same on twenty dense sheets as on none', async () => {
     const [stroke] = denseSheet(0);
-    const add = (draft) =>
-      draft.apply(editOf({ added: { strokes: [{ ...stroke, id: 20_000, order: 20_000 }] } }));
-    const onNone = await written(add);
+    const addStroke = (draft) =>
+      draft.perform(add({ strokes: [{ ...stroke, id: 20_000, order: 20_000 }] }));
+    const onNone = await written(addStroke);
     await compacted(20);
-    expect(await written(add)).toBe(onNone);
+    expect(await written(addStroke)).toBe(onNone);
   });
 
   test('ink takes under 4.5 bytes a point stroke by stroke, and under 3.5 compacted', async () => {
     const strokes = [...denseSheet(0), ...denseSheet(1)];
     const points = strokes.reduce((sum, stroke) => sum + stroke.points.length / 3, 0);
-    await write(library, id, async (draft, editing) => {
-      for (const stroke of strokes) draft.apply(editOf({ added: { strokes: [stroke] } }));
+    await write(library, id, async (draft, session) => {
+      for (const stroke of strokes) draft.perform(add({ strokes: [stroke] }));
       await library.saveAll();
       expect(disk.used / points).toBeLessThan(4.5);
-      await editing.upkeep(noPause);
+      await session.compactIfDue(noPause);
     });
     await afterKill();
     expect(disk.used / points).toBeLessThan(3.5);
@@ -185,7 +186,7 @@ describe('deleting', () => {
       false,
       true,
     ]);
-    await expect(Editing.open(await afterKill(), id)).rejects.toThrow('missing');
+    await expect(EditSession.open(await afterKill(), id)).rejects.toThrow('missing');
   });
 });
 
@@ -243,21 +244,21 @@ describe('damage', () => {
 
   test('a newer format is listed, refused and left as it is', async () => {
     const bytes = Buffer.from(disk.stored.get(`${id}/1.journal`));
-    bytes[2] = 2;
+    bytes[2] = FORMAT + 1;
     bytes.writeInt32BE(crc32(bytes.subarray(0, 15)), 15);
     disk.stored.set(`${id}/1.journal`, new Uint8Array(bytes));
     disk.stored.set(`${id}/something-new`, Uint8Array.of(1));
     const before = new Map(disk.stored);
     library = await afterKill();
     expect(titlesIn(library)).toHaveLength(1);
-    await expect(Editing.open(library, id)).rejects.toThrow('newerFormat');
+    await expect(EditSession.open(library, id)).rejects.toThrow('newerFormat');
     await expect(changeItem(library, id, { title: 'x' })).rejects.toThrow('newerFormat');
     await expect(deleteItem(library, id)).rejects.toThrow('newerFormat');
     expect(disk.stored).toEqual(before);
   });
 
   test('an address that is no id touches no file', async () => {
-    await expect(Editing.open(library, '../index')).rejects.toThrow('missing');
+    await expect(EditSession.open(library, '../index')).rejects.toThrow('missing');
   });
 });
 
@@ -266,7 +267,7 @@ describe('two windows', () => {
     const other = await disk.launch();
     await write(library, id, async (draft) => {
       draw(draft);
-      await expect(Editing.open(other, id)).rejects.toThrow('openElsewhere');
+      await expect(EditSession.open(other, id)).rejects.toThrow('openElsewhere');
       await expect(deleteItem(other, id)).rejects.toThrow('openElsewhere');
       await expect(other.erase()).rejects.toThrow('openElsewhere');
     });
@@ -278,7 +279,7 @@ describe('two windows', () => {
     const other = await disk.launch();
     disk.capacity = disk.used;
     await write(library, id, (draft) => draw(draft));
-    await expect(Editing.open(other, id)).rejects.toThrow('openElsewhere');
+    await expect(EditSession.open(other, id)).rejects.toThrow('openElsewhere');
   });
 
   test('neither hides the other’s items by writing the index', async () => {
@@ -296,7 +297,7 @@ describe('two windows', () => {
 });
 
 test('erasing takes unsaved work too, and an open editor writes nothing back', async () => {
-  const { draft } = await Editing.open(library, id);
+  const { draft } = await EditSession.open(library, id);
   disk.capacity = disk.used;
   draw(draft);
   await library.erase();

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
-import { keepTail, withKeptTails } from '../../src/storage/unsavedTails';
+import { keepTail, withKeptTails } from '@/platform/files/unsavedTails';
 import { MemoryDisk } from '../support/memoryDisk';
 
 const path = 'essay/1.journal';

@@ -1,6 +1,6 @@
-import type { Files } from '../../src/storage/filesContract';
-import { Library } from '../../src/storage/library';
-import { scan, sweep } from '../../src/storage/libraryIndex';
+import type { Files } from '../../src/platform/files/filesContract';
+import { Library } from '../../src/storage/library/library';
+import { scan, sweep } from '../../src/storage/library/libraryIndex';
 
 /** A disk in memory that can fill up, and can kill its app at any byte of any write. */
 export class MemoryDisk {
@@ -11,7 +11,7 @@ export class MemoryDisk {
   reads: string[] = [];
   bytesWritten = 0;
   private life = 0;
-  private claims = new Set<string>();
+  private locks = new Set<string>();
 
   get used() {
     return [...this.stored.values()].reduce((sum, bytes) => sum + bytes.length, 0);
@@ -28,12 +28,12 @@ export class MemoryDisk {
   /** Ends every window. What they try afterwards fails and changes nothing. */
   kill() {
     this.life++;
-    this.claims = new Set();
+    this.locks = new Set();
   }
 
   /** A new window on this disk, started as the app starts. */
   async launch(clock?: () => number) {
-    const library = new Library(this.files(), this.windows(), clock);
+    const library = new Library(this.files(), this.windows(), { clock });
     await scan(library);
     await sweep(library);
     return library;
@@ -88,12 +88,15 @@ export class MemoryDisk {
   }
 
   windows() {
-    const { claims } = this;
+    const { locks } = this;
     return {
-      claim: async (id: string) =>
-        claims.has(id) ? null : claims.add(id) && (() => claims.delete(id)),
+      lock: async (id: string) =>
+        locks.has(id) ? null : locks.add(id) && (() => locks.delete(id)),
       announce() {},
       onAnnouncement() {},
+      keepOnLeaving() {},
+      warnBeforeClosing() {},
+      requestPersistence: async () => 'device' as const,
     };
   }
 }

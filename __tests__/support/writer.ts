@@ -1,11 +1,13 @@
 import { strokeThrough } from '../../src/ink/stroke';
-import { Draft } from '../../src/notebook/draft';
-import { editOf } from '../../src/notebook/edit';
-import { backupOf } from '../../src/storage/backupFile';
-import { Editing } from '../../src/storage/editing';
-import { listingOf } from '../../src/storage/listing';
-import { createItem } from '../../src/storage/organise';
-import { checkBackup, restore } from '../../src/storage/restore';
+import { Draft } from '../../src/notebook/document/draft';
+import { add, spliceText } from '../../src/notebook/document/commands';
+import { SHEET_HEIGHT } from '../../src/notebook/paper';
+import { spliceBetween } from '../../src/notebook/text/splice';
+import { backupOf } from '../../src/storage/backup/writeBackup';
+import { EditSession } from '../../src/storage/autosave/editSession';
+import { listingOf } from '../../src/storage/library/listing';
+import { createItem } from '../../src/storage/library/organize';
+import { checkBackup, restore } from '../../src/storage/backup/restore';
 import { denseSheet, scribble, seededRandom } from './handwriting';
 
 export const PEN = { nib: 'pen', color: 'default', width: 1.5 } as const;
@@ -25,19 +27,27 @@ export const titlesIn = (library) =>
 export function draw(draft: Draft, y = 100) {
   const id = draft.takeStrokeId();
   const stroke = strokeThrough(scribble(seededRandom(id), 50, y), PEN, id);
-  draft.apply(editOf({ added: { strokes: [stroke] } }));
+  draft.perform(add({ strokes: [stroke] }));
   return stroke;
 }
 
 export function type(draft: Draft, text: string, id = 'block') {
-  const removed = { blocks: draft.blocks.filter((block) => block.id === id) };
+  const old = draft.text.block(id);
   const block = { id, x: 36, y: 48, width: 400, fontSize: 12, text };
-  draft.apply(editOf({ removed, added: { blocks: [block] } }));
+  draft.perform(old ? spliceText(id, spliceBetween(old.text, text)) : add({ blocks: [block] }));
+}
+
+/** Blank but for a dot at the edge of its last sheet. */
+export function draftWithSheets(count: number) {
+  const draft = new Draft();
+  const dot = { x: 600, y: (count - 1) * SHEET_HEIGHT + 300, pressure: 0.5 };
+  if (count > 1) draft.perform(add({ strokes: [strokeThrough([dot], PEN, draft.takeStrokeId())] }));
+  return draft;
 }
 
 export function fillSheets(draft: Draft, count: number) {
   for (let sheet = 0; sheet < count; sheet++) {
-    draft.apply(editOf({ added: { strokes: denseSheet(sheet) } }));
+    draft.perform(add({ strokes: denseSheet(sheet) }));
   }
 }
 
@@ -45,15 +55,14 @@ export function fillSheets(draft: Draft, count: number) {
 export async function write(
   library,
   id: string,
-  work: (draft: Draft, editing: Editing) => unknown,
+  work: (draft: Draft, session: EditSession) => unknown,
 ) {
-  const editing = await Editing.open(library, id);
-  await work(editing.draft, editing);
-  await editing.close();
+  const session = await EditSession.open(library, id);
+  await work(session.draft, session);
+  await session.close();
 }
 
-export const draftOf = async (library, id: string) =>
-  new Draft((await library.read(id)).toSource());
+export const draftOf = async (library, id: string) => (await library.read(id)).draft;
 
 /** All of a draft, in a form that compares quickly and ignores the sign of zero. */
 export function pagesOf(draft: Draft) {

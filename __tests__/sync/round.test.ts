@@ -1,6 +1,6 @@
-import { FIRST_VIEW } from '../../src/notebook/document';
-import { Editing } from '../../src/storage/editing';
-import { changeItem, createItem, deleteItem } from '../../src/storage/organise';
+import { FIRST_VIEW } from '@/notebook/document/details';
+import { EditSession } from '@/storage/autosave/editSession';
+import { changeItem, createItem, deleteItem } from '@/storage/library/organize';
 import { syncRound } from '../../src/sync/round';
 import { memoryCloud } from '../support/memoryCloud';
 import { MemoryDisk } from '../support/memoryDisk';
@@ -42,7 +42,7 @@ test('a document goes from local to pending to synced, and pending survives a re
   expect([listed(tablet).documents[0].syncState, stateOn(tablet)]).toEqual(['local', 'pending']);
   await sync(tablet);
   expect(stateOn(tablet)).toBe('synced');
-  await write(tablet, id, (_, editing) => editing.note({ view: { ...FIRST_VIEW, top: 9 } }));
+  await write(tablet, id, (_, session) => session.saveView({ ...FIRST_VIEW, top: 9 }));
   expect(stateOn(tablet)).toBe('synced');
   await say(tablet, 'second');
   disk.kill();
@@ -201,14 +201,14 @@ describe('once both devices have a document', () => {
   test('a pull waits for the editor to close, in the conflict state, and loses neither side', async () => {
     await say(phone, 'from the phone');
     await sync(phone);
-    const editing = await Editing.open(tablet, id);
-    type(editing.draft, 'still typing');
+    const session = await EditSession.open(tablet, id);
+    type(session.draft, 'still typing');
     expect(await syncRound(tablet, cloud, noPause)).toBe(false);
     expect([stateOn(tablet), await textsOn(tablet)]).toEqual([
       'conflict',
       { Essay: 'still typing' },
     ]);
-    await editing.close();
+    await session.close();
     expect(await syncRound(tablet, cloud, noPause)).toBe(true);
     expect(await textsOn(tablet)).toEqual({
       Essay: 'still typing',

@@ -1,5 +1,5 @@
-import { Editing } from '../../src/storage/editing';
-import { changeItem, createItem, deleteItem } from '../../src/storage/organise';
+import { EditSession } from '@/storage/autosave/editSession';
+import { changeItem, createItem, deleteItem } from '@/storage/library/organize';
 import { syncRound } from '../../src/sync/round';
 import { seededRandom } from '../support/handwriting';
 import { memoryCloud } from '../support/memoryCloud';
@@ -28,17 +28,17 @@ async function simulate(seed: number) {
   async function writeOn(device) {
     const id = device.open?.id ?? pick(listed(device.library).documents)?.id;
     if (!id) return;
-    device.open ??= { id, editing: await Editing.open(device.library, id) };
+    device.open ??= { id, session: await EditSession.open(device.library, id) };
     const sentence = `sentence ${random()}`;
-    type(device.open.editing.draft, sentence, sentence);
-    draw(device.open.editing.draft, pick([100, 790]));
+    type(device.open.session.draft, sentence, sentence);
+    draw(device.open.session.draft, pick([100, 790]));
     await device.library.saveAll();
     if (!device.library.hasUnsavedWork) mustSurvive.add(sentence);
     if (random() < 0.7) await closeOn(device);
   }
 
   async function closeOn(device) {
-    await device.open?.editing.close();
+    await device.open?.session.close();
     device.open = null;
   }
 

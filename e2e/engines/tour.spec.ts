@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { isDark, readPdf } from '../../__tests__/support/readPdf';
-import { UPKEEP_DELAY_MS } from '../../src/store/upkeep';
+import { UPKEEP_DELAY_MS } from '../../src/platform/scheduling/throttled';
 import { line } from '../support/hands';
 import { pixelsOf, type Rgb } from '../support/screen';
 import { linesInField, linesOnPage, PROSE_BLOCKS, SAMPLE_BLOCKS } from '../support/wrapping';

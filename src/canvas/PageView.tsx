@@ -7,8 +7,13 @@ import { PAGE_LOOKS } from '@/notebook/pageColors';
 import { bitmaps } from './bitmaps';
 import type { Frame, PageViewProps } from './pageViewContract';
 import { pageOnScreen, pixelAligned } from './placement';
-import { emptyPicture, overlayPicture, tilesPicture, type PinnedPicture } from './skiaPictures';
-import { usePageRenderer } from './usePageRenderer';
+import {
+  emptyPicture,
+  overlayPicture,
+  tilesPicture,
+  type PinnedPicture,
+} from './skia/skiaPictures';
+import { usePageRenderer } from './tiles/usePageRenderer';
 
 /** A replaced picture keeps tiles alive, and the UI thread may draw it for a frame or two more. */
 const RETIRE_MS = 1000;

@@ -1,10 +1,10 @@
 import { useEffect, useRef, type CSSProperties } from 'react';
 import { PAGE_LOOKS } from '@/notebook/pageColors';
 import { bitmaps } from './bitmaps.web';
-import { DomScreen } from './domScreen';
-import { onLostPixels } from './lostPixels';
+import { DomScreen } from './dom/domScreen';
+import { onLostPixels } from './dom/lostPixels';
 import type { PageViewProps } from './pageViewContract';
-import { usePageRenderer } from './usePageRenderer';
+import { usePageRenderer } from './tiles/usePageRenderer';
 
 export function PageView(props: PageViewProps) {
   const { viewport } = props.source;

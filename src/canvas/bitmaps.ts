@@ -2,7 +2,7 @@ import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
 import { ClipOp, loadData, Skia, type SkFont, type SkImage } from '@shopify/react-native-skia';
 import { pixelsOf, type Painter, type PixelArea } from '@/notebook/painter';
 import type { BitmapMaker } from './bitmapContract';
-import { skiaPainter } from './skiaPainter';
+import { skiaPainter } from './skia/skiaPainter';
 
 let pageFont: SkFont | null = null;
 

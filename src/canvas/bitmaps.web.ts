@@ -1,6 +1,6 @@
 import { PAGE_FONT } from '@/notebook/text/pageFont';
 import type { BitmapMaker } from './bitmapContract';
-import { paintOnCanvas } from './canvasPainter';
+import { paintOnCanvas } from './dom/canvasPainter';
 
 /** A canvas is only handed finished pixels: Chromium can copy a 2D one again in every frame. */
 export const bitmaps: BitmapMaker<HTMLCanvasElement> = {

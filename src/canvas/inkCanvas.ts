@@ -1,11 +1,11 @@
 import { boxesOverlap, boxHolds, commonBox, joinBoxes, type Box } from '@/geometry/box';
 import { createViewport, type Viewport } from '@/gestures/viewport';
 import { decodeStrokes, encodeStrokes } from '@/ink/encoding';
-import type { Draft } from '@/notebook/draft';
-import { editOf } from '@/notebook/edit';
-import { Editor, type Tool } from '@/notebook/editor';
+import { add, group, remove } from '@/notebook/document/commands';
+import type { Draft } from '@/notebook/document/draft';
+import { Editor, type Tool } from '@/notebook/editor/editor';
 import { pageBox, SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
-import { nextTypingSpot } from '@/notebook/textBlocks';
+import { nextTypingSpot } from '@/notebook/editor/textBlocks';
 import {
   toPage,
   toScreen,
@@ -30,7 +30,7 @@ import { rulerOnPage, type RulerPose } from './rulerPose';
 const BOTTOM_INSET = 48;
 
 /** What the canvas asks of, and tells, the screen around it. */
-interface CanvasHost {
+interface CanvasDelegate {
   newBlockId(): string;
   tool(): Tool;
   ruler(): RulerPose | null;
@@ -64,11 +64,11 @@ export class InkCanvas implements PageSource {
   constructor(
     private readonly draft: Draft,
     place: ViewPlace,
-    private readonly host: CanvasHost,
+    private readonly delegate: CanvasDelegate,
   ) {
     this.editor = new Editor(
       draft,
-      () => host.newBlockId(),
+      () => delegate.newBlockId(),
       (places) => this.bringIntoView(places),
     );
     this.viewport = createViewport(
@@ -82,14 +82,14 @@ export class InkCanvas implements PageSource {
     let { sheetCount } = draft;
     this.onStrokeChanged(() => {
       if (draft.sheetCount === sheetCount) return;
+      if (draft.sheetCount > sheetCount) delegate.sheetAdded();
       sheetCount = draft.sheetCount;
       this.viewport.send({ type: 'setLayout', change: { content: contentOf(draft) } });
-      host.sheetAdded();
     });
   }
 
   readonly route = (sample: PointerSample): void => {
-    if (sample.kind === 'pen') this.host.stylusSeen();
+    if (sample.kind === 'pen') this.delegate.stylusSeen();
     this.router.route(sample);
   };
 
@@ -101,7 +101,7 @@ export class InkCanvas implements PageSource {
   /** Replaces all ink, as one undo step. Throws on a bad blob, and then changes nothing. */
   setData(blob: Uint8Array): void {
     const strokes = decodeStrokes(blob);
-    this.editor.perform(editOf({ removed: { strokes: this.allStrokes() }, added: { strokes } }));
+    this.editor.perform(group([remove({ strokes: this.allStrokes() }), add({ strokes })]));
   }
 
   /** Calls `listener` after each change to the drawing, until the returned function is called. */
@@ -121,7 +121,7 @@ export class InkCanvas implements PageSource {
 
   setKeyboardMode(on: boolean): void {
     this.tapsType = on;
-    if (!on && this.editor.status.getState().typing) this.editor.settle();
+    if (!on && this.editor.status.getState().typing) this.editor.commit();
     this.sendOptions();
   }
 
@@ -141,14 +141,12 @@ export class InkCanvas implements PageSource {
   /** Opens a text block with no tap to say where. */
   typeInView(): void {
     const region = commonBox(pageBox(this.draft.sheetCount), this.view());
-    this.editor.saveTyping();
     this.editor.typeAt(nextTypingSpot(this.draft.marksIn(region), region));
   }
 
-  /** Puts whatever is in hand into the draft, as the app is about to stop. */
+  /** Ends the stroke in hand, as the app is about to stop. */
   flush(): void {
     this.router.interrupt();
-    this.editor.saveTyping();
   }
 
   private view(): Box {
@@ -190,7 +188,7 @@ export class InkCanvas implements PageSource {
   }
 
   private drawingTarget(): DrawingTarget {
-    const { editor, viewport, host } = this;
+    const { editor, viewport, delegate } = this;
     const camera = () => this.camera ?? viewport.state.get().camera;
     const inkPoint = (point: PressedPoint) => ({
       ...(this.lastWritten = toPage(camera(), point)),
@@ -211,14 +209,14 @@ export class InkCanvas implements PageSource {
       lifted: () => {
         if (this.camera) viewport.send({ type: 'unfreeze' });
         this.camera = null;
-        host.drawing(false);
+        delegate.drawing(false);
         this.overlayChanged();
       },
       begin: (point) => {
-        host.drawing(true);
-        const ruler = host.ruler();
+        delegate.drawing(true);
+        const ruler = delegate.ruler();
         editor.begin(
-          host.tool(),
+          delegate.tool(),
           inkPoint(point),
           1 / camera().scale,
           ruler && rulerOnPage(ruler, camera()),
@@ -232,7 +230,7 @@ export class InkCanvas implements PageSource {
       },
       finish: (kind) => {
         editor.finish();
-        host.strokeDrawn(kind);
+        delegate.strokeDrawn(kind);
       },
       abandon: () => {
         this.lastWritten = null;

@@ -1,9 +1,9 @@
 import type { Viewport } from '@/gestures/viewport';
-import type { Editor } from '@/notebook/editor';
+import type { Editor } from '@/notebook/editor/editor';
 import type { PageStyle } from '@/notebook/paintPage';
 import type { PageColor } from '@/notebook/pageColors';
 import type { Overlay } from '@/notebook/tools/toolRun';
-import type { TileLevel } from './tileLevel';
+import type { TileLevel } from './tiles/tileLevel';
 
 /** What a renderer needs of the canvas. */
 export interface PageSource {

@@ -1,4 +1,4 @@
-import type { Draft } from '@/notebook/draft';
+import type { Draft } from '@/notebook/document/draft';
 import { paintMarks, paintPaper, type PageStyle } from '@/notebook/paintPage';
 import { SHEET_HEIGHT, SHEET_WIDTH, sheetBox } from '@/notebook/paper';
 import { bitmaps } from './bitmaps';

@@ -5,25 +5,26 @@ import { AppState } from 'react-native';
 import { makeMutable } from 'react-native-reanimated';
 import { InkCanvas } from '@/canvas/inkCanvas';
 import type { RulerPose } from '@/canvas/rulerPose';
+import { setPenDown } from '@/platform/scheduling/timeSlices';
 import { fingerDrawOf, noticeFingerStroke, noticeStylus } from '@/store/fingerDraw';
-import type { OpenDocument } from '@/store/openDocument';
+import type { OpenDocument } from '@/storage';
 import { useSettings } from '@/store/settings';
-import { putToolsAway, toolInHand, useHand } from '@/store/tools';
+import { resetActiveTools, activeTool, useActiveTools } from '@/store/tools';
 import { restingPlace } from '@/viewport/camera/state';
 
 function openCanvas(document: OpenDocument) {
   const ruler = makeMutable<RulerPose>({ screenX: 0, screenY: 0, angle: 0, length: 0 });
   const canvas = new InkCanvas(document.draft, document.view, {
     newBlockId: randomUUID,
-    tool: toolInHand,
-    ruler: () => (useHand.getState().ruler ? ruler.get() : null),
+    tool: activeTool,
+    ruler: () => (useActiveTools.getState().ruler ? ruler.get() : null),
     stylusSeen: noticeStylus,
-    drawing: (active) => document.holdUpkeep(active),
+    drawing: setPenDown,
     sheetAdded: () => void impactAsync(ImpactFeedbackStyle.Light),
     strokeDrawn(kind) {
       if (kind === 'touch') noticeFingerStroke();
       // Back to ink, so that the next tap dots an i and starts no text block.
-      if (useHand.getState().keyboard) useHand.setState({ keyboard: false });
+      if (useActiveTools.getState().keyboard) useActiveTools.setState({ keyboard: false });
     },
   });
   return { canvas, ruler };
@@ -42,9 +43,9 @@ export function useInkCanvas(document: OpenDocument) {
       (status) => status !== 'active' && canvas.flush(),
     );
     const subscriptions = [
-      useHand.subscribe((hand, before) => {
-        canvas.setKeyboardMode(hand.keyboard);
-        if (hand.tool !== before.tool) canvas.editor.deselect();
+      useActiveTools.subscribe((tools, before) => {
+        canvas.setKeyboardMode(tools.keyboard);
+        if (tools.tool !== before.tool) canvas.editor.deselect();
       }),
       canvas.viewport.subscribe(() => {
         const state = canvas.viewport.state.get();
@@ -56,7 +57,7 @@ export function useInkCanvas(document: OpenDocument) {
       canvas.flush();
       appState.remove();
       for (const unsubscribe of subscriptions) unsubscribe();
-      putToolsAway();
+      resetActiveTools();
     };
   }, [canvas, document]);
   return opened;

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { reasonOf, type RefusalReason } from '@/storage/refusal';
-import { openDocument, type OpenDocument } from '@/store/openDocument';
+import { reasonOf, type OpenDocument, type StorageErrorReason } from '@/storage';
+import { openDocument } from '@/store/library';
 
 type Opening =
   | { status: 'opening' }
-  | { status: 'unavailable'; reason: RefusalReason; retry: () => void }
+  | { status: 'unavailable'; reason: StorageErrorReason; retry: () => void }
   | { status: 'open'; document: OpenDocument };
 
 const OPENING: Opening = { status: 'opening' };
@@ -19,12 +19,12 @@ export function useOpenDocument(id: string): Opening {
   const key = `${id} ${attempt}`;
   useEffect(() => {
     let mounted = true;
-    const settle = (opening: Opening) => mounted && setOutcome({ key, opening });
+    const show = (opening: Opening) => mounted && setOutcome({ key, opening });
     const retry = () => setAttempt((count) => count + 1);
     const opened = lastClosed.then(() => openDocument(id));
     opened.then(
-      (document) => settle({ status: 'open', document }),
-      (error: unknown) => settle({ status: 'unavailable', reason: reasonOf(error), retry }),
+      (document) => show({ status: 'open', document }),
+      (error: unknown) => show({ status: 'unavailable', reason: reasonOf(error), retry }),
     );
     return () => {
       mounted = false;

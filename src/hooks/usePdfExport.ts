@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { createStore, type StoreApi } from 'zustand';
 import { PDF_TYPE, type ExportedDocument, type ExportFailure, type PdfFile } from '@/pdf/contract';
 import { failureOf, pdfExporter } from '@/pdf/exporter';
-import { sharing } from '@/pdf/sharing';
-import { handOver } from '@/storage/handOver';
+import { shareFile } from '@/platform/sharing/shareFile';
+import { saveFile } from '@/platform/sharing/saveFile';
 import { showToast } from '@/store/toast';
 
 interface ExportState {
@@ -44,9 +44,13 @@ export function usePdfExport(getDocument: () => ExportedDocument) {
   }
 
   async function saveCopy({ name, bytes }: PdfFile) {
-    const outcome = await handOver({ name, mimeType: PDF_TYPE, chunks: [bytes] });
+    const outcome = await saveFile({ name, mimeType: PDF_TYPE, chunks: [bytes] });
     if (outcome === 'saved') showToast(t('exporting.saved'));
   }
 
-  return { share: () => void exportTo(sharing.share), save: () => void exportTo(saveCopy), job };
+  return {
+    share: () => void exportTo((file) => shareFile({ ...file, mimeType: PDF_TYPE })),
+    save: () => void exportTo(saveCopy),
+    job,
+  };
 }

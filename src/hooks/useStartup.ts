@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { sharing } from '@/pdf/sharing';
+import { shareMenu } from '@/platform/sharing/shareMenu';
 import { persistedStoresLoaded } from '@/store/persistedStore';
 import { followSyncSetting } from '@/store/sync';
 import { bundledFonts } from '@/theme/fonts';
@@ -18,7 +18,7 @@ export function useStartup(): boolean {
   const [storesLoaded, setStoresLoaded] = useState(false);
   useEffect(() => {
     void persistedStoresLoaded().then(() => setStoresLoaded(true));
-    void sharing.removeCopies();
+    void shareMenu.removeCopies();
   }, []);
   useEffect(() => followSyncSetting(), []);
   const ready = storesLoaded && (fontsLoaded || fontError !== null);

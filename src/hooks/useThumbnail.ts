@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
-import type { DocumentInfo } from '@/notebook/document';
+import { drawThumbnail } from '@/canvas/thumbnail';
+import type { DocumentInfo } from '@/notebook/document/details';
 import { useLibrary } from '@/store/library';
-import { loadThumbnail } from '@/store/thumbnails';
+import { deviceLibrary, loadThumbnail } from '@/storage';
 
 /** An image URI for the document's first sheet, or null until there is one. */
 export function useThumbnail({ id, updatedAt }: DocumentInfo): string | null {
@@ -11,7 +12,13 @@ export function useThumbnail({ id, updatedAt }: DocumentInfo): string | null {
   useEffect(() => {
     if (hidden) return;
     const request = new AbortController();
-    void loadThumbnail(id, updatedAt, request.signal, (uri) => setShown({ id, uri }));
+    void loadThumbnail(deviceLibrary, {
+      id,
+      updatedAt,
+      signal: request.signal,
+      draw: drawThumbnail,
+      show: (uri) => setShown({ id, uri }),
+    });
     return () => request.abort();
   }, [id, updatedAt, hidden]);
   return shown?.id === id ? shown.uri : null;

@@ -6,14 +6,14 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Page } from '@/components/common/Page';
 import { SavingNotice } from '@/components/data/SavingNotice';
-import { deviceLibrary } from '@/store/deviceLibrary';
-import { useSaving } from '@/store/saving';
+import { deviceLibrary } from '@/storage';
+import { useLibrary } from '@/store/library';
 import type { Routes } from './routes';
 
 function FailedScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<Routes>>();
-  const isSaved = useSaving(({ failure }) => !failure);
+  const isSaved = useLibrary(({ saveFailure }) => !saveFailure);
   const goHome = () => navigation.reset({ routes: [{ name: 'Home' }] });
   return (
     <Page

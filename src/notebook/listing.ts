@@ -1,4 +1,4 @@
-import type { DocumentInfo, Folder } from './document';
+import type { DocumentInfo, Folder } from './document/details';
 
 export const SORT_ORDERS = ['modified', 'title'] as const;
 type SortOrder = (typeof SORT_ORDERS)[number];

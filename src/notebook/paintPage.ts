@@ -1,7 +1,7 @@
 import type { Box } from '@/geometry/box';
 import { outlineOf } from '@/ink/outline';
-import type { DocumentDetails } from './document';
-import type { Marks, TextBlock } from './edit';
+import type { DocumentDetails } from './document/details';
+import type { Marks, TextBlock } from './document/marks';
 import { inkPaint, PAGE_LOOKS, type PageColor } from './pageColors';
 import type { PagePainter } from './painter';
 import { PAPER_LINES, ROW_BASELINE, ROW_HEIGHT, SHEET_HEIGHT, sheetsUnder } from './paper';

@@ -29,7 +29,7 @@ export const PAPER_LINES: Record<Paper, { horizontal: number[]; vertical: number
 export const sheetAt = (y: number) => Math.max(0, Math.floor(y / SHEET_HEIGHT));
 
 /** The indexes of the sheets that a region touches. */
-export function sheetsUnder({ top, bottom }: Box): number[] {
+export function sheetsUnder({ top, bottom }: Pick<Box, 'top' | 'bottom'>): number[] {
   const first = sheetAt(top);
   return Array.from({ length: sheetAt(bottom) - first + 1 }, (_, offset) => first + offset);
 }

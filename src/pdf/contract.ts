@@ -1,5 +1,5 @@
-import type { DocumentInfo } from '@/notebook/document';
-import type { Draft } from '@/notebook/draft';
+import type { DocumentInfo } from '@/notebook/document/details';
+import type { Draft } from '@/notebook/document/draft';
 
 export const PDF_TYPE = 'application/pdf';
 
@@ -27,11 +27,4 @@ export interface PdfExporter {
     doc: ExportedDocument,
     options?: RenderOptions,
   ): Promise<{ file: PdfFile } | { error: ExportFailure | 'cancelled' }>;
-}
-
-/** Met by the share sheet on a device, and by the Web Share API in a browser. */
-export interface PdfSharing {
-  share(file: PdfFile): Promise<void>;
-  /** Removes the copies that sharing left behind. It is called at launch. */
-  removeCopies(): Promise<void>;
 }

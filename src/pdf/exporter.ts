@@ -1,4 +1,4 @@
-import { isOutOfSpace } from '@/storage/isOutOfSpace';
+import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
 import type { ExportFailure, PdfExporter } from './contract';
 import { pdfFileName } from './fileName';
 

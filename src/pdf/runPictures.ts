@@ -2,7 +2,7 @@ import { decodeFromBase64, PngEmbedder, type PDFContext, type PDFRef } from '@ca
 import { bitmaps } from '@/canvas/bitmaps';
 import type { Box } from '@/geometry/box';
 import type { TextRun } from '@/notebook/text/layout';
-import type { Pause } from '@/storage/checkpoint';
+import type { Pause } from '@/platform/scheduling/timeSlices';
 
 /** Pixels to a point, which makes 216 dpi. */
 const DENSITY = 3;
@@ -51,13 +51,13 @@ export class RunPictures {
     return { ref, box: reachOf(run, fontSize) };
   }
 
-  async paintReserved(pace: Pause): Promise<void> {
+  async paintReserved(pause: Pause): Promise<void> {
     for (const { ref, paint } of this.unpainted.splice(0)) {
       await bitmaps.loadFont();
       const picture = await PngEmbedder.for(paint());
-      await pace();
+      await pause();
       await picture.embedIntoContext(this.context, ref);
-      await pace();
+      await pause();
     }
   }
 }

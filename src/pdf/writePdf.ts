@@ -1,8 +1,8 @@
 import { PDFDocument, PDFHexString, PDFName } from '@cantoo/pdf-lib';
-import { NO_MARKS, type Marks } from '@/notebook/edit';
+import { NO_MARKS, type Marks } from '@/notebook/document/marks';
 import { paintMarks, paintPaper } from '@/notebook/paintPage';
 import { SHEET_HEIGHT, SHEET_WIDTH, sheetBox } from '@/notebook/paper';
-import { paceFor } from '@/storage/pace';
+import { timeSlices } from '@/platform/scheduling/timeSlices';
 import type { ExportedDocument, RenderOptions } from './contract';
 import { EmbeddedFont } from './embeddedFont';
 import { RunPictures } from './runPictures';
@@ -11,7 +11,7 @@ import { SheetPainter } from './sheetPainter';
 const STROKES_PER_STEP = 8;
 const OBJECTS_PER_STEP = 16;
 
-/** A sheet's marks in small lots: its text first, in reading order, and then the ink over it. */
+/** A sheet's marks in small batches: its text first, in reading order, and then the ink over it. */
 function stepsOf({ blocks, strokes }: Marks): Marks[] {
   const steps = [{ ...NO_MARKS, blocks: [...blocks].sort((a, b) => a.y - b.y || a.x - b.x) }];
   for (let first = 0; first < strokes.length; first += STROKES_PER_STEP) {
@@ -24,7 +24,7 @@ export async function writePdf(
   { info, draft }: ExportedDocument,
   { signal, onProgress }: RenderOptions,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  const pace = paceFor(signal);
+  const pause = timeSlices(signal);
   // The title is the only metadata: no producer, author or date.
   const pdf = await PDFDocument.create({ updateMetadata: false });
   const { context } = pdf;
@@ -46,11 +46,11 @@ export async function writePdf(
     const box = sheetBox(sheet);
     const painter = new SheetPainter(box, shared);
     for (const marks of stepsOf(draft.marksIn(box))) {
-      await pace();
+      await pause();
       paintMarks(painter, box, marks, 'white');
       painter.compress();
     }
-    await shared.pictures.paintReserved(pace);
+    await shared.pictures.paintReserved(pause);
     if (painter.hasWriting || sheet === 0) {
       // An empty sheet gets its page only once writing is found after it.
       while (pdf.getPageCount() < sheet) addPage();
@@ -61,6 +61,6 @@ export async function writePdf(
 
   shared.font.write();
   const bytes = await pdf.save({ useObjectStreams: false, objectsPerTick: OBJECTS_PER_STEP });
-  await pace();
+  await pause();
   return bytes as Uint8Array<ArrayBuffer>;
 }

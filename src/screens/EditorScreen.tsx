@@ -5,7 +5,7 @@ import { StructurePanel } from '@/components/learn/StructurePanel';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import type { ScreenProps } from '@/navigation/routes';
 import { useLibrary } from '@/store/library';
-import type { OpenDocument } from '@/store/openDocument';
+import type { OpenDocument } from '@/storage';
 
 interface OpenEditorProps {
   documentId: string;

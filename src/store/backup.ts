@@ -1,15 +1,20 @@
 import { create } from 'zustand';
 import { i18n } from '@/i18n';
-import { backupOf, type Progress } from '@/storage/backupFile';
-import { handOver } from '@/storage/handOver';
-import { host } from '@/storage/host';
-import { isOutOfSpace } from '@/storage/isOutOfSpace';
-import { scan } from '@/storage/libraryIndex';
-import { pickFile } from '@/storage/pickFile';
-import { Refusal } from '@/storage/refusal';
-import { checkBackup, restore, type Restored } from '@/storage/restore';
-import { deviceLibrary } from './deviceLibrary';
-import { givingWayToPen } from './givingWay';
+import { saveFile } from '@/platform/sharing/saveFile';
+import { windows } from '@/platform/windows/windows';
+import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
+import { pickFile } from '@/platform/sharing/pickFile';
+import {
+  backupOf,
+  checkBackup,
+  deviceLibrary,
+  restore,
+  scan,
+  StorageError,
+  type Progress,
+  type Restored,
+} from '@/storage';
+import { backgroundSlices } from '@/platform/scheduling/timeSlices';
 import { loadLibrary, showLibrary } from './library';
 import { clearPersistedStores } from './persistedStore';
 import { useSettings } from './settings';
@@ -40,15 +45,15 @@ function progressOf(task: Task): Progress {
     if (shown?.task !== task || shown.percent !== job.percent) useDataJob.setState({ job });
   };
   report(0);
-  return { report, pause: givingWayToPen() };
+  return { report, pause: backgroundSlices() };
 }
 
 function explain(error: unknown, task: Task): string {
   if (isOutOfSpace(error))
     return i18n.t(task === 'restore' ? 'data.full.restore' : 'data.full.backUp');
-  if (error instanceof Refusal && task === 'erase') return i18n.t('data.eraseElsewhere');
-  if (error instanceof Refusal && task !== 'restore')
-    return i18n.t(`data.refusals.${error.reason}`);
+  if (error instanceof StorageError && task === 'erase') return i18n.t('data.eraseElsewhere');
+  if (error instanceof StorageError && task !== 'restore')
+    return i18n.t(`data.errors.${error.reason}`);
   return i18n.t(`data.failed.${task}`);
 }
 
@@ -74,7 +79,7 @@ export const backUp = () =>
     // Another window may have added to it, and a failed load must not pass for an empty library.
     await scan(deviceLibrary);
     let count = 0;
-    const result = await handOver({
+    const result = await saveFile({
       name: `Essay Notebook ${today()}.essaybackup`,
       mimeType: 'application/octet-stream',
       chunks: backupOf(deviceLibrary, progress, () => count++),
@@ -115,7 +120,7 @@ export const eraseEverything = () =>
     return done(i18n.t('data.erased'));
   });
 
-export const askToKeepFiles = () => host.askToKeepFiles();
+export const requestPersistence = () => windows.requestPersistence();
 
 export async function bytesStored(): Promise<number> {
   return (await deviceLibrary.files.list()).reduce((sum, { size }) => sum + size, 0);

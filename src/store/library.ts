@@ -1,17 +1,24 @@
 import { create } from 'zustand';
 import { i18n } from '@/i18n';
-import type { DocumentDetails, DocumentInfo, Folder } from '@/notebook/document';
-import { host } from '@/storage/host';
-import { scan, sweep } from '@/storage/libraryIndex';
-import { listingOf } from '@/storage/listing';
-import { changeItem, createItem, deleteItem } from '@/storage/organise';
-import { reasonOf } from '@/storage/refusal';
-import { Turns } from '@/storage/turns';
-import { deviceLibrary } from './deviceLibrary';
-import { indexUpkeep, watchSaving } from './saving';
+import type { DocumentDetails, DocumentInfo, Folder } from '@/notebook/document/details';
+import { TaskQueue } from '@/platform/scheduling/taskQueue';
+import { throttled } from '@/platform/scheduling/throttled';
+import { windows } from '@/platform/windows/windows';
+import {
+  autosave,
+  changeItem,
+  createItem,
+  deleteItem,
+  deviceLibrary,
+  listingOf,
+  reasonOf,
+  scan,
+  sweep,
+  type OpenDocument,
+  type SaveFailure,
+} from '@/storage';
 import { useSettings } from './settings';
 import { showToast } from './toast';
-import { deferred } from './upkeep';
 
 /** Changes that come in a burst, from a restore or another window, are shown together. */
 const BURST_MS = 100;
@@ -24,6 +31,7 @@ interface LibraryState {
   damagedIds: string[];
   /** Whether an editor is open. */
   editing: boolean;
+  saveFailure: SaveFailure | null;
 }
 
 export const useLibrary = create<LibraryState>(() => ({
@@ -32,6 +40,7 @@ export const useLibrary = create<LibraryState>(() => ({
   folders: [],
   damagedIds: [],
   editing: false,
+  saveFailure: null,
 }));
 
 /** Keeps the objects that did not change, so that their cards do not render again. */
@@ -56,15 +65,20 @@ export function showLibrary(): void {
   }));
 }
 
-const scans = new Turns();
-const rescan = () => scans.take(() => scan(deviceLibrary));
+const scans = new TaskQueue();
+const rescan = () => scans.run(() => scan(deviceLibrary));
 let isWatching = false;
 
 function watchLibrary(): void {
   isWatching = true;
-  watchSaving();
-  deviceLibrary.onChange(deferred(BURST_MS, showLibrary).request);
-  host.onAnnouncement(deferred(BURST_MS, () => rescan().catch(() => {})).request);
+  autosave.start();
+  deviceLibrary.onChange(() => {
+    const { failure } = deviceLibrary;
+    if (failure !== useLibrary.getState().saveFailure)
+      useLibrary.setState({ saveFailure: failure });
+  });
+  deviceLibrary.onChange(throttled(BURST_MS, showLibrary).request);
+  windows.onAnnouncement(throttled(BURST_MS, () => rescan().catch(() => {})).request);
   useSettings.subscribe((now, before) => now.syncEnabled !== before.syncEnabled && showLibrary());
 }
 
@@ -77,8 +91,6 @@ async function load(): Promise<void> {
     await rescan();
     showLibrary();
     useLibrary.setState({ status: 'ready' });
-    // A deletion that a kill cut short may have left its title in the index.
-    indexUpkeep.request();
     sweep(deviceLibrary).catch(() => {});
   } catch {
     loading = null;
@@ -95,7 +107,7 @@ async function attempt<Result>(action: () => Promise<Result>): Promise<Result | 
   try {
     return await action();
   } catch (error) {
-    showToast(i18n.t(`data.refusals.${reasonOf(error)}`));
+    showToast(i18n.t(`data.errors.${reasonOf(error)}`));
     return undefined;
   } finally {
     showLibrary();
@@ -109,8 +121,16 @@ export async function createDocument(details: DocumentDetails): Promise<string> 
   const { title, folderId, paper, pageColor } = details;
   const subject = { kind: 'document', title, folderId, paper, pageColor } as const;
   // Browsers that ask the writer do so now, when there is first something to keep.
-  host.askToKeepFiles().catch(() => {});
+  windows.requestPersistence().catch(() => {});
   return (await attempt(() => createItem(deviceLibrary, subject))) ?? '';
+}
+
+/** Rejects with a `StorageError` if the document cannot be opened. */
+export async function openDocument(id: string): Promise<OpenDocument> {
+  await loadLibrary();
+  const document = await autosave.open(id);
+  showLibrary();
+  return { ...document, close: () => document.close().then(showLibrary) };
 }
 
 export const changeDocument = (id: string, change: Partial<DocumentDetails>) =>
@@ -129,6 +149,7 @@ export const deleteFolder = deleteDocument;
 export const acknowledgeDamage = (id: string) =>
   attempt(() =>
     deviceLibrary.use(id, (journal) => {
-      if (journal.contents) journal.note({ damage: { ...journal.contents.damage, untold: false } });
+      if (journal.item)
+        journal.changeMetadata({ damage: { ...journal.item.damage, untold: false } });
     }),
   );

@@ -1,9 +1,9 @@
 import { create } from 'zustand';
-import { Turns } from '@/storage/turns';
+import { TaskQueue } from '@/platform/scheduling/taskQueue';
 import { SyncEngine, type RunningStatus } from '@/sync/engine';
 import { localSyncStore } from '@/sync/localSyncStore';
-import { deviceLibrary } from './deviceLibrary';
-import { givingWayToPen } from './givingWay';
+import { deviceLibrary } from '@/storage';
+import { backgroundSlices } from '@/platform/scheduling/timeSlices';
 import { loadLibrary, useLibrary } from './library';
 import { useSettings } from './settings';
 
@@ -17,7 +17,7 @@ export function useSyncStatus(): SyncStatus {
   return useSettings((settings) => settings.syncEnabled) ? status : 'off';
 }
 
-const switching = new Turns();
+const switching = new TaskQueue();
 let engine: SyncEngine | null = null;
 
 /** Starts or stops the engine to match the setting, and resolves when it has. */
@@ -25,7 +25,7 @@ export function matchSyncSetting(): Promise<void> {
   const isWanted = () => useSettings.getState().syncEnabled;
   const stopping = isWanted() ? null : engine?.stop();
   if (stopping) engine = null;
-  return switching.take(async () => {
+  return switching.run(async () => {
     await stopping;
     if (engine) return;
     showStatus('syncing');
@@ -35,7 +35,7 @@ export function matchSyncSetting(): Promise<void> {
     engine = new SyncEngine({
       library: deviceLibrary,
       store: localSyncStore,
-      pause: givingWayToPen(),
+      pause: backgroundSlices(),
       onStatus: showStatus,
     });
   });

@@ -18,15 +18,15 @@ export const useTips = persistedStore(
 
 export interface Checkout {
   product: TipProduct;
-  settle: (outcome: TipOutcome) => void;
+  resolve: (outcome: TipOutcome) => void;
 }
 
 /** The simulated purchase that is waiting to be told how it ends. */
 export const useCheckout = create<{ waiting: Checkout | null }>(() => ({ waiting: null }));
 
 export const tipStore = createLocalTipStore(async (product) => {
-  const outcome = await new Promise<TipOutcome>((settle) =>
-    useCheckout.setState({ waiting: { product, settle } }),
+  const outcome = await new Promise<TipOutcome>((resolve) =>
+    useCheckout.setState({ waiting: { product, resolve } }),
   );
   useCheckout.setState({ waiting: null });
   return outcome;

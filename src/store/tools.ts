@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { create } from 'zustand';
 import { INK_COLORS, type InkColor, type Nib } from '@/ink/stroke';
-import type { Tool } from '@/notebook/editor';
+import type { Tool } from '@/notebook/editor/editor';
 import { ERASER_MODES } from '@/notebook/tools/eraser';
 import { persistedStore } from './persistedStore';
 
@@ -33,19 +33,19 @@ export const useToolChoices = persistedStore(
   }),
 );
 
-const PEN_IN_HAND = { tool: 'pen' as (typeof TOOL_NAMES)[number], ruler: false, keyboard: false };
+const INITIAL_TOOLS = { tool: 'pen' as (typeof TOOL_NAMES)[number], ruler: false, keyboard: false };
 
 /** What is in hand. Every document opens with the pen, never the eraser. */
-export const useHand = create(() => PEN_IN_HAND);
+export const useActiveTools = create(() => INITIAL_TOOLS);
 
-export const putToolsAway = () => useHand.setState(PEN_IN_HAND);
+export const resetActiveTools = () => useActiveTools.setState(INITIAL_TOOLS);
 
 /** A stroke over typed text is meant to mark it, so the keyboard puts eraser and lasso away. */
 export const switchKeyboard = (keyboard: boolean) =>
-  useHand.setState(({ tool }) => ({ keyboard, tool: tool === 'marker' ? tool : 'pen' }));
+  useActiveTools.setState(({ tool }) => ({ keyboard, tool: tool === 'marker' ? tool : 'pen' }));
 
-export function toolInHand(): Tool {
-  const { tool } = useHand.getState();
+export function activeTool(): Tool {
+  const { tool } = useActiveTools.getState();
   const choices = useToolChoices.getState();
   if (tool === 'lasso') return { name: 'lasso' };
   if (tool === 'eraser') return { name: 'eraser', mode: choices.eraser };

@@ -1,5 +1,5 @@
-import type { Pause } from '@/storage/checkpoint';
-import type { Library } from '@/storage/library';
+import type { Pause } from '@/platform/scheduling/timeSlices';
+import type { Library } from '@/storage';
 import { syncRound, unsyncedIds } from './round';
 import type { SyncStore } from './syncStore';
 

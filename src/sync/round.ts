@@ -1,13 +1,6 @@
 import { randomUUID } from 'expo-crypto';
-import * as z from 'zod/mini';
-import { joinBytes } from '@/storage/bytes';
-import { cacheFile } from '@/storage/cacheFile';
-import { checkpointOf, type Pause } from '@/storage/checkpoint';
-import type { Contents } from '@/storage/contents';
-import { framed } from '@/storage/frames';
-import type { Library } from '@/storage/library';
-import { syncStateOf } from '@/storage/listing';
-import { SYNC_CURSOR_PATH } from '@/storage/paths';
+import type { Pause } from '@/platform/scheduling/timeSlices';
+import { copyOf, packItem, syncCursorOf, syncStateOf, type Item, type Library } from '@/storage';
 import { markAt, merge, tokenOf } from './merge';
 import type { SyncStore } from './syncStore';
 
@@ -25,7 +18,7 @@ const succeeds = (work: Promise<unknown>) =>
 
 /** True if every record was taken in. The saved cursor never passes one that was not. */
 async function pullAll(library: Library, store: SyncStore, pause: Pause): Promise<boolean> {
-  const cursor = cacheFile(library.files, SYNC_CURSOR_PATH, z.number());
+  const cursor = syncCursorOf(library);
   let date = (await cursor.read()) ?? 0;
   let complete = true;
   for (;;) {
@@ -41,40 +34,29 @@ async function pullAll(library: Library, store: SyncStore, pause: Pause): Promis
 }
 
 /** The version to upload. It and its token are on disk first, so the cloud is never ahead of us. */
-function prepare(library: Library, id: string): Promise<Contents | undefined> {
+function prepare(library: Library, id: string): Promise<Item | undefined> {
   return library.use(id, async (journal) => {
-    const { contents } = journal;
-    if (!contents || contents.sync.agreedAt === contents.updatedAt) return undefined;
-    if (!contents.sync.token) journal.note({ sync: { ...contents.sync, token: randomUUID() } });
-    const version = contents.copy();
+    const { item } = journal;
+    if (!item || item.sync.agreedAt === item.updatedAt) return undefined;
+    if (!item.sync.token) journal.changeMetadata({ sync: { ...item.sync, token: randomUUID() } });
+    const version = copyOf(item);
     await journal.save();
     return version;
   });
-}
-
-async function pack(version: Contents, pause: Pause): Promise<Uint8Array> {
-  const parts: Uint8Array[] = [];
-  let number = 0;
-  for (const slice of checkpointOf(version)) {
-    parts.push(framed(slice, number));
-    number += slice.length;
-    await pause();
-  }
-  return joinBytes(parts);
 }
 
 async function pushOne(library: Library, store: SyncStore, id: string, pause: Pause) {
   const version = await prepare(library, id).catch(() => undefined);
   if (!version?.sync.token) return;
   const { token, revision } = version.sync;
-  const record = { id, token: tokenOf(version), data: await pack(version, pause) };
+  const record = { id, token: tokenOf(version), data: await packItem(version, pause) };
   const result = await store.push(record, revision);
   await succeeds(
     result.accepted
       ? library.use(id, (journal) => {
           // Agreed as of the version sent, so that an edit made meanwhile stays pending.
           const sync = markAt(result.revision, version.updatedAt);
-          if (journal.contents?.sync.token === token) journal.note({ sync });
+          if (journal.item?.sync.token === token) journal.changeMetadata({ sync });
         })
       : merge(library, result.current, pause),
   );

@@ -1,4 +1,4 @@
-/** One folder or document, or the trace of a deleted one. A store needs to look inside none of it. */
+/** One folder or document, or the tombstone of a deleted one. A store needs to look inside none of it. */
 export interface SyncRecord {
   id: string;
   /** Lets a device know its own upload when it meets it again. */

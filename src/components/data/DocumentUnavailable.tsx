@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Page } from '@/components/common/Page';
-import type { RefusalReason } from '@/storage/refusal';
+import type { StorageErrorReason } from '@/storage';
 
 interface DocumentUnavailableProps {
-  reason: RefusalReason;
+  reason: StorageErrorReason;
   onBack: () => void;
   onRetry?: () => void;
 }
@@ -18,7 +18,7 @@ export function DocumentUnavailable({ reason, onBack, onRetry }: DocumentUnavail
     <Page title={t('data.unavailable')} backTestID="editor-back" onBack={onBack}>
       <EmptyState
         icon={elsewhere ? 'browsers-outline' : 'document-outline'}
-        message={t(`data.refusals.${reason}`)}
+        message={t(`data.errors.${reason}`)}
       >
         {onRetry && (elsewhere || reason === 'unreadable') && (
           <Button

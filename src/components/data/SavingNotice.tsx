@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
-import { useSaving } from '@/store/saving';
+import { useLibrary } from '@/store/library';
 
 export function SavingNotice() {
   const { t } = useTranslation();
-  const failure = useSaving((saving) => saving.failure);
+  const failure = useLibrary((library) => library.saveFailure);
   if (!failure) return null;
   return <Notice testID="saving-notice" message={t(`data.savingFailed.${failure}`)} />;
 }

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Label } from '@/components/common/Label';
-import type { Keeping } from '@/storage/hostContract';
-import { askToKeepFiles, bytesStored, useDataJob } from '@/store/backup';
+import type { Persistence } from '@/platform/windows/windowsContract';
+import { requestPersistence, bytesStored, useDataJob } from '@/store/backup';
 import { loadLibrary, useLibrary } from '@/store/library';
 
 function sizeInWords(bytes: number): string {
@@ -17,12 +17,12 @@ export function StorageFacts() {
   const documents = useLibrary((library) => library.documents);
   const ready = useLibrary((library) => library.status === 'ready');
   const busy = useDataJob((data) => data.job !== null);
-  const [keeping, setKeeping] = useState<Keeping>();
+  const [keeping, setKeeping] = useState<Persistence>();
   const [bytes, setBytes] = useState<number>();
 
   useEffect(() => {
     void loadLibrary();
-    askToKeepFiles().then(setKeeping, () => setKeeping('evictable'));
+    requestPersistence().then(setKeeping, () => setKeeping('evictable'));
   }, []);
   useEffect(() => {
     if (!busy) bytesStored().then(setBytes, () => setBytes(undefined));

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Label } from '@/components/common/Label';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { backUp, eraseEverything, restoreBackup, useDataJob } from '@/store/backup';
@@ -63,7 +63,7 @@ export function YourData() {
         </Label>
       )}
       {confirming && (
-        <ConfirmSheet
+        <ConfirmDialog
           title={t('data.eraseTitle')}
           message={t('data.eraseWarning')}
           confirmLabel={t('data.erase')}

@@ -5,13 +5,13 @@ import Animated from 'react-native-reanimated';
 import type { InkCanvas } from '@/canvas/inkCanvas';
 import { usePagePlacement } from '@/components/viewport/usePagePlacement';
 import { useViewportValue } from '@/gestures/useViewportValue';
-import type { EditorStatus } from '@/notebook/editor';
+import type { EditorStatus } from '@/notebook/editor/editor';
 import { PAGE_LOOKS, type PageColor } from '@/notebook/pageColors';
 import { ROW_HEIGHT } from '@/notebook/paper';
 import { layOutText } from '@/notebook/text/layout';
 import { PAGE_FONT } from '@/notebook/text/pageFont';
-import { BLOCK_LIMIT, caretBox, withPlainMarks } from '@/notebook/textBlocks';
-import { indented, type TextRange } from '@/notebook/textChange';
+import { BLOCK_LIMIT, caretBox, withPlainMarks } from '@/notebook/editor/textBlocks';
+import { indented, type TextRange } from '@/notebook/text/indent';
 import { showToast } from '@/store/toast';
 import { PageTextInput } from './PageTextInput';
 

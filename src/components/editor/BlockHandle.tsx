@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { InkCanvas } from '@/canvas/inkCanvas';
 import { Icon, type IconName } from '@/components/common/Icon';
 import type { PagePoint } from '@/geometry/box';
-import type { TextBlock } from '@/notebook/edit';
+import type { TextBlock } from '@/notebook/document/marks';
 import { TOUCH_TARGET } from '@/theme/metrics';
 
 interface BlockHandleProps {

@@ -5,12 +5,12 @@ import type { InkCanvas } from '@/canvas/inkCanvas';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
 import { MenuRow } from '@/components/common/MenuRow';
-import { Sheet } from '@/components/common/Sheet';
+import { Dialog } from '@/components/common/Dialog';
 import { Tappable } from '@/components/common/Tappable';
 import { PageStyleFields } from '@/components/library/PageStyleFields';
-import { RenameSheet } from '@/components/library/RenameSheet';
+import { RenameDialog } from '@/components/library/RenameDialog';
 import { ZoomControl } from '@/components/viewport/ZoomControl';
-import type { DocumentInfo } from '@/notebook/document';
+import type { DocumentInfo } from '@/notebook/document/details';
 import { changeDocument } from '@/store/library';
 import { HistoryButtons } from './HistoryButtons';
 import { SheetPosition } from './SheetPosition';
@@ -105,10 +105,10 @@ export function DocumentBar({
         />
       )}
 
-      {sheet === 'rename' && <RenameSheet document={info} onClose={close} />}
+      {sheet === 'rename' && <RenameDialog document={info} onClose={close} />}
       {(sheet === 'settings' || sheet === 'more') && (
         // One sheet serves both, as iOS cannot present a modal while it dismisses another.
-        <Sheet
+        <Dialog
           title={sheet === 'more' ? info.title : t('editor.actions.settings')}
           popoverTop={60}
           makeWayFor={chosen && (() => perform(chosen))}
@@ -127,7 +127,7 @@ export function DocumentBar({
               onChange={(change) => void changeDocument(info.id, change)}
             />
           )}
-        </Sheet>
+        </Dialog>
       )}
     </View>
   );

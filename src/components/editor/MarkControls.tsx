@@ -4,7 +4,7 @@ import type { InkCanvas } from '@/canvas/inkCanvas';
 import { IconButton } from '@/components/common/IconButton';
 import { useShortcuts } from '@/gestures/useShortcuts';
 import { blockBounds } from '@/notebook/text/layout';
-import { movedBlock, widenedBlock } from '@/notebook/textBlocks';
+import { movedBlock, widenedBlock } from '@/notebook/editor/textBlocks';
 import { selectionFrame } from '@/notebook/tools/selection';
 import { switchKeyboard } from '@/store/tools';
 import { BlockHandle } from './BlockHandle';

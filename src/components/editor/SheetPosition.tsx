@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { Label } from '@/components/common/Label';
-import { Sheet } from '@/components/common/Sheet';
+import { Dialog } from '@/components/common/Dialog';
 import { Tappable } from '@/components/common/Tappable';
 import { TextField } from '@/components/common/TextField';
 import { useViewportValue } from '@/gestures/useViewportValue';
@@ -29,7 +29,7 @@ function SheetChooser({ count, onChoose, onClose }: SheetChooserProps) {
     else setRefused(true);
   };
   return (
-    <Sheet title={t('editor.goToSheet')} popoverTop={60} onClose={onClose}>
+    <Dialog title={t('editor.goToSheet')} popoverTop={60} onClose={onClose}>
       <View style={styles.ends}>
         <Chip testID="sheet-first" label={t('editor.firstSheet')} onPress={() => onChoose(1)} />
         <Chip testID="sheet-last" label={t('editor.lastSheet')} onPress={() => onChoose(count)} />
@@ -44,7 +44,7 @@ function SheetChooser({ count, onChoose, onClose }: SheetChooserProps) {
         onSubmitEditing={go}
       />
       <Button look="primary" testID="sheet-go" label={t('editor.go')} onPress={go} />
-    </Sheet>
+    </Dialog>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
-import { Sheet } from '@/components/common/Sheet';
+import { Dialog } from '@/components/common/Dialog';
 import { clamp } from '@/geometry/clamp';
 import { SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
@@ -22,9 +22,9 @@ export function SidePanel({ title, roomy, onClose, children }: SidePanelProps) {
   const { width, height } = useWindowDimensions();
   if (!roomy) {
     return (
-      <Sheet title={title} onClose={onClose}>
+      <Dialog title={title} onClose={onClose}>
         <View style={[styles.edgeToEdge, { height: height * 0.72 }]}>{children}</View>
-      </Sheet>
+      </Dialog>
     );
   }
   return (

@@ -6,7 +6,7 @@ import { Label } from '@/components/common/Label';
 import type { Nib } from '@/ink/stroke';
 import { inkPaint, PAGE_LOOKS, type PageColor } from '@/notebook/pageColors';
 import { ERASER_MODES } from '@/notebook/tools/eraser';
-import { NIB_COLORS, NIB_SIZES, useHand, useToolChoices } from '@/store/tools';
+import { NIB_COLORS, NIB_SIZES, useActiveTools, useToolChoices } from '@/store/tools';
 import { usePalette } from '@/theme/usePalette';
 
 const SAMPLE_HEIGHTS = { fine: 2, medium: 4, broad: 8 };
@@ -70,7 +70,7 @@ function NibOptions({ nib, pageColor }: ToolOptionsProps & { nib: Nib }) {
 /** The choices of the tool in hand, or a word on how to use it. */
 export function ToolOptions({ pageColor }: ToolOptionsProps) {
   const { t } = useTranslation();
-  const { tool, keyboard } = useHand();
+  const { tool, keyboard } = useActiveTools();
   const eraser = useToolChoices((choices) => choices.eraser);
   if (keyboard || tool === 'lasso') {
     return (

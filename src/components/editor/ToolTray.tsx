@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
-import { Sheet } from '@/components/common/Sheet';
+import { Dialog } from '@/components/common/Dialog';
 import type { PageColor } from '@/notebook/pageColors';
 import { chooseFingerDraw } from '@/store/fingerDraw';
 import { useSettings } from '@/store/settings';
-import { switchKeyboard, TOOL_NAMES, useHand } from '@/store/tools';
+import { switchKeyboard, TOOL_NAMES, useActiveTools } from '@/store/tools';
 import { ToolIcon } from './ToolIcon';
 import { ToolOptions } from './ToolOptions';
 
@@ -39,7 +39,7 @@ interface ToolTrayProps {
 
 export function ToolTray({ pageColor, roomy }: ToolTrayProps) {
   const { t } = useTranslation();
-  const hand = useHand();
+  const hand = useActiveTools();
   const fingerDraw = useSettings((settings) => settings.fingerDraw);
   const [optionsOpen, setOptionsOpen] = useState(false);
   return (
@@ -60,7 +60,7 @@ export function ToolTray({ pageColor, roomy }: ToolTrayProps) {
               onPress={() =>
                 inHand && !hand.keyboard
                   ? setOptionsOpen(!roomy)
-                  : useHand.setState({ tool, keyboard: false })
+                  : useActiveTools.setState({ tool, keyboard: false })
               }
             />
           );
@@ -71,7 +71,7 @@ export function ToolTray({ pageColor, roomy }: ToolTrayProps) {
         testID="tool-ruler"
         label={t('editor.ruler')}
         on={hand.ruler}
-        onChange={(ruler) => useHand.setState({ ruler })}
+        onChange={(ruler) => useActiveTools.setState({ ruler })}
       />
       <ToolSwitch
         icon="keyboard"
@@ -89,9 +89,9 @@ export function ToolTray({ pageColor, roomy }: ToolTrayProps) {
         onChange={chooseFingerDraw}
       />
       {optionsOpen && (
-        <Sheet title={t(`editor.tools.${hand.tool}`)} onClose={() => setOptionsOpen(false)}>
+        <Dialog title={t(`editor.tools.${hand.tool}`)} onClose={() => setOptionsOpen(false)}>
           <ToolOptions pageColor={pageColor} />
-        </Sheet>
+        </Dialog>
       )}
     </View>
   );

@@ -6,8 +6,8 @@ import { DamageNotice } from '@/components/data/DamageNotice';
 import { SavingNotice } from '@/components/data/SavingNotice';
 import { useInkCanvas } from '@/hooks/useInkCanvas';
 import { usePdfExport } from '@/hooks/usePdfExport';
-import type { DocumentInfo } from '@/notebook/document';
-import type { OpenDocument } from '@/store/openDocument';
+import type { DocumentInfo } from '@/notebook/document/details';
+import type { OpenDocument } from '@/storage';
 import { usePalette } from '@/theme/usePalette';
 import { DocumentBar } from './DocumentBar';
 import { ExportProgress } from './ExportProgress';
@@ -34,10 +34,7 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
   const roomy = useWindowDimensions().width >= ROOMY_WINDOW;
   const { canvas, ruler } = useInkCanvas(document);
   const [structureShown, setStructureShown] = useState(false);
-  const pdf = usePdfExport(() => {
-    canvas.editor.saveTyping();
-    return { info, draft: document.draft };
-  });
+  const pdf = usePdfExport(() => ({ info, draft: document.draft }));
   const rule = { borderColor: palette.line };
   return (
     <KeyboardAvoidingView

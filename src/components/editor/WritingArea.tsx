@@ -6,7 +6,7 @@ import { PageView } from '@/canvas/PageView';
 import type { RulerPose } from '@/canvas/rulerPose';
 import { ViewportFrame } from '@/components/viewport/ViewportFrame';
 import type { PageStyle } from '@/notebook/paintPage';
-import { useHand } from '@/store/tools';
+import { useActiveTools } from '@/store/tools';
 import { usePalette } from '@/theme/usePalette';
 import { BlockField } from './BlockField';
 import { MarkControls } from './MarkControls';
@@ -29,7 +29,7 @@ function OpenBlock({ canvas, pageColor }: Pick<WritingAreaProps, 'canvas' | 'pag
 export function WritingArea({ canvas, ruler, paper, pageColor }: WritingAreaProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const rulerShown = useHand((hand) => hand.ruler);
+  const rulerShown = useActiveTools((tools) => tools.ruler);
   return (
     <ViewportFrame
       testID="editor-canvas"

@@ -2,14 +2,14 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Confirmation } from '@/components/common/ConfirmSheet';
+import { Confirmation } from '@/components/common/ConfirmDialog';
 import { Label } from '@/components/common/Label';
 import { MenuRow } from '@/components/common/MenuRow';
-import { Sheet } from '@/components/common/Sheet';
-import type { DocumentInfo } from '@/notebook/document';
+import { Dialog } from '@/components/common/Dialog';
+import type { DocumentInfo } from '@/notebook/document/details';
 import { changeDocument, deleteDocument } from '@/store/library';
 import { showToast } from '@/store/toast';
-import { RenameForm } from './RenameSheet';
+import { RenameForm } from './RenameDialog';
 import { useFolderChoices, type FolderChoice } from './useFolderChoices';
 
 interface DocumentActionsProps {
@@ -45,7 +45,7 @@ export function DocumentActions({ document, onClose }: DocumentActionsProps) {
   }
 
   return (
-    <Sheet title={titles[step]} holdsTyping={step === 'rename'} onClose={onClose}>
+    <Dialog title={titles[step]} holdsTyping={step === 'rename'} onClose={onClose}>
       {step === 'menu' && (
         <View>
           <MenuRow
@@ -98,6 +98,6 @@ export function DocumentActions({ document, onClose }: DocumentActionsProps) {
           onConfirm={() => void remove()}
         />
       )}
-    </Sheet>
+    </Dialog>
   );
 }

@@ -6,7 +6,7 @@ import { Label } from '@/components/common/Label';
 import { Tappable } from '@/components/common/Tappable';
 import { useCardStyle } from '@/components/common/useCardStyle';
 import { useThumbnail } from '@/hooks/useThumbnail';
-import type { DocumentInfo } from '@/notebook/document';
+import type { DocumentInfo } from '@/notebook/document/details';
 import { PAGE_LOOKS } from '@/notebook/pageColors';
 import { SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
 import { RADIUS, TOUCH_TARGET } from '@/theme/metrics';

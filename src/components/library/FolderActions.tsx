@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Confirmation } from '@/components/common/ConfirmSheet';
+import { Confirmation } from '@/components/common/ConfirmDialog';
 import { MenuRow } from '@/components/common/MenuRow';
-import { Sheet } from '@/components/common/Sheet';
-import type { Folder } from '@/notebook/document';
+import { Dialog } from '@/components/common/Dialog';
+import type { Folder } from '@/notebook/document/details';
 import { deleteFolder, renameFolder } from '@/store/library';
 import { showToast } from '@/store/toast';
 import { NameForm } from './NameForm';
@@ -29,7 +29,7 @@ export function FolderActions({ folder: { id, name }, onClose }: FolderActionsPr
   }
 
   return (
-    <Sheet title={titles[step]} holdsTyping={step === 'rename'} onClose={onClose}>
+    <Dialog title={titles[step]} holdsTyping={step === 'rename'} onClose={onClose}>
       {step === 'menu' && (
         <View>
           <MenuRow
@@ -64,6 +64,6 @@ export function FolderActions({ folder: { id, name }, onClose }: FolderActionsPr
           onConfirm={() => void remove()}
         />
       )}
-    </Sheet>
+    </Dialog>
   );
 }

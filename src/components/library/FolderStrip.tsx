@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
-import type { Folder } from '@/notebook/document';
+import type { Folder } from '@/notebook/document/details';
 import type { FolderScope } from '@/notebook/listing';
 import { SPACING } from '@/theme/metrics';
 

@@ -10,7 +10,7 @@ import { FolderActions } from './FolderActions';
 import { FolderStrip } from './FolderStrip';
 import { LoadingCards } from './LoadingCards';
 import { NewButton } from './NewButton';
-import { NewDocumentSheet } from './NewDocumentSheet';
+import { NewDocumentDialog } from './NewDocumentDialog';
 import { NothingListed } from './NothingListed';
 import { OnlyCopyLine } from './OnlyCopyLine';
 import { SearchPill } from './SearchPill';
@@ -85,7 +85,7 @@ export function LibraryBrowser({ loading, onOpen, onBackUp }: LibraryBrowserProp
         </>
       )}
       {creating && (
-        <NewDocumentSheet
+        <NewDocumentDialog
           folderId={scope ?? null}
           onCreated={openCreated}
           onClose={() => setCreating(false)}

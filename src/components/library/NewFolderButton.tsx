@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/common/Chip';
-import { Sheet } from '@/components/common/Sheet';
+import { Dialog } from '@/components/common/Dialog';
 import { cleanFolderName } from '@/notebook/names';
 import { createFolder } from '@/store/library';
 import { showToast } from '@/store/toast';
@@ -25,14 +25,14 @@ export function NewFolderButton() {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet holdsTyping title={t('library.newFolder')} onClose={() => setOpen(false)}>
+        <Dialog holdsTyping title={t('library.newFolder')} onClose={() => setOpen(false)}>
           <NameForm
             kind="folder"
             testID="folder"
             save={createFolder}
             onSaved={(_id, name) => announce(name)}
           />
-        </Sheet>
+        </Dialog>
       )}
     </>
   );

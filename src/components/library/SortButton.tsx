@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { MenuRow } from '@/components/common/MenuRow';
-import { Sheet } from '@/components/common/Sheet';
+import { Dialog } from '@/components/common/Dialog';
 import { SORT_ORDERS } from '@/notebook/listing';
 import { useSettings } from '@/store/settings';
 
@@ -26,7 +26,7 @@ export function SortButton() {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet title={label} popoverTop={MENU_TOP} onClose={() => setOpen(false)}>
+        <Dialog title={label} popoverTop={MENU_TOP} onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label={label}>
             {SORT_ORDERS.map((order) => (
               <MenuRow
@@ -43,7 +43,7 @@ export function SortButton() {
               />
             ))}
           </View>
-        </Sheet>
+        </Dialog>
       )}
     </>
   );

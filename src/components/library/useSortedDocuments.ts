@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import type { DocumentInfo } from '@/notebook/document';
+import type { DocumentInfo } from '@/notebook/document/details';
 import { sortDocuments } from '@/notebook/listing';
 import { useLibrary } from '@/store/library';
 import { useSettings } from '@/store/settings';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Label } from '@/components/common/Label';
 import { useTips } from '@/store/tips';
-import { TipSheet } from './TipSheet';
+import { TipDialog } from './TipDialog';
 
 export function TipJar() {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function TipJar() {
         testID="settings-tip"
         onPress={() => setOpen(true)}
       />
-      {open && <TipSheet onClose={() => setOpen(false)} />}
+      {open && <TipDialog onClose={() => setOpen(false)} />}
     </>
   );
 }

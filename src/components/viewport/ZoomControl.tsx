@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common/Label';
 import { MenuRow } from '@/components/common/MenuRow';
-import { Sheet } from '@/components/common/Sheet';
+import { Dialog } from '@/components/common/Dialog';
 import { Tappable } from '@/components/common/Tappable';
 import { useViewportValue } from '@/gestures/useViewportValue';
 import type { Viewport } from '@/gestures/viewport';
@@ -97,7 +97,7 @@ export function ZoomControl({ viewport, testID, wholeLabel, focus }: ZoomControl
         </View>
       )}
       {open && (
-        <Sheet title={t('common.zoom.title')} popoverTop={60} onClose={() => setOpen(false)}>
+        <Dialog title={t('common.zoom.title')} popoverTop={60} onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label={t('common.zoom.view')}>
             {VIEWS.map(({ mode, icon }) => (
               <MenuRow
@@ -126,7 +126,7 @@ export function ZoomControl({ viewport, testID, wholeLabel, focus }: ZoomControl
               onPress={() => setZoomLocked(!zoomLocked)}
             />
           </View>
-        </Sheet>
+        </Dialog>
       )}
     </>
   );

@@ -3,7 +3,10 @@ import { ADVANCES } from './advances.generated';
 
 /** One character as a reader counts them, which a line never splits. */
 export interface Cell {
+  /** With its accents composed. */
   typed: string;
+  /** UTF-16 units that it takes in the text. */
+  length: number;
   /** What is drawn for it: nothing, for tabs and control characters. */
   shown: string;
   /** In ems. A tab's depends on where it stands, and is 0 here. */
@@ -44,7 +47,7 @@ function estimateWidth(grapheme: string): number {
   return width || USUAL_WIDTH;
 }
 
-function measure(typed: string): Cell {
+function measure(typed: string): Omit<Cell, 'length'> {
   if (EMOJI.test(typed)) return { typed, shown: typed, width: EMOJI_WIDTH, bundled: false };
   const shown = LOOKALIKES[typed] ?? typed.replace(UNSEEN, '');
   if (!shown) return { typed, shown, width: 0, bundled: true };
@@ -60,12 +63,15 @@ const measured = new Map<string, Cell>();
 
 export function cellOf(grapheme: string): Cell {
   let cell = measured.get(grapheme);
-  if (!cell) measured.set(grapheme, (cell = measure(grapheme)));
+  if (!cell) {
+    cell = { ...measure(grapheme.normalize('NFC')), length: grapheme.length };
+    measured.set(grapheme, cell);
+  }
   return cell;
 }
 
 export const cellsOf = (paragraph: string): Cell[] =>
-  Array.from(graphemeSegments(paragraph.normalize('NFC')), ({ segment }) => cellOf(segment));
+  Array.from(graphemeSegments(paragraph), ({ segment }) => cellOf(segment));
 
 export const isSpace = ({ typed }: Cell) => typed === ' ' || typed === '\t' || typed === '\u3000';
 

@@ -1,5 +1,5 @@
 import type { Box } from '@/geometry/box';
-import type { TextBlock } from '../edit';
+import type { TextBlock } from '../document/marks';
 import { ROW_HEIGHT } from '../paper';
 import { cellsOf } from './cells';
 import { runsOf, type TextRun } from './runs';
@@ -13,6 +13,10 @@ type TextLine = readonly TextRun[];
 /** Windows and old Mac line ends, and the breaks that word processors put on the clipboard. */
 const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 
+export const splitParagraphs = (text: string) => text.split(LINE_END);
+
+export type TextMeasure = Pick<TextBlock, 'width' | 'fontSize'>;
+
 /** A browser lets a line overrun by this many points. */
 const SLACK = 1 / 64;
 /** Characters' worth of paragraphs that are remembered: several books. */
@@ -23,7 +27,11 @@ const layouts = new WeakMap<TextBlock, readonly TextLine[]>();
 const paragraphs = new Map<string, TextLine[]>();
 let remembered = 0;
 
-function layOutParagraph(paragraph: string, { width, fontSize }: TextBlock): TextLine[] {
+export const wrapParagraph = (paragraph: string, { width, fontSize }: TextMeasure) =>
+  wrap(cellsOf(paragraph), (width + SLACK) / fontSize);
+
+export function layOutParagraph(paragraph: string, measure: TextMeasure): TextLine[] {
+  const { width, fontSize } = measure;
   const key = `${width} ${fontSize} ${paragraph}`;
   let lines = paragraphs.get(key);
   if (lines) return lines;
@@ -31,9 +39,7 @@ function layOutParagraph(paragraph: string, { width, fontSize }: TextBlock): Tex
     paragraphs.clear();
     remembered = key.length;
   }
-  lines = wrap(cellsOf(paragraph), (width + SLACK) / fontSize).map((line) =>
-    runsOf(line, fontSize),
-  );
+  lines = wrapParagraph(paragraph, measure).map((line) => runsOf(line, fontSize));
   paragraphs.set(key, lines);
   return lines;
 }
@@ -42,7 +48,7 @@ function layOutParagraph(paragraph: string, { width, fontSize }: TextBlock): Tex
 export function layOutText(block: TextBlock): readonly TextLine[] {
   let lines = layouts.get(block);
   if (!lines) {
-    lines = block.text.split(LINE_END).flatMap((paragraph) => layOutParagraph(paragraph, block));
+    lines = splitParagraphs(block.text).flatMap((paragraph) => layOutParagraph(paragraph, block));
     layouts.set(block, lines);
   }
   return lines;

@@ -2,7 +2,7 @@ import LineBreaker from 'linebreak';
 import { cellOf, endOf, isSpace, type Cell } from './cells';
 
 const SOFT_HYPHEN = '\u00ad';
-const HYPHEN = cellOf('-');
+const HYPHEN: Cell = { ...cellOf('-'), length: 0 };
 
 const ASCII_PAIR = /^[!-~]{2}$/;
 /** Between ASCII characters, browsers break in fewer places than Unicode allows. */

@@ -2,7 +2,7 @@ import { boxAround, growBox, nearestIn, type PagePoint } from '@/geometry/box';
 import { clipSegment, type Segment } from '@/geometry/segments';
 import { piecesLeft, sweepTouches } from '@/ink/erase';
 import { strokeThrough, type Stroke } from '@/ink/stroke';
-import { editOf } from '../edit';
+import { differenceOf } from '../document/difference';
 import { dashedLoop } from './dashedLoop';
 import type { ToolContext, ToolRun } from './toolRun';
 
@@ -33,7 +33,7 @@ export function startEraser(
         strokeThrough(path, stroke, page.draft.takeStrokeId(), stroke.order),
       );
     page.preview(
-      editOf({
+      differenceOf({
         removed: { strokes: touched },
         added: { strokes: mode === 'part' ? touched.flatMap(cut) : [] },
       }),

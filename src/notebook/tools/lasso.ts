@@ -1,7 +1,7 @@
 import { boxAround, boxHolds, nearestIn, type PagePoint } from '@/geometry/box';
 import { distanceBetween, loopHolds } from '@/geometry/segments';
 import { pathOf } from '@/ink/stroke';
-import { isBlank, type TextBlock } from '../edit';
+import { isBlank, type TextBlock } from '../document/marks';
 import { ROW_HEIGHT } from '../paper';
 import { layOutText } from '../text/layout';
 import { dashedLoop } from './dashedLoop';

@@ -1,7 +1,7 @@
 import { boxHolds, commonBox, joinBoxes } from '@/geometry/box';
 import { clipSegment, distanceBetween } from '@/geometry/segments';
 import { strokeThrough, type InkStyle } from '@/ink/stroke';
-import { editOf } from '../edit';
+import { differenceOf } from '../document/difference';
 import { paintMarks } from '../paintPage';
 import { ENDLESS_PAGE } from '../paper';
 import { edgeFollower, type Ruler } from './ruler';
@@ -37,7 +37,7 @@ export function startPen(
     },
     finish() {
       const strokes = paths.map((path) => strokeThrough(path, style, page.draft.takeStrokeId()));
-      page.preview(editOf({ added: { strokes } }));
+      page.preview(differenceOf({ added: { strokes } }));
       return null;
     },
     overlay() {

@@ -1,7 +1,10 @@
 import { boxAround, growBox, joinBoxes, nearestIn, type Box, type PagePoint } from '@/geometry/box';
 import { clamp } from '@/geometry/clamp';
-import { moveStroke, snapToGrid } from '@/ink/stroke';
-import { editOf, type Marks, type TextBlock } from '../edit';
+import { moveStroke, snapToGrid, type Stroke } from '@/ink/stroke';
+import { move } from '../document/commands';
+import { boundsOfEach, differenceOf } from '../document/difference';
+import type { Draft } from '../document/draft';
+import type { Marks, TextBlock } from '../document/marks';
 import { paintMarks } from '../paintPage';
 import { ROW_HEIGHT, SHEET_WIDTH } from '../paper';
 import { blockBounds, layOutText } from '../text/layout';
@@ -27,6 +30,17 @@ const boundsOf = (marks: Marks) => joinBoxes(writtenBounds(marks));
 
 export const selectionFrame = (selection: Marks) => growBox(boundsOf(selection), FRAME_MARGIN);
 
+/** The same marks after an edit, which may have given their strokes other ids. */
+export function asInDraft(draft: Draft, marks: Marks): Marks {
+  const keyOf = ({ order, x, y }: Stroke) => `${order} ${x} ${y}`;
+  const keys = new Set(marks.strokes.map(keyOf));
+  const { strokes } = draft.marksIn(joinBoxes(boundsOfEach(marks)));
+  return {
+    strokes: strokes.filter((stroke) => keys.has(keyOf(stroke))),
+    blocks: marks.blocks.flatMap(({ id }) => draft.text.block(id) ?? []),
+  };
+}
+
 export function frameOverlay(selection: Marks, screenUnit: number): Overlay {
   const { left, top, right, bottom } = selectionFrame(selection);
   return dashedLoop(
@@ -46,6 +60,8 @@ export function startMove(
   selection: Marks,
 ): ToolRun {
   const bounds = boundsOf(selection);
+  // A block keeps its width, so all of that stays on the sheet.
+  const { right } = joinBoxes(boundsOfEach(selection));
   const frame = frameOverlay(selection, screenUnit);
   const paint: Overlay['paint'] = (painter, pageColor) => {
     paintMarks(painter, bounds, selection, pageColor);
@@ -59,34 +75,25 @@ export function startMove(
   // Short of the edge, since the selection may be held by the margin of its frame.
   const reach = joinBoxes([growBox(view, -2 * FRAME_MARGIN), boxAround([start])]);
   let shift: PagePoint = { x: 0, y: 0 };
-  page.preview(editOf({ removed: selection }));
+  page.preview(differenceOf({ removed: selection }));
   return {
     extend(pointer) {
       const { x, y } = nearestIn(reach, pointer);
       shift = {
         x: snapToGrid(
-          clamp(x - start.x, Math.min(0, -bounds.left), Math.max(0, SHEET_WIDTH - bounds.right)),
+          clamp(x - start.x, Math.min(0, -bounds.left), Math.max(0, SHEET_WIDTH - right)),
         ),
         y: snapDown(Math.max(y - start.y, Math.min(0, -bounds.top))),
       };
     },
     finish() {
-      if (shift.x === 0 && shift.y === 0) {
-        page.dropPreview();
-        return selection;
-      }
-      const moved = {
+      page.dropPreview();
+      return {
         strokes: selection.strokes.map((stroke) => moveStroke(stroke, shift)),
-        blocks: selection.blocks.map((block) => ({
-          ...block,
-          x: block.x + shift.x,
-          y: block.y + shift.y,
-          width: Math.min(block.width, SHEET_WIDTH - block.x - shift.x),
-        })),
+        blocks: selection.blocks,
       };
-      page.preview(editOf({ added: moved }));
-      return moved;
     },
+    command: () => move(selection, shift),
     overlay: () => ({ bounds: frame.bounds, paint, shift }),
   };
 }

@@ -1,9 +1,10 @@
 import type { Box, PagePoint } from '@/geometry/box';
 import type { InkPoint } from '@/ink/stroke';
-import type { Marks } from '../edit';
+import type { Command } from '../document/draft';
+import type { Marks } from '../document/marks';
 import type { PageColor } from '../pageColors';
 import type { Painter } from '../painter';
-import type { ShownPage } from '../shownPage';
+import type { ShownPage } from '../editor/shownPage';
 
 /** Something drawn over the page for a moment, such as the stroke under the pen. */
 export interface Overlay {
@@ -30,5 +31,7 @@ export interface ToolRun {
   extend(point: InkPoint): void;
   /** Returns what is selected afterwards. */
   finish(): Marks | null;
+  /** The edit to make on lifting, for a tool that does more than remove and add what it previewed. */
+  command?(): Command;
   overlay(): Overlay | null;
 }

@@ -1,0 +1,35 @@
+import { spliceText } from '@/notebook/document/commands';
+import expected from '../fixtures/format-2/expected.json';
+import { MemoryDisk } from '../support/memoryDisk';
+import { storedFile, storedLibrary } from '../support/storedLibrary';
+import { everythingIn, restoreBytes } from '../support/writer';
+
+const restored = async () => {
+  const library = await new MemoryDisk().launch();
+  await restoreBytes(library, storedFile('format-2', 'library.essaybackup'));
+  return library;
+};
+
+const withoutIndex = () => {
+  const disk = storedLibrary('format-2');
+  disk.stored.delete('index');
+  return disk.launch();
+};
+
+test.each([
+  ['library', () => storedLibrary('format-2').launch()],
+  ['library without its index', withoutIndex],
+  ['backup', restored],
+])('a format-2 %s opens whole, with its marks still tied to their words', async (_, open) => {
+  const library = await open();
+  expect(await everythingIn(library)).toEqual(expected);
+
+  const { draft, view, damage, updatedAt, writtenAt } = await library.read(
+    expected.documents[0].id,
+  );
+  expect([damage.kept, updatedAt > writtenAt, draft.blocks[1].planLabel]).toEqual([[], true, '5']);
+  expect(view).toMatchObject({ top: 96, zoomLocked: true, panelArrangement: 'block' });
+  const before = draft.strokesOn(0);
+  draft.perform(spliceText('block', { at: 0, cut: 0, text: '\n' }));
+  expect(draft.strokesOn(0).map(({ y }, at) => y - before[at].y)).toEqual([24, 24, 0, 24, 0]);
+});

@@ -1,0 +1,176 @@
+import { boxesOverlap, commonBox, growBox, type Box } from '@/geometry/box';
+import { boundsOfEach, type Difference } from '@/notebook/document/difference';
+import { isBlank } from '@/notebook/document/marks';
+import { paintMarks, paintPaper, type PageStyle } from '@/notebook/paintPage';
+import { pageBox } from '@/notebook/paper';
+import type { ShownPage } from '@/notebook/editor/shownPage';
+import { visibleBox, type Camera, type Size } from '@/viewport/camera/camera';
+import { MIN_SCALE } from '@/viewport/camera/layout';
+import type { BitmapMaker } from '../bitmapContract';
+import { TileLevel, type PaintRegion } from './tileLevel';
+
+const TILE_PIXELS = 512;
+const OVERVIEW_DENSITY = 1;
+const OVERVIEW_TILE_PIXELS = 306;
+/** Room for the softened edge of ink, and for accents and descenders that leave their row. */
+const SPILL = 6;
+/** The sharp level is still extended while the zoom is within this ratio of it. */
+const USEFUL_RATIO = 1.3;
+
+/** Painting time in a frame, in ms. At least one tile is always painted. */
+const BUDGETS = { sharpening: 30, moving: 3, idle: 5 };
+
+const outside = (region: Box) => (tile: Box) => !boxesOverlap(tile, region);
+
+export interface Look {
+  camera: Camera;
+  window: Size;
+  pixelRatio: number;
+  /** `zooming` keeps the pixels there are; `writing` paints only what shows. */
+  activity: 'zooming' | 'moving' | 'writing' | 'idle';
+}
+
+/**
+ * Pixels of the page near the camera. A coarse overview lies under the sharp level, so that a
+ * gesture only moves pixels and never uncovers a blank.
+ */
+export class TileCache<Image> {
+  private readonly overview: TileLevel<Image>;
+  private sharp: TileLevel<Image> | null = null;
+  /** The sharp level of the last zoom, shown until the new one covers the window. */
+  private outgoing: TileLevel<Image> | null = null;
+  private readonly paintRegion: PaintRegion = (painter, region) => {
+    paintPaper(painter, region, this.style);
+    paintMarks(painter, region, this.page.marksIn(growBox(region, SPILL)), this.style.pageColor);
+  };
+
+  constructor(
+    private readonly page: ShownPage,
+    private style: PageStyle,
+    private readonly maker: BitmapMaker<Image>,
+  ) {
+    this.overview = new TileLevel(
+      OVERVIEW_DENSITY,
+      OVERVIEW_TILE_PIXELS,
+      { x: 0, y: 0 },
+      maker,
+      this.paintRegion,
+    );
+  }
+
+  /** From the bottom up. */
+  get levels(): TileLevel<Image>[] {
+    return [this.overview, this.outgoing, this.sharp].filter((level) => level !== null);
+  }
+
+  restyle(style: PageStyle): void {
+    this.style = style;
+    for (const level of this.levels) level.outdate(pageBox(this.page.draft.sheetCount + 2));
+  }
+
+  change({ removed, added, shifted }: Difference): void {
+    const newest = this.page.draft.nextStrokeId - 1;
+    const onTop =
+      isBlank(removed) &&
+      added.blocks.length === 0 &&
+      added.strokes.every((stroke) => stroke.order === newest);
+    const draw: PaintRegion = (painter, region) =>
+      paintMarks(painter, region, added, this.style.pageColor);
+    const regions = [...boundsOfEach(removed), ...boundsOfEach(added)].map((box) =>
+      growBox(box, SPILL),
+    );
+    for (const level of this.levels) {
+      if (onTop && regions.length === 1) level.paintOver(regions[0]!, draw);
+      else for (const region of regions) level.outdate(region);
+      if (shifted) level.outdate(growBox(shifted, SPILL));
+    }
+  }
+
+  /** Does one frame's share of painting. */
+  advance({ camera, window, pixelRatio, activity }: Look): { sharp: boolean; done: boolean } {
+    const page = pageBox(this.page.draft.sheetCount);
+    const seen = visibleBox(camera, window);
+    const around = (across: number, down: number) =>
+      commonBox(page, {
+        left: seen.left - across,
+        top: seen.top - down,
+        right: seen.right + across,
+        bottom: seen.bottom + down,
+      });
+    const visible = around(0, 0);
+    const density = camera.scale * pixelRatio;
+    const sharp =
+      activity === 'zooming' && this.sharp ? this.sharp : this.levelFor(density, visible);
+    const span = TILE_PIXELS / sharp.density;
+    const useful = Math.abs(Math.log(density / sharp.density)) < Math.log(USEFUL_RATIO);
+    // As far as the widest zoom could show, and at least half a window beyond that zoom's own.
+    const widest = window.height / MIN_SCALE;
+    const screenful = seen.bottom - seen.top;
+    const far = Math.max(widest - screenful, widest / 2);
+
+    // Before painting, so that the two levels are never both whole in memory.
+    this.outgoing?.free((tile) => !boxesOverlap(tile, visible) || sharp.hides(tile, visible));
+    this.outgoing?.refresh(visible);
+    sharp.refresh(visible);
+    const moving = activity === 'moving' || activity === 'zooming';
+    const showing = useful && sharp.wantedIn(visible).length > 0;
+    const plan: [TileLevel<Image>, Box][] = [];
+    if (moving) plan.push([this.overview, around(Infinity, span)]);
+    if (useful) plan.push([sharp, visible]);
+    const resting = activity === 'idle' && !showing;
+    if (activity === 'moving' || resting)
+      plan.push([this.overview, around(Infinity, far)], [sharp, around(span / 2, span)]);
+    // A screenful ahead each way, so that an ordinary scroll has nothing to paint.
+    if (resting)
+      plan.push(
+        [sharp, around(span / 2, screenful)],
+        [this.overview, around(Infinity, far + screenful)],
+      );
+    const { done, painted } = this.follow(
+      plan,
+      moving ? BUDGETS.moving : showing ? BUDGETS.sharpening : BUDGETS.idle,
+    );
+
+    const covered = density === sharp.density && sharp.wantedIn(visible).length === 0;
+    if (covered) this.dropOutgoing();
+    // Only painting takes memory, so a gesture that paints nothing need free nothing.
+    if (painted || !moving) {
+      this.overview.free(outside(around(Infinity, far + 2 * screenful)));
+      if (useful) sharp.free(outside(around(span / 2, screenful + span)));
+    }
+    return { sharp: covered, done: done && !showing };
+  }
+
+  dispose(): void {
+    for (const level of this.levels) level.free();
+  }
+
+  private levelFor(density: number, visible: Box): TileLevel<Image> {
+    if (this.sharp?.density === density) return this.sharp;
+    // A level that never came to cover the window is worth less than the one it was replacing.
+    if (this.outgoing) this.sharp?.free();
+    else this.outgoing = this.sharp;
+    // Laid from the window's corner, a third fewer tiles cover it.
+    const corner = { x: visible.left, y: visible.top };
+    return (this.sharp = new TileLevel(density, TILE_PIXELS, corner, this.maker, this.paintRegion));
+  }
+
+  private dropOutgoing(): void {
+    this.outgoing?.free();
+    this.outgoing = null;
+  }
+
+  /** Says whether the whole plan is painted, and whether any of it had to be. */
+  private follow(plan: [TileLevel<Image>, Box][], budget: number) {
+    const deadline = performance.now() + budget;
+    let painted = false;
+    for (const [level, region] of plan) {
+      for (const slot of level.wantedIn(region)) {
+        if (painted && performance.now() > deadline) return { done: false, painted };
+        level.fill(slot);
+        painted = true;
+      }
+    }
+    return { done: true, painted };
+  }
+}

@@ -1,0 +1,141 @@
+import {
+  boxesOverlap,
+  commonBox,
+  joinBoxes,
+  shiftBox,
+  type Box,
+  type PagePoint,
+} from '@/geometry/box';
+import type { Painter } from '@/notebook/painter';
+import type { Bitmap, BitmapMaker } from '../bitmapContract';
+
+export type PaintRegion = (painter: Painter, region: Box) => void;
+
+interface Slot {
+  key: number;
+  box: Box;
+}
+
+interface Tile<Image> extends Slot {
+  bitmap: Bitmap<Image>;
+  outdated: Box | null;
+}
+
+/** More than any row has, so that a row and a column make one number. */
+const KEYS_PER_ROW = 1024;
+
+/** The page at one density, as a sparse grid of square bitmaps, which may overhang the page. */
+export class TileLevel<Image> {
+  /** Rises whenever a tile comes, goes or is painted. */
+  version = 0;
+  private readonly tiles = new Map<number, Tile<Image>>();
+  /** The first tile's corner: on a whole pixel, and at or before the page's. */
+  private readonly start: PagePoint;
+
+  /** Four tiles meet at `corner`. */
+  constructor(
+    readonly density: number,
+    private readonly tilePixels: number,
+    corner: PagePoint,
+    private readonly maker: BitmapMaker<Image>,
+    private readonly paintRegion: PaintRegion,
+  ) {
+    const firstEdge = (edge: number) => {
+      const pixel = Math.floor(edge * density);
+      return (pixel - Math.ceil(pixel / tilePixels) * tilePixels) / density;
+    };
+    this.start = { x: firstEdge(corner.x), y: firstEdge(corner.y) };
+  }
+
+  get bitmaps(): Bitmap<Image>[] {
+    return Array.from(this.tiles.values(), (tile) => tile.bitmap);
+  }
+
+  /** The slots in a region that are missing or outdated, nearest its middle first. */
+  wantedIn(region: Box): Slot[] {
+    const span = this.tilePixels / this.density;
+    const { x, y } = this.start;
+    const grid = shiftBox(region, { x: -x, y: -y });
+    const slots: Slot[] = [];
+    for (let row = Math.floor(grid.top / span); row * span < grid.bottom; row++) {
+      for (let column = Math.floor(grid.left / span); column * span < grid.right; column++) {
+        const key = row * KEYS_PER_ROW + column;
+        if (this.tiles.get(key)?.outdated === null) continue;
+        const [left, top] = [x + column * span, y + row * span];
+        slots.push({ key, box: { left, top, right: left + span, bottom: top + span } });
+      }
+    }
+    const offCentre = ({ box }: Slot) =>
+      Math.abs(box.top + box.bottom - region.top - region.bottom);
+    return slots.sort((a, b) => offCentre(a) - offCentre(b));
+  }
+
+  /** Whether up-to-date tiles hide all of a tile of another level, as far as the window shows it. */
+  hides(tile: Box, visible: Box): boolean {
+    return this.wantedIn(commonBox(tile, visible)).length === 0;
+  }
+
+  fill(slot: Slot): void {
+    const tile = this.tiles.get(slot.key) ?? this.addTile(slot);
+    const region = tile.outdated;
+    tile.outdated = null;
+    if (region) this.paint(tile, region, this.paintRegion);
+  }
+
+  /** Repaints what is outdated in a region, and adds no tiles. */
+  refresh(region: Box): void {
+    for (const tile of this.tilesIn(region)) this.fill(tile);
+  }
+
+  paintOver(region: Box, draw: PaintRegion): void {
+    for (const tile of this.tilesIn(region)) this.paint(tile, tile.box, draw);
+  }
+
+  outdate(region: Box): void {
+    const { density } = this;
+    // Out to whole pixels and one more, so that no softened edge is left behind.
+    const before = (edge: number) => (Math.floor(edge * density) - 1) / density;
+    const after = (edge: number) => (Math.ceil(edge * density) + 1) / density;
+    const padded = {
+      left: before(region.left),
+      top: before(region.top),
+      right: after(region.right),
+      bottom: after(region.bottom),
+    };
+    for (const tile of this.tilesIn(padded)) {
+      const part = commonBox(tile.box, padded);
+      tile.outdated = tile.outdated ? joinBoxes([tile.outdated, part]) : part;
+    }
+  }
+
+  free(isSpare: (tile: Box) => boolean = () => true): void {
+    for (const tile of this.tiles.values()) {
+      if (!isSpare(tile.box)) continue;
+      tile.bitmap.dispose();
+      this.tiles.delete(tile.key);
+      this.version++;
+    }
+  }
+
+  private tilesIn(region: Box): Tile<Image>[] {
+    return [...this.tiles.values()].filter((tile) => boxesOverlap(tile.box, region));
+  }
+
+  private addTile({ key, box }: Slot): Tile<Image> {
+    const { density, tilePixels } = this;
+    const area = {
+      origin: { x: box.left, y: box.top },
+      density,
+      width: tilePixels,
+      height: tilePixels,
+    };
+    const tile = { key, box, bitmap: this.maker.create(area, 'opaque'), outdated: box };
+    this.tiles.set(key, tile);
+    return tile;
+  }
+
+  private paint(tile: Tile<Image>, region: Box, draw: PaintRegion): void {
+    tile.bitmap.paint(region, (painter) => draw(painter, region));
+    this.version++;
+  }
+}

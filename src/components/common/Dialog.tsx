@@ -1,0 +1,128 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RAISED_SHADOW, SPACING, WIDE_WINDOW } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+import { IconButton } from './IconButton';
+import { Label } from './Label';
+import { ModalWindow } from './ModalWindow';
+import { withoutSecondTap } from './secondTap';
+import { ToastDock } from './ToastHost';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  /** On a wide window, makes it a popover this far below the safe area, at the right. */
+  popoverTop?: number;
+  /** A tap outside then puts the keyboard away, and does not throw away what was typed. */
+  holdsTyping?: boolean;
+  /** Once given, the sheet leaves and then calls it: iOS presents nothing while a modal is leaving. */
+  makeWayFor?: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet, or a card on a wide window. It is open while it is mounted. */
+export function Dialog({
+  title,
+  onClose,
+  popoverTop,
+  holdsTyping,
+  makeWayFor,
+  children,
+}: DialogProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  const popover = wide && popoverTop !== undefined;
+  const reportsDismissal = Platform.OS === 'ios';
+  useEffect(() => {
+    if (!reportsDismissal) makeWayFor?.();
+  }, [reportsDismissal, makeWayFor]);
+  return (
+    <ModalWindow
+      visible={!(reportsDismissal && makeWayFor)}
+      onDismiss={reportsDismissal ? makeWayFor : undefined}
+      transparent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.stage,
+          wide && styles.centredStage,
+          popover ? styles.cornerStage : { backgroundColor: palette.scrim },
+          { paddingTop: insets.top + (popover ? popoverTop : SPACING) },
+        ]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          testID="sheet-backdrop"
+          style={StyleSheet.absoluteFill}
+          onPress={withoutSecondTap(holdsTyping ? Keyboard.dismiss : onClose)}
+        />
+        <View
+          style={[
+            styles.panel,
+            wide ? styles.floating : { paddingBottom: insets.bottom },
+            popover && [styles.popover, { marginRight: insets.right + 12 }],
+            { backgroundColor: palette.card, borderColor: palette.line },
+          ]}
+        >
+          {!wide && <View style={[styles.grip, { backgroundColor: palette.strongLine }]} />}
+          <View style={styles.heading}>
+            <Label variant="strong" role="heading" numberOfLines={2} style={styles.headingText}>
+              {title}
+            </Label>
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              testID="sheet-close"
+              onPress={onClose}
+            />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.contents}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+      <ToastDock atTop />
+    </ModalWindow>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, justifyContent: 'flex-end' },
+  centredStage: { justifyContent: 'center', alignItems: 'center' },
+  cornerStage: { justifyContent: 'flex-start', alignItems: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: 16,
+    borderTopRightRadius: 16,
+    boxShadow: RAISED_SHADOW,
+  },
+  floating: { width: 440, borderRadius: 16, borderWidth: 1, marginBottom: SPACING },
+  popover: { width: 340 },
+  grip: { alignSelf: 'center', width: 40, height: 5, borderRadius: 3, marginTop: 8, opacity: 0.5 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING,
+    paddingRight: 4,
+    paddingTop: 4,
+  },
+  headingText: { flex: 1 },
+  contents: { padding: SPACING, paddingTop: 4, gap: 12 },
+});

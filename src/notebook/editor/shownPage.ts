@@ -1,0 +1,106 @@
+import { boxesOverlap, type Box } from '@/geometry/box';
+import { byOrder, type Stroke } from '@/ink/stroke';
+import { differenceBetween, differenceOf, type Difference } from '../document/difference';
+import type { Command, Draft } from '../document/draft';
+import { isBlank, type Marks, type TextBlock } from '../document/marks';
+import { blockBounds } from '../text/layout';
+
+/** The net change to one sort of mark over several previews. */
+class NetChange<Mark extends Stroke | TextBlock> {
+  readonly removed = new Map<Mark['id'], Mark>();
+  readonly added = new Map<Mark['id'], Mark>();
+
+  include(removed: readonly Mark[], added: readonly Mark[]): void {
+    for (const mark of removed) if (!this.added.delete(mark.id)) this.removed.set(mark.id, mark);
+    for (const mark of added) this.added.set(mark.id, mark);
+  }
+
+  over(marks: readonly Mark[], isInRegion: (mark: Mark) => boolean): Mark[] {
+    return [
+      ...marks.filter((mark) => !this.removed.has(mark.id)),
+      ...[...this.added.values()].filter(isInRegion),
+    ];
+  }
+}
+
+/** The draft as it is painted: with a tool's preview, and without the block in the text field. */
+export class ShownPage {
+  private strokes = new NetChange<Stroke>();
+  private blocks = new NetChange<TextBlock>();
+  private hiddenBlockId: string | null = null;
+  private readonly listeners = new Set<(difference: Difference) => void>();
+
+  constructor(readonly draft: Draft) {}
+
+  marksIn(region: Box): Marks {
+    const { strokes, blocks } = this.withoutHidden(this.draft.marksIn(region));
+    return {
+      strokes: this.strokes
+        .over(strokes, (stroke) => boxesOverlap(stroke.bounds, region))
+        .sort(byOrder),
+      blocks: this.blocks.over(blocks, (block) => boxesOverlap(blockBounds(block), region)),
+    };
+  }
+
+  preview(difference: Difference): void {
+    this.strokes.include(difference.removed.strokes, difference.added.strokes);
+    this.blocks.include(difference.removed.blocks, difference.added.blocks);
+    this.announce(difference);
+  }
+
+  /** Ends the preview without repainting, so the caller must make the same change to the draft. */
+  takePreview(): Difference {
+    const side = (name: 'removed' | 'added') => ({
+      strokes: [...this.strokes[name].values()],
+      blocks: [...this.blocks[name].values()],
+    });
+    const difference = { removed: side('removed'), added: side('added') };
+    this.strokes = new NetChange();
+    this.blocks = new NetChange();
+    return difference;
+  }
+
+  dropPreview(): void {
+    const { removed, added } = this.takePreview();
+    this.announce({ removed: added, added: removed });
+  }
+
+  /** Edits the draft, and repaints what that changed. */
+  perform(command: Command): { undo: Command | null; difference: Difference } {
+    const before = this.draft.snapshot();
+    const undo = this.draft.perform(command);
+    const difference = differenceBetween(before, this.draft);
+    const { removed, added } = difference;
+    this.announce({
+      ...difference,
+      removed: this.withoutHidden(removed),
+      added: this.withoutHidden(added),
+    });
+    return { undo, difference };
+  }
+
+  /** Shows again the block that was hidden before. */
+  hideBlock(id: string | null): void {
+    const withId = (one: string | null) => ({
+      blocks: this.draft.blocks.filter((block) => block.id === one),
+    });
+    const difference = differenceOf({ removed: withId(id), added: withId(this.hiddenBlockId) });
+    this.hiddenBlockId = id;
+    this.announce(difference);
+  }
+
+  /** Calls `listener` with each change to what shows, until the returned function is called. */
+  onChange(listener: (difference: Difference) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  private withoutHidden({ strokes, blocks }: Marks): Marks {
+    return { strokes, blocks: blocks.filter(({ id }) => id !== this.hiddenBlockId) };
+  }
+
+  private announce(difference: Difference): void {
+    if (isBlank(difference.removed) && isBlank(difference.added) && !difference.shifted) return;
+    this.listeners.forEach((listener) => listener(difference));
+  }
+}

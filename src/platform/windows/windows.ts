@@ -1,0 +1,10 @@
+import type { Windows } from './windowsContract';
+
+export const windows: Windows = {
+  lock: async () => () => {},
+  announce() {},
+  onAnnouncement() {},
+  keepOnLeaving() {},
+  warnBeforeClosing() {},
+  requestPersistence: async () => 'device',
+};

@@ -1,0 +1,19 @@
+import type { Pause } from '@/platform/scheduling/timeSlices';
+
+/** In bytes. Nothing is compressed, so a file is as large as it is unpacked. */
+export const BACKUP_LIMITS = { file: 8e9, item: 5e8 };
+
+export const utf8 = (text: string) => new TextEncoder().encode(text);
+
+export const OPENING = utf8('Essay Notebook backup');
+export const ENDING = utf8('End of backup');
+/** Followed by a JSON list of every item's id and details. Format 1 has none. */
+export const MANIFEST_LABEL = 'Items ';
+/** Followed by the id of the item whose checkpoint comes next. */
+export const ITEM_LABEL = 'Item ';
+
+export interface Progress {
+  /** Told the share of the work that is done, from 0 to 1. */
+  report(share: number): void;
+  pause: Pause;
+}

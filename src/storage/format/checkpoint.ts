@@ -1,0 +1,57 @@
+import { layoutChange } from '@/notebook/document/changes';
+import { wholeParagraph } from '@/notebook/document/paragraph';
+import { joinBytes } from '@/platform/bytes';
+import type { Pause } from '@/platform/scheduling/timeSlices';
+import { framed } from './frames';
+import type { Item } from './item';
+import type { Metadata } from './metadata';
+import { encodeRecord, type Payload } from './records';
+
+const SLICE_SIZE = 1 << 18;
+
+function* recordsOf(item: Item, metadata: Partial<Metadata>): Generator<Uint8Array> {
+  const { ink, text } = item.draft;
+  const { layouts } = text;
+  const ends: Payload[] = [{ type: 'metadata', metadata }];
+  if (layouts.length > 0) ends.push(layoutChange({ blocks: layouts }));
+  const paragraphs = layouts
+    .flatMap(({ frame }) => text.paragraphsOf(frame.id))
+    .flatMap(wholeParagraph);
+
+  const count = 2 * ends.length + paragraphs.length + ink.chunks.length;
+  let index = 0;
+  const encode = (payload: Payload) => encodeRecord(item, payload, index++, count);
+  for (const payload of [...ends, ...paragraphs]) yield encode(payload);
+  for (const chunk of ink.chunks)
+    yield encode({ type: 'ink', ...chunk, removedIds: [], added: chunk.ink.pack() });
+  for (const payload of ends.reverse()) yield encode(payload);
+}
+
+/**
+ * The transaction that builds an item from nothing, a slice at a time. It has a record for each
+ * paragraph and chunk, so that damage costs no more than that, and says the rest at both ends.
+ */
+export function* checkpointOf(item: Item, extras: Partial<Metadata> = {}): Generator<Uint8Array[]> {
+  let slice: Uint8Array[] = [];
+  let size = 0;
+  for (const record of recordsOf(item, { details: item.details, ...extras })) {
+    slice.push(record);
+    size += record.length;
+    if (size < SLICE_SIZE) continue;
+    yield slice;
+    [slice, size] = [[], 0];
+  }
+  if (slice.length > 0) yield slice;
+}
+
+/** An item's checkpoint in one piece, without what concerns only this device. */
+export async function packItem(item: Item, pause: Pause): Promise<Uint8Array> {
+  const parts: Uint8Array[] = [];
+  let number = 0;
+  for (const slice of checkpointOf(item)) {
+    parts.push(framed(slice, number));
+    number += slice.length;
+    await pause();
+  }
+  return joinBytes(parts);
+}

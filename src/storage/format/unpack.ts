@@ -1,0 +1,60 @@
+import type { Draft } from '@/notebook/document/draft';
+import type { TextFrame } from '@/notebook/document/marks';
+import type { Pause } from '@/platform/scheduling/timeSlices';
+import { StorageError } from '../errors';
+import { wholeFrames, type Frame } from './frames';
+import { newItem, type Item } from './item';
+import { NEVER_SYNCED, NO_DAMAGE, withCleanName, type ItemDetails } from './metadata';
+import { replayFiles } from './replay';
+
+/** Far above anything a writer makes, and low enough for the editor's sums to stay exact. */
+const MOST = { sheets: 1e6, strokeId: 2 ** 40, length: 1e9, date: 8e15 };
+const UNSTATED: ItemDetails = { kind: 'deleted' };
+
+function check(holds: boolean): asserts holds {
+  if (!holds) throw new StorageError('damagedFile');
+}
+
+const areInRange = (lengths: number[]) => lengths.every((one) => Math.abs(one) <= MOST.length);
+
+const isSound = ({ x, y, width, fontSize }: TextFrame) =>
+  fontSize > 0 && areInRange([x, y, width, fontSize]);
+
+/** The checkpoint of an item from a backup or the cloud. It is taken whole or refused. */
+export async function unpack(checkpoint: readonly Frame[], pause: Pause): Promise<Item> {
+  const frames = checkpoint.map((frame, number) => ({ ...frame, number }));
+  const file = { frames, nextNumber: frames.length, damaged: false, endsInDamage: false };
+  const item = newItem(UNSTATED, 0);
+  const outcome = await replayFiles([file], item, pause).catch(() => null);
+  const { details, updatedAt, writtenAt, draft } = item;
+  check(!!outcome?.isWhole && details !== UNSTATED);
+  check(draft.sheetCount > 0 && draft.sheetCount <= MOST.sheets);
+  check(draft.nextStrokeId <= MOST.strokeId && writtenAt >= 0);
+  check(Math.max(updatedAt, 'createdAt' in details ? details.createdAt : 0) <= MOST.date);
+  check(draft.text.layouts.every(({ frame }) => isSound(frame)));
+  check(draft.ink.chunks.every(({ offset, top, bottom }) => areInRange([offset, top, bottom])));
+  return { ...item, details: withCleanName(details), sync: NEVER_SYNCED, damage: NO_DAMAGE };
+}
+
+/** Decodes all the ink once, because the editor trusts whatever a journal holds. */
+export async function checkInk({ ink, text, nextStrokeId }: Draft, pause: Pause): Promise<void> {
+  const paragraphs = text.layouts.flatMap(({ frame }) => text.paragraphsOf(frame.id));
+  for (const owner of [...ink.chunks, ...paragraphs]) {
+    try {
+      const strokes = owner.ink.decode();
+      check(
+        strokes.every(({ id, bounds }) => id < nextStrokeId && areInRange(Object.values(bounds))),
+      );
+    } catch {
+      throw new StorageError('damagedFile');
+    }
+    await pause();
+  }
+}
+
+/** What `packItem` made, with all its ink checked. */
+export async function unpackItem(bytes: Uint8Array, pause: Pause): Promise<Item> {
+  const item = await unpack(wholeFrames(bytes), pause);
+  await checkInk(item.draft, pause);
+  return item;
+}

@@ -1,0 +1,27 @@
+// The only way into storage from the rest of the app. docs/formats.md describes what lies behind it.
+
+export { autosave, deviceLibrary } from './deviceLibrary';
+export type { OpenDocument } from './autosave/autosave';
+export { reasonOf, StorageError, type StorageErrorReason } from './errors';
+
+// The library and its documents
+export type { Library, SaveFailure } from './library/library';
+export { scan, sweep } from './library/libraryIndex';
+export { listingOf } from './library/listing';
+export { changeItem, createItem, deleteItem } from './library/organize';
+export { loadThumbnail } from './library/thumbnails';
+
+// Backups
+export type { Progress } from './backup/backupFormat';
+export { checkBackup, restore, type Restored } from './backup/restore';
+export { backupOf } from './backup/writeBackup';
+
+// Whole items, for sync
+export { packItem } from './format/checkpoint';
+export { copyOf, isLive, type Item } from './format/item';
+export type { SyncMark } from './format/metadata';
+export { unpackItem } from './format/unpack';
+export type { Journal } from './journal/journal';
+export { keepCopy } from './library/copies';
+export { sameWriting } from './library/sameWriting';
+export { syncCursorOf, syncStateOf } from './library/syncState';

@@ -1,0 +1,229 @@
+import type { Files, Tail } from '@/platform/files/filesContract';
+import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
+import { TaskQueue } from '@/platform/scheduling/taskQueue';
+import type { Pause } from '@/platform/scheduling/timeSlices';
+import { checkpointOf } from '../format/checkpoint';
+import { framed } from '../format/frames';
+import { copyOf, isLive, type Item } from '../format/item';
+import type { ItemDetails, Metadata } from '../format/metadata';
+import { encodeTransaction, type Payload } from '../format/records';
+import { journalPath, leftovers, oldestFirst, partPath, thumbnailPath } from './paths';
+import type { JournalEnd, Recovered } from './recovery';
+
+const NO_FILE: JournalEnd = { generation: 0, size: 0, checkpointSize: 0, nextNumber: 0 };
+
+/**
+ * One item, in memory and on disk. An edit of its draft takes effect at once and is then appended.
+ * No byte of a journal is ever written twice: anything else makes a new generation beside it.
+ */
+export class Journal {
+  /** Null while there is no such item. */
+  item: Item | null = null;
+  /** The file is in an earlier format, so nothing can be appended to it. */
+  isOutdated: boolean;
+  private end: JournalEnd;
+  /** The file is missing, is damaged or holds what was deleted. */
+  private needsCheckpoint: boolean;
+  private unsaved: Uint8Array[] = [];
+  /** Records made since a running compaction took its copy. */
+  private meanwhile: Uint8Array[] | null = null;
+  private failedCompactionAt = 0;
+  private stopRecording?: () => void;
+  private readonly writes = new TaskQueue();
+
+  constructor(
+    private readonly files: Files,
+    readonly id: string,
+    recovered: Recovered | null,
+    private readonly dateAfter: (item: Item) => number,
+  ) {
+    this.takeOn(recovered?.item ?? null);
+    this.end = recovered?.end ?? NO_FILE;
+    this.needsCheckpoint = recovered?.damaged ?? false;
+    this.isOutdated = recovered?.outdated ?? false;
+  }
+
+  get isSaved(): boolean {
+    return !this.needsCheckpoint && this.unsaved.length === 0;
+  }
+
+  /** The file that holds exactly `item`, if one does. */
+  get savedAs() {
+    const { generation, size } = this.end;
+    return this.isSaved ? { path: journalPath(this.id, generation), size } : null;
+  }
+
+  /** What the next save will append, if it can. */
+  get unsavedTail(): Tail | null {
+    if (this.needsCheckpoint || this.isOutdated || this.unsaved.length === 0) return null;
+    const { generation, size: offset, nextNumber } = this.end;
+    return {
+      path: journalPath(this.id, generation),
+      offset,
+      bytes: framed(this.unsaved, nextNumber),
+    };
+  }
+
+  /** In bytes. A log that could not be compacted counts from that attempt. */
+  get sizes() {
+    const { size, checkpointSize: checkpoint } = this.end;
+    return { checkpoint, log: size - Math.max(checkpoint, this.failedCompactionAt) };
+  }
+
+  changeDetails(details: ItemDetails): void {
+    this.item!.updatedAt = this.dateAfter(this.item!);
+    this.changeMetadata({ details });
+  }
+
+  /** It is no edit, and so leaves the dates alone. */
+  changeMetadata(metadata: Partial<Metadata>): void {
+    Object.assign(this.item!, metadata);
+    this.record([{ type: 'metadata', metadata }]);
+  }
+
+  /** Starts the item afresh in memory. The next save removes all that it was before. */
+  restart(item: Item | null): Promise<void> {
+    return this.writes.run(() => {
+      this.takeOn(item);
+      this.needsCheckpoint = item !== null;
+    });
+  }
+
+  /** Resolves once all that was recorded before the call is on disk. */
+  save(): Promise<void> {
+    return this.writes.run(async () => {
+      const count = this.unsaved.length;
+      const tail = this.unsavedTail;
+      if (tail) {
+        await this.files.append(tail.path, tail.bytes);
+        this.end = advanced(this.end, tail.bytes, count);
+      } else if (this.needsCheckpoint) {
+        await this.replaceFiles(copyOf(this.item!));
+      } else if (count > 0) {
+        await this.writeGeneration(copyOf(this.item!));
+      }
+      this.unsaved.splice(0, count);
+    });
+  }
+
+  /** Puts another item in this one's place. If that cannot be written, nothing changes. */
+  replace(item: Item): Promise<void> {
+    return this.writes.run(async () => {
+      if (this.item) await this.files.remove(thumbnailPath(this.id));
+      await this.replaceFiles(item);
+      this.takeOn(item);
+    });
+  }
+
+  /**
+   * Folds the log into a new checkpoint, while edits go on being saved to the old one. That stays
+   * until the next `tidy`, because a device gives no way to know when the new one is safe from a
+   * power cut.
+   */
+  async compact(pause: Pause): Promise<void> {
+    const meanwhile: Uint8Array[] = (this.meanwhile = []);
+    const copy = copyOf(this.item!);
+    try {
+      await this.tidy();
+      const checkpointEnd = await this.writePart(copy, pause);
+      await this.writes.run(async () => {
+        const count = this.unsaved.length;
+        const bytes = framed(meanwhile, checkpointEnd.nextNumber);
+        const end = advanced(checkpointEnd, bytes, meanwhile.length);
+        if (bytes.length > 0) await this.files.append(partPath(this.id), bytes);
+        await this.commitPart(end);
+        this.unsaved.splice(0, count);
+      });
+    } catch {
+      // Nothing is lost: the log stays as it is until it has grown as much again.
+      this.failedCompactionAt = this.end.size;
+      await this.dropPart();
+    } finally {
+      this.meanwhile = null;
+    }
+  }
+
+  /** Removes older generations and stopped writes. Whatever resists is tried again at next launch. */
+  async tidy(item = this.item): Promise<void> {
+    if (this.needsCheckpoint) return;
+    const needed = [this.end.generation, ...(item?.damage.kept ?? [])];
+    try {
+      const found = await this.files.list(this.id);
+      for (const { path } of leftovers(this.id, found, needed)) await this.files.remove(path);
+    } catch {}
+  }
+
+  private takeOn(item: Item | null): void {
+    this.stopRecording?.();
+    this.item = item;
+    this.unsaved = [];
+    this.stopRecording = item?.draft.onEdit((changes) => {
+      item.updatedAt = item.writtenAt = this.dateAfter(item);
+      this.record(changes);
+    });
+  }
+
+  private record(payloads: readonly Payload[]): void {
+    for (const body of encodeTransaction(this.item!, payloads)) {
+      this.unsaved.push(body);
+      this.meanwhile?.push(body);
+    }
+  }
+
+  /** Writes a new generation, and removes those before it. */
+  private async replaceFiles(item: Item): Promise<void> {
+    if (isLive(item)) {
+      await this.writeGeneration(item);
+    } else {
+      await this.files.remove(thumbnailPath(this.id));
+      // Deleting is how a writer makes room, so it must not need any.
+      await this.writeGeneration(item).catch(async (error: unknown) => {
+        if (!isOutOfSpace(error)) throw error;
+        for (const { path } of oldestFirst(await this.files.list(this.id))) {
+          await this.files.remove(path);
+        }
+        await this.writeGeneration(item);
+      });
+    }
+    // The first generation leaves nothing behind.
+    if (this.end.generation > 1) await this.tidy(item);
+  }
+
+  private async writeGeneration(item: Item): Promise<void> {
+    try {
+      await this.commitPart(await this.writePart(item));
+    } catch (error) {
+      await this.dropPart();
+      throw error;
+    }
+  }
+
+  private async writePart(item: Item, pause?: Pause): Promise<JournalEnd> {
+    const { details, view, sync, damage } = item;
+    const extras = details.kind === 'document' ? { view, sync, damage } : { sync, damage };
+    let end = { ...NO_FILE, generation: this.end.generation + 1 };
+    for (const slice of checkpointOf(item, extras)) {
+      const bytes = framed(slice, end.nextNumber);
+      // The first slice replaces whatever a stopped write left.
+      await this.files[end.size === 0 ? 'overwrite' : 'append'](partPath(this.id), bytes);
+      end = advanced(end, bytes, slice.length);
+      await pause?.();
+    }
+    return { ...end, checkpointSize: end.size };
+  }
+
+  private async commitPart(end: JournalEnd): Promise<void> {
+    await this.files.rename(partPath(this.id), journalPath(this.id, end.generation));
+    this.end = end;
+    this.needsCheckpoint = this.isOutdated = false;
+    this.failedCompactionAt = 0;
+  }
+
+  private dropPart(): Promise<void> {
+    return this.files.remove(partPath(this.id)).catch(() => {});
+  }
+}
+
+function advanced(end: JournalEnd, bytes: Uint8Array, frames: number): JournalEnd {
+  return { ...end, size: end.size + bytes.length, nextNumber: end.nextNumber + frames };
+}

@@ -1,0 +1,44 @@
+import { str as crc32 } from 'crc-32';
+import { shortenTo, TITLE_LIMIT } from '@/notebook/names';
+import { copyOf, isLive, type Item } from '../format/item';
+import { NEVER_SYNCED, NO_DAMAGE } from '../format/metadata';
+import type { Library } from './library';
+import { samePages, titleOf } from './sameWriting';
+
+/** Stores an item under an id that is free or deleted. False if something is there after all. */
+export function addIfAbsent(library: Library, id: string, item: Item): Promise<boolean> {
+  return library.use(id, async (journal) => {
+    if (isLive(journal.item)) return false;
+    // To sync, this is a new edit of what was deleted, even if that version was once uploaded.
+    const sync = { ...(journal.item?.sync ?? NEVER_SYNCED), agreedAt: null, token: null };
+    await journal.replace(copyOf(item, { sync }));
+    return true;
+  });
+}
+
+/** The same for the same version on every device and every try, so that a copy is made only once. */
+function copyIdOf(id: string, { updatedAt }: Item): string {
+  return id.slice(0, -8) + (crc32(`${id} ${updatedAt}`) >>> 0).toString(16).padStart(8, '0');
+}
+
+/** Keeps a version of document `id` beside it, as "Title (label)". False if it was kept before. */
+export async function keepCopy(
+  library: Library,
+  id: string,
+  version: Item,
+  label: 'conflict copy' | 'restored copy',
+): Promise<boolean> {
+  const suffix = ` (${label})`;
+  const title = shortenTo(TITLE_LIMIT - suffix.length, titleOf(version)) + suffix;
+  const { details } = version;
+  const copy = copyOf(version, {
+    details: { ...details, ...(details.kind === 'document' && { title }) },
+    damage: NO_DAMAGE,
+  });
+  // An earlier copy may have been written in since. It is then a document like any other.
+  for (let copyId = copyIdOf(id, version); ; copyId = copyIdOf(copyId, version)) {
+    const there = await library.read(copyId);
+    if (there && isLive(there) && samePages(there, copy)) return false;
+    if (!isLive(there) && (await addIfAbsent(library, copyId, copy))) return true;
+  }
+}

@@ -1,0 +1,15 @@
+import * as z from 'zod/mini';
+import type { SyncState } from '@/notebook/document/details';
+import { SYNC_CURSOR_PATH } from '../journal/paths';
+import { cacheFile } from './cacheFile';
+import type { Entry } from './entry';
+import type { Library } from './library';
+
+export function syncStateOf({ sync, updatedAt }: Entry, syncEnabled: boolean): SyncState {
+  if (sync.conflict) return 'conflict';
+  if (sync.agreedAt === updatedAt) return 'synced';
+  return syncEnabled || sync.revision !== null ? 'pending' : 'local';
+}
+
+/** How far sync has pulled, on the store's clock. */
+export const syncCursorOf = ({ files }: Library) => cacheFile(files, SYNC_CURSOR_PATH, z.number());

@@ -1,0 +1,53 @@
+import * as z from 'zod/mini';
+import type { Draft } from '@/notebook/document/draft';
+import type { PageStyle } from '@/notebook/paintPage';
+import { TaskQueue } from '@/platform/scheduling/taskQueue';
+import { backgroundSlices } from '@/platform/scheduling/timeSlices';
+import { thumbnailPath } from '../journal/paths';
+import { cacheFile } from './cacheFile';
+import type { Library } from './library';
+
+const thumbnailSchema = z.object({ updatedAt: z.number(), png: z.string() });
+
+const drawings = new TaskQueue();
+
+interface ThumbnailRequest {
+  id: string;
+  updatedAt: number;
+  signal: AbortSignal;
+  /** Gives a PNG, in base64. */
+  draw(draft: Draft, style: PageStyle): Promise<string>;
+  show(uri: string): void;
+}
+
+/**
+ * Shows the stored picture, then draws a new one if the document has changed since, however that
+ * came about: an edit, a restore or sync.
+ */
+export async function loadThumbnail(
+  library: Library,
+  { id, updatedAt, signal, draw, show }: ThumbnailRequest,
+): Promise<void> {
+  const file = cacheFile(library.files, thumbnailPath(id), thumbnailSchema);
+  const showPng = (png?: string) => png && !signal.aborted && show(`data:image/png;base64,${png}`);
+  // Under the document's lock, so that no picture is written after its document was deleted.
+  const redraw = () =>
+    library.use(id, async ({ item }) => {
+      if (item?.details.kind !== 'document') return undefined;
+      const drawn = {
+        updatedAt: item.updatedAt,
+        png: await draw(item.draft.snapshot(), item.details),
+      };
+      await file.write(drawn);
+      return drawn.png;
+    });
+
+  const stored = await file.read();
+  showPng(stored?.png);
+  if (stored?.updatedAt === updatedAt) return;
+  const pause = backgroundSlices();
+  await drawings.run(async () => {
+    await pause();
+    if (!signal.aborted) showPng(await redraw().catch(() => undefined));
+  });
+}
