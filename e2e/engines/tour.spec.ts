@@ -99,10 +99,11 @@ inEachEngine(() => {
     const { name, bytes } = await tab.download('data-backup');
     writeFileSync(info.outputPath(name), bytes);
 
+    await tab.goto('/book/');
     await tab.evaluate(async () => {
-      for (const database of await indexedDB.databases()) indexedDB.deleteDatabase(database.name);
+      for (const database of await indexedDB.databases())
+        await new Promise((done) => (indexedDB.deleteDatabase(database.name).onsuccess = done));
     });
-    await tab.driver.navigate().refresh();
     await tab.goto('/write');
     await expect
       .poll(() => tab.evaluate(() => document.body.innerText))

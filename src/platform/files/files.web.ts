@@ -22,6 +22,9 @@ let connection: Promise<IDBPDatabase<Schema>> | undefined;
 /** Lets an append be sent in one go, with no answer to wait for, so that a closing tab completes it. */
 const lastSeen = new Map<string, StoredFile>();
 
+// An open connection would hold up another page that upgrades or deletes the database.
+pageLeft.addEventListener('abort', () => void connection?.then((opened) => opened.close()));
+
 /** A page that has been left answers no request, so its transaction would never end. */
 function abortOnLeaving<Transaction extends Pick<Writing, 'abort' | 'done'>>(begun: Transaction) {
   const abort = () => {
