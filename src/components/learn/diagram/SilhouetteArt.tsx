@@ -2,6 +2,7 @@ import { memo } from 'react';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { DRAWING_WIDTH, LABEL_SIZE, NUMBER_RADIUS, REPEAT_ARROW } from '@/book/drawingMeasures';
 import type { Arrangement, Join, Piece, StructureRow } from '@/book/types';
+import { PictureBoundary } from '../page/PictureBoundary';
 import { useBookColors } from '../page/surface';
 
 function Joins({ joins, faded }: { joins: Join[]; faded: boolean }) {
@@ -51,8 +52,7 @@ interface SilhouetteArtProps {
   raised?: boolean;
 }
 
-/** An arrangement's whole shape, as large as fits in its parent. */
-export const SilhouetteArt = memo(function SilhouetteArt({
+function Shape({
   arrangement: { rows, silhouette },
   lettered = false,
   lit,
@@ -116,5 +116,14 @@ export const SilhouetteArt = memo(function SilhouetteArt({
         )}
       </G>
     </Svg>
+  );
+}
+
+/** An arrangement's whole shape, as large as fits in its parent. */
+export const SilhouetteArt = memo(function SilhouetteArt(art: SilhouetteArtProps) {
+  return (
+    <PictureBoundary description={art.arrangement.rows.map(({ role }) => role).join(' · ')}>
+      <Shape {...art} />
+    </PictureBoundary>
   );
 });
