@@ -5,7 +5,7 @@ import { StorageError } from '../errors';
 /** The format that is written. docs/formats.md draws the frame, which no later format may change. */
 export const FORMAT = 2;
 /** The first byte never occurs in UTF-8, so no typed text can pose as a frame. */
-const MARKER = [0xf5, 0xe7] as const;
+export const MARKER = [0xf5, 0xe7] as const;
 const AT = { format: 2, number: 3, length: 7, bodyCheck: 11, headerCheck: 15 };
 export const HEADER_SIZE = 19;
 

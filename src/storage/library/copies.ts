@@ -26,14 +26,14 @@ export async function keepCopy(
   library: Library,
   id: string,
   version: Item,
-  label: 'conflict copy' | 'restored copy',
+  label: 'conflict copy' | 'restored copy' | 'damaged copy',
 ): Promise<boolean> {
   const suffix = ` (${label})`;
   const title = shortenTo(TITLE_LIMIT - suffix.length, titleOf(version)) + suffix;
   const { details } = version;
   const copy = copyOf(version, {
     details: { ...details, ...(details.kind === 'document' && { title }) },
-    damage: NO_DAMAGE,
+    damage: { ...NO_DAMAGE, untold: label === 'damaged copy' },
   });
   // An earlier copy may have been written in since. It is then a document like any other.
   for (let copyId = copyIdOf(id, version); ; copyId = copyIdOf(copyId, version)) {

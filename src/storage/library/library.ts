@@ -56,6 +56,11 @@ export class Library {
     return failures.includes('full') ? 'full' : (failures.find(Boolean) ?? null);
   }
 
+  /** The items whose last save failed. */
+  get failedIds(): string[] {
+    return [...this.held].filter(([, { failure }]) => failure).map(([id]) => id);
+  }
+
   get hasUnsavedWork(): boolean {
     return [...this.held.values()].some(({ journal }) => !journal.isSaved);
   }
