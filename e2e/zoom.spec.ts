@@ -60,7 +60,9 @@ test('Fit fills the width through rotation, and Actual size is a centred 612', a
   await expect(page.getByTestId('editor-zoom')).toHaveText('45%');
 });
 
-test('the wheel scrolls, and with Ctrl zooms at the cursor; keys zoom too', async ({ page }) => {
+test('the wheel scrolls, with Shift sideways, and with Ctrl zooms at the cursor; keys zoom too', async ({
+  page,
+}) => {
   await newDocument(page, 'Wheel', { paper: 'plain' });
   await page.mouse.click(400, 700);
   await page.keyboard.down('Control');
@@ -70,6 +72,10 @@ test('the wheel scrolls, and with Ctrl zooms at the cursor; keys zoom too', asyn
   expect((await lookAt(page)).inkAt({ x: 400, y: 700 })).toBe(true);
   await page.mouse.wheel(0, 150);
   await expect.poll(async () => (await lookAt(page)).inkAt({ x: 400, y: 550 })).toBe(true);
+  await page.keyboard.down('Shift');
+  await page.mouse.wheel(0, 100);
+  await page.keyboard.up('Shift');
+  await expect.poll(async () => (await lookAt(page)).inkAt({ x: 300, y: 550 })).toBe(true);
 
   for (const [key, percent] of [
     ['0', 100],

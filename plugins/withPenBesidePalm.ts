@@ -16,7 +16,7 @@ const SWIFT = `    if let manual = NSClassFromString("RNManualRecognizer"),
       let attachForAllTypes: @convention(block) (UIView, UIGestureRecognizer?) -> Void = { view, given in
         guard let recognizer = given else { return }
         let name = NSStringFromClass(type(of: recognizer))
-        if name == "RNManualRecognizer" || name == "RCTSurfacePointerHandler" {
+        if ["RNManualRecognizer", "RCTSurfacePointerHandler", "RCTSurfaceTouchHandler"].contains(name) {
           recognizer.requiresExclusiveTouchType = false
         }
         attachAsUsual(view, method_getName(attach), recognizer)
@@ -34,9 +34,9 @@ const SWIFT = `    if let manual = NSClassFromString("RNManualRecognizer"),
     }`;
 
 /**
- * Lets a Pencil write while a hand rests on the page. By default an iOS recognizer that holds a
- * finger ignores a pen. Once it hears both, gesture-handler would cancel the pen along with a palm
- * that iOS rejects, so such a palm is reported as lifted.
+ * Lets a Pencil write, and press buttons, while a hand rests on the glass. By default an iOS
+ * recognizer that holds a finger ignores a pen. Once it hears both, gesture-handler would cancel
+ * the pen along with a palm that iOS rejects, so such a palm is reported as lifted.
  */
 const withPenBesidePalm: ConfigPlugin = (config) =>
   withSwiftAtLaunch(config, 'pen-beside-palm', SWIFT);

@@ -1,8 +1,8 @@
 /** @jest-environment ./__tests__/support/skiaEnvironment.js */
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { line } from '../../e2e/support/hands';
 import { WritingArea } from '@/components/editor/WritingArea';
 import { useInkCanvas } from '@/hooks/useInkCanvas';
 import '@/i18n';
@@ -13,13 +13,11 @@ import { pageBox } from '@/notebook/paper';
 import { chooseFingerDraw } from '@/store/fingerDraw';
 import { useSettings } from '@/store/settings';
 import { toPage } from '@/viewport/camera/camera';
-import { gestureScripts } from '../support/gestureScripts';
+import { at, gestureScripts } from '../support/gestureScripts';
+import { nativeHands, TOOLBAR, waitInReact as wait } from '../support/nativeHands';
+import { palm, palmScripts } from '../support/palmScripts';
 
 jest.mock('@shopify/react-native-skia', () => require('../support/skia').skiaWithPageFont());
-
-const TOOLBAR = 101;
-const PEN_ID = 9;
-const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -42,84 +40,6 @@ async function openCanvas() {
   return report.mock.lastCall[0];
 }
 
-/** Hands that emit only what each native source really does. */
-function nativeHands({ pointerEvents = true } = {}) {
-  const down = new Map();
-  let firstType;
-  const pointerEvent = (name, id, { x, y, pressure = 0.5 }) => {
-    const nativeEvent = {
-      pointerId: id,
-      pointerType: id === PEN_ID ? 'pen' : 'touch',
-      clientX: x,
-      clientY: y,
-      pressure: Platform.OS === 'ios' ? pressure : 0.5,
-    };
-    if (pointerEvents) fireEvent(screen.getByTestId('pointer-surface'), name, { nativeEvent });
-  };
-  const touchEvent = async (handler, spots) => {
-    const changedTouches = spots.map(([id, { x, y }]) => ({
-      id,
-      x,
-      y: y - TOOLBAR,
-      absoluteX: x,
-      absoluteY: y,
-    }));
-    act(() =>
-      getByGestureTestId('touches').handlers[handler](
-        { changedTouches, numberOfTouches: down.size, pointerType: firstType },
-        { fail() {} },
-      ),
-    );
-    await wait(16);
-  };
-  const land = async (id, spot) => {
-    if (down.size === 0) firstType = id === PEN_ID ? PointerType.STYLUS : PointerType.TOUCH;
-    down.set(id, spot);
-    // The two sources reach React Native's thread in either order.
-    if (Platform.OS === 'ios') pointerEvent('pointerDown', id, spot);
-    await touchEvent('onTouchesDown', [[id, spot]]);
-    if (Platform.OS !== 'ios') pointerEvent('pointerDown', id, spot);
-  };
-  const move = async (spots) => {
-    const moved = Object.entries(spots).map(([id, spot]) => [Number(id), spot]);
-    for (const [id, spot] of moved) down.set(id, spot);
-    // Moves are merged, and only that of the last pointer to land gets through.
-    pointerEvent('pointerMove', ...[...down].at(-1));
-    await touchEvent('onTouchesMove', moved);
-  };
-  const lift = async (handler, ids) => {
-    const spots = ids.map((id) => [id, down.get(id)]);
-    for (const id of ids) down.delete(id);
-    await touchEvent(handler, spots);
-  };
-  const sweep = async (paths) => {
-    for (const [id, path] of paths) await land(id, path[0]);
-    for (let step = 1; step < paths[0][1].length; step++)
-      await move(Object.fromEntries(paths.map(([id, path]) => [id, path[step]])));
-    for (const [id] of paths) await lift('onTouchesUp', [id]);
-  };
-  return {
-    wait,
-    pen: {
-      async hover(spot) {
-        pointerEvent('pointerMove', PEN_ID, spot);
-        await wait(16);
-      },
-      down: (spot) => land(PEN_ID, spot),
-      move: (spot) => move({ [PEN_ID]: spot }),
-      up: () => lift('onTouchesUp', [PEN_ID]),
-      draw: (path) => sweep([[PEN_ID, path]]),
-    },
-    fingers: {
-      down: land,
-      move,
-      up: (id) => lift('onTouchesUp', [id]),
-      cancel: () => lift('onTouchesCancelled', [...down.keys()]),
-      sweep: (...paths) => sweep([...paths.entries()]),
-    },
-  };
-}
-
 function observerOf({ editor, viewport }) {
   const restingCamera = async () => {
     do await wait(100);
@@ -127,6 +47,7 @@ function observerOf({ editor, viewport }) {
     return viewport.state.get().camera;
   };
   return {
+    framesPass: () => wait(200),
     percent: async () => Math.round((await restingCamera()).scale * 100),
     async inkAt({ x, y }) {
       const camera = await restingCamera();
@@ -148,8 +69,9 @@ function observerOf({ editor, viewport }) {
   };
 }
 
-test.each(Object.entries(gestureScripts))('%s', async (_name, play) => {
-  await play(nativeHands(), observerOf(await openCanvas()), expect);
+test.each(Object.entries({ ...gestureScripts, ...palmScripts }))('%s', async (_name, play) => {
+  const page = observerOf(await openCanvas());
+  await play(nativeHands(), page, expect);
 });
 
 test('a lone pen still writes if pointer events never come', async () => {
@@ -161,6 +83,48 @@ test('a lone pen still writes if pointer events never come', async () => {
   await wait(200);
   expect(await page.inkAt({ x: 350, y: 400 })).toBe(true);
 });
+
+test("Android's typeless eraser end erases, also beside a palm, and the tip writes on", async () => {
+  const page = observerOf(await openCanvas());
+  const across = line(at(350, 370), at(350, 430));
+  await nativeHands().pen.draw(line(at(300, 400), at(400, 400)));
+  const turnedOver = nativeHands({ penType: '' });
+  await turnedOver.fingers.down(0, palm(at(600, 600)));
+  await turnedOver.pen.draw(across);
+  await turnedOver.fingers.up(0);
+  expect([await page.inkAt(at(310, 400)), await page.inkAt(at(350, 380))]).toEqual([false, false]);
+  await nativeHands().pen.draw(across);
+  expect(await page.inkAt(at(350, 380))).toBe(true);
+});
+
+test('neither a hovering pen nor a resting palm changes the state that redraws the canvas', async () => {
+  const { viewport } = await openCanvas();
+  const { pen, fingers } = nativeHands();
+  await pen.draw([at(300, 400)]);
+  await wait(100);
+  const before = viewport.state.get();
+  for (const spot of line(at(300, 400), at(400, 400))) await pen.hover(spot);
+  await fingers.sweep(line(at(600, 600), at(700, 600)).map(palm));
+  expect(viewport.state.get()).toBe(before);
+});
+
+if (Platform.OS === 'android')
+  test('the open field shares a touch with the page, and gives it up once it scrolls', async () => {
+    const canvas = await openCanvas();
+    act(() => chooseFingerDraw(false));
+    act(() => canvas.editor.typeAt({ x: 100, y: 100 }));
+    await wait(100);
+    const fieldHasTouch = () => getByGestureTestId('field').config.enabled;
+    const { fingers } = nativeHands();
+    await fingers.down(0, at(300, 280));
+    expect(fieldHasTouch()).toBe(true);
+    await fingers.move({ 0: at(300, 240) });
+    await wait(50);
+    expect(fieldHasTouch()).toBe(false);
+    await fingers.up(0);
+    await wait(50);
+    expect(fieldHasTouch()).toBe(true);
+  });
 
 test('a whole drawing moves between canvases, and a bad blob changes nothing', async () => {
   const first = await openCanvas();

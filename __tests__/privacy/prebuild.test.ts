@@ -167,9 +167,12 @@ describe('iOS', () => {
     expect(manual).toMatch(
       /@implementation RNManualRecognizer[^]*touchesEnded:[^]*touchesCancelled:/,
     );
-    expect(read('node_modules/react-native/React/Fabric/RCTSurfacePointerHandler.mm')).toContain(
-      '@implementation RCTSurfacePointerHandler',
-    );
+    for (const name of ['RCTSurfacePointerHandler', 'RCTSurfaceTouchHandler']) {
+      expect(swift).toContain(`"${name}"`);
+      expect(read(`node_modules/react-native/React/Fabric/${name}.mm`)).toContain(
+        `@implementation ${name}`,
+      );
+    }
   });
 });
 

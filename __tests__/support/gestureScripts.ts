@@ -4,26 +4,26 @@ import { line, type Spot } from '../../e2e/support/hands';
  * Scripts for hands, played both in a browser and through the native adapter. Each starts on a
  * blank black document in a 1024 × 1366 window. `page` answers once the camera is at rest.
  */
-const at = (x: number, y: number): Spot => ({ x, y });
+export const at = (x: number, y: number): Spot => ({ x, y });
 const PEN_GONE = 2000;
 
 /** A dot to follow the page by. */
-async function landmark({ pen, wait }, spot: Spot) {
+export async function landmark({ pen, wait }, spot: Spot) {
   await pen.draw([spot]);
   await wait(PEN_GONE);
 }
 
-async function slide({ fingers }, id: number, path: Spot[]) {
+export async function slide({ fingers }, id: number, path: Spot[]) {
   for (const spot of path) await fingers.move({ [id]: spot });
 }
 
 /** Lifts after a pause, so that nothing glides. */
-async function stopAndLift({ fingers, wait }, ...ids: number[]) {
+export async function stopAndLift({ fingers, wait }, ...ids: number[]) {
   await wait(300);
   for (const id of ids) await fingers.up(id);
 }
 
-async function twoFingers(hands, first: Spot[], second: Spot[]) {
+export async function twoFingers(hands, first: Spot[], second: Spot[]) {
   await hands.fingers.down(0, first[0]);
   await hands.fingers.down(1, second[0]);
   for (let step = 1; step < first.length; step++)
@@ -187,7 +187,11 @@ export const gestureScripts = {
     expect(await page.undoSteps()).toBe(2);
   },
 
-  async 'the pen takes back the drift of a palm that landed first'(hands, page, expect) {
+  async 'a palm that lands before the pen, and drifts, leaves the page where it was'(
+    hands,
+    page,
+    expect,
+  ) {
     await landmark(hands, at(500, 300));
     await hands.fingers.down(0, at(600, 900));
     await slide(hands, 0, line(at(600, 900), at(600, 870)));

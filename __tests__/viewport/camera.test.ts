@@ -3,39 +3,10 @@ import { toPage, toScreen } from '@/viewport/camera/camera';
 import { rubberBand, inverseRubberBand } from '@/viewport/camera/rubberBand';
 import { clampCamera, scaleOfView, sheetInView } from '@/viewport/camera/layout';
 import { reduceViewport } from '@/viewport/camera/reducer';
-import { initialViewportState, restingPlace } from '@/viewport/camera/state';
+import { restingPlace } from '@/viewport/camera/state';
+import { atRest, opened, real, windows } from '../support/cameras';
 
-const real = (min: number, max: number) =>
-  fc.integer({ min: min * 100, max: max * 100 }).map((hundredths) => hundredths / 100);
 const spot = fc.record({ screenX: real(0, 1000), screenY: real(0, 1000) });
-const windows = fc.record({
-  width: fc.integer({ min: 280, max: 1400 }),
-  height: fc.integer({ min: 200, max: 1400 }),
-});
-
-function opened(sheets: number, window, place = {}) {
-  const content = {
-    content: { width: 612, height: sheets * 792 },
-    sheetHeight: 792,
-    bottomInset: 48,
-  };
-  const state = initialViewportState(content, {
-    zoomMode: 'fit',
-    zoomScale: 1,
-    left: 0,
-    top: 0,
-    ...place,
-  });
-  return reduceViewport(state, { type: 'setLayout', change: { window } });
-}
-
-function atRest(moving) {
-  let state = moving;
-  for (let frame = 0; frame < 400 && state.animation; frame++)
-    state = reduceViewport(state, { type: 'tick', elapsed: 16 });
-  expect(state.animation).toBeNull();
-  return state;
-}
 
 function expectSameCamera(actual, wanted) {
   expect(actual.scale / wanted.scale).toBeCloseTo(1, 6);
@@ -55,9 +26,19 @@ const anyEvent = fc.oneof(
       .tuple(id, spot)
       .map(([id, at]) => ({ type: 'touchesMove', touches: [{ id, ...at }] })),
   },
-  { weight: 3, arbitrary: fc.record({ type: fc.constantFrom('touchUp', 'touchCancel'), id }) },
+  {
+    weight: 3,
+    arbitrary: fc.record({ type: fc.constantFrom('touchUp', 'touchCancel', 'touchUndo'), id }),
+  },
   { weight: 3, arbitrary: fc.record({ type: fc.constant('tick'), elapsed: real(0, 60) }) },
-  fc.record({ type: fc.constant('penNear') }),
+  fc.tuple(id, spot, spot).map(([id, from, to]) => ({
+    type: 'touchesJoin',
+    ids: [id],
+    from: [{ id, ...from }],
+    since: 0,
+    to: [{ id, ...to }],
+  })),
+  fc.record({ type: fc.constantFrom('pageTouched', 'freeze', 'unfreeze', 'unfreeze') }),
   fc.record({ type: fc.constant('showView'), mode: fc.constantFrom('fit', 'actual', 'sheet') }),
   fc.record({ type: fc.constant('zoomByStep'), direction: fc.constantFrom(1, -1) }),
   fc.record({ type: fc.constant('zoomByFactor'), factor: real(0.5, 2), about: spot }),
@@ -79,10 +60,11 @@ const histories = fc.array(fc.tuple(anyEvent, fc.integer({ min: 0, max: 120 })),
 function play(start, history, afterEach = (_before, _event, _after) => {}) {
   let [state, time] = [start, 0];
   for (const [event, pause] of history) {
-    const next = reduceViewport(state, { ...event, time: (time += pause) });
+    const next = reduceViewport(state, { ...event, camera: state.camera, time: (time += pause) });
     afterEach(state, event, next);
     state = next;
   }
+  state = reduceViewport(state, { type: 'unfreeze' });
   return [0, 1, 2].reduce((held, id) => reduceViewport(held, { type: 'touchUp', id, time }), state);
 }
 
@@ -123,7 +105,7 @@ test('a finger that joins or leaves a gesture never moves the page', () => {
         )
           return;
         expectSameCamera(
-          reduceViewport(after, { type: 'touchesMove', touches: [], time: 0 }).camera,
+          reduceViewport(after, { type: 'touchesMove', touches: after.fingers, time: 0 }).camera,
           before.camera,
         );
       });
@@ -161,7 +143,9 @@ test('the point between two fingers stays under them, anywhere in a long documen
         touches: fingers(500 + across, 500 + down, 100 * ratio, turn),
         time: 16,
       });
-      expect(state.camera.scale).toBeCloseTo(2 * ratio, 9);
+      // Up to a fifth more, fingers that are also scrolling may only have drifted.
+      if (ratio >= 1.2) expect(state.camera.scale).toBeCloseTo(2 * ratio, 9);
+      else expect(Math.abs(state.camera.scale - 1 - ratio)).toBeLessThan(ratio - 1 + 1e-9);
       expect(toScreen(state.camera, grasped).screenX).toBeCloseTo(500 + across, 4);
       expect(toScreen(state.camera, grasped).screenY).toBeCloseTo(500 + down, 4);
     }),
@@ -251,7 +235,7 @@ test('a new window waits for the stroke in hand, and is then followed as usual',
       const resize = { type: 'setLayout', change: { window: second } };
       const held = reduceViewport(start, {
         type: 'freeze',
-        view: { camera: start.camera, mode: zoomMode },
+        camera: start.camera,
       });
       const resized = reduceViewport(held, resize);
       expect(resized.camera).toEqual(start.camera);

@@ -13,36 +13,36 @@ const histories = fc.array(
     phase: fc.constantFrom('down', 'move', 'move', 'move', 'up', 'cancel'),
     screenY: fc.integer({ min: 0, max: 60 }),
     pressure: fc.constantFrom(0, 0.3, 1),
+    size: fc.constantFrom(1, 1, 30, 30, 90),
     pause: fc.constantFrom(0, 16, 900),
   }),
   { maxLength: 50, size: 'max' },
 );
 
 /** Plays a history, in which a sample's `screenX` names its pointer, and logs what the target hears. */
-function heard(history, job) {
+function heard(history, job, toCamera = (_event) => {}) {
   const log = [];
   const note = (name) => (argument) => log.push([name, argument]);
-  const router = new PointerRouter({
-    jobOf: () => job,
-    penNear() {},
-    confirmed() {},
-    ...Object.fromEntries(
-      ['landed', 'lifted', 'begin', 'extend', 'finish', 'abandon', 'tap'].map((name) => [
-        name,
-        note(name),
-      ]),
-    ),
-  });
+  const calls = ['confirmed', 'lifted', 'begin', 'extend', 'finish', 'abandon', 'tap'];
+  const router = new PointerRouter(
+    { jobOf: () => job, ...Object.fromEntries(calls.map((name) => [name, note(name)])) },
+    { touched() {}, send: toCamera },
+    { isUnder: () => false },
+  );
   let time = 0;
   const lifts = POINTERS.map((pointer) => ({
     pointer,
     phase: 'up',
     screenY: 0,
     pressure: 0,
+    size: 1,
     pause: 0,
   }));
-  for (const { pointer, pause, ...sample } of [...history, ...lifts])
-    router.route({ ...pointer, ...sample, screenX: pointer.id, time: (time += pause) });
+  for (const { pointer, pause, ...sample } of [...history, ...lifts]) {
+    const inWindow = { screenX: pointer.id * 100, screenY: sample.screenY * pointer.id };
+    router.route({ ...pointer, ...sample, screenX: pointer.id, inWindow, time: (time += pause) });
+  }
+  expect(router.contacts.all()).toEqual([]);
   return log;
 }
 
@@ -51,7 +51,7 @@ test('strokes never overlap, always end, and take points from one pointer alone'
     fc.property(histories, fc.constantFrom('draw', 'drawOrTap', 'tap'), (history, job) => {
       const log = heard(history, job);
       expect(log.map(([name]) => `${name} `).join('')).toMatch(
-        /^(landed (begin (extend )*(finish|abandon) lifted |lifted (tap )?))*$/,
+        /^((confirmed )?(begin (extend )*(confirmed (extend )*)?(finish|abandon) lifted |lifted (tap )?))*$/,
       );
       let owner;
       for (const [name, point] of log) {
@@ -77,6 +77,23 @@ test('the pen draws the same whatever the hand does', () => {
       expect(penPoints(history)).toEqual(
         penPoints(history.filter(({ pointer }) => pointer.kind === 'pen')),
       );
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test('only touches reach the camera, and each one that joins leaves again', () => {
+  fc.assert(
+    fc.property(histories, (history) => {
+      const joined = new Set();
+      heard(history, 'tap', ({ type, id, ids = [] }) => {
+        for (const joining of ids) {
+          expect([2, 3].filter((touch) => !joined.has(touch))).toContain(joining);
+          joined.add(joining);
+        }
+        if (/^touch(Up|Cancel|Undo)$/.test(type)) expect(joined.delete(id)).toBe(true);
+      });
+      expect(joined.size).toBe(0);
     }),
     { numRuns: 500 },
   );

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export type Spot = { x: number; y: number; pressure?: number };
+export type Spot = { x: number; y: number; pressure?: number; size?: number };
 type PenEventType = 'mousePressed' | 'mouseMoved' | 'mouseReleased';
 type TouchEventType = 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel';
 
@@ -13,13 +13,13 @@ export function line(from: Spot, to: Spot, steps = 12): Spot[] {
 
 /**
  * A real pen and real fingers, through the browser's own input pipeline. With `ownClock`, events
- * are stamped 16 ms apart and `wait` only moves that clock, however busy the machine is.
+ * are stamped `eventMs` apart and `wait` only moves that clock, however busy the machine is.
  */
-export async function handsOn(page: Page, { ownClock = false } = {}) {
+export async function handsOn(page: Page, { ownClock = false, eventMs = 16 } = {}) {
   const session = await page.context().newCDPSession(page);
   let clock = Date.now();
   const wait = async (ms: number) => void (clock += ms);
-  const stamp = () => (ownClock ? { timestamp: (clock += 16) / 1000 } : {});
+  const stamp = () => (ownClock ? { timestamp: (clock += eventMs) / 1000 } : {});
   const penEvent = (type: PenEventType, { x, y, pressure = 0.5 }: Spot, touching: boolean) =>
     session.send('Input.dispatchMouseEvent', {
       type,
@@ -48,7 +48,10 @@ export async function handsOn(page: Page, { ownClock = false } = {}) {
   const touchEvent = (type: TouchEventType, ids = [...touching.keys()]) =>
     session.send('Input.dispatchTouchEvent', {
       type,
-      touchPoints: ids.map((id) => ({ id, x: touching.get(id)!.x, y: touching.get(id)!.y })),
+      touchPoints: ids.map((id) => {
+        const { x, y, size } = touching.get(id)!;
+        return { id, x, y, ...(size && { radiusX: size / 2, radiusY: size / 2 }) };
+      }),
       ...stamp(),
     });
   const fingers = {

@@ -48,6 +48,14 @@ export async function addFolder(page: Page, name: string) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+/** Undoes everything, and says how many steps that took. */
+export async function undoAll(page: Page) {
+  const undo = page.getByTestId('editor-undo');
+  let steps = 0;
+  for (; await undo.isEnabled(); steps++) await undo.click();
+  return steps;
+}
+
 /** Waits until the page is at rest and painted sharp. */
 export async function editorReady(page: Page) {
   await expect(page.getByTestId('editor-canvas').locator('[data-sharp=true]')).toBeAttached();

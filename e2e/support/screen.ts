@@ -7,6 +7,12 @@ export type Rgb = [number, number, number];
 
 export const isWhite = (color: Rgb) => Math.min(...color) > 140;
 
+/** Long enough for the page to catch up with fingers that may still be on it. */
+export const framesPass = (page: Page) =>
+  page.evaluate(async () => {
+    for (let frame = 0; frame < 10; frame++) await new Promise(requestAnimationFrame);
+  });
+
 /** The window's pixels, once the page is at rest. */
 export async function lookAt(page: Page) {
   // Two frames, so that the last input has been taken up.

@@ -13,27 +13,23 @@ import {
   type Camera,
   type ScreenPoint,
 } from '@/viewport/camera/camera';
-import {
-  PointerRouter,
-  type DrawingTarget,
-  type PointerJob,
-  type PointerKind,
-  type PointerSample,
-  type PressedPoint,
-} from '@/viewport/input/pointerRouter';
 import { initialViewportState } from '@/viewport/camera/state';
-import { rejectTouches } from '@/viewport/camera/touches';
 import type { ViewPlace } from '@/viewport/camera/views';
+import type { PointerKind } from '@/viewport/input/contact';
+import type { ContactTracker } from '@/viewport/input/contactTracker';
+import type { PointerSample, PressedPoint } from '@/viewport/input/pointer';
+import { PointerRouter } from '@/viewport/input/pointerRouter';
+import type { DrawingTarget, PointerJob } from '@/viewport/input/strokeInput';
 import type { PageSource } from './pageViewContract';
-import { rulerOnPage, type RulerPose } from './rulerPose';
+import { RulerDrag, type MovableRuler } from './rulerDrag';
+import { rulerOnPage } from './rulerPose';
 
 const BOTTOM_INSET = 48;
 
 /** What the canvas asks of, and tells, the screen around it. */
-interface CanvasDelegate {
+interface CanvasDelegate extends MovableRuler {
   newBlockId(): string;
-  tool(): Tool;
-  ruler(): RulerPose | null;
+  tool(eraserEnd: boolean): Tool;
   stylusSeen(): void;
   /** True from a stroke's start to its end. */
   drawing(active: boolean): void;
@@ -53,6 +49,7 @@ const contentOf = (draft: Draft) => ({
 export class InkCanvas implements PageSource {
   readonly editor: Editor;
   readonly viewport: Viewport;
+  readonly contacts: ContactTracker;
   private readonly router: PointerRouter;
   private readonly overlayListeners = new Set<() => void>();
   private fingerDraw: FingerDraw = false;
@@ -77,7 +74,13 @@ export class InkCanvas implements PageSource {
         place,
       ),
     );
-    this.router = new PointerRouter(this.drawingTarget());
+    const { send, state } = this.viewport;
+    this.router = new PointerRouter(
+      this.drawingTarget(),
+      { send, touched: () => send({ type: 'pageTouched' }) },
+      new RulerDrag(delegate, () => state.get().layout.window),
+    );
+    this.contacts = this.router.contacts;
     this.editor.status.subscribe(() => this.overlayChanged());
     let { sheetCount } = draft;
     this.onStrokeChanged(() => {
@@ -194,18 +197,12 @@ export class InkCanvas implements PageSource {
       ...(this.lastWritten = toPage(camera(), point)),
       pressure: point.pressure,
     });
-    const freezeCamera = () => {
-      const { camera, mode } = rejectTouches(viewport.state.get());
-      this.camera = camera;
-      viewport.send({ type: 'freeze', view: { camera, mode } });
-    };
     return {
       jobOf: (kind) => this.jobOf(kind),
-      penNear: (time) => viewport.send({ type: 'penNear', time }),
-      landed: (kind) => {
-        if (kind !== 'touch') freezeCamera();
+      confirmed: () => {
+        this.camera = camera();
+        viewport.send({ type: 'freeze', camera: this.camera });
       },
-      confirmed: freezeCamera,
       lifted: () => {
         if (this.camera) viewport.send({ type: 'unfreeze' });
         this.camera = null;
@@ -216,7 +213,7 @@ export class InkCanvas implements PageSource {
         delegate.drawing(true);
         const ruler = delegate.ruler();
         editor.begin(
-          delegate.tool(),
+          delegate.tool(point.eraser),
           inkPoint(point),
           1 / camera().scale,
           ruler && rulerOnPage(ruler, camera()),
@@ -230,6 +227,7 @@ export class InkCanvas implements PageSource {
       },
       finish: (kind) => {
         editor.finish();
+        if (this.lastWritten) viewport.send({ type: 'setFocus', focus: this.lastWritten });
         delegate.strokeDrawn(kind);
       },
       abandon: () => {

@@ -1,13 +1,10 @@
 import { useMemo } from 'react';
-import { Platform, StyleSheet, View, type PointerEvent } from 'react-native';
+import { StyleSheet, View, type PointerEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { nativePointer, surfaceLandings } from './nativePointer';
 import type { PointerSurfaceProps } from './pointerSurfaceContract';
 import { touchGesture } from './touchGesture';
 import { TouchIdentifier } from './touchIdentifier';
-
-// Android reports a fixed pressure.
-const pressureOf = ({ nativeEvent }: PointerEvent) =>
-  Platform.OS === 'ios' ? nativeEvent.pressure : 0;
 
 export function PointerSurface({ viewport, onPointer, children, controls }: PointerSurfaceProps) {
   const identifier = useMemo(() => onPointer && new TouchIdentifier(onPointer), [onPointer]);
@@ -17,16 +14,8 @@ export function PointerSurface({ viewport, onPointer, children, controls }: Poin
   );
 
   const land = (event: PointerEvent) => {
-    const { pointerType, clientX, clientY } = event.nativeEvent;
-    const kind = pointerType === 'pen' || pointerType === 'mouse' ? pointerType : 'touch';
-    identifier?.pointerLanded(
-      { kind, windowX: clientX, windowY: clientY, time: Date.now() },
-      pressureOf(event),
-    );
-  };
-  const move = (event: PointerEvent) => {
-    if (event.nativeEvent.pointerType === 'pen')
-      identifier?.penMoved(pressureOf(event), Date.now());
+    surfaceLandings.add(event.nativeEvent);
+    identifier?.pointerLanded(nativePointer(event, 'down'));
   };
 
   return (
@@ -37,7 +26,9 @@ export function PointerSurface({ viewport, onPointer, children, controls }: Poin
           collapsable={false}
           style={StyleSheet.absoluteFill}
           onPointerDown={land}
-          onPointerMove={identifier && move}
+          onPointerMove={
+            identifier && ((event) => identifier.pointerMoved(nativePointer(event, 'move')))
+          }
         >
           {children}
         </View>

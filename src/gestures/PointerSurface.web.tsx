@@ -11,7 +11,11 @@ export function PointerSurface({ viewport, onPointer, children, controls }: Poin
   }, [viewport, onPointer]);
   return (
     <div style={FILL}>
-      <div ref={surface} style={{ ...FILL, cursor: onPointer ? 'crosshair' : 'grab' }}>
+      <div
+        ref={surface}
+        data-pointer-surface
+        style={{ ...FILL, cursor: onPointer ? 'crosshair' : 'grab' }}
+      >
         {children}
       </div>
       {controls}

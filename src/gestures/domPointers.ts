@@ -1,7 +1,9 @@
 import type { ScreenPoint } from '@/viewport/camera/camera';
-import type { PointerSample } from '@/viewport/input/pointerRouter';
+import type { PointerSample } from '@/viewport/input/pointer';
+import { domSample } from './domSample';
 import type { PointerSurfaceProps } from './pointerSurfaceContract';
 
+const ERASER_BUTTON = 5;
 const WHEEL_LINE = 32;
 /** A mouse wheel's notch is far larger than a trackpad's step, and would zoom too much at once. */
 const LARGEST_ZOOM_STEP = 22;
@@ -25,34 +27,33 @@ export function listenToPointers(
 
   const sendToCamera = (phase: PointerSample['phase'], event: PointerEvent) => {
     const { pointerId: id, timeStamp: time } = event;
-    const touch = { id, ...pointOf(event), size: Math.max(event.width, event.height) };
-    if (phase === 'down') viewport.send({ type: 'touchDown', touch, time });
+    const touch = { id, ...pointOf(event) };
+    if (phase === 'down' && !onPointer) viewport.send({ type: 'touchDown', touch, time });
     else if (phase === 'move') viewport.send({ type: 'touchesMove', touches: [touch], time });
-    else if (phase !== 'hover')
+    else if (phase === 'up' || phase === 'cancel')
       viewport.send({ type: phase === 'up' ? 'touchUp' : 'touchCancel', id, time });
   };
   const report = (phase: PointerSample['phase'], event: PointerEvent) => {
-    const kind =
-      event.pointerType === 'pen' || event.pointerType === 'touch' ? event.pointerType : 'mouse';
-    if (kind === 'touch' || !onPointer) sendToCamera(phase, event);
+    const { id, kind } = domSample(event, phase);
     const batch = phase === 'move' ? (event.getCoalescedEvents?.() ?? []) : [];
     for (const sample of batch.length > 0 ? batch : [event]) {
       onPointer?.({
-        id: event.pointerId,
+        ...domSample(sample, phase),
+        id,
         kind,
-        phase,
         ...pointOf(sample),
         pressure: kind === 'pen' ? sample.pressure : 0,
-        time: sample.timeStamp,
+        eraser: event.button === ERASER_BUTTON,
       });
     }
+    sendToCamera(phase, event);
   };
 
   surface.addEventListener(
     'pointerdown',
     (event) => {
       const selectsText = isField(event.target) && event.pointerType === 'mouse';
-      if (event.button !== 0 || selectsText) return;
+      if ((event.button !== 0 && event.button !== ERASER_BUTTON) || selectsText) return;
       if (!isField(event.target)) event.preventDefault();
       corner = surface.getBoundingClientRect();
       pressed.add(event.pointerId);
@@ -97,8 +98,11 @@ export function listenToPointers(
       event.preventDefault();
       const unit = event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? 1 : WHEEL_LINE;
       const [across, down] = [event.deltaX * unit, event.deltaY * unit];
-      if (!event.ctrlKey && !event.metaKey)
-        return viewport.send({ type: 'scrollBy', by: { screenX: across, screenY: down } });
+      // Some systems turn a wheel sideways for Shift themselves, and the rest leave it to the page.
+      const by = event.shiftKey
+        ? { screenX: across || down, screenY: 0 }
+        : { screenX: across, screenY: down };
+      if (!event.ctrlKey && !event.metaKey) return viewport.send({ type: 'scrollBy', by });
       corner = surface.getBoundingClientRect();
       const step = Math.sign(down) * Math.min(Math.abs(down), LARGEST_ZOOM_STEP);
       viewport.send({ type: 'zoomByFactor', factor: Math.exp(-step / 100), about: pointOf(event) });

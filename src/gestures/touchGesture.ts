@@ -3,6 +3,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { RawTouch } from './touchIdentifier';
 import type { Viewport } from './viewport';
 
+/** Clear of the ids of React Native's pointers, which are tracked alongside. */
+const FIRST_ID = 1000;
+
 /**
  * Feeds raw touches to the camera on the UI thread, and copies them to `onTouch`. Pan and Pinch
  * would average pen and palm, and add a dead zone. This gesture never activates, since that would
@@ -16,24 +19,19 @@ export function touchGesture({ dispatch }: Viewport, onTouch?: (touch: RawTouch)
     const lone = event.numberOfTouches === 1 ? event.pointerType : PointerType.TOUCH;
     const guess =
       lone === PointerType.STYLUS ? 'pen' : lone === PointerType.MOUSE ? 'mouse' : 'touch';
-    const touches = event.changedTouches.map(({ id, x, y }) => ({ id, screenX: x, screenY: y }));
+    const touches = event.changedTouches.map(({ id, x, y }) => ({
+      id: FIRST_ID + id,
+      screenX: x,
+      screenY: y,
+    }));
     if (phase === 'move') dispatch({ type: 'touchesMove', touches, time });
     touches.forEach((touch, index) => {
-      // A pen that lands after a palm pans for a moment, which freezing the camera then undoes.
-      if (phase === 'down' && (guess === 'touch' || !onTouch))
-        dispatch({ type: 'touchDown', touch, time });
+      if (phase === 'down' && !onTouch) dispatch({ type: 'touchDown', touch, time });
       if (phase === 'up' || phase === 'cancel')
         dispatch({ type: phase === 'up' ? 'touchUp' : 'touchCancel', id: touch.id, time });
       const { absoluteX, absoluteY } = event.changedTouches[index]!;
-      if (onTouch)
-        scheduleOnRN(onTouch, {
-          ...touch,
-          phase,
-          time,
-          guess,
-          windowX: absoluteX,
-          windowY: absoluteY,
-        });
+      const inWindow = { screenX: absoluteX, screenY: absoluteY };
+      if (onTouch) scheduleOnRN(onTouch, { ...touch, phase, time, guess, inWindow });
     });
   };
   return Gesture.Manual()

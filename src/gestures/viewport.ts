@@ -25,11 +25,16 @@ export function createViewport(opening: ViewportState): Viewport {
   const dispatch = (event: ViewportEvent) => {
     'worklet';
     const apply = (next: ViewportEvent) => {
-      state.set(reduceViewport(state.get(), next));
+      const before = state.get();
+      const after = reduceViewport(before, next);
+      // Each change redraws the canvas, and a resting hand sends events all the time.
+      if (after === before) return;
+      state.set(after);
       scheduleOnRN(announce);
     };
     const awaitFrame = (previous: number | null) => {
-      ticking.set(state.get().animation !== null);
+      const { animation, gesture } = state.get();
+      ticking.set(Boolean(animation ?? gesture?.lag));
       if (!ticking.get()) return;
       requestAnimationFrame((now) => {
         apply({ type: 'tick', elapsed: previous === null ? ONE_FRAME_MS : now - previous });

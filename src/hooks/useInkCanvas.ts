@@ -9,15 +9,17 @@ import { setPenDown } from '@/platform/scheduling/timeSlices';
 import { fingerDrawOf, noticeFingerStroke, noticeStylus } from '@/store/fingerDraw';
 import type { OpenDocument } from '@/storage';
 import { useSettings } from '@/store/settings';
-import { resetActiveTools, activeTool, useActiveTools } from '@/store/tools';
+import { resetActiveTools, activeTool, useActiveTools, useToolChoices } from '@/store/tools';
 import { restingPlace } from '@/viewport/camera/state';
 
 function openCanvas(document: OpenDocument) {
   const ruler = makeMutable<RulerPose>({ screenX: 0, screenY: 0, angle: 0, length: 0 });
   const canvas = new InkCanvas(document.draft, document.view, {
     newBlockId: randomUUID,
-    tool: activeTool,
+    tool: (eraserEnd) =>
+      eraserEnd ? { name: 'eraser', mode: useToolChoices.getState().eraser } : activeTool(),
     ruler: () => (useActiveTools.getState().ruler ? ruler.get() : null),
+    moveRuler: (pose) => ruler.set(pose),
     stylusSeen: noticeStylus,
     drawing: setPenDown,
     sheetAdded: () => void impactAsync(ImpactFeedbackStyle.Light),
@@ -27,6 +29,7 @@ function openCanvas(document: OpenDocument) {
       if (useActiveTools.getState().keyboard) useActiveTools.setState({ keyboard: false });
     },
   });
+  canvas.contacts.penWasSeen = useSettings.getState().stylusSeen;
   return { canvas, ruler };
 }
 

@@ -11,6 +11,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalmGuardedPress } from '@/gestures/usePalmGuard';
 import { RAISED_SHADOW, SPACING, WIDE_WINDOW } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { IconButton } from './IconButton';
@@ -45,6 +46,9 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width >= WIDE_WINDOW;
   const popover = wide && popoverTop !== undefined;
+  const backdropPress = usePalmGuardedPress(
+    withoutSecondTap(holdsTyping ? Keyboard.dismiss : onClose),
+  );
   const reportsDismissal = Platform.OS === 'ios';
   useEffect(() => {
     if (!reportsDismissal) makeWayFor?.();
@@ -71,7 +75,7 @@ export function Dialog({
           tabIndex={-1}
           testID="sheet-backdrop"
           style={StyleSheet.absoluteFill}
-          onPress={withoutSecondTap(holdsTyping ? Keyboard.dismiss : onClose)}
+          {...backdropPress}
         />
         <View
           style={[

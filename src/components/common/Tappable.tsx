@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { usePalmGuardedPress } from '@/gestures/usePalmGuard';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { withoutSecondTap } from './secondTap';
 
@@ -17,11 +18,12 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a role, a thumb-sized target and a pressed state. */
 export function Tappable({ repeatable, onPress, style, ...pressable }: TappableProps) {
+  const press = usePalmGuardedPress(onPress && withoutSecondTap(onPress, { repeatable }));
   return (
     <Pressable
       role="button"
       {...pressable}
-      onPress={onPress && withoutSecondTap(onPress, { repeatable })}
+      {...press}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { InkCanvas } from '@/canvas/inkCanvas';
+import { FieldOnPage } from '@/components/viewport/FieldOnPage';
 import { usePagePlacement } from '@/components/viewport/usePagePlacement';
 import { useViewportValue } from '@/gestures/useViewportValue';
 import type { EditorStatus } from '@/notebook/editor/editor';
@@ -78,34 +79,36 @@ export function BlockField({
   const minHeight = layOutText(block).length * ROW_HEIGHT;
   return (
     <Animated.View style={[styles.frame, { outlineColor: look.selection }, placement]}>
-      <PageTextInput
-        ref={field}
-        testID="text-field"
-        aria-label={t('editor.typedText')}
-        multiline
-        autoFocus
-        allowFontScaling={false}
-        scrollEnabled={false}
-        textBreakStrategy="simple"
-        disableFullscreenUI
-        // Some browsers send text to a server to check its spelling.
-        spellCheck={Platform.OS !== 'web'}
-        value={block.text}
-        selection={selection}
-        onChangeText={changeText}
-        // iOS types the tab itself, and Android does not report the key.
-        onKeyPress={Platform.OS === 'web' ? indentOnTab : undefined}
-        onSelectionChange={({ nativeEvent }) => {
-          const { start, end } = nativeEvent.selection;
-          setSelection(undefined);
-          caret.current = end;
-          if (start === end) showCaret();
-        }}
-        style={[
-          styles.field,
-          { width: block.width, minHeight, fontSize: block.fontSize, color: look.ink.default },
-        ]}
-      />
+      <FieldOnPage viewport={viewport}>
+        <PageTextInput
+          ref={field}
+          testID="text-field"
+          aria-label={t('editor.typedText')}
+          multiline
+          autoFocus
+          allowFontScaling={false}
+          scrollEnabled={false}
+          textBreakStrategy="simple"
+          disableFullscreenUI
+          // Some browsers send text to a server to check its spelling.
+          spellCheck={Platform.OS !== 'web'}
+          value={block.text}
+          selection={selection}
+          onChangeText={changeText}
+          // iOS types the tab itself, and Android does not report the key.
+          onKeyPress={Platform.OS === 'web' ? indentOnTab : undefined}
+          onSelectionChange={({ nativeEvent }) => {
+            const { start, end } = nativeEvent.selection;
+            setSelection(undefined);
+            caret.current = end;
+            if (start === end) showCaret();
+          }}
+          style={[
+            styles.field,
+            { width: block.width, minHeight, fontSize: block.fontSize, color: look.ink.default },
+          ]}
+        />
+      </FieldOnPage>
     </Animated.View>
   );
 }

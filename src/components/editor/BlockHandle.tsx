@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { InkCanvas } from '@/canvas/inkCanvas';
 import { Icon, type IconName } from '@/components/common/Icon';
 import type { PagePoint } from '@/geometry/box';
+import { useContactsOnControl } from '@/gestures/usePalmGuard';
 import type { TextBlock } from '@/notebook/document/marks';
 import { TOUCH_TARGET } from '@/theme/metrics';
 
@@ -23,6 +24,7 @@ export function BlockHandle({
   testID,
   reshape,
 }: BlockHandleProps) {
+  const { landed, onPointerDown } = useContactsOnControl();
   const [drag] = useState(() => {
     const grabbed: { block?: TextBlock; x: number; y: number } = { x: 0, y: 0 };
     return Gesture.Pan()
@@ -36,7 +38,7 @@ export function BlockHandle({
         });
       })
       .onUpdate(({ absoluteX, absoluteY }) => {
-        if (!grabbed.block) return;
+        if (!grabbed.block || [...landed].some(({ role }) => role === 'palm')) return;
         const { scale } = viewport.state.get().camera;
         const { x, y, width } = reshape(grabbed.block, {
           x: (absoluteX - grabbed.x) / scale,
@@ -48,7 +50,14 @@ export function BlockHandle({
   });
   return (
     <GestureDetector gesture={drag}>
-      <View testID={testID} role="img" aria-label={label} collapsable={false} style={styles.handle}>
+      <View
+        testID={testID}
+        role="img"
+        aria-label={label}
+        collapsable={false}
+        style={styles.handle}
+        onPointerDown={onPointerDown}
+      >
         <Icon name={icon} />
       </View>
     </GestureDetector>

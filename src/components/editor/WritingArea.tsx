@@ -36,15 +36,11 @@ export function WritingArea({ canvas, ruler, paper, pageColor }: WritingAreaProp
       label={t('editor.page')}
       viewport={canvas.viewport}
       onPointer={canvas.route}
-      controls={
-        <>
-          {rulerShown && <RulerView viewport={canvas.viewport} pose={ruler} />}
-          <MarkControls canvas={canvas} />
-        </>
-      }
+      controls={<MarkControls canvas={canvas} />}
     >
       <PageView source={canvas} paper={paper} pageColor={pageColor} deskColor={palette.desk} />
       <OpenBlock canvas={canvas} pageColor={pageColor} />
+      {rulerShown && <RulerView viewport={canvas.viewport} pose={ruler} />}
     </ViewportFrame>
   );
 }

@@ -21,6 +21,11 @@ export interface Camera {
   scale: number;
 }
 
+/** True also where they differ only by rounding. */
+export function sameCamera(a: Camera, b: Camera): boolean {
+  return Math.hypot(a.left - b.left, a.top - b.top, a.scale - b.scale) < 1e-7;
+}
+
 export function toPage(camera: Camera, point: ScreenPoint): PagePoint {
   return {
     x: camera.left + point.screenX / camera.scale,

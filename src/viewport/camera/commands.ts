@@ -1,7 +1,14 @@
 'worklet';
 import type { Box } from '@/geometry/box';
 import { clamp } from '@/geometry/clamp';
-import { middleOf, cameraShowing, toPage, type Camera, type ScreenPoint } from './camera';
+import {
+  middleOf,
+  cameraShowing,
+  sameCamera,
+  toPage,
+  type Camera,
+  type ScreenPoint,
+} from './camera';
 import { EASE_MS, stepAnimation } from './animation';
 import {
   clampCamera,
@@ -26,9 +33,7 @@ export function easeTo(
   focus: ScreenPoint,
   panMs: number,
 ): ViewportState {
-  const { camera } = state;
-  const there = camera.left === goal.left && camera.top === goal.top && camera.scale === goal.scale;
-  return there || state.options.reducedMotion
+  return sameCamera(state.camera, goal) || state.options.reducedMotion
     ? { ...state, camera: goal, animation: null }
     : { ...state, animation: { goal, focus, panMs } };
 }
@@ -169,32 +174,6 @@ export function reveal(moving: ViewportState, region: Box): ViewportState {
     region.bottom - (window.height - bottomInset) / scale,
     region.top - GUTTER / scale,
   );
-  return scrollTo(state, clampCamera(state.layout, { left, top, scale }));
-}
-
-/** Follows a new window or new content, keeping the view and the top line. */
-export function setLayout(state: ViewportState, change: Partial<ViewportLayout>): ViewportState {
-  const layout = { ...state.layout, ...change };
-  const before = state.layout.window;
-  const onlyGrew = !change.window && layout.sheetHeight !== undefined;
-  if (layout.window.width === 0 || onlyGrew) return { ...state, layout };
-  const { camera } = stopAnimation(state);
-  const scale =
-    state.mode === 'custom'
-      ? clamp(camera.scale, scaleRange(layout, scaleOfView(layout, 'sheet')).from, MAX_SCALE)
-      : scaleOfView(layout, state.mode);
-  const left =
-    before.width === 0
-      ? camera.left
-      : camera.left + (before.width / camera.scale - layout.window.width / scale) / 2;
-  const atStart = camera.top * camera.scale < 1e-6 - GUTTER;
-  const top = atStart ? -Infinity : camera.top;
-  return {
-    ...state,
-    layout,
-    camera: clampCamera(layout, { left, top, scale }),
-    animation: null,
-    gesture: null,
-    fingers: [],
-  };
+  const focus = { x: (region.left + region.right) / 2, y: (region.top + region.bottom) / 2 };
+  return scrollTo({ ...state, focus }, clampCamera(state.layout, { left, top, scale }));
 }

@@ -2,6 +2,7 @@
 import { clamp } from '@/geometry/clamp';
 import { cameraShowing, screenDistance, toPage, type ScreenPoint } from './camera';
 import { FLING_MS, EASE_MS } from './animation';
+import { showGesture } from './catchUp';
 import { easeTo, goalScale, zoomedAbout } from './commands';
 import { rubberBand, inverseRubberBand } from './rubberBand';
 import {
@@ -20,6 +21,8 @@ const MAX_OVERSCROLL = 160;
 const MAX_OVERZOOM = 0.3;
 /** A pinch that ends within this ratio of Fit or Actual snaps to it. */
 const SNAP = 0.05;
+/** Scrolling fingers drift apart: by this many layout points, growing with the way they have come. */
+const DRIFT = { least: 5, perPoint: 0.25, most: 20 };
 const VELOCITY_WINDOW_MS = 100;
 /** In layout points a millisecond. */
 const SLOWEST_FLING = 0.15;
@@ -64,16 +67,33 @@ export function beginGesture(
       before,
       anchor: toPage({ ...camera, top }, middle),
       spread,
+      drift: DRIFT.least,
+      scale: camera.scale,
       logScale: inverseRubberBand(
         Math.log(camera.scale),
         logScaleRange(state, before),
         MAX_OVERZOOM,
       ),
       middle,
+      target: camera,
+      lag: null,
       pinchedAt: fingers.length > 1 ? middle : (gesture?.pinchedAt ?? null),
       velocitySamples: gesture?.velocitySamples ?? [{ screenX: 0, screenY: 0, time }],
     },
   };
+}
+
+/** Ignores a change of spread up to `drift`, and makes that up smoothly by twice as far. */
+function withoutDrift(change: number, drift: number): number {
+  const size = Math.abs(change);
+  return Math.sign(change) * clamp(2 * (size - drift), 0, size);
+}
+
+/** The allowance stops growing once a pinch has begun, or a later scroll would undo that. */
+function driftAllowed(gesture: PanZoomGesture, middle: ScreenPoint, change: number): number {
+  const step = screenDistance(gesture.middle, middle);
+  const grown = Math.min(gesture.drift + DRIFT.perPoint * step, DRIFT.most);
+  return Math.abs(change) <= grown ? grown : gesture.drift;
 }
 
 export function updateGesture(
@@ -83,13 +103,14 @@ export function updateGesture(
   time: number,
 ): ViewportState {
   const { middle, spread } = measureFingers(fingers);
-  const pinching = fingers.length > 1 && !state.options.zoomLocked;
-  const wanted = gesture.logScale + Math.log(spread / gesture.spread);
-  const scale = pinching
+  const drift = driftAllowed(gesture, middle, spread - gesture.spread);
+  const pinch = state.options.zoomLocked ? 0 : withoutDrift(spread - gesture.spread, drift);
+  const wanted = gesture.logScale + Math.log(1 + pinch / gesture.spread);
+  const scale = pinch
     ? Math.exp(rubberBand(wanted, logScaleRange(state, gesture.before), MAX_OVERZOOM))
-    : state.camera.scale;
+    : gesture.scale;
   const free = cameraShowing(gesture.anchor, middle, scale);
-  const camera = {
+  const target = {
     left: clampToRange(free.left, leftRange(state.layout, scale)),
     top: rubberBand(free.top, topRange(state.layout, scale), MAX_OVERSCROLL / scale),
     scale,
@@ -104,16 +125,8 @@ export function updateGesture(
     ...gesture.velocitySamples.filter((mark) => time - mark.time <= VELOCITY_WINDOW_MS),
     travelled,
   ];
-  return {
-    ...state,
-    camera,
-    gesture: {
-      ...gesture,
-      middle,
-      velocitySamples,
-      pinchedAt: fingers.length > 1 ? middle : gesture.pinchedAt,
-    },
-  };
+  const pinchedAt = fingers.length > 1 ? middle : gesture.pinchedAt;
+  return showGesture(state, { ...gesture, middle, drift, target, velocitySamples, pinchedAt });
 }
 
 function releaseVelocity(gesture: PanZoomGesture, time: number): ScreenPoint {
@@ -141,7 +154,6 @@ function snappedView(
   const unchanged = { mode: gesture.before.mode, scale: gesture.before.camera.scale };
   if (!gesture.pinchedAt || state.options.zoomLocked) return unchanged;
   const scale = clampToRange(state.camera.scale, scaleRange(state.layout, unchanged.scale));
-  // Fingers drift apart a little in any two-finger scroll, which should not change the view.
   const views = [
     unchanged,
     { mode: 'fit' as const, scale: scaleOfView(state.layout, 'fit') },

@@ -1,19 +1,23 @@
 'worklet';
-import type { Box } from '@/geometry/box';
-import type { ScreenPoint } from './camera';
+import type { Box, PagePoint } from '@/geometry/box';
+import type { Camera, ScreenPoint } from './camera';
+import { stepCatchUp } from './catchUp';
 import {
-  setLayout,
   reveal,
   scrollBy,
   showSheet,
   showView,
+  stopAnimation,
   tick,
   zoomByFactor,
   zoomByStep,
 } from './commands';
+import { freeze, unfreeze } from './freeze';
+import { endGesture } from './gesture';
 import type { ViewportLayout } from './layout';
-import type { CameraView, ViewportState, ViewportOptions, Touch } from './state';
-import { penHovers, rejectTouches, touchDown, touchesMove, touchUp } from './touches';
+import { setLayout } from './resize';
+import type { Touch, TouchEvent, ViewportOptions, ViewportState } from './state';
+import { pageTouched, touchDown, touchesJoin, touchesMove, touchLeaves } from './touches';
 import type { ZoomMode } from './views';
 
 type Command =
@@ -27,12 +31,12 @@ type Command =
 export type ViewportEvent =
   | Command
   | { type: 'touchDown'; touch: Touch; time: number }
-  | { type: 'touchesMove'; touches: Touch[]; time: number }
-  | { type: 'touchUp' | 'touchCancel'; id: number; time: number }
-  | { type: 'penNear'; time: number }
-  /** The view is the sender's, so that ink and page agree even across threads. */
-  | { type: 'freeze'; view: CameraView }
+  | TouchEvent
+  | { type: 'pageTouched' }
+  /** The camera is the sender's, so that ink and page agree even across threads. */
+  | { type: 'freeze'; camera: Camera }
   | { type: 'unfreeze' }
+  | { type: 'setFocus'; focus: PagePoint }
   | { type: 'tick'; elapsed: number }
   | { type: 'setLayout'; change: Partial<ViewportLayout> }
   | { type: 'setOptions'; change: Partial<ViewportOptions> };
@@ -54,27 +58,34 @@ function applyCommand(state: ViewportState, command: Command): ViewportState {
   }
 }
 
-/** Everything that moves the camera passes through here. */
+function withoutGesture(state: ViewportState): ViewportState {
+  const { gesture } = state;
+  return gesture ? stopAnimation(endGesture({ ...state, fingers: [] }, gesture, Infinity)) : state;
+}
+
+/** Everything that moves the camera passes through here. An idle event returns `state` itself. */
 export function reduceViewport(state: ViewportState, event: ViewportEvent): ViewportState {
   switch (event.type) {
     case 'touchDown':
-      // A finger whose lift was never reported must not stay on the page.
-      return touchDown(touchUp(state, event.touch.id, event.time, true), event.touch, event.time);
+      return touchDown(state, event.touch, event.time);
+    case 'touchesJoin':
+      return touchesJoin(state, event);
     case 'touchesMove':
       return touchesMove(state, event.touches, event.time);
     case 'touchUp':
     case 'touchCancel':
-      return touchUp(state, event.id, event.time, event.type === 'touchCancel');
-    case 'penNear':
-      return penHovers(state, event.time);
+    case 'touchUndo':
+      return touchLeaves(state, event);
+    case 'pageTouched':
+      return pageTouched(state);
     case 'freeze':
-      return { ...rejectTouches(state), ...event.view, frozen: true, stoppedFling: false };
-    case 'unfreeze': {
-      const freed = { ...state, frozen: false, pendingWindow: null };
-      return state.pendingWindow ? setLayout(freed, { window: state.pendingWindow }) : freed;
-    }
+      return freeze(state, event.camera);
+    case 'unfreeze':
+      return unfreeze(state);
+    case 'setFocus':
+      return { ...state, focus: event.focus };
     case 'tick':
-      return tick(state, event.elapsed);
+      return tick(stepCatchUp(state, event.elapsed), event.elapsed);
     case 'setLayout':
       return state.frozen && event.change.window
         ? { ...state, pendingWindow: event.change.window }
@@ -82,8 +93,6 @@ export function reduceViewport(state: ViewportState, event: ViewportEvent): View
     case 'setOptions':
       return { ...state, options: { ...state.options, ...event.change } };
     default:
-      return state.frozen
-        ? state
-        : applyCommand(state.gesture ? rejectTouches(state) : state, event);
+      return state.frozen ? state : applyCommand(withoutGesture(state), event);
   }
 }

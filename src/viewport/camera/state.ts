@@ -6,34 +6,55 @@ import type { ViewPlace, ZoomMode } from './views';
 
 export interface Touch extends ScreenPoint {
   id: number;
-  /** The contact's diameter, where the platform tells it. */
-  size?: number;
 }
 
-export interface Finger extends Touch {
-  landed: ScreenPoint;
-  landedAt: number;
-  /**
-   * `waiting` for a second finger; `unconfirmed` as one of a pair that landed near the pen and has
-   * yet to move; `palm` until it lifts.
-   */
-  role: 'panning' | 'waiting' | 'unconfirmed' | 'palm';
+/** The touches `ids` count from the time `since`. `from` and `to` place every finger then and now. */
+export interface TouchesJoin {
+  type: 'touchesJoin';
+  ids: number[];
+  from: Touch[];
+  since: number;
+  to: Touch[];
+  time: number;
 }
+
+/** `touchUndo` is for a touch that proves to be a palm: what it moved goes back. */
+export interface TouchLeaves {
+  type: 'touchUp' | 'touchCancel' | 'touchUndo';
+  id: number;
+  at?: ScreenPoint;
+  time: number;
+}
+
+export type TouchEvent =
+  TouchesJoin | { type: 'touchesMove'; touches: Touch[]; time: number } | TouchLeaves;
 
 export interface CameraView {
   camera: Camera;
   mode: ZoomMode;
 }
 
+export interface Finger extends Touch {
+  landed: ScreenPoint;
+  landedAt: number;
+  viewBefore: CameraView;
+}
+
 /** A scroll or pinch, from the first finger that pans until the last lifts. */
 export interface PanZoomGesture {
-  /** Where things stood, to take back a palm's drift. */
   before: CameraView;
   /** The page point under the middle of the fingers, before any resistance. */
   anchor: PagePoint;
   spread: number;
+  /** How much the spread may change before it zooms. */
+  drift: number;
+  /** The scale at that spread: as shown, and as a log before any resistance. */
+  scale: number;
   logScale: number;
   middle: ScreenPoint;
+  /** The camera that the fingers ask for, and how far behind it the one shown is. */
+  target: Camera;
+  lag: { from: Camera; share: number } | null;
   /** The middle of the fingers when there were last two. */
   pinchedAt: ScreenPoint | null;
   /** The latest running totals of the middle's travel, for its speed at release. */
@@ -53,13 +74,16 @@ export interface ViewportState extends CameraView {
   fingers: Finger[];
   gesture: PanZoomGesture | null;
   animation: CameraAnimation | null;
-  /** A pen or mouse is drawing, and the page holds still for it. */
+  /** A stroke is being drawn, and the page holds still for it. */
   frozen: boolean;
   /** A new size that came while the page was frozen, and waits for the stroke to end. */
   pendingWindow: Size | null;
+  /** While frozen, the scale to come to rest at. */
+  pendingScale: number | null;
+  /** Where the writer last wrote or typed, which a new window keeps in view. */
+  focus: PagePoint | null;
   /** The latest pointer to land was a finger that stopped a glide, and so is no tap. */
   stoppedFling: boolean;
-  penSeenAt: number;
   lastTap: (ScreenPoint & { time: number }) | null;
 }
 
@@ -82,8 +106,9 @@ export function initialViewportState(
     animation: null,
     frozen: false,
     pendingWindow: null,
+    pendingScale: null,
+    focus: null,
     stoppedFling: false,
-    penSeenAt: -Infinity,
     lastTap: null,
   };
 }

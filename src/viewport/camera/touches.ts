@@ -1,98 +1,31 @@
 'worklet';
-import { screenDistance } from './camera';
-import { updateGesture, endGesture, beginGesture } from './gesture';
-import {
-  hasMoved,
-  PALM_SIZE,
-  PALM_DRIFT,
-  penIsNear,
-  TAP_MS,
-  TAP_SLOP,
-  TOGETHER_MS,
-} from '../input/thresholds';
+import { hasMoved, TAP_MS, TAP_SLOP } from '../input/thresholds';
 import { EASE_MS } from './animation';
+import { screenDistance, type ScreenPoint } from './camera';
+import { catchUpFrom, caughtUp } from './catchUp';
 import { stopAnimation, toggleZoom } from './commands';
-import type { Finger, ViewportState, Touch } from './state';
-
-function withRole(fingers: readonly Finger[], role: Finger['role']): Finger[] {
-  return fingers.filter((finger) => finger.role === role);
-}
-
-function changeRole(
-  fingers: readonly Finger[],
-  from: Finger['role'],
-  to: Finger['role'],
-): Finger[] {
-  return fingers.map((finger) => (finger.role === from ? { ...finger, role: to } : finger));
-}
+import { beginGesture, endGesture, updateGesture } from './gesture';
+import type { Finger, Touch, TouchesJoin, TouchLeaves, ViewportState } from './state';
 
 function restartGesture(state: ViewportState, time: number): ViewportState {
-  const panning = withRole(state.fingers, 'panning');
-  if (panning.length > 0) return beginGesture(state, panning, time);
-  return state.gesture ? endGesture(state, state.gesture, time) : state;
-}
-
-/** Near the pen, only two fingertips that land together may come to pan. */
-function landNearPen(state: ViewportState, finger: Finger): ViewportState {
-  const fingers = state.fingers.map((other): Finger => {
-    if (other.role !== 'waiting') return other;
-    return {
-      ...other,
-      role: finger.landedAt - other.landedAt < TOGETHER_MS ? 'unconfirmed' : 'palm',
-    };
-  });
-  const role = withRole(fingers, 'unconfirmed').length > 0 ? 'unconfirmed' : 'waiting';
-  return { ...state, fingers: [...fingers, { ...finger, role }] };
-}
-
-export function touchDown(before: ViewportState, touch: Touch, time: number): ViewportState {
-  const state = { ...before, stoppedFling: (before.animation?.panMs ?? 0) > EASE_MS };
-  const finger: Finger = { ...touch, landed: touch, landedAt: time, role: 'waiting' };
-  const nearPen = penIsNear(state.penSeenAt, time);
-  if (state.frozen || (nearPen && (touch.size ?? 0) >= PALM_SIZE)) {
-    return { ...state, fingers: [...state.fingers, { ...finger, role: 'palm' }] };
-  }
-  if (nearPen && !state.gesture) return landNearPen(state, finger);
-  const fingers = [...state.fingers, finger];
-  const pans =
-    state.gesture || state.options.oneFingerScrolls || withRole(fingers, 'waiting').length > 1;
-  return pans
-    ? restartGesture({ ...state, fingers: changeRole(fingers, 'waiting', 'panning') }, time)
-    : stopAnimation({ ...state, fingers });
-}
-
-/** The side of a hand often lands as two small contacts, which then spread and slide a little. */
-function movesOnPurpose(pair: readonly Finger[]): boolean {
-  const travel = pair.reduce((sum, finger) => sum + screenDistance(finger.landed, finger), 0);
-  return travel > PALM_DRIFT && pair.every((finger) => (finger.size ?? 0) < PALM_SIZE);
+  const { fingers, gesture, options } = state;
+  if (fingers.length === 0) return gesture ? endGesture(state, gesture, time) : state;
+  const pans = gesture || options.oneFingerScrolls || fingers.length > 1;
+  return pans ? beginGesture(state, fingers, time) : state;
 }
 
 export function touchesMove(
-  before: ViewportState,
+  state: ViewportState,
   touches: readonly Touch[],
   time: number,
 ): ViewportState {
-  const fingers = before.fingers.map((finger) => ({
-    ...finger,
-    ...touches.find((touch) => touch.id === finger.id),
-  }));
-  let state = { ...before, fingers };
-  const pair = withRole(fingers, 'unconfirmed');
-  if (pair.length > 1 && movesOnPurpose(pair)) {
-    // Gripped from where they landed, so the page catches up with the fingers.
-    const landings = pair.map((finger) => finger.landed);
-    state = beginGesture(
-      {
-        ...state,
-        fingers: changeRole(changeRole(fingers, 'panning', 'palm'), 'unconfirmed', 'panning'),
-      },
-      landings,
-      time,
-    );
-  }
-  return state.gesture
-    ? updateGesture(state, state.gesture, withRole(state.fingers, 'panning'), time)
-    : state;
+  const fingers = state.fingers.map((finger) => {
+    const touch = touches.find(({ id }) => id === finger.id);
+    return touch ? { ...finger, ...touch } : finger;
+  });
+  if (fingers.every((finger, index) => finger === state.fingers[index])) return state;
+  const moved = { ...state, fingers };
+  return state.gesture ? updateGesture(moved, state.gesture, fingers, time) : moved;
 }
 
 function afterTap(state: ViewportState, finger: Finger, time: number): ViewportState {
@@ -108,42 +41,50 @@ function afterTap(state: ViewportState, finger: Finger, time: number): ViewportS
     : state;
 }
 
-export function touchUp(
-  before: ViewportState,
-  id: number,
-  time: number,
-  cancelled: boolean,
-): ViewportState {
+function movedTo(state: ViewportState, finger: Finger, at: ScreenPoint, time: number) {
+  return screenDistance(finger, at) > 0 ? touchesMove(state, [{ ...finger, ...at }], time) : state;
+}
+
+export function touchLeaves(before: ViewportState, event: TouchLeaves): ViewportState {
+  const { type, id, time } = event;
   const finger = before.fingers.find((other) => other.id === id);
   if (!finger) return before;
-  let state = { ...before, fingers: before.fingers.filter((other) => other !== finger) };
-  if (finger.role === 'unconfirmed')
-    state.fingers = changeRole(state.fingers, 'unconfirmed', 'palm');
-  // A cancelled touch was never let go, so it leaves no momentum.
-  if (finger.role === 'panning') state = restartGesture(state, cancelled ? Infinity : time);
-  const alone = before.fingers.length === 1 && !before.gesture?.pinchedAt;
-  const tapped =
-    alone && !cancelled && time - finger.landedAt < TAP_MS && !hasMoved(finger.landed, finger);
-  return tapped && finger.role !== 'palm' && !penIsNear(state.penSeenAt, finger.landedAt)
-    ? afterTap(state, finger, time)
-    : state;
-}
-
-function onlyDrifted(state: ViewportState): boolean {
-  return withRole(state.fingers, 'panning').every(
-    (finger) => screenDistance(finger.landed, finger) < PALM_DRIFT,
+  const at = event.at ?? finger;
+  const last = movedTo(caughtUp(before), finger, at, time);
+  const fingers = last.fingers.filter((other) => other.id !== id);
+  const left = { ...last, ...(type === 'touchUndo' && finger.viewBefore), fingers };
+  // Only a touch that was let go leaves momentum.
+  const state = catchUpFrom(
+    before.camera,
+    restartGesture(left, type === 'touchUp' ? time : Infinity),
   );
+  const alone = fingers.length === 0 && !before.gesture?.pinchedAt;
+  const tapped =
+    type === 'touchUp' && time - finger.landedAt < TAP_MS && !hasMoved(finger.landed, at);
+  return alone && tapped ? afterTap(state, finger, time) : state;
 }
 
-/** Whatever touches the glass is the writing hand: it stops panning, and its drift is undone. */
-export function rejectTouches(state: ViewportState): ViewportState {
-  const { gesture } = state;
-  const fingers = state.fingers.map((finger): Finger => ({ ...finger, role: 'palm' }));
-  if (gesture && onlyDrifted(state)) return { ...state, ...gesture.before, fingers, gesture: null };
-  return stopAnimation({ ...(gesture ? endGesture(state, gesture, Infinity) : state), fingers });
+export function touchDown(before: ViewportState, touch: Touch, time: number): ViewportState {
+  if (before.frozen) return before;
+  // A finger whose lift was never reported must not stay on the page.
+  const state = caughtUp(touchLeaves(before, { type: 'touchCancel', id: touch.id, time }));
+  const viewBefore = { camera: state.camera, mode: state.mode };
+  const finger = { ...touch, landed: touch, landedAt: time, viewBefore };
+  const fingers = [...state.fingers, finger];
+  return catchUpFrom(before.camera, restartGesture({ ...state, fingers }, time));
 }
 
-export function penHovers(state: ViewportState, time: number): ViewportState {
-  const palmCameFirst = state.gesture && !state.gesture.pinchedAt && onlyDrifted(state);
-  return { ...(palmCameFirst ? rejectTouches(state) : state), penSeenAt: time };
+export function touchesJoin(before: ViewportState, event: TouchesJoin): ViewportState {
+  const { ids, from, since, to, time } = event;
+  let state = touchesMove(caughtUp(before), from, since);
+  for (const touch of from) if (ids.includes(touch.id)) state = touchDown(state, touch, since);
+  return catchUpFrom(before.camera, touchesMove(state, to, time));
+}
+
+/** A finger stops a fling as it lands, and any movement at all if it is about to draw. */
+export function pageTouched(state: ViewportState): ViewportState {
+  if (!state.animation && !state.stoppedFling) return state;
+  const stoppedFling = (state.animation?.panMs ?? 0) > EASE_MS;
+  const stops = stoppedFling || !state.options.oneFingerScrolls;
+  return { ...(stops ? stopAnimation(state) : state), stoppedFling };
 }
