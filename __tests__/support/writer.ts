@@ -77,7 +77,7 @@ export function pagesOf(draft: Draft) {
 /** All that the writer can see of a library. */
 export async function everythingIn(library) {
   const { documents, folders } = listed(library);
-  const whole = documents.map(async ({ syncState, ...info }) => ({
+  const whole = documents.map(async ({ syncState, writtenAt, ...info }) => ({
     ...info,
     ...pagesOf(await draftOf(library, info.id)),
   }));

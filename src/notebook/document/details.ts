@@ -29,6 +29,8 @@ export interface DocumentInfo extends DocumentDetails {
   sheetCount: number;
   createdAt: number;
   updatedAt: number;
+  /** When its ink or text last changed. */
+  writtenAt: number;
   syncState: SyncState;
 }
 

@@ -35,7 +35,7 @@ export class Journal {
     private readonly files: Files,
     readonly id: string,
     recovered: Recovered | null,
-    private readonly dateAfter: (item: Item) => number,
+    private readonly dateAfter: (item: Item | null) => number,
   ) {
     this.takeOn(recovered?.item ?? null);
     this.end = recovered?.end ?? NO_FILE;
@@ -158,7 +158,9 @@ export class Journal {
     this.item = item;
     this.unsaved = [];
     this.stopRecording = item?.draft.onEdit((changes) => {
-      item.updatedAt = item.writtenAt = this.dateAfter(item);
+      item.updatedAt = this.dateAfter(item);
+      // By the clock alone, so that one wrong date is not handed on.
+      item.writtenAt = Math.min(item.updatedAt, this.dateAfter(null));
       this.record(changes);
     });
   }

@@ -1,5 +1,5 @@
 import { str as crc32 } from 'crc-32';
-import { shortenTo, TITLE_LIMIT } from '@/notebook/names';
+import { withSuffix } from '@/notebook/names';
 import { copyOf, isLive, type Item } from '../format/item';
 import { NEVER_SYNCED, NO_DAMAGE } from '../format/metadata';
 import type { Library } from './library';
@@ -28,8 +28,7 @@ export async function keepCopy(
   version: Item,
   label: 'conflict copy' | 'restored copy' | 'damaged copy',
 ): Promise<boolean> {
-  const suffix = ` (${label})`;
-  const title = shortenTo(TITLE_LIMIT - suffix.length, titleOf(version)) + suffix;
+  const title = withSuffix(titleOf(version), label);
   const { details } = version;
   const copy = copyOf(version, {
     details: { ...details, ...(details.kind === 'document' && { title }) },

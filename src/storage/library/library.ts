@@ -39,6 +39,7 @@ export class Library {
   private readonly held = new Map<string, Held>();
   private readonly queues = new Map<string, TaskQueue>();
   private readonly listeners = new Set<() => void>();
+  private readonly itemListeners = new Set<(id: string, item: Item | null) => void>();
   private readonly clock: () => number;
   private readonly newPause: () => Pause;
 
@@ -75,6 +76,11 @@ export class Library {
     return () => this.listeners.delete(listener);
   }
 
+  /** Shows `listener` each item that has just been used or read, to spare it reading the item again. */
+  onItem(listener: (id: string, item: Item | null) => void): void {
+    this.itemListeners.add(listener);
+  }
+
   /** Every edit gets a later date than the last, whatever the clock says. */
   readonly dateAfter = (item: Item | null) => Math.max(this.clock(), (item?.updatedAt ?? 0) + 1);
 
@@ -94,6 +100,7 @@ export class Library {
           held.unlock();
         }
         this.publish(id, entryOf(journal));
+        this.itemListeners.forEach((listener) => listener(id, journal.item));
         if (JSON.stringify(journal.savedAs) !== before) this.windows.announce();
       }
     });
@@ -120,6 +127,7 @@ export class Library {
     return this.enqueue(id, async () => {
       const journal = this.held.get(id)?.journal ?? (await this.load(id));
       this.publish(id, entryOf(journal));
+      this.itemListeners.forEach((listener) => listener(id, journal.item));
       return journal.item && copyOf(journal.item);
     });
   }

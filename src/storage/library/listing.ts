@@ -7,7 +7,7 @@ export function listingOf(entries: ReadonlyMap<string, Entry>, syncEnabled: bool
   const documents: DocumentInfo[] = [];
   const folders: Folder[] = [];
   for (const entry of entries.values()) {
-    const { id, details, updatedAt, sheetCount } = entry;
+    const { id, details, updatedAt, writtenAt, sheetCount } = entry;
     if (details.kind === 'folder') {
       folders.push({ id, name: details.name, createdAt: details.createdAt, updatedAt });
     } else if (details.kind === 'document') {
@@ -24,6 +24,7 @@ export function listingOf(entries: ReadonlyMap<string, Entry>, syncEnabled: bool
         sheetCount,
         createdAt,
         updatedAt,
+        writtenAt,
         syncState,
       });
     }
