@@ -1,22 +1,18 @@
-import { expect, test, type Page } from '@playwright/test';
-import { isDark } from '../__tests__/support/readPdf';
-import { around, downloadPdf, locateSheet } from './support/exporting';
+import { expect, test } from '@playwright/test';
+import { isDark, marginOf } from '../__tests__/support/readPdf';
+import {
+  around,
+  downloadPdf,
+  essayOf,
+  locateSheet,
+  pasteEssay,
+  typeOnNewSheet,
+} from './support/exporting';
 import { handsOn, line } from './support/hands';
 import { newDocument } from './support/notebook';
 import { lookAt } from './support/screen';
 
 const at = (x: number, y: number) => ({ x, y });
-
-async function typeOnNewSheet(page: Page, text: string) {
-  await newDocument(page, 'Typed', { paper: 'plain' });
-  const onScreen = await locateSheet(page);
-  await page.getByTestId('editor-keyboard').click();
-  const { x, y } = onScreen(at(60, 110));
-  await page.touchscreen.tap(x, y);
-  await expect(page.getByTestId('text-field')).toBeFocused();
-  await page.keyboard.insertText(text);
-  return onScreen;
-}
 
 test('check 5: white ink on a black page is dark on a white PDF', async ({ page }) => {
   await newDocument(page, 'Cause/effect: “rain”', { paper: 'ruled' });
@@ -53,6 +49,39 @@ test('typed words lie within a point of their place on screen', async ({ page })
     printed.bottom - (shown.bottom + 1 - corner.y) / scale,
   ];
   expect(Math.max(...gaps.map(Math.abs))).toBeLessThan(1);
+});
+
+test('900 pasted words print half an inch from every edge, with ink on its word', async ({
+  page,
+}) => {
+  const paragraphs = ['Needless', ...essayOf(900)];
+  const onScreen = await pasteEssay(page, paragraphs.join('\n'));
+  await page.getByTestId('ink-red').click();
+  await (await handsOn(page)).pen.draw(line(at(36, 110), at(95, 110)).map(onScreen));
+
+  const { pages } = await downloadPdf(page);
+  const lines = pages.flatMap(({ textBoxes }) => textBoxes);
+  expect(pages.length).toBeGreaterThan(2);
+  expect(lines.map(({ text }) => text).join(' ')).toBe(paragraphs.join(' '));
+  const boxes = [...lines, ...pages.map((sheet) => sheet.boxOf())];
+  expect(boxes.filter((box) => marginOf(box) < 36)).toEqual([]);
+  const [word, strike] = [lines[0], pages[0].boxOf(([red, green]) => red - green > 80)];
+  const middle = (strike.top + strike.bottom) / 2;
+  const gaps = [strike.left - word.left, strike.right - word.right, word.baseline - 4 - middle];
+  expect(Math.max(...gaps.map(Math.abs))).toBeLessThan(1.5);
+});
+
+test('the rim of a highlight on the last row adds no page', async ({ page }) => {
+  await newDocument(page, 'Rim', { paper: 'plain' });
+  await page.getByTestId('editor-zoom').click();
+  await page.getByTestId('zoom-actual').click();
+  await expect(page.getByTestId('editor-zoom')).toHaveText('100%');
+  const onScreen = await locateSheet(page);
+  await page.getByTestId('tool-marker').click();
+  await (await handsOn(page)).pen.draw(line(at(100, 789), at(300, 789)).map(onScreen));
+  await expect(page.getByTestId('editor-position')).toHaveText('Sheet 1 of 2');
+  const { pages } = await downloadPdf(page);
+  expect(pages.map((sheet) => sheet.colorAt(200, 791))).toEqual([[254, 243, 181]]);
 });
 
 test('every script is shown and can be copied, even from a block still open', async ({ page }) => {

@@ -63,8 +63,7 @@ async function expectKept(page: Page, strokes, onScreen) {
     expect(samples.filter((sample) => !inked(onScreen(sample)))).toEqual([]);
   }
   const [sheet] = (await downloadPdf(page)).pages;
-  // The white page is one more shape.
-  expect(sheet.fills).toBe(strokes.length + 1);
+  expect(sheet.inkStrokes).toBe(strokes.length);
   expect(samples.filter((sample) => !sheet.boxOf(isDark, around(sample, 2)))).toEqual([]);
 }
 
@@ -107,4 +106,62 @@ test('dots, zero pressure and missing pressure all draw and export', async ({ pa
     await page.mouse.up();
   }
   await expectKept(page, [...withPen, ...withMouse], onScreen);
+});
+
+for (const pageColor of ['black', 'white'] as const) {
+  test(`on a ${pageColor} page the marker goes under ink, in hand and pass after pass`, async ({
+    page,
+  }) => {
+    await newDocument(page, 'Marked', { paper: 'plain', pageColor });
+    const { pen } = await handsOn(page);
+    await page.getByTestId('width-broad').click();
+    // A long stroke's start is painted on the page, and only its end on the overlay.
+    const inked = [220, 480];
+    for (const x of inked) await pen.draw(line({ x, y: 350 }, { x, y: 450 }, 2));
+    const colorsAt = async (xs: number[]) => {
+      const screen = await lookAt(page);
+      return xs.map((x) => screen.colorAt({ x, y: 400 }));
+    };
+    const [ink] = await colorsAt(inked);
+    const tint = pageColor === 'black' ? [101, 90, 28] : [254, 243, 181];
+
+    await page.getByTestId('tool-marker').click();
+    for (const steps of [120, 3, 3]) {
+      const [first, ...rest] = line({ x: 200, y: 400 }, { x: 500, y: 400 }, steps);
+      await pen.down(first);
+      await Promise.all(rest.map((spot) => pen.move(spot)));
+      expect(await colorsAt([...inked, 240, 460])).toEqual([ink, ink, tint, tint]);
+      await pen.up(rest.at(-1));
+      expect(await colorsAt([...inked, 240, 460])).toEqual([ink, ink, tint, tint]);
+    }
+  });
+}
+
+test('the finest nib is half a point, and choices stored before it are kept', async ({ page }) => {
+  await page.goto('/write');
+  await page.evaluate(() => {
+    const state = {
+      pen: { color: 'default', size: 'fine' },
+      marker: { color: 'red', size: 'broad' },
+    };
+    localStorage.setItem('tools', JSON.stringify({ state, version: 1 }));
+  });
+  await newDocument(page, 'Fine', { paper: 'plain' });
+  const onScreen = await locateSheet(page);
+  const { pen } = await handsOn(page);
+  const drawAt = (y: number) => pen.draw(line({ x: 100, y }, { x: 300, y }, 2).map(onScreen));
+  await drawAt(100);
+  await page.getByTestId('width-finest').click();
+  await drawAt(200);
+  await page.getByTestId('tool-marker').click();
+  await expect(page.getByTestId('width-broad')).toBeChecked();
+  await expect(page.getByTestId('width-finest')).toBeHidden();
+
+  const [sheet] = (await downloadPdf(page)).pages;
+  const widthAt = (y: number) =>
+    Array.from(
+      { length: 18 },
+      (_, row) => 1 - sheet.colorAt(200, y - 2.9 + row / 3)[0] / 255,
+    ).reduce((sum, darkness) => sum + darkness / 3, 0);
+  expect([widthAt(100), widthAt(200)]).toEqual([expect.closeTo(1, 0.7), expect.closeTo(0.5, 0.7)]);
 });

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { decodeStrokes } from '@/ink/encoding';
+import { readStrokes } from '@/ink/encoding';
 import { remove, shiftBelow, spliceText } from '@/notebook/document/commands';
 import { Draft } from '@/notebook/document/draft';
 import { middleOf } from '@/notebook/document/marks';
@@ -20,10 +20,10 @@ import {
 
 jest.mock('@/ink/encoding', () => {
   const real = jest.requireActual('@/ink/encoding');
-  return { ...real, decodeStrokes: jest.fn(real.decodeStrokes) };
+  return { ...real, readStrokes: jest.fn(real.readStrokes) };
 });
 
-afterEach(() => jest.mocked(decodeStrokes).mockClear());
+afterEach(() => jest.mocked(readStrokes).mockClear());
 
 const seeds = fc.integer({ min: 1 });
 
@@ -137,9 +137,9 @@ test('only a dozen sheets stay decoded, edited or not', () => {
   for (let sheet = 0; sheet < 20; sheet++)
     draft.perform(remove({ strokes: draft.strokesOn(sheet).slice(0, 1) }));
   const isDecoded = (sheet: number) => {
-    jest.mocked(decodeStrokes).mockClear();
+    jest.mocked(readStrokes).mockClear();
     expect(draft.snapshot().strokesOn(sheet)).toHaveLength(599);
-    return jest.mocked(decodeStrokes).mock.calls.every(([bytes]) => bytes.length === 0);
+    return jest.mocked(readStrokes).mock.calls.every(([bytes]) => bytes.length === 0);
   };
   expect([0, 6, 8, 19].map(isDecoded)).toEqual([false, false, true, true]);
 });

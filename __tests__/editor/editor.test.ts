@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { distanceToSegment, loopHolds } from '@/geometry/segments';
-import { piecesLeft } from '@/ink/erase';
+import { cutStroke } from '@/ink/erase';
 import { outlineOf } from '@/ink/outline';
 import { pathOf, strokeThrough } from '@/ink/stroke';
 import { Draft } from '@/notebook/document/draft';
@@ -110,7 +110,7 @@ test('erasing in part leaves nothing under the eraser, and takes nothing clear o
           x: a.x + ((b.x - a.x) * step) / 40,
           y: a.y + ((b.y - a.y) * step) / 40,
         }));
-      const left = piecesLeft(stroke, [from, to], radius).flatMap(segmentsOf);
+      const left = cutStroke(stroke, [from, to], radius).pieces.map(pathOf).flatMap(segmentsOf);
       for (const spot of left.flatMap(along))
         expect(distanceToSegment(spot, [from, to])).toBeGreaterThan(radius);
       const clear = segmentsOf(pathOf(stroke))

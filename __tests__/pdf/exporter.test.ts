@@ -1,11 +1,11 @@
 import { bitmaps } from '@/canvas/bitmaps';
-import { INK_COLORS, strokeThrough } from '@/ink/stroke';
-import { Draft } from '@/notebook/document/draft';
+import { INK_COLORS } from '@/ink/stroke';
 import { add } from '@/notebook/document/commands';
 import { layOutText } from '@/notebook/text/layout';
-import { pdfExporter } from '@/pdf/exporter';
+import { cleanCopyExporters, pdfExporter } from '@/pdf/exporter';
 import { denseSheet } from '../support/handwriting';
-import { isDark, readPdf } from '../support/readPdf';
+import { isDark, marginOf, readPdf } from '../support/readPdf';
+import { across, documentOf, down, ink, typed } from './documents';
 
 jest.mock('@/canvas/bitmaps', () => require('../support/paintedRuns'));
 
@@ -13,37 +13,6 @@ const WHITE = [255, 255, 255];
 const BLACK = [0, 0, 0];
 const isMarked = (color) => Math.min(...color) < 250;
 
-let nextId = 1;
-const ink = (spots, style = {}, pressure = 0.5) =>
-  strokeThrough(
-    spots.map(([x, y]) => ({ x, y, pressure })),
-    { nib: 'pen', color: 'default', width: 4, ...style },
-    nextId++,
-  );
-const across = (y, style?) =>
-  ink(
-    [100, 200, 300].map((x) => [x, y]),
-    style,
-  );
-const down = (x, top, bottom, style?) =>
-  ink(
-    [top, bottom].map((y) => [x, y]),
-    style,
-  );
-const typed = (text, x = 36, y = 48) => ({
-  id: `${nextId++}`,
-  x,
-  y,
-  width: 500,
-  text,
-  fontSize: 14,
-});
-
-function documentOf(added, paper = 'plain') {
-  const draft = new Draft();
-  draft.perform(add(added));
-  return { info: { title: 'Essay', paper, pageColor: 'black' }, draft };
-}
 const bytesOf = async (doc) => (await pdfExporter.render(doc)).file.bytes;
 const pagesOf = async (added, paper?, scale?) =>
   readPdf(await bytesOf(documentOf(added, paper)), scale).pages;
@@ -65,6 +34,15 @@ describe('pages', () => {
     const blocks = [typed(`Last${'\n'.repeat(80)}`, 36, 3 * 792)];
     const pages = await pagesOf({ strokes, blocks });
     expect(pages.map((page) => page.boxOf() !== null)).toEqual([false, true, false, true]);
+  });
+
+  it('counts a last sheet as empty when only the rim of a stroke reaches it', async () => {
+    const rim = across(790, { nib: 'marker', color: 'yellow', width: 20 });
+    expect(await pagesOf({ strokes: [rim, across(791)] })).toHaveLength(1);
+    expect(await pagesOf({ strokes: [down(100, 780, 797)] })).toHaveLength(2);
+    expect(await pagesOf({ strokes: [ink([[100, 793]])] })).toHaveLength(2);
+    const [, middle] = await pagesOf({ strokes: [rim, across(2000)] });
+    expectNear(middle.boxOf(isMarked), { top: 0, bottom: 8 }, 1);
   });
 
   it.each([
@@ -111,6 +89,17 @@ describe('ink', () => {
     expect(page.colorAt(200, 200)).toEqual(BLACK);
   });
 
+  it('keeps ink and text as they are under any number of marker passes', async () => {
+    const pass = (x) => down(x, 30, 150, { nib: 'marker', color: 'blue', width: 20 });
+    const strokes = [across(100, { color: 'red' }), ...[150, 200, 200, 200, 200].map(pass)];
+    const [page] = await pagesOf({ strokes, blocks: [typed('■'.repeat(30))] }, 'ruled', 4);
+    expect(page.colorAt(200, 100)).toEqual(page.colorAt(250, 100));
+    expect(page.colorAt(200, 125)).toEqual(page.colorAt(150, 125));
+    expect(page.colorAt(200, 138)).toEqual([217, 217, 217]);
+    const letters = { left: 192, right: 208, top: 56, bottom: 66 };
+    expect(page.boxOf((color) => Math.max(...color) === 0, letters)).not.toBeNull();
+  });
+
   it('shows a stroke that crosses a sheet’s edge on both pages', async () => {
     const [first, second] = await pagesOf({ strokes: [down(100, 750, 850)] });
     expectNear(first.boxOf(), { top: 748, bottom: 792 }, 1);
@@ -125,9 +114,9 @@ describe('ink', () => {
     for (const { bounds } of strokes) expect(page.boxOf(isDark, bounds)).not.toBeNull();
   });
 
-  it('takes at most 200 kB for a dense sheet', async () => {
+  it('takes at most 120 kB for a dense sheet', async () => {
     const bytes = await bytesOf(documentOf({ strokes: denseSheet(0) }, 'grid'));
-    expect(bytes.length).toBeLessThan(200_000);
+    expect(bytes.length).toBeLessThan(120_000);
     expectNear(readPdf(bytes).pages[0].boxOf(), { left: 27, top: 28, right: 575, bottom: 740 }, 3);
   });
 });
@@ -161,7 +150,11 @@ describe('typed text', () => {
       lines.slice(31, 64),
       lines.slice(64),
     ]);
-    expectNear(pages[1].boxOf(), { top: 7, bottom: 789 }, 1.5);
+    expectNear(
+      pages[1].boxOf(),
+      { top: 36 + (7 * 720) / 792, bottom: 36 + (789 * 720) / 792 },
+      1.5,
+    );
   });
 
   it('keeps a circled word circled within 1 pt, far down a long document', async () => {
@@ -207,6 +200,38 @@ describe('typed text', () => {
   });
 });
 
+describe('margins', () => {
+  it.each([
+    ['across a sheet break', typed('Typing goes on. '.repeat(250))],
+    ['on the first row', typed('Title', 200, 0)],
+    ['on the last row of a later sheet', typed('gypsy', 200, 2 * 792 - 24)],
+    ['at the left edge', typed('Note', 0, 240)],
+    ['at the right edge', { ...typed('m'.repeat(30), 530, 240), width: 82 }],
+  ])('text %s is half an inch in, and no further', async (_, block) => {
+    const pages = await pagesOf({ blocks: [block, typed('Middle', 200, 24 * 14)] });
+    const nearest = Math.min(...pages.flatMap((page) => page.textBoxes).map(marginOf));
+    expect(nearest).toBeGreaterThanOrEqual(36);
+    expect(nearest).toBeLessThan(38);
+    for (const page of pages) expect(marginOf(page.boxOf())).toBeGreaterThanOrEqual(36);
+  });
+
+  it('scales ink and paper with the text on every sheet, and clips them to it', async () => {
+    const strokes = [down(100, 700, 900), ink([500, 700].map((x) => [x, 1000]))];
+    const [, page] = await pagesOf({ strokes, blocks: [typed('Title', 36, 0)] }, 'ruled', 4);
+    const scaled = (x, y) => [306 + ((x - 306) * 10) / 11, 36 + (y * 10) / 11];
+    const [[left], [right, bottom]] = [scaled(98, 0), scaled(612, 210)];
+    expectNear(page.boxOf(), { left, top: 36, right, bottom }, 0.5);
+    expectNear(page.boxOf(isMarked), { left: 612 - right, right }, 0.5);
+    expect(page.colorAt(...scaled(300, 42))).toEqual([217, 217, 217]);
+  });
+
+  it('leaves a document at full size when its text is inside the margins', async () => {
+    const block = { ...typed('Typing goes on. '.repeat(100)), width: 540 };
+    const [page] = await pagesOf({ blocks: [block], strokes: [down(3, 3, 780)] });
+    expect(page.textBoxes[0]).toMatchObject({ size: 14, left: 36, baseline: 66 });
+  });
+});
+
 describe('a long export', () => {
   it('reports its progress, and leaves out edits made meanwhile', async () => {
     const doc = documentOf({ strokes: [0, 1, 2, 3].map((sheet) => across(sheet * 792 + 99)) });
@@ -236,11 +261,18 @@ describe('a long export', () => {
   });
 });
 
-it('writes the same file with the globals that Expo gives Hermes', async () => {
+it.each([
+  ['PDF', pdfExporter, () => require('@/pdf/writePdf').writePdf],
+  ['clean PDF', cleanCopyExporters.pdf, () => require('@/pdf/writePdf').writeCleanPdf],
+  ['Word file', cleanCopyExporters.word, () => require('@/pdf/writeWord').writeWord],
+])('writes the same %s with the globals that Expo gives Hermes', async (_, exporter, load) => {
+  // A Word file is dated.
+  jest.useFakeTimers({ doNotFake: ['setTimeout'] });
   const doc = documentOf({ blocks: [typed('Café 文章')], strokes: [across(100)] });
   // The stand-in for the platform's PNG encoder needs Node, so it runs beforehand.
   const create = jest.spyOn(bitmaps, 'create');
-  const expected = await bytesOf(doc);
+  await bytesOf(doc);
+  const expected = (await exporter.render(doc)).file.bytes;
   const png = create.mock.results.at(-1).value.toPngBase64();
   const painted = { paint() {}, toPngBase64: () => png, dispose() {} };
 
@@ -249,6 +281,7 @@ it('writes the same file with the globals that Expo gives Hermes', async () => {
     Buffer: undefined,
     WebAssembly: undefined,
     crypto: undefined,
+    structuredClone: undefined,
     Intl: {},
   };
   const saved = Object.getOwnPropertyDescriptors(globalThis);
@@ -259,13 +292,14 @@ it('writes the same file with the globals that Expo gives Hermes', async () => {
     }
     expect(() => new TextDecoder('ascii')).toThrow('Unknown encoding');
     await jest.isolateModulesAsync(async () => {
-      const { writePdf } = require('@/pdf/writePdf');
+      const write = load();
       create.mockReturnValue(painted);
-      bytes = await writePdf(doc, {});
+      bytes = await write(doc, async () => {});
     });
   } finally {
     for (const name of Object.keys(hermes)) Object.defineProperty(globalThis, name, saved[name]);
     create.mockRestore();
+    jest.useRealTimers();
   }
   expect(Buffer.from(bytes).equals(expected)).toBe(true);
 });

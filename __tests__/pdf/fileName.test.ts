@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { pdfFileName } from '@/pdf/fileName';
+import { fileNameOf } from '@/pdf/fileName';
 
 it.each([
   ['My essay', 'My essay.pdf'],
@@ -14,7 +14,7 @@ it.each([
   [' ?. ', 'Untitled.pdf'],
   ['🇬🇷'.repeat(60), `${'🇬🇷'.repeat(25)}.pdf`],
 ])('names the PDF of %j', (title, name) => {
-  expect(pdfFileName(title)).toBe(name);
+  expect(fileNameOf(title, 'pdf')).toBe(name);
 });
 
 it('makes one visible file name of any title', () => {
@@ -25,7 +25,7 @@ it('makes one visible file name of any title', () => {
   );
   fc.assert(
     fc.property(titles, (title) => {
-      const name = pdfFileName(title);
+      const name = fileNameOf(title, 'pdf');
       expect(name).toMatch(/^(?![. ])[^/\\:*?"<>|\p{Cc}\p{Cs}]+\.pdf$/u);
       expect(Buffer.byteLength(name)).toBeLessThan(240);
     }),

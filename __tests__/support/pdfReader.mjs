@@ -15,10 +15,24 @@ for (let number = 1; number <= pdf.numPages; number++) {
   const viewport = page.getViewport({ scale });
   const { context } = pdf.canvasFactory.create(viewport.width, viewport.height);
   await page.render({ canvasContext: context, viewport }).promise;
-  const { items } = await page.getTextContent();
+  const { items, styles } = await page.getTextContent();
   const { fnArray } = await page.getOperatorList();
   pages.push({
-    fills: fnArray.filter((operator) => operator === OPS.fill).length,
+    // Each stroke of ink moves the origin, and is then drawn in one or more widths.
+    inkStrokes: fnArray
+      .filter((operator) => operator === OPS.transform || operator === OPS.stroke)
+      .filter((operator, at, all) => operator === OPS.stroke && all[at - 1] !== operator).length,
+    textBoxes: items
+      .filter(({ str }) => str.trim())
+      .map(({ str, transform: [, , , size, left, up], width, fontName }) => ({
+        text: str,
+        size,
+        left,
+        right: left + width,
+        baseline: page.view[3] - up,
+        top: page.view[3] - up - size * styles[fontName].ascent,
+        bottom: page.view[3] - up - size * styles[fontName].descent,
+      })),
     size: page.view.slice(2),
     text: items.map((item) => item.str + (item.hasEOL ? '\n' : '')).join(''),
     pixels: Buffer.from(context.getImageData(0, 0, viewport.width, viewport.height).data),

@@ -6,6 +6,10 @@ const WHOLE_PAGE = { left: 0, top: 0, right: 612, bottom: 792 };
 
 export const isDark = (color: number[]) => Math.max(...color) < 128;
 
+/** How near a box comes to the edge of its page. */
+export const marginOf = ({ left, top, right, bottom }) =>
+  Math.min(left, top, WHOLE_PAGE.right - right, WHOLE_PAGE.bottom - bottom);
+
 /** RGBA pixels, `scale` to a point, looked at in points. */
 function pictureOf(pixels: Uint8Array, width: number, scale: number) {
   const pixel = (column: number, row: number) => {

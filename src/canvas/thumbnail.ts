@@ -1,5 +1,5 @@
 import type { Draft } from '@/notebook/document/draft';
-import { paintMarks, paintPaper, type PageStyle } from '@/notebook/paintPage';
+import { paintPage, type PageStyle } from '@/notebook/paintPage';
 import { SHEET_HEIGHT, SHEET_WIDTH, sheetBox } from '@/notebook/paper';
 import { bitmaps } from './bitmaps';
 
@@ -19,13 +19,7 @@ export async function drawThumbnail(draft: Draft, style: PageStyle): Promise<str
     'opaque',
   );
   bitmap.paint(sheet, (painter) => {
-    paintPaper(painter, sheet, style);
-    paintMarks(
-      painter,
-      sheet,
-      draft.marksIn({ ...sheet, bottom: sheet.bottom - 1 }),
-      style.pageColor,
-    );
+    paintPage(painter, sheet, draft.marksIn({ ...sheet, bottom: sheet.bottom - 1 }), style);
   });
   const png = bitmap.toPngBase64();
   bitmap.dispose();

@@ -37,15 +37,55 @@ export function clipSegment([from, to]: Segment, box: Box): Segment | null {
 const sideOf = (point: PagePoint, [from, to]: Segment) =>
   Math.sign((to.x - from.x) * (point.y - from.y) - (to.y - from.y) * (point.x - from.x));
 
-export function segmentGap(a: Segment, b: Segment): number {
-  const cross = sideOf(a[0], b) * sideOf(a[1], b) < 0 && sideOf(b[0], a) * sideOf(b[1], a) < 0;
-  if (cross) return 0;
-  return Math.min(
-    distanceToSegment(a[0], b),
-    distanceToSegment(a[1], b),
-    distanceToSegment(b[0], a),
-    distanceToSegment(b[1], a),
-  );
+/** How far along a line, where 0 is the start of its segment and 1 the end. */
+type Shares = [first: number, last: number];
+
+const NOWHERE: Shares = [Infinity, -Infinity];
+const EVERYWHERE: Shares = [-Infinity, Infinity];
+
+/** Where a value that goes from `start` by `change` lies between two limits. */
+function sharesBetween(start: number, change: number, low: number, high: number): Shares {
+  if (change === 0) return start > low && start < high ? EVERYWHERE : NOWHERE;
+  const atLow = (low - start) / change;
+  const atHigh = (high - start) / change;
+  return change > 0 ? [atLow, atHigh] : [atHigh, atLow];
+}
+
+function sharesInDisc(
+  from: PagePoint,
+  dx: number,
+  dy: number,
+  center: PagePoint,
+  radius: number,
+): Shares {
+  const x = center.x - from.x;
+  const y = center.y - from.y;
+  const square = dx * dx + dy * dy;
+  const depth = radius * radius - x * x - y * y;
+  if (square === 0) return depth > 0 ? EVERYWHERE : NOWHERE;
+  const middle = (x * dx + y * dy) / square;
+  const half = Math.sqrt(middle * middle + depth / square);
+  return half > 0 ? [middle - half, middle + half] : NOWHERE;
+}
+
+/** The part of a segment that is within `reach` of another. That area is convex, so there is one. */
+export function sharesNear([from, to]: Segment, [a, b]: Segment, reach: number): Shares | null {
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
+  const length = distanceBetween(a, b);
+  const cos = (b.x - a.x) / (length || 1);
+  const sin = (b.y - a.y) / (length || 1);
+  const x = from.x - a.x;
+  const y = from.y - a.y;
+  const along = sharesBetween(x * cos + y * sin, dx * cos + dy * sin, 0, length);
+  const across = sharesBetween(y * cos - x * sin, dy * cos - dx * sin, -reach, reach);
+  const both: Shares = [Math.max(along[0], across[0]), Math.min(along[1], across[1])];
+  const beside = both[0] < both[1] ? both : NOWHERE;
+  const atA = sharesInDisc(from, dx, dy, a, reach);
+  const atB = sharesInDisc(from, dx, dy, b, reach);
+  const first = Math.max(0, Math.min(beside[0], atA[0], atB[0]));
+  const last = Math.min(1, Math.max(beside[1], atA[1], atB[1]));
+  return first < last ? [first, last] : null;
 }
 
 /** By winding, so that a loop which overlaps its own start still holds what it circles. */

@@ -18,6 +18,25 @@ export function encodeStrokes(strokes: readonly Stroke[]): Uint8Array {
   return writer.finish();
 }
 
+/** Most steps take one byte, and those are read here, as a call for each is slow without a JIT. */
+function readPoints(reader: PbfReader, length: number): Int32Array {
+  const points = new Int32Array(length);
+  const { buf } = reader;
+  let { pos } = reader;
+  for (let at = 0; at < length; at++) {
+    let step = buf[pos++]!;
+    if (step < 0x80) step = (step >> 1) ^ (0 - (step & 1));
+    else {
+      reader.pos = pos - 1;
+      step = reader.readSVarint();
+      pos = reader.pos;
+    }
+    points[at] = at < 3 ? step : step + points[at - 3]!;
+  }
+  reader.pos = pos;
+  return points;
+}
+
 function readStroke(reader: PbfReader): Stroke {
   const id = reader.readVarint();
   const order = id - reader.readSVarint();
@@ -30,17 +49,13 @@ function readStroke(reader: PbfReader): Stroke {
   if (!nib || !color || length === 0 || length > reader.length - reader.pos) {
     throw new Error('Malformed stroke');
   }
-  const points = new Int32Array(length);
-  for (let at = 0; at < length; at++) {
-    points[at] = reader.readSVarint() + (at < 3 ? 0 : points[at - 3]!);
-  }
-  return withBounds({ id, order, nib, color, width, x, y, points });
+  return withBounds({ id, order, nib, color, width, x, y, points: readPoints(reader, length) });
 }
 
 /** Throws on bytes that are not strokes. */
-export function decodeStrokes(bytes: Uint8Array): Stroke[] {
+export function* readStrokes(bytes: Uint8Array): Generator<Stroke, void> {
   const reader = new PbfReader(bytes);
-  const strokes: Stroke[] = [];
-  while (reader.pos < reader.length) strokes.push(readStroke(reader));
-  return strokes;
+  while (reader.pos < reader.length) yield readStroke(reader);
 }
+
+export const decodeStrokes = (bytes: Uint8Array): Stroke[] => Array.from(readStrokes(bytes));

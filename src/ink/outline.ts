@@ -1,75 +1,115 @@
-import { getStroke } from 'perfect-freehand';
-import { FULL_PRESSURE, GRID, type Stroke } from './stroke';
+import { growBox, type Box } from '@/geometry/box';
+import { centerlineOf, FINE_GRID, isCorner, type Centerline } from './centerline';
+import { spansNear } from './spansNear';
+import type { Stroke } from './stroke';
 
 /**
  * A stroke's edge, as x and y pairs in points from the stroke's own origin. The edge is the closed
- * curve through the midpoints of neighbouring pairs, filled by the non-zero rule.
+ * curve through the midpoints of neighboring pairs, filled by the non-zero rule.
  */
 export type Outline = Float32Array;
 
-// Keyed by the points, which a moved stroke shares with its original.
-const outlines = new WeakMap<Int32Array, Outline>();
+/** The most that one quadratic curve turns in a round end or corner. */
+const ARC_STEP = Math.PI / 4;
+/** A stroke with more samples than this is traced only where it is being painted. */
+const LONG_STROKE = 128;
 
-type Sample = [x: number, y: number, pressure: number];
-
-const gapBetween = (a: Sample, b: Sample) => Math.sqrt((b[0] - a[0]) ** 2 + (b[1] - a[1]) ** 2);
-
-/** A turn of more than a right angle. Gentler ones are left to be smoothed into a curve. */
-function isCorner(before: Sample | undefined, at: Sample, after: Sample | undefined): boolean {
-  if (!before || !after) return false;
-  const onward =
-    (at[0] - before[0]) * (after[0] - at[0]) + (at[1] - before[1]) * (after[1] - at[1]);
-  return onward < 0;
+/** Goes clockwise around a center, from `angle` on by `turn`. */
+function addArc(edge: number[], x: number, y: number, radius: number, angle: number, turn: number) {
+  const steps = Math.ceil(turn / ARC_STEP);
+  const reach = radius / Math.cos(turn / steps / 2);
+  edge.push(x + radius * Math.cos(angle), y + radius * Math.sin(angle));
+  for (let step = 0.5; step < steps; step++) {
+    const toward = angle + (turn * step) / steps;
+    edge.push(x + reach * Math.cos(toward), y + reach * Math.sin(toward));
+  }
+  edge.push(x + radius * Math.cos(angle + turn), y + radius * Math.sin(angle + turn));
 }
 
 /**
- * Adds a sample close to either side of each corner. Without them perfect-freehand twists the edge
- * between the far-apart corners of a quick zigzag, and the line thins to nothing.
+ * Walks to the end of a line and back, keeping to its left. Every part winds the same way, so ink
+ * that crosses itself leaves no hole.
  */
-function withCornersBraced(samples: readonly Sample[], size: number): Sample[] {
-  const braced: Sample[] = [];
-  samples.forEach((sample, index) => {
-    const before = samples[index - 1];
-    const after = samples[index + 1];
-    if (!isCorner(before, sample, after)) return braced.push(sample);
-    const towards = (other: Sample) => {
-      const share = Math.min(1 / 3, size / 2 / gapBetween(sample, other));
-      return sample.map((value, axis) => value + (other[axis]! - value) * share) as Sample;
-    };
-    return braced.push(towards(before!), sample, towards(after!));
-  });
-  return braced;
-}
-
-function traceOutline({ points, width, nib }: Stroke): Outline {
-  // Grid units, because perfect-freehand's fixed tolerances mangle stroke ends in points.
-  const samples: Sample[] = [];
-  for (let at = 0; at < points.length; at += 3) {
-    samples.push([points[at]!, points[at + 1]!, points[at + 2]! / FULL_PRESSURE]);
+function trace(line: Centerline): Outline {
+  const edge: number[] = [];
+  const last = line.length - 3;
+  if (last === 0) {
+    addArc(edge, line[0]! / FINE_GRID, line[1]! / FINE_GRID, line[2]! / FINE_GRID, 0, 2 * Math.PI);
+    return new Float32Array(edge);
   }
-  // Given only two samples it drops their pressure.
-  if (samples.length === 2) samples.push(samples[1]!);
-  const size = width * GRID;
-  const edge = getStroke(withCornersBraced(samples, size), {
-    size,
-    thinning: nib === 'pen' ? 0.45 : 0,
-    smoothing: 0.3,
-    streamline: 0,
-    simulatePressure: false,
-    last: true,
-  });
-  const outline = new Float32Array(edge.length * 2);
-  edge.forEach(([x, y], index) => {
-    outline[index * 2] = x / GRID;
-    outline[index * 2 + 1] = y / GRID;
-  });
-  return outline;
+  let inLength = Math.hypot(line[0]! - line[3]!, line[1]! - line[4]!);
+  let inX = line[0]! - line[3]!;
+  let inY = line[1]! - line[4]!;
+  let at = 0;
+  let onward = 3;
+  do {
+    if (at === last) onward = -3;
+    const x = line[at]!;
+    const y = line[at + 1]!;
+    const radius = line[at + 2]!;
+    at += onward;
+    const outX = line[at]! - x;
+    const outY = line[at + 1]! - y;
+    const outLength = Math.sqrt(outX * outX + outY * outY);
+    const dot = inX * outX + inY * outY;
+    const cross = inX * outY - inY * outX;
+    const miter = radius / (inLength * outLength + dot);
+    // Inside a turn that is tighter than the nib, the edge would run backward.
+    const folds = cross < 0 && -2 * cross * miter > (inLength < outLength ? inLength : outLength);
+    if (folds || isCorner(dot, cross)) {
+      const from = Math.atan2(-inX, inY);
+      const turn = cross === 0 ? Math.PI : Math.atan2(cross, dot);
+      const add = turn > 0 ? addArc : addPivot;
+      add(edge, x / FINE_GRID, y / FINE_GRID, radius / FINE_GRID, from, turn);
+    } else {
+      edge.push(
+        (x + (inY * outLength + outY * inLength) * miter) / FINE_GRID,
+        (y - (inX * outLength + outX * inLength) * miter) / FINE_GRID,
+      );
+    }
+    inX = outX;
+    inY = outY;
+    inLength = outLength;
+  } while (at > 0);
+  return new Float32Array(edge);
 }
 
-export function outlineOf(stroke: Stroke): Outline {
-  let outline = outlines.get(stroke.points);
-  if (!outline) outlines.set(stroke.points, (outline = traceOutline(stroke)));
-  return outline;
+/** The inside of a corner, by way of its center. A doubled pair keeps the curve from cutting it. */
+function addPivot(
+  edge: number[],
+  x: number,
+  y: number,
+  radius: number,
+  angle: number,
+  turn: number,
+) {
+  const fromX = x + radius * Math.cos(angle);
+  const fromY = y + radius * Math.sin(angle);
+  const toX = x + radius * Math.cos(angle + turn);
+  const toY = y + radius * Math.sin(angle + turn);
+  edge.push(fromX, fromY, fromX, fromY, x, y, toX, toY, toX, toY);
+}
+
+/** Keyed by the points, which a moved stroke shares with its original. */
+function cached<Shape>(make: (stroke: Stroke) => Shape): (stroke: Stroke) => Shape {
+  const shapes = new WeakMap<Int32Array, Shape>();
+  return (stroke) => {
+    let shape = shapes.get(stroke.points);
+    if (!shape) shapes.set(stroke.points, (shape = make(stroke)));
+    return shape;
+  };
+}
+
+export const outlineOf = cached((stroke) => trace(centerlineOf(stroke)));
+const longCenterlineOf = cached(centerlineOf);
+
+/** What to fill to show a stroke inside a region. Outside it, parts may be missing. */
+export function outlinesIn(stroke: Stroke, region: Box): Outline[] {
+  if (stroke.points.length <= 3 * LONG_STROKE) return [outlineOf(stroke)];
+  const line = longCenterlineOf(stroke);
+  return spansNear(line, stroke, FINE_GRID, growBox(region, stroke.width)).map(({ start, end }) =>
+    trace(line.slice(start, end)),
+  );
 }
 
 export interface CurvePath {

@@ -1,4 +1,4 @@
-import type { Box, PagePoint } from '@/geometry/box';
+import { shiftBox, type Box, type PagePoint } from '@/geometry/box';
 
 /** Ink is kept on a grid of 1/16 pt: half a device pixel at 400% and double density. */
 export const GRID = 16;
@@ -40,11 +40,13 @@ export const snapToGrid = (length: number) => Math.round(length * GRID) / GRID;
 export function withBounds(stroke: Omit<Stroke, 'bounds'>): Stroke {
   const { x, y, points, width } = stroke;
   let [left, top, right, bottom] = [0, 0, 0, 0];
-  for (let at = 0; at < points.length; at += 3) {
-    left = Math.min(left, points[at]!);
-    right = Math.max(right, points[at]!);
-    top = Math.min(top, points[at + 1]!);
-    bottom = Math.max(bottom, points[at + 1]!);
+  for (let at = 0, { length } = points; at < length; at += 3) {
+    const across = points[at]!;
+    const down = points[at + 1]!;
+    if (across < left) left = across;
+    else if (across > right) right = across;
+    if (down < top) top = down;
+    else if (down > bottom) bottom = down;
   }
   // Pressure widens a line, but never to twice its width.
   const bounds = {
@@ -87,7 +89,9 @@ export function pathOf({ x, y, points }: Stroke): InkPoint[] {
 }
 
 export function moveStroke(stroke: Stroke, by: PagePoint): Stroke {
-  return withBounds({ ...stroke, x: snapToGrid(stroke.x + by.x), y: snapToGrid(stroke.y + by.y) });
+  const x = snapToGrid(stroke.x + by.x);
+  const y = snapToGrid(stroke.y + by.y);
+  return { ...stroke, x, y, bounds: shiftBox(stroke.bounds, { x: x - stroke.x, y: y - stroke.y }) };
 }
 
 export const byOrder = (a: Stroke, b: Stroke) => a.order - b.order || a.id - b.id;

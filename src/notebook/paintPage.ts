@@ -1,22 +1,21 @@
 import type { Box } from '@/geometry/box';
-import { outlineOf } from '@/ink/outline';
+import type { Nib } from '@/ink/stroke';
 import type { DocumentDetails } from './document/details';
 import type { Marks, TextBlock } from './document/marks';
-import { inkPaint, PAGE_LOOKS, type PageColor } from './pageColors';
+import { inkColor, PAGE_LOOKS, type Blend, type PageColor } from './pageColors';
 import type { PagePainter } from './painter';
 import { PAPER_LINES, ROW_BASELINE, ROW_HEIGHT, SHEET_HEIGHT, sheetsUnder } from './paper';
 import { layOutText } from './text/layout';
 
 export type PageStyle = Pick<DocumentDetails, 'paper' | 'pageColor'>;
 
+/** Painting that can be paused. Each step gives how many samples or letters it drew. */
+export type PaintSteps = Generator<number, void>;
+
 const RULE_WIDTH = 0.5;
 const SHEET_EDGE_WIDTH = 1.5;
 
-export function paintPaper(
-  painter: PagePainter,
-  region: Box,
-  { paper, pageColor }: PageStyle,
-): void {
+function paintPaperLines(painter: PagePainter, region: Box, { paper, pageColor }: PageStyle): void {
   const look = PAGE_LOOKS[pageColor];
   const { density } = painter;
   // Whole device pixels, so that every line is as sharp and as thick as the next.
@@ -31,7 +30,6 @@ export function paintPaper(
       painter.fillBox({ ...region, top, bottom }, color);
   };
 
-  painter.fillBox(region, look.page);
   for (const x of PAPER_LINES[paper].vertical) {
     const [left, right] = band(x, RULE_WIDTH);
     if (right > region.left && left < region.right)
@@ -40,32 +38,62 @@ export function paintPaper(
   for (const sheet of sheetsUnder(region)) {
     const top = sheet * SHEET_HEIGHT;
     for (const y of PAPER_LINES[paper].horizontal) across(top + y, RULE_WIDTH, look.rule);
-    if (sheet > 0) across(top + SHEET_EDGE_WIDTH, SHEET_EDGE_WIDTH, look.sheetEdge);
+    if (sheet > 0 && !painter.printsOneSheet)
+      across(top + SHEET_EDGE_WIDTH, SHEET_EDGE_WIDTH, look.sheetEdge);
   }
 }
 
-function paintBlock(painter: PagePainter, region: Box, block: TextBlock, color: string): void {
+function* paintBlock(
+  painter: PagePainter,
+  region: Box,
+  block: TextBlock,
+  color: string,
+): PaintSteps {
   const lines = layOutText(block);
   // One row more each way, for accents and descenders that leave their own.
   const first = Math.max(0, Math.floor((region.top - block.y) / ROW_HEIGHT) - 1);
   const end = Math.min(lines.length, Math.ceil((region.bottom - block.y) / ROW_HEIGHT) + 1);
   for (let row = first; row < end; row++) {
     const y = block.y + row * ROW_HEIGHT + ROW_BASELINE;
-    for (const run of lines[row]!)
+    for (const run of lines[row]!) {
       painter.drawRun(run, { x: block.x + run.x, y }, block.fontSize, color);
+      yield run.text.length;
+    }
   }
 }
 
-/** Text first, so that ink lies over it. */
+/** From the bottom up: the page, the marker, the paper's lines, text and the pen. */
+export function* paintInSteps(
+  painter: PagePainter,
+  region: Box,
+  { strokes, blocks }: Marks,
+  { paper, pageColor }: Partial<PageStyle> & { pageColor: PageColor },
+): PaintSteps {
+  const look = PAGE_LOOKS[pageColor];
+  function* paintInk(nib: Nib, blend?: Blend): PaintSteps {
+    for (const stroke of strokes) {
+      if (stroke.nib !== nib) continue;
+      painter.drawStroke(stroke, region, inkColor(stroke, pageColor), blend);
+      yield stroke.points.length / 3;
+    }
+  }
+  if (paper) painter.fillBox(region, look.page);
+  yield* paintInk('marker', paper ? undefined : look.markerBlend);
+  if (paper) paintPaperLines(painter, region, { paper, pageColor });
+  for (const block of blocks) yield* paintBlock(painter, region, block, look.ink.default);
+  yield* paintInk('pen');
+}
+
+export function paintPage(painter: PagePainter, region: Box, marks: Marks, style: PageStyle): void {
+  Array.from(paintInSteps(painter, region, marks, style));
+}
+
+/** Over a page that is painted already. Its writing shows through the marker. */
 export function paintMarks(
   painter: PagePainter,
   region: Box,
   marks: Marks,
   pageColor: PageColor,
 ): void {
-  for (const block of marks.blocks)
-    paintBlock(painter, region, block, PAGE_LOOKS[pageColor].ink.default);
-  for (const stroke of marks.strokes) {
-    painter.fillOutline(outlineOf(stroke), stroke, inkPaint(stroke, pageColor));
-  }
+  Array.from(paintInSteps(painter, region, marks, { pageColor }));
 }

@@ -1,14 +1,17 @@
 import type { Box, PagePoint } from '@/geometry/box';
-import type { Outline } from '@/ink/outline';
-import type { Paint } from './pageColors';
+import type { Stroke } from '@/ink/stroke';
+import type { Blend } from './pageColors';
 import type { TextRun } from './text/layout';
 
 /** Draws in page coordinates. */
 export interface PagePainter {
   /** Device pixels to a point. */
   readonly density: number;
+  /** Such a painter has no break between sheets to show. */
+  readonly printsOneSheet?: boolean;
   fillBox(box: Box, color: string): void;
-  fillOutline(outline: Outline, origin: PagePoint, paint: Paint): void;
+  /** What lies outside `region` may be left out. */
+  drawStroke(stroke: Stroke, region: Box, color: string, blend?: Blend): void;
   /** `start` is the left end of the run's baseline. */
   drawRun(run: TextRun, start: PagePoint, fontSize: number, color: string): void;
 }

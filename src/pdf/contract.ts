@@ -1,16 +1,20 @@
 import type { DocumentInfo } from '@/notebook/document/details';
 import type { Draft } from '@/notebook/document/draft';
+import type { Pause } from '@/platform/scheduling/timeSlices';
+import type { SharedFile } from '@/platform/sharing/shareMenuContract';
 
-export const PDF_TYPE = 'application/pdf';
+export const FILE_FORMATS = {
+  pdf: { extension: 'pdf', mimeType: 'application/pdf' },
+  word: {
+    extension: 'docx',
+    mimeType: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+  },
+};
+export type FileFormat = keyof typeof FILE_FORMATS;
 
 export interface ExportedDocument {
   info: Pick<DocumentInfo, 'title' | 'paper'>;
   draft: Draft;
-}
-
-export interface PdfFile {
-  name: string;
-  bytes: Uint8Array<ArrayBuffer>;
 }
 
 export type ExportFailure = 'failed' | 'outOfSpace';
@@ -21,10 +25,18 @@ export interface RenderOptions {
   onProgress?: (done: number) => void;
 }
 
+/** Makes a file's bytes. `pause` lets other work run, and throws once the export is canceled. */
+export type FileWriter = (
+  doc: ExportedDocument,
+  pause: Pause,
+  onProgress?: RenderOptions['onProgress'],
+) => Promise<Uint8Array<ArrayBuffer>>;
+
 export interface PdfExporter {
+  format: FileFormat;
   /** Renders the document as it is now. It may be edited while the work goes on. */
   render(
     doc: ExportedDocument,
     options?: RenderOptions,
-  ): Promise<{ file: PdfFile } | { error: ExportFailure | 'cancelled' }>;
+  ): Promise<{ file: SharedFile } | { error: ExportFailure | 'cancelled' }>;
 }

@@ -1,20 +1,36 @@
 import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
-import type { ExportFailure, PdfExporter } from './contract';
-import { pdfFileName } from './fileName';
+import { timeSlices } from '@/platform/scheduling/timeSlices';
+import {
+  FILE_FORMATS,
+  type ExportFailure,
+  type FileFormat,
+  type FileWriter,
+  type PdfExporter,
+} from './contract';
+import { fileNameOf } from './fileName';
 
 export const failureOf = (cause: unknown): ExportFailure =>
   isOutOfSpace(cause) ? 'outOfSpace' : 'failed';
 
-export const pdfExporter: PdfExporter = {
-  async render({ info, draft }, options = {}) {
+/** The libraries and the font are large and seldom needed, so `load` fetches them on first use. */
+const exporterOf = (format: FileFormat, load: () => Promise<FileWriter>): PdfExporter => ({
+  format,
+  async render({ info, draft }, { signal, onProgress } = {}) {
     const frozen = { info: { ...info }, draft: draft.snapshot() };
+    const { extension, mimeType } = FILE_FORMATS[format];
     try {
-      // The PDF library and the font are large, and most sessions never need them.
-      const { writePdf } = await import('./writePdf');
-      const bytes = await writePdf(frozen, options);
-      return { file: { name: pdfFileName(frozen.info.title), bytes } };
+      const write = await load();
+      const bytes = await write(frozen, timeSlices(signal), onProgress);
+      return { file: { name: fileNameOf(frozen.info.title, extension), mimeType, bytes } };
     } catch (cause) {
-      return { error: options.signal?.aborted ? 'cancelled' : failureOf(cause) };
+      return { error: signal?.aborted ? 'cancelled' : failureOf(cause) };
     }
   },
+});
+
+export const pdfExporter = exporterOf('pdf', async () => (await import('./writePdf')).writePdf);
+
+export const cleanCopyExporters: Record<FileFormat, PdfExporter> = {
+  pdf: exporterOf('pdf', async () => (await import('./writePdf')).writeCleanPdf),
+  word: exporterOf('word', async () => (await import('./writeWord')).writeWord),
 };

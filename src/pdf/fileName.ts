@@ -9,12 +9,12 @@ const UNSAFE = /[/\\:*?"<>|^`[\]{}\p{Cc}\p{Cs}\u061c\u200e\u200f\u202a-\u202e\u2
 const EDGE_DOTS = /^[. ]+|[. ]+$/g;
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)(?= *(\.|$))/i;
 
-export function pdfFileName(title: string): string {
-  const words = cleanTitle(title.replace(UNSAFE, ' ')).replace(/\.pdf$/i, '');
+export function fileNameOf(title: string, extension: string): string {
+  const words = cleanTitle(title.replace(UNSAFE, ' ')).replace(/\.(pdf|docx)$/i, '');
   let name = '';
   for (const grapheme of splitGraphemes(words.replace(EDGE_DOTS, ''))) {
     if (new TextEncoder().encode(name + grapheme).length > NAME_BYTES) break;
     name += grapheme;
   }
-  return `${cleanTitle(name.replace(EDGE_DOTS, '')).replace(WINDOWS_DEVICE, '$&_')}.pdf`;
+  return `${cleanTitle(name.replace(EDGE_DOTS, '')).replace(WINDOWS_DEVICE, '$&_')}.${extension}`;
 }

@@ -1,72 +1,88 @@
-import { mergeUint8Arrays, type PDFContext, type PDFRef } from '@cantoo/pdf-lib';
-import { strToU8, Zlib } from 'fflate';
+import type { PDFRef } from '@cantoo/pdf-lib';
 import type { Box, PagePoint } from '@/geometry/box';
-import type { Outline } from '@/ink/outline';
-import { GRID } from '@/ink/stroke';
-import type { Paint } from '@/notebook/pageColors';
+import { centerlineOf, FINE_GRID } from '@/ink/centerline';
+import { GRID, type Stroke } from '@/ink/stroke';
 import type { PagePainter } from '@/notebook/painter';
-import { SHEET_HEIGHT } from '@/notebook/paper';
+import { SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
 import type { TextRun } from '@/notebook/text/layout';
 import { inVisualOrder } from '@/notebook/text/runs';
+import { openContentStream } from './contentStream';
 import type { EmbeddedFont } from './embeddedFont';
-import { polygonOf } from './polygon';
+import { polylinesOf } from './polylines';
 import type { RunPictures } from './runPictures';
 
 /** What all the pages of one PDF use. */
 interface SharedParts {
-  context: PDFContext;
   font: EmbeddedFont;
   pictures: RunPictures;
 }
 
-/** Pages are drawn downwards in whole units of the ink's grid, which keeps numbers short. */
-const TO_GRID = `q ${1 / GRID} 0 0 ${-1 / GRID} 0 ${SHEET_HEIGHT} cm\n`;
 const units = (length: number) => Math.round(length * GRID);
+/** Takes a centerline's units to the ink's grid. */
+const COARSER = Math.log2(FINE_GRID / GRID);
+const HALF_UNIT = FINE_GRID / GRID / 2;
 
 const channels = (color: string) =>
   [1, 3, 5].map((at) => (parseInt(color.slice(at, at + 2), 16) / 255).toFixed(3)).join(' ');
 
+/**
+ * Pages are drawn downward in whole units of the ink's grid, which keeps numbers short. The sheet
+ * is scaled about its middle and clipped to its edges, and lines have round ends and corners.
+ */
+function opening(scale: number): string {
+  const unit = (scale / GRID).toFixed(7);
+  const left = ((SHEET_WIDTH * (1 - scale)) / 2).toFixed(3);
+  const top = ((SHEET_HEIGHT * (1 + scale)) / 2).toFixed(3);
+  const clip = `0 0 ${units(SHEET_WIDTH)} ${units(SHEET_HEIGHT)} re W n`;
+  return `q ${unit} 0 0 -${unit} ${left} ${top} cm ${clip} 1 J 1 j\n`;
+}
+
 /** Turns what is painted on one sheet into the content and resources of a PDF page. */
 export class SheetPainter implements PagePainter {
   readonly density = GRID;
-  /** Whether any ink or text has landed on the sheet. Paper does not count. */
+  readonly printsOneSheet = true;
+  /** Whether there is ink or text on the sheet, other than the rim of a stroke above it. */
   hasWriting = false;
   readonly resources = {
     Font: {} as Record<string, PDFRef>,
     XObject: {} as Record<string, PDFRef>,
-    ExtGState: {} as Record<string, { ca: number }>,
   };
-  private operators = TO_GRID;
-  private fill: Paint = { color: '#000000', opacity: 1 };
-  private readonly deflated: Uint8Array[] = [];
-  // The next level takes half as long again, to save one byte in a hundred.
-  private readonly deflater = new Zlib({ level: 3 }, (chunk) => this.deflated.push(chunk));
+  private readonly content = openContentStream();
+  /** Where on the sheet numbers count from, in units. It follows the ink. */
+  private origin = { x: 0, y: 0 };
+  private color = '#000000';
+  private lineWidth = 0;
 
   constructor(
     private readonly sheet: Box,
     private readonly shared: SharedParts,
-  ) {}
-
-  fillBox(box: Box, color: string): void {
-    this.fillWith({ color, opacity: 1 });
-    const size = `${units(box.right - box.left)} ${units(box.bottom - box.top)}`;
-    this.operators += `${this.place(box.left, box.top)} ${size} re f\n`;
+    scale = 1,
+  ) {
+    this.content.write(opening(scale));
   }
 
-  fillOutline(outline: Outline, origin: PagePoint, paint: Paint): void {
-    const corners = polygonOf(outline);
-    let path = '';
-    let [top, bottom] = [Infinity, -Infinity];
-    for (let at = 0; at < corners.length; at += 2) {
-      const y = corners[at + 1]!;
-      if (y < top) top = y;
-      if (y > bottom) bottom = y;
-      path += `${units(corners[at]!)} ${units(y)}${at ? ' l ' : ' m '}`;
+  fillBox(box: Box, color: string): void {
+    this.setColor(color);
+    const size = `${units(box.right - box.left)} ${units(box.bottom - box.top)}`;
+    this.content.write(`${this.place(box.left, box.top)} ${size} re f\n`);
+  }
+
+  drawStroke(stroke: Stroke, _: Box, color: string): void {
+    const { bounds, width } = stroke;
+    const [left, top] = [bounds.left + width, bounds.top + width];
+    this.hasWriting ||= top >= this.sheet.top || bounds.bottom - width > this.sheet.top + width / 2;
+    this.setColor(color);
+    this.moveOrigin(left, top);
+    const fromX = Math.round((stroke.x - left) * FINE_GRID) + HALF_UNIT;
+    const fromY = Math.round((stroke.y - top) * FINE_GRID) + HALF_UNIT;
+    for (const { corners, width: lineWidth } of polylinesOf(centerlineOf(stroke), width)) {
+      for (let at = 0, { length } = corners; at < length; at += 2) {
+        corners[at] = (fromX + corners[at]!) >> COARSER;
+        corners[at + 1] = (fromY + corners[at + 1]!) >> COARSER;
+      }
+      this.setLineWidth((lineWidth + HALF_UNIT) >> COARSER);
+      this.content.strokeThrough(corners);
     }
-    if (origin.y + bottom <= this.sheet.top || origin.y + top >= this.sheet.bottom) return;
-    this.hasWriting = true;
-    this.fillWith(paint);
-    this.operators += `q 1 0 0 1 ${this.place(origin.x, origin.y)} cm ${path}f Q\n`;
   }
 
   drawRun(run: TextRun, start: PagePoint, fontSize: number, color: string): void {
@@ -74,14 +90,15 @@ export class SheetPainter implements PagePainter {
     if (start.y < this.sheet.top || start.y >= this.sheet.bottom) return;
     const { font, pictures } = this.shared;
     this.hasWriting = true;
-    this.fillWith({ color, opacity: 1 });
+    this.setColor(color);
     this.resources.Font.Page = font.ref;
     const { literal, width } = font.encode(run.bundled ? run.text : inVisualOrder(run.text));
     // Stretching changes only the unseen text that goes with a picture.
     const stretch = width ? run.width / (width * fontSize) : 1;
-    this.operators +=
+    this.content.write(
       `BT /Page ${units(fontSize)} Tf ${run.bundled ? 0 : 3} Tr ` +
-      `${stretch.toFixed(4)} 0 0 -1 ${this.place(start.x, start.y)} Tm ${literal} Tj ET\n`;
+        `${stretch.toFixed(4)} 0 0 -1 ${this.place(start.x, start.y)} Tm ${literal} Tj ET\n`,
+    );
     if (run.bundled) return;
 
     const { ref, box } = pictures.reserve(run, fontSize, color);
@@ -89,35 +106,31 @@ export class SheetPainter implements PagePainter {
     this.resources.XObject[name] = ref;
     const scale = `${units(box.right - box.left)} 0 0 ${units(box.top - box.bottom)}`;
     const corner = this.place(start.x + box.left, start.y + box.bottom);
-    this.operators += `q ${scale} ${corner} cm /${name} Do Q\n`;
+    this.content.write(`q ${scale} ${corner} cm /${name} Do Q\n`);
   }
 
-  /** Compresses what has been painted so far, so that no one step takes long. */
-  compress(final = false): void {
-    this.deflater.push(strToU8(this.operators), final);
-    this.operators = '';
-  }
-
-  /** Ends the painting, and gives the page's content. */
-  finish(): PDFRef {
-    this.operators += 'Q\n';
-    this.compress(true);
-    const { context } = this.shared;
-    const content = mergeUint8Arrays(this.deflated);
-    return context.register(context.stream(content, { Filter: 'FlateDecode' }));
+  /** Ends the painting, and gives the page's content, compressed. */
+  finish(): Uint8Array {
+    this.content.write('Q\n');
+    return this.content.finish();
   }
 
   private place(x: number, y: number): string {
-    return `${units(x)} ${units(y - this.sheet.top)}`;
+    return `${units(x) - this.origin.x} ${units(y - this.sheet.top) - this.origin.y}`;
   }
 
-  private fillWith({ color, opacity }: Paint): void {
-    if (color !== this.fill.color) this.operators += `${channels(color)} rg\n`;
-    if (opacity !== this.fill.opacity) {
-      const name = `Opacity${Math.round(opacity * 100)}`;
-      this.resources.ExtGState[name] = { ca: opacity };
-      this.operators += `/${name} gs\n`;
-    }
-    this.fill = { color, opacity };
+  private moveOrigin(x: number, y: number): void {
+    this.content.write(`1 0 0 1 ${this.place(x, y)} cm `);
+    this.origin = { x: units(x), y: units(y - this.sheet.top) };
+  }
+
+  private setColor(color: string): void {
+    if (color !== this.color) this.content.write(`${channels(color)} rg ${channels(color)} RG\n`);
+    this.color = color;
+  }
+
+  private setLineWidth(width: number): void {
+    if (width !== this.lineWidth) this.content.write(`${width} w `);
+    this.lineWidth = width;
   }
 }

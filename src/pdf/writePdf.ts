@@ -1,66 +1,58 @@
-import { PDFDocument, PDFHexString, PDFName } from '@cantoo/pdf-lib';
-import { NO_MARKS, type Marks } from '@/notebook/document/marks';
-import { paintMarks, paintPaper } from '@/notebook/paintPage';
-import { SHEET_HEIGHT, SHEET_WIDTH, sheetBox } from '@/notebook/paper';
-import { timeSlices } from '@/platform/scheduling/timeSlices';
-import type { ExportedDocument, RenderOptions } from './contract';
-import { EmbeddedFont } from './embeddedFont';
-import { RunPictures } from './runPictures';
-import { SheetPainter } from './sheetPainter';
+import { cleanParagraphs } from '@/notebook/cleanCopy/paragraphs';
+import { paintInSteps } from '@/notebook/paintPage';
+import { sheetBox } from '@/notebook/paper';
+import { cleanLinesOf, LINES_PER_PAGE, paintCleanPage } from './cleanPage';
+import type { FileWriter } from './contract';
+import { startPdf } from './pdfPages';
+import { printScaleOf } from './printScale';
+import type { SheetPainter } from './sheetPainter';
 
-const STROKES_PER_STEP = 8;
-const OBJECTS_PER_STEP = 16;
-
-/** A sheet's marks in small batches: its text first, in reading order, and then the ink over it. */
-function stepsOf({ blocks, strokes }: Marks): Marks[] {
-  const steps = [{ ...NO_MARKS, blocks: [...blocks].sort((a, b) => a.y - b.y || a.x - b.x) }];
-  for (let first = 0; first < strokes.length; first += STROKES_PER_STEP) {
-    steps.push({ blocks: [], strokes: strokes.slice(first, first + STROKES_PER_STEP) });
+/** The sheets as they were written, on white. */
+export const writePdf: FileWriter = async ({ info, draft }, pause, onProgress) => {
+  const pdf = await startPdf(info.title, pause);
+  const style = { paper: info.paper, pageColor: 'white' } as const;
+  let scale = 1;
+  for (const block of draft.blocks) {
+    scale = Math.min(scale, printScaleOf(block));
+    await pause();
   }
-  return steps;
-}
 
-export async function writePdf(
-  { info, draft }: ExportedDocument,
-  { signal, onProgress }: RenderOptions,
-): Promise<Uint8Array<ArrayBuffer>> {
-  const pause = timeSlices(signal);
-  // The title is the only metadata: no producer, author or date.
-  const pdf = await PDFDocument.create({ updateMetadata: false });
-  const { context } = pdf;
-  context.trailerInfo.Info = context.register(
-    context.obj({ Title: PDFHexString.fromText(info.title) }),
-  );
-  const shared = { context, font: new EmbeddedFont(context), pictures: new RunPictures(context) };
-
-  const paper = new SheetPainter(sheetBox(0), shared);
-  paintPaper(paper, sheetBox(0), { paper: info.paper, pageColor: 'white' });
-  const paperContent = paper.finish();
-  const addPage = (writing?: SheetPainter) => {
-    const { node } = pdf.addPage([SHEET_WIDTH, SHEET_HEIGHT]);
-    node.set(PDFName.Contents, context.obj([paperContent, ...(writing ? [writing.finish()] : [])]));
-    if (writing) node.set(PDFName.Resources, context.obj(writing.resources));
-  };
-
+  // An empty sheet gets its page only once writing is found after it.
+  const waiting: SheetPainter[] = [];
   for (let sheet = 0; sheet < draft.sheetCount; sheet++) {
     const box = sheetBox(sheet);
-    const painter = new SheetPainter(box, shared);
-    for (const marks of stepsOf(draft.marksIn(box))) {
-      await pause();
-      paintMarks(painter, box, marks, 'white');
-      painter.compress();
-    }
-    await shared.pictures.paintReserved(pause);
-    if (painter.hasWriting || sheet === 0) {
-      // An empty sheet gets its page only once writing is found after it.
-      while (pdf.getPageCount() < sheet) addPage();
-      addPage(painter);
+    const page = await pdf.paintSheet(box, scale, function* (painter) {
+      yield* draft.ink.decodeInSteps(box);
+      yield* paintInSteps(painter, box, draft.marksIn(box), style);
+    });
+    waiting.push(page);
+    if (page.hasWriting || sheet === 0) {
+      for (const each of waiting.splice(0)) {
+        pdf.addPage(each);
+        await pause();
+      }
     }
     onProgress?.((sheet + 1) / draft.sheetCount);
   }
+  return pdf.save();
+};
 
-  shared.font.write();
-  const bytes = await pdf.save({ useObjectStreams: false, objectsPerTick: OBJECTS_PER_STEP });
-  await pause();
-  return bytes as Uint8Array<ArrayBuffer>;
-}
+/** The typed text alone, set as an essay is handed in. */
+export const writeCleanPdf: FileWriter = async ({ info, draft }, pause, onProgress) => {
+  const pdf = await startPdf(info.title, pause);
+  const paragraphs = [];
+  for (const paragraph of cleanParagraphs(draft.blocks)) {
+    paragraphs.push(cleanLinesOf(paragraph));
+    await pause();
+  }
+  const lines = paragraphs.flat();
+  const pageCount = Math.max(1, Math.ceil(lines.length / LINES_PER_PAGE));
+  for (let number = 1; number <= pageCount; number++) {
+    const its = lines.slice((number - 1) * LINES_PER_PAGE, number * LINES_PER_PAGE);
+    pdf.addPage(
+      await pdf.paintSheet(sheetBox(0), 1, (painter) => paintCleanPage(painter, its, number)),
+    );
+    onProgress?.(number / pageCount);
+  }
+  return pdf.save();
+};

@@ -6,20 +6,22 @@ import { ERASER_MODES } from '@/notebook/tools/eraser';
 import { persistedStore } from './persistedStore';
 
 export const TOOL_NAMES = ['pen', 'marker', 'eraser', 'lasso'] as const;
-export const NIB_SIZES = ['fine', 'medium', 'broad'] as const;
+export type NibSize = 'finest' | 'fine' | 'medium' | 'broad';
 
 export const NIB_COLORS: Record<Nib, readonly InkColor[]> = {
   pen: ['default', 'blue', 'red', 'green', 'orange'],
   marker: ['yellow', 'blue', 'red', 'green', 'orange'],
 };
 
-const NIB_WIDTHS = {
-  pen: { fine: 1, medium: 1.5, broad: 3 },
+const NIB_WIDTHS: Record<Nib, Partial<Record<NibSize, number>>> = {
+  pen: { finest: 0.5, fine: 1, medium: 1.5, broad: 3 },
   marker: { fine: 8, medium: 14, broad: 20 },
 };
 
-const nibChoice = (color: InkColor) =>
-  z.catch(z.object({ color: z.enum(INK_COLORS), size: z.enum(NIB_SIZES) }), {
+export const sizesOf = (nib: Nib) => Object.keys(NIB_WIDTHS[nib]) as NibSize[];
+
+const nibChoice = (nib: Nib, color: InkColor) =>
+  z.catch(z.object({ color: z.enum(INK_COLORS), size: z.enum(sizesOf(nib)) }), {
     color,
     size: 'medium',
   });
@@ -27,8 +29,8 @@ const nibChoice = (color: InkColor) =>
 export const useToolChoices = persistedStore(
   'tools',
   z.object({
-    pen: nibChoice('default'),
-    marker: nibChoice('yellow'),
+    pen: nibChoice('pen', 'default'),
+    marker: nibChoice('marker', 'yellow'),
     eraser: z.catch(z.enum(ERASER_MODES), 'stroke'),
   }),
 );
@@ -50,5 +52,5 @@ export function activeTool(): Tool {
   if (tool === 'lasso') return { name: 'lasso' };
   if (tool === 'eraser') return { name: 'eraser', mode: choices.eraser };
   const { color, size } = choices[tool];
-  return { name: 'ink', style: { nib: tool, color, width: NIB_WIDTHS[tool][size] } };
+  return { name: 'ink', style: { nib: tool, color, width: NIB_WIDTHS[tool][size]! } };
 }

@@ -1,5 +1,5 @@
 import type { Box } from '@/geometry/box';
-import { followOutline, type CurvePath } from '@/ink/outline';
+import { followOutline, outlinesIn, type CurvePath } from '@/ink/outline';
 import { pixelsOf, type Painter, type PixelArea } from '@/notebook/painter';
 import { PAGE_FONT } from '@/notebook/text/pageFont';
 
@@ -16,10 +16,6 @@ function canvasPainter(context: Context, { origin, density }: PixelArea): Painte
       (x - origin.x) * density,
       (y - origin.y) * density,
     );
-  const setFill = (color: string, opacity = 1) => {
-    context.fillStyle = color;
-    context.globalAlpha = opacity;
-  };
   const path: CurvePath = {
     moveTo: (x, y) => context.moveTo(x, y),
     quadTo: (controlX, controlY, x, y) => context.quadraticCurveTo(controlX, controlY, x, y),
@@ -28,26 +24,30 @@ function canvasPainter(context: Context, { origin, density }: PixelArea): Painte
     density,
     fillBox({ left, top, right, bottom }, color) {
       startAt(left, top);
-      setFill(color);
+      context.fillStyle = color;
       context.fillRect(0, 0, right - left, bottom - top);
     },
-    fillOutline(outline, { x, y }, { color, opacity }) {
-      startAt(x, y);
-      setFill(color, opacity);
-      context.beginPath();
-      followOutline(outline, path);
-      context.fill();
+    drawStroke(stroke, region, color, blend) {
+      if (blend) context.globalCompositeOperation = blend;
+      startAt(stroke.x, stroke.y);
+      context.fillStyle = color;
+      for (const outline of outlinesIn(stroke, region)) {
+        context.beginPath();
+        followOutline(outline, path);
+        context.fill();
+      }
+      if (blend) context.globalCompositeOperation = 'source-over';
     },
     drawRun(run, { x, y }, fontSize, color) {
       context.font = `${fontSize}px ${PAGE_FONT}`;
       context.textRendering = 'geometricPrecision';
       startAt(x, y, run.bundled ? 1 : run.width / context.measureText(run.text).width);
-      setFill(color);
+      context.fillStyle = color;
       context.fillText(run.text, 0, 0);
     },
     dashLoop(points, width, color) {
       startAt(origin.x, origin.y);
-      Object.assign(context, { strokeStyle: color, globalAlpha: 1, lineWidth: width });
+      Object.assign(context, { strokeStyle: color, lineWidth: width });
       context.setLineDash([width * 4, width * 3]);
       context.beginPath();
       for (const { x, y } of points) context.lineTo(x - origin.x, y - origin.y);

@@ -72,8 +72,20 @@ export class DomOverlay {
       Object.assign(canvas, { width, height });
     const context = canvas.getContext('2d')!;
     context.clearRect(0, 0, width, height);
+    // The page is on other canvases, so only the compositor can blend with it.
+    let blendMode = 'normal';
     paintOnCanvas(context, area, commonBox(boxOf(area), overlay.bounds), (painter) =>
-      overlay.paint(painter, pageColor),
+      overlay.paint(
+        {
+          ...painter,
+          drawStroke(stroke, region, color, blend) {
+            blendMode = blend ?? blendMode;
+            painter.drawStroke(stroke, region, color);
+          },
+        },
+        pageColor,
+      ),
     );
+    canvas.style.mixBlendMode = blendMode;
   }
 }

@@ -1,16 +1,33 @@
 import {
+  BlendMode,
   PaintStyle,
   Skia,
   type SkCanvas,
   type SkFont,
-  type SkPathBuilder,
 } from '@shopify/react-native-skia';
 import type { PagePoint } from '@/geometry/box';
-import { followOutline } from '@/ink/outline';
+import { outlinesIn, type Outline } from '@/ink/outline';
 import type { Painter, PixelArea } from '@/notebook/painter';
 import type { TextRun } from '@/notebook/text/layout';
 
 const UNWRAPPED = 100_000;
+/** Units to a point in a path's text. Whole numbers are quick to write, and exact to read. */
+const PATH_GRID = 512;
+
+/**
+ * An outline as SVG, which crosses into Skia in one call. `T` mirrors the last control point in the
+ * midpoint that it starts from, which gives the next one, so only midpoints are written.
+ */
+function pathText(outline: Outline): string {
+  const { length } = outline;
+  const controls = new Int32Array(length + 2);
+  for (let at = 0; at < length + 2; at++) controls[at] = outline[at % length]! * (PATH_GRID / 2);
+  const midpoints = new Int32Array(length + 2);
+  for (let at = 0; at < length; at++) midpoints[at + 2] = controls[at]! + controls[at + 2]!;
+  midpoints.copyWithin(0, length);
+  const first = `M${midpoints[0]} ${midpoints[1]}Q${2 * controls[0]!} ${2 * controls[1]!}`;
+  return `${first} ${midpoints[2]} ${midpoints[3]}T${midpoints.subarray(4).join(' ')}`;
+}
 
 /** A paragraph, unlike `drawText`, shapes its text and falls back to the system's fonts. */
 function drawWithSystemFonts(canvas: SkCanvas, run: TextRun, fontSize: number, color: string) {
@@ -33,26 +50,17 @@ export function skiaPainter(
   font: SkFont | null,
 ): Painter {
   const brush = Skia.Paint();
-  const brushOf = (color: string, opacity = 1) => {
+  const brushOf = (color: string) => {
     brush.setColor(Skia.Color(color));
-    brush.setAlphaf(opacity);
     return brush;
   };
   // Positions are made relative here, in double precision, so sheet 1,000 is as exact as sheet 1.
-  const startingAt = ({ x, y }: PagePoint, draw: () => void) => {
+  const startingAt = ({ x, y }: PagePoint, draw: () => void, grid = 1) => {
     canvas.save();
     canvas.translate((x - origin.x) * density, (y - origin.y) * density);
-    canvas.scale(density, density);
+    canvas.scale(density / grid, density / grid);
     draw();
     canvas.restore();
-  };
-  const drawPath = (start: PagePoint, trace: (builder: SkPathBuilder) => void, paint = brush) => {
-    const builder = Skia.PathBuilder.Make();
-    trace(builder);
-    const path = builder.detach();
-    startingAt(start, () => canvas.drawPath(path, paint));
-    path.dispose();
-    builder.dispose();
   };
   return {
     density,
@@ -60,8 +68,14 @@ export function skiaPainter(
       const rect = { x: 0, y: 0, width: right - left, height: bottom - top };
       startingAt({ x: left, y: top }, () => canvas.drawRect(rect, brushOf(color)));
     },
-    fillOutline(outline, start, { color, opacity }) {
-      drawPath(start, (builder) => followOutline(outline, builder), brushOf(color, opacity));
+    drawStroke(stroke, region, color, blend) {
+      if (blend) brush.setBlendMode(blend === 'lighten' ? BlendMode.Lighten : BlendMode.Darken);
+      for (const outline of outlinesIn(stroke, region)) {
+        const path = Skia.Path.MakeFromSVGString(pathText(outline))!;
+        startingAt(stroke, () => canvas.drawPath(path, brushOf(color)), PATH_GRID);
+        path.dispose();
+      }
+      if (blend) brush.setBlendMode(BlendMode.SrcOver);
     },
     drawRun(run, start, fontSize, color) {
       startingAt(start, () => {
@@ -76,7 +90,9 @@ export function skiaPainter(
       dashed.setStrokeWidth(width);
       dashed.setPathEffect(Skia.PathEffect.MakeDash([width * 4, width * 3]));
       const corners = points.map(({ x, y }) => ({ x: x - origin.x, y: y - origin.y }));
-      drawPath(origin, (builder) => builder.addPoly(corners, true), dashed);
+      const loop = Skia.Path.Polygon(corners, true);
+      startingAt(origin, () => canvas.drawPath(loop, dashed));
+      loop.dispose();
       dashed.dispose();
     },
   };

@@ -98,20 +98,21 @@ export class PageRenderer<Image> {
     const { camera, layout } = state;
     if (layout.window.width === 0) return;
     const activity = this.activityOf(state);
-    const { sharp, done } = this.tiles.advance({
-      camera,
-      window: layout.window,
-      pixelRatio: PixelRatio.get(),
-      activity,
-    });
     if (this.overlayOutdated) {
       const overlay = this.source.editor.overlay(1 / camera.scale);
       this.overlay = overlay && {
         ...overlay,
         bounds: commonBox(overlay.bounds, pageBox(Infinity)),
       };
+      this.tiles.showTrail(overlay?.trail ?? []);
       this.overlayOutdated = false;
     }
+    const { sharp, done } = this.tiles.advance({
+      camera,
+      window: layout.window,
+      pixelRatio: PixelRatio.get(),
+      activity,
+    });
     const { levels } = this.tiles;
     const version = levels.map((level) => `${level.density}:${level.version}`).join();
     if (version !== this.shown.version) this.shown = { version, levels };

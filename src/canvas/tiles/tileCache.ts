@@ -1,7 +1,8 @@
 import { boxesOverlap, commonBox, growBox, type Box } from '@/geometry/box';
+import type { Stroke } from '@/ink/stroke';
 import { boundsOfEach, type Difference } from '@/notebook/document/difference';
 import { isBlank } from '@/notebook/document/marks';
-import { paintMarks, paintPaper, type PageStyle } from '@/notebook/paintPage';
+import { paintMarks, paintPage, type PageStyle } from '@/notebook/paintPage';
 import { pageBox } from '@/notebook/paper';
 import type { ShownPage } from '@/notebook/editor/shownPage';
 import { visibleBox, type Camera, type Size } from '@/viewport/camera/camera';
@@ -39,9 +40,11 @@ export class TileCache<Image> {
   private sharp: TileLevel<Image> | null = null;
   /** The sharp level of the last zoom, shown until the new one covers the window. */
   private outgoing: TileLevel<Image> | null = null;
+  private readonly trail: Stroke[] = [];
   private readonly paintRegion: PaintRegion = (painter, region) => {
-    paintPaper(painter, region, this.style);
-    paintMarks(painter, region, this.page.marksIn(growBox(region, SPILL)), this.style.pageColor);
+    paintPage(painter, region, this.page.marksIn(growBox(region, SPILL)), this.style);
+    const strokes = this.trail.filter(({ bounds }) => boxesOverlap(bounds, region));
+    paintMarks(painter, region, { strokes, blocks: [] }, this.style.pageColor);
   };
 
   constructor(
@@ -68,21 +71,24 @@ export class TileCache<Image> {
     for (const level of this.levels) level.outdate(pageBox(this.page.draft.sheetCount + 2));
   }
 
-  change({ removed, added, shifted }: Difference): void {
-    const newest = this.page.draft.nextStrokeId - 1;
+  change({ removed, added, changed, shifted }: Difference): void {
+    if (shifted) this.outdate([shifted]);
+    const [stroke, ...others] = added.strokes;
     const onTop =
       isBlank(removed) &&
-      added.blocks.length === 0 &&
-      added.strokes.every((stroke) => stroke.order === newest);
-    const draw: PaintRegion = (painter, region) =>
-      paintMarks(painter, region, added, this.style.pageColor);
-    const regions = [...boundsOfEach(removed), ...boundsOfEach(added)].map((box) =>
-      growBox(box, SPILL),
-    );
-    for (const level of this.levels) {
-      if (onTop && regions.length === 1) level.paintOver(regions[0]!, draw);
-      else for (const region of regions) level.outdate(region);
-      if (shifted) level.outdate(growBox(shifted, SPILL));
+      added.blocks.length + others.length + this.trail.length === 0 &&
+      stroke?.nib === 'pen' &&
+      stroke.order === this.page.draft.nextStrokeId - 1;
+    if (onTop) this.paintOver(stroke);
+    else this.outdate(changed ?? [...boundsOfEach(removed), ...boundsOfEach(added)]);
+  }
+
+  /** Takes in the new parts of the stroke in hand, or drops them all once it has ended. */
+  showTrail(trail: readonly Stroke[]): void {
+    if (trail[0] !== this.trail[0]) this.outdate(this.trail.splice(0).map(({ bounds }) => bounds));
+    for (const part of trail.slice(this.trail.length)) {
+      this.trail.push(part);
+      this.paintOver(part);
     }
   }
 
@@ -143,6 +149,18 @@ export class TileCache<Image> {
 
   dispose(): void {
     for (const level of this.levels) level.free();
+  }
+
+  private paintOver(stroke: Stroke): void {
+    const draw: PaintRegion = (painter, region) =>
+      paintMarks(painter, region, { strokes: [stroke], blocks: [] }, this.style.pageColor);
+    for (const level of this.levels) level.paintOver(growBox(stroke.bounds, SPILL), draw);
+  }
+
+  private outdate(regions: readonly Box[]): void {
+    for (const level of this.levels) {
+      for (const region of regions) level.outdate(growBox(region, SPILL));
+    }
   }
 
   private levelFor(density: number, visible: Box): TileLevel<Image> {

@@ -18,21 +18,32 @@ interface ExportProgressProps {
 export function ExportProgress({ job }: ExportProgressProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { percent, failure, dismiss } = useStore(job);
+  const { format, percent, failure, dismiss } = useStore(job);
+  const file = t(`exporting.formats.${format}`);
 
   if (failure) {
     const close = (
       <IconButton icon="close" label={t('common.close')} testID="export-close" onPress={dismiss} />
     );
-    return <Notice testID="export-failure" message={t(`exporting.${failure}`)} action={close} />;
+    return (
+      <Notice
+        testID="export-failure"
+        message={t(`exporting.${failure}`, { file })}
+        action={close}
+      />
+    );
   }
   if (percent === null) return null;
   return (
     <View style={[styles.strip, { backgroundColor: palette.card, borderColor: palette.line }]}>
       <Label variant="small" style={styles.words}>
-        {t('exporting.creating')}
+        {t('exporting.creating', { file })}
       </Label>
-      <ProgressBar label={t('exporting.creating')} percent={percent} testID="export-progress" />
+      <ProgressBar
+        label={t('exporting.creating', { file })}
+        percent={percent}
+        testID="export-progress"
+      />
       <Tappable
         aria-label={t('common.cancel')}
         testID="export-cancel"

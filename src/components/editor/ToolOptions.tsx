@@ -4,12 +4,12 @@ import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
 import type { Nib } from '@/ink/stroke';
-import { inkPaint, PAGE_LOOKS, type PageColor } from '@/notebook/pageColors';
+import { PAGE_LOOKS, type PageColor } from '@/notebook/pageColors';
 import { ERASER_MODES } from '@/notebook/tools/eraser';
-import { NIB_COLORS, NIB_SIZES, useActiveTools, useToolChoices } from '@/store/tools';
+import { NIB_COLORS, sizesOf, useActiveTools, useToolChoices } from '@/store/tools';
 import { usePalette } from '@/theme/usePalette';
 
-const SAMPLE_HEIGHTS = { fine: 2, medium: 4, broad: 8 };
+const SAMPLE_HEIGHTS = { finest: 1, fine: 2, medium: 4, broad: 8 };
 
 interface ToolOptionsProps {
   pageColor: PageColor;
@@ -30,7 +30,8 @@ function NibOptions({ nib, pageColor }: ToolOptionsProps & { nib: Nib }) {
     <View style={styles.groups}>
       <View role="radiogroup" aria-label={t('editor.color')} style={styles.row}>
         {NIB_COLORS[nib].map((color) => {
-          const ink = inkPaint({ nib, color, width: 1 }, pageColor).color;
+          // A marker's tints are too faint to tell apart on a small swatch.
+          const ink = PAGE_LOOKS[nib === 'marker' ? 'black' : pageColor].ink[color];
           const rim = color === 'default' ? PAGE_LOOKS[pageColor].sheetEdge : ink;
           return (
             <IconButton
@@ -45,7 +46,7 @@ function NibOptions({ nib, pageColor }: ToolOptionsProps & { nib: Nib }) {
         })}
       </View>
       <View role="radiogroup" aria-label={t('editor.size')} style={styles.row}>
-        {NIB_SIZES.map((size) => (
+        {sizesOf(nib).map((size) => (
           <IconButton
             key={size}
             {...radio(size === choice.size)}

@@ -28,15 +28,20 @@ export class DecodedCache {
   private entries = new Map<string, Decoded>();
   private height = 0;
 
+  holds(key: string, ink: EncodedInk): boolean {
+    return this.entries.get(key)?.ink === ink;
+  }
+
   read(
     key: string,
     source: InkSource,
     place: (strokes: readonly Stroke[]) => readonly Stroke[],
+    decoded?: readonly Stroke[],
   ): Decoded {
     let entry = this.take(key);
     if (entry?.source !== source) {
       const { ink } = source;
-      const strokes = entry?.ink === ink ? entry.strokes : ink.decode(entry);
+      const strokes = entry?.ink === ink ? entry.strokes : (decoded ?? ink.decode(entry));
       entry = { source, ink, strokes, onPage: place(strokes) };
     }
     this.entries.set(key, entry);

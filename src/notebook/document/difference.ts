@@ -14,6 +14,8 @@ export interface Difference {
   added: Marks;
   /** Covers the ink that only moved with its rows, which is not decoded to be listed. */
   shifted?: Box;
+  /** If given, what is added looks like what is removed, except in these regions. */
+  changed?: Box[];
 }
 
 export function differenceOf(marks: {

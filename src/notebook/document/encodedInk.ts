@@ -1,4 +1,4 @@
-import { decodeStrokes, encodeStrokes } from '@/ink/encoding';
+import { decodeStrokes, encodeStrokes, readStrokes } from '@/ink/encoding';
 import { byOrder, type Stroke } from '@/ink/stroke';
 
 /** Removal comes first, and the added strokes stay encoded. */
@@ -23,6 +23,11 @@ export function invertInkPatch(patch: InkPatch, strokesBefore: () => readonly St
   );
 }
 
+interface DecodedInk {
+  ink: EncodedInk;
+  strokes: readonly Stroke[];
+}
+
 /** Strokes as the bytes that they were stored in, a tenth of their decoded size. Immutable. */
 export class EncodedInk {
   static readonly EMPTY = new EncodedInk([]);
@@ -35,13 +40,25 @@ export class EncodedInk {
   }
 
   /** In painting order. Given the strokes of an earlier state, it decodes only what came since. */
-  decode(earlier?: { ink: EncodedInk; strokes: readonly Stroke[] }): Stroke[] {
+  decode(earlier?: DecodedInk): Stroke[] {
+    const steps = this.decodeInSteps(earlier);
+    for (;;) {
+      const step = steps.next();
+      if (step.done) return step.value;
+    }
+  }
+
+  /** Each step gives the number of samples that it decoded. */
+  *decodeInSteps(earlier?: DecodedInk): Generator<number, Stroke[]> {
     const known = earlier?.ink.patches ?? [];
     const continues = earlier && known.every((patch, index) => patch === this.patches[index]);
     const strokes = new Map(continues ? earlier.strokes.map((one) => [one.id, one]) : []);
     for (const { removedIds, added } of this.patches.slice(continues ? known.length : 0)) {
       for (const id of removedIds) strokes.delete(id);
-      for (const stroke of decodeStrokes(added)) strokes.set(stroke.id, stroke);
+      for (const stroke of readStrokes(added)) {
+        strokes.set(stroke.id, stroke);
+        yield stroke.points.length / 3;
+      }
     }
     return [...strokes.values()].sort(byOrder);
   }

@@ -11,6 +11,8 @@ export interface Chunk extends ChunkPlace, Extent {
 
 const NO_EXTENT: Extent = { top: 0, bottom: 0 };
 
+const keyOf = ({ id }: Chunk) => `chunk ${id}`;
+
 const movedDown = (strokes: readonly Stroke[], y: number) =>
   y === 0 ? strokes : strokes.map((stroke) => moveStroke(stroke, { x: 0, y }));
 
@@ -49,6 +51,14 @@ export class InkLayer {
 
   strokesOf(chunk: Chunk): readonly Stroke[] {
     return this.decode(chunk).onPage;
+  }
+
+  /** Decodes a region's ink a stroke at a time, for work that must not hold up the pen. */
+  *decodeInSteps(region: Extent): Generator<number, void> {
+    for (const chunk of this.chunksIn(region)) {
+      if (!this.cache.holds(keyOf(chunk), chunk.ink))
+        this.decode(chunk, yield* chunk.ink.decodeInSteps());
+    }
   }
 
   newChunk(): ChunkPlace {
@@ -106,7 +116,7 @@ export class InkLayer {
     this.lastId = lastId;
   }
 
-  private decode(chunk: Chunk) {
-    return this.cache.read(`chunk ${chunk.id}`, chunk, (own) => movedDown(own, chunk.offset));
+  private decode(chunk: Chunk, decoded?: readonly Stroke[]) {
+    return this.cache.read(keyOf(chunk), chunk, (own) => movedDown(own, chunk.offset), decoded);
   }
 }

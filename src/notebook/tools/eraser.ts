@@ -1,7 +1,6 @@
 import { boxAround, growBox, nearestIn, type PagePoint } from '@/geometry/box';
 import { clipSegment, type Segment } from '@/geometry/segments';
-import { piecesLeft, sweepTouches } from '@/ink/erase';
-import { strokeThrough, type Stroke } from '@/ink/stroke';
+import { cutStroke, sweepTouches } from '@/ink/erase';
 import { differenceOf } from '../document/difference';
 import { dashedLoop } from './dashedLoop';
 import type { ToolContext, ToolRun } from './toolRun';
@@ -28,16 +27,14 @@ export function startEraser(
     const touched = page
       .marksIn(growBox(boxAround(sweep), radius))
       .strokes.filter((stroke) => sweepTouches(stroke, sweep, radius));
-    const cut = (stroke: Stroke) =>
-      piecesLeft(stroke, sweep, radius).map((path) =>
-        strokeThrough(path, stroke, page.draft.takeStrokeId(), stroke.order),
-      );
-    page.preview(
-      differenceOf({
-        removed: { strokes: touched },
-        added: { strokes: mode === 'part' ? touched.flatMap(cut) : [] },
-      }),
+    const removed = { strokes: touched };
+    if (mode === 'stroke') return page.preview(differenceOf({ removed }));
+    const cuts = touched.map((stroke) => cutStroke(stroke, sweep, radius));
+    const strokes = cuts.flatMap(({ pieces }) =>
+      pieces.map((piece) => ({ ...piece, id: page.draft.takeStrokeId() })),
     );
+    const changed = cuts.map((cut) => cut.changed);
+    page.preview({ ...differenceOf({ removed, added: { strokes } }), changed });
   };
   extend(start);
   return {

@@ -3,9 +3,10 @@ import { clipSegment, distanceBetween } from '@/geometry/segments';
 import { strokeThrough, type InkStyle } from '@/ink/stroke';
 import { differenceOf } from '../document/difference';
 import { paintMarks } from '../paintPage';
-import { ENDLESS_PAGE } from '../paper';
+import { ENDLESS_PAGE, SHEET_HEIGHT } from '../paper';
 import { edgeFollower, type Ruler } from './ruler';
 import type { ToolContext, ToolRun } from './toolRun';
+import { Trail } from './trail';
 
 /** Samples closer than this, in layout points, add only jitter. */
 const FINEST_STEP = 0.7;
@@ -20,6 +21,7 @@ export function startPen(
   let last = follow(start);
   /** One for each time that the pen comes onto the paper in view. */
   const paths = boxHolds(paper, last) ? [[last]] : [];
+  const trail = new Trail(style, page.draft.sheetCount * SHEET_HEIGHT);
   return {
     extend(point) {
       const next = follow(point);
@@ -42,10 +44,11 @@ export function startPen(
     },
     overlay() {
       if (paths.length === 0) return null;
-      const strokes = paths.map((path) => strokeThrough(path, style, 0));
+      const strokes = paths.map((path) => trail.restOf(path));
       const bounds = joinBoxes(strokes.map((stroke) => stroke.bounds));
       return {
         bounds,
+        trail: trail.parts,
         paint: (painter, pageColor) =>
           paintMarks(painter, bounds, { strokes, blocks: [] }, pageColor),
       };

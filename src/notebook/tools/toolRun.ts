@@ -1,5 +1,5 @@
 import type { Box, PagePoint } from '@/geometry/box';
-import type { InkPoint } from '@/ink/stroke';
+import type { InkPoint, Stroke } from '@/ink/stroke';
 import type { Command } from '../document/draft';
 import type { Marks } from '../document/marks';
 import type { PageColor } from '../pageColors';
@@ -12,6 +12,8 @@ export interface Overlay {
   /** While this stays the same function, its pixels are reused. */
   paint(painter: Painter, pageColor: PageColor): void;
   shift?: PagePoint;
+  /** The earlier parts of a long stroke. The list only grows, so each is painted once. */
+  trail?: readonly Stroke[];
 }
 
 export interface ToolContext {
