@@ -1,14 +1,18 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Modal, Platform } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { CleanCopyDialog } from '@/components/editor/CleanCopyDialog';
 import { ExportProgress } from '@/components/editor/ExportProgress';
 import { usePdfExport } from '@/hooks/usePdfExport';
 import '@/i18n';
 import { Draft } from '@/notebook/document/draft';
-import { sharing } from '@/platform/sharing/shareMenu';
+import { shareMenu } from '@/platform/sharing/shareMenu';
 import { files } from '@/platform/files/files';
 import { showToast } from '@/store/toast';
+import { readWord } from '../support/readWord';
+import { documentOf, ink, typed } from './documents';
 
 jest.mock('@/canvas/bitmaps', () => require('../support/paintedRuns'));
 jest.mock('@/store/toast');
@@ -23,8 +27,8 @@ function Toolbar() {
   }));
   return (
     <>
-      <Button label="Share" testID="Share" onPress={share} />
-      <Button label="Export" testID="Export" onPress={save} />
+      <Button label="Share" testID="Share" onPress={() => share()} />
+      <Button label="Export" testID="Export" onPress={() => save()} />
       <ExportProgress job={job} />
     </>
   );
@@ -36,7 +40,7 @@ const startOf = async (file: File) => Buffer.from(await file.bytes()).toString('
 
 beforeEach(async () => {
   jest.clearAllMocks();
-  await sharing.removeCopies();
+  await shareMenu.removeCopies();
   render(<Toolbar />);
 });
 
@@ -51,7 +55,7 @@ test('Share opens the sheet once, on a copy in the library that the next launch 
   expect(await files.list('exports')).toHaveLength(1);
   expect(screen.queryByRole('progressbar')).toBeNull();
 
-  await sharing.removeCopies();
+  await shareMenu.removeCopies();
   expect(copy.exists).toBe(false);
 });
 
@@ -88,4 +92,35 @@ test.each([
   expect(await files.list('exports')).toEqual([]);
   press('Close');
   expect(screen.queryByText(message)).toBeNull();
+});
+
+describe('Clean copy', () => {
+  function Preview({ doc }) {
+    const exporting = usePdfExport(() => doc);
+    return <CleanCopyDialog draft={doc.draft} exporting={exporting} onClose={() => {}} />;
+  }
+  const label = { ...typed('Introduction', 36, 0), planLabel: 'introduction' };
+
+  test('shows struck words, and shares a Word file once its dialog has gone', async () => {
+    const strike = ink(
+      [34, 96].map((x) => [x, 62]),
+      { width: 1.5 },
+    );
+    render(
+      <Preview doc={documentOf({ blocks: [label, typed('Needless words')], strokes: [strike] })} />,
+    );
+    expect(await screen.findByTestId('struck-words', {}, SLOW)).toHaveTextContent('Needless');
+    press('Share as Word file');
+    if (Platform.OS === 'ios') fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss');
+    await until(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+    const [[uri, { mimeType }]] = shareAsync.mock.calls;
+    expect(mimeType).toMatch(/wordprocessingml\.document$/);
+    expect(readWord(await new File(uri).bytes()).paragraphs).toEqual(['Needless words']);
+  });
+
+  test('offers no file for a plan with nothing typed under its names', () => {
+    render(<Preview doc={documentOf({ blocks: [label] })} />);
+    expect(screen.getByTestId('clean-empty')).toHaveTextContent(/no typed text besides/);
+    expect(screen.queryByTestId('clean-pdf')).toBeNull();
+  });
 });

@@ -18,12 +18,13 @@ import { SheetPosition } from './SheetPosition';
 const ICONS = {
   structure: 'git-network-outline',
   settings: 'options-outline',
+  'clean-copy': 'document-text-outline',
   share: 'share-outline',
   export: 'download-outline',
 } as const;
 type Action = keyof typeof ICONS;
 /** On a narrow window these move into a menu. */
-const LESSER_ACTIONS: Action[] = ['structure', 'settings', 'share'];
+const LESSER_ACTIONS: Action[] = ['structure', 'settings', 'clean-copy', 'share'];
 
 interface DocumentBarProps {
   info: DocumentInfo;

@@ -9,6 +9,7 @@ import { usePdfExport } from '@/hooks/usePdfExport';
 import type { DocumentInfo } from '@/notebook/document/details';
 import type { OpenDocument } from '@/storage';
 import { usePalette } from '@/theme/usePalette';
+import { CleanCopyDialog } from './CleanCopyDialog';
 import { DocumentBar } from './DocumentBar';
 import { ExportProgress } from './ExportProgress';
 import { HistoryButtons } from './HistoryButtons';
@@ -34,7 +35,8 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
   const roomy = useWindowDimensions().width >= ROOMY_WINDOW;
   const { canvas, ruler } = useInkCanvas(document);
   const [structureShown, setStructureShown] = useState(false);
-  const pdf = usePdfExport(() => ({ info, draft: document.draft }));
+  const [cleanCopyOf, setCleanCopyOf] = useState<OpenDocument['draft'] | null>(null);
+  const exporting = usePdfExport(() => ({ info, draft: document.draft }));
   const rule = { borderColor: palette.line };
   return (
     <KeyboardAvoidingView
@@ -50,8 +52,9 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
           onBack={onBack}
           actions={{
             structure: () => setStructureShown(!structureShown),
-            share: pdf.share,
-            export: pdf.save,
+            'clean-copy': () => setCleanCopyOf(document.draft.snapshot()),
+            share: () => exporting.share(),
+            export: () => exporting.save(),
           }}
         />
         <ToolTray pageColor={info.pageColor} roomy={roomy} />
@@ -67,7 +70,7 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
             <View style={styles.banners}>
               <SavingNotice />
               <DamageNotice documentId={info.id} />
-              <ExportProgress job={pdf.job} />
+              <ExportProgress job={exporting.job} />
             </View>
           </View>
           {structureShown && (
@@ -88,6 +91,13 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
           </SafeAreaView>
         )}
       </SafeAreaView>
+      {cleanCopyOf && (
+        <CleanCopyDialog
+          draft={cleanCopyOf}
+          exporting={exporting}
+          onClose={() => setCleanCopyOf(null)}
+        />
+      )}
     </KeyboardAvoidingView>
   );
 }
