@@ -8,6 +8,11 @@ export const ROW_HEIGHT = 24;
 /** From the top of a row to its rule, which is also the baseline of typed text. */
 export const ROW_BASELINE = 18;
 
+export const snapToRow = (length: number) => Math.round(length / ROW_HEIGHT) * ROW_HEIGHT;
+
+/** Typed text keeps this far from the sheet's sides. */
+export const SIDE_MARGIN = 36;
+
 export const PAPERS = ['plain', 'ruled', 'grid'] as const;
 export type Paper = (typeof PAPERS)[number];
 

@@ -7,10 +7,26 @@ const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 export const essayBlocks = (blocks: readonly TextBlock[]) =>
   blocks.filter((block) => block.planLabel === undefined);
 
+/** A paragraph that inserted space split is one again, with whatever was typed in the gap. */
+function rejoinedTexts(blocks: readonly TextBlock[]): string[] {
+  const texts: { ids: string[]; text: string }[] = [];
+  for (const { id, text, continues } of blocks) {
+    const first = texts.findIndex(({ ids }) => ids.some((one) => one === continues));
+    const parts = [...(first < 0 ? [] : texts.splice(first)), { ids: [id], text }];
+    const spaced = (part: string, index: number) =>
+      index > 0 && index < parts.length - 1 ? `${part.trimEnd()} ` : part;
+    texts.push({
+      ids: parts.flatMap(({ ids }) => ids),
+      text: parts.map((part, index) => spaced(part.text, index)).join(''),
+    });
+  }
+  return texts.map(({ text }) => text);
+}
+
 /** Empty lines and typed indents go, since a clean copy spaces and indents every paragraph alike. */
 export function cleanParagraphs(blocks: readonly TextBlock[]): string[] {
-  return essayBlocks(blocks)
-    .flatMap((block) => splitParagraphs(block.text))
+  return rejoinedTexts(essayBlocks(blocks))
+    .flatMap(splitParagraphs)
     .filter((paragraph) => VISIBLE.test(paragraph))
     .map((paragraph) => paragraph.trim());
 }

@@ -10,6 +10,8 @@ export const textFrameSchema = z.object({
   fontSize: z.number(),
   /** Set on a paragraph's name in a plan, which is no part of the essay: the plan's key for it. */
   planLabel: z.optional(z.string()),
+  /** Set where inserted space split a paragraph: the block that has its first part. */
+  continues: z.optional(z.string()),
 });
 
 /** Where a text block stands. */

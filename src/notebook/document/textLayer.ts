@@ -103,6 +103,12 @@ export class TextLayer {
     return this.cache.read(`paragraph ${paragraph.id}`, paragraph, place).onPage;
   }
 
+  annotationsIn(blocks: readonly { id: string }[]): Stroke[] {
+    return this.annotatedParagraphs()
+      .filter(({ blockId }) => blocks.some(({ id }) => id === blockId))
+      .flatMap((paragraph) => this.annotationsOf(paragraph));
+  }
+
   apply(change: ParagraphChange): void {
     const { id, blockId } = change;
     this.paragraphs.set(id, changedParagraph(this.paragraph(id, blockId), change));

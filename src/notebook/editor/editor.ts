@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { boxAround, boxHolds, growBox, type Box, type PagePoint } from '@/geometry/box';
 import type { InkPoint, InkStyle } from '@/ink/stroke';
-import { add, group, remove } from '../document/commands';
+import { add, group, keepTextApart, remove } from '../document/commands';
 import type { Difference } from '../document/difference';
 import type { Command, Draft } from '../document/draft';
 import { hasWords, isBlank, type Marks, type TextBlock } from '../document/marks';
@@ -12,21 +12,20 @@ import { startEraser, type EraserMode } from '../tools/eraser';
 import { startLasso } from '../tools/lasso';
 import { startPen } from '../tools/pen';
 import type { Ruler } from '../tools/ruler';
-import {
-  asInDraft,
-  frameOverlay,
-  selectionFrame,
-  startMove,
-  writtenBounds,
-} from '../tools/selection';
+import { asInDraft, frameOverlay, grabArea, startMove, writtenBounds } from '../tools/selection';
+import { startSpace } from '../tools/space';
 import type { Overlay, ToolContext, ToolRun } from '../tools/toolRun';
+import { besideOthers } from './besideOthers';
+import { copiesOf } from './copies';
 import { History, type Direction, type UndoStep } from './history';
 import { ShownPage } from './shownPage';
 import { blockAt, caretBox, caretOffsetAt, reachOfTap } from './textBlocks';
 import { Typing } from './typing';
 
 export type Tool =
-  { name: 'ink'; style: InkStyle } | { name: 'eraser'; mode: EraserMode } | { name: 'lasso' };
+  | { name: 'ink'; style: InkStyle }
+  | { name: 'eraser'; mode: EraserMode }
+  | { name: 'lasso' | 'space' };
 
 export interface EditorStatus {
   canUndo: boolean;
@@ -55,6 +54,7 @@ export class Editor {
   }));
   private readonly history = new History();
   private run: ToolRun | null = null;
+  private startingView = ENDLESS_PAGE;
   private typing: Typing | null = null;
 
   constructor(
@@ -74,11 +74,17 @@ export class Editor {
     view: Box = ENDLESS_PAGE,
   ): void {
     this.commit();
+    this.startingView = view;
     this.run = this.startTool(tool, { page: this.page, start, screenUnit, view }, ruler);
   }
 
-  extend(point: InkPoint): void {
-    this.run?.extend(point);
+  /** Whether the page should scroll when the tool in use reaches the window's edge. */
+  get scrollsAtEdges(): boolean {
+    return this.run?.scrollsAtEdges ?? false;
+  }
+
+  extend(point: InkPoint, view = this.startingView): void {
+    this.run?.extend(point, view);
   }
 
   finish(): void {
@@ -86,8 +92,9 @@ export class Editor {
     if (!run) return;
     this.run = null;
     const selection = run.finish();
-    const { removed, added } = page.takePreview();
     const command = run.command?.();
+    if (command) page.dropPreview();
+    const { removed, added } = page.takePreview();
     this.record(
       command ? page.perform(command).undo : draft.perform(group([remove(removed), add(added)])),
     );
@@ -111,6 +118,13 @@ export class Editor {
     const { undo, difference } = this.page.perform(command);
     this.record(undo);
     this.bringIntoView(placesOf(difference));
+  }
+
+  /** Adds copies of marks, about `by` away from them, and selects those. */
+  addCopies(marks: Marks, by: PagePoint): void {
+    const copies = copiesOf(marks, by, this.draft, this.newBlockId);
+    this.perform(keepTextApart(add(copies)));
+    this.publish({ selection: asInDraft(this.draft, copies) });
   }
 
   deleteSelection(): void {
@@ -138,7 +152,7 @@ export class Editor {
     if (tapped && tapped.id === this.typing?.block.id) return;
     this.deselect();
     if (!boxHolds(ENDLESS_PAGE, point)) return;
-    const block = tapped ?? blockAt(point, this.newBlockId());
+    const block = tapped ?? besideOthers(blockAt(point, this.newBlockId()), point.x, this.draft);
     this.typing = new Typing(this.page, block, (step) => this.history.record(step));
     this.publish({ typing: { block, placedCaret: caretAt(caretOffsetAt(block, point)) } });
   }
@@ -159,9 +173,10 @@ export class Editor {
 
   /** Ends a move or resize of the block, which is one undo step however long it took. */
   dropBlock(): void {
-    if (!this.typing) return;
+    const { typing } = this.status.getState();
+    if (!typing || !this.typing) return;
     this.typing.endStep();
-    this.publish({});
+    this.publish({ typing: { ...typing, block: this.typing.block } });
     this.bringIntoView(writtenBounds({ strokes: [], blocks: [this.typing.block] }));
   }
 
@@ -185,8 +200,9 @@ export class Editor {
   private startTool(tool: Tool, context: ToolContext, ruler: Ruler | null): ToolRun {
     if (tool.name === 'ink') return startPen(context, tool.style, ruler);
     if (tool.name === 'eraser') return startEraser(context, tool.mode);
+    if (tool.name === 'space') return startSpace(context, this.newBlockId);
     const { selection } = this.status.getState();
-    return selection && boxHolds(selectionFrame(selection), context.start)
+    return selection && boxHolds(grabArea(selection, context.screenUnit), context.start)
       ? startMove(context, selection)
       : startLasso(context);
   }

@@ -27,13 +27,15 @@ class NetChange<Mark extends Stroke | TextBlock> {
 export class ShownPage {
   private strokes = new NetChange<Stroke>();
   private blocks = new NetChange<TextBlock>();
+  /** The draft as a previewed command would leave it. */
+  private previewed: Draft | null = null;
   private hiddenBlockId: string | null = null;
   private readonly listeners = new Set<(difference: Difference) => void>();
 
   constructor(readonly draft: Draft) {}
 
   marksIn(region: Box): Marks {
-    const { strokes, blocks } = this.withoutHidden(this.draft.marksIn(region));
+    const { strokes, blocks } = this.withoutHidden((this.previewed ?? this.draft).marksIn(region));
     return {
       strokes: this.strokes
         .over(strokes, (stroke) => boxesOverlap(stroke.bounds, region))
@@ -46,6 +48,14 @@ export class ShownPage {
     this.strokes.include(difference.removed.strokes, difference.added.strokes);
     this.blocks.include(difference.removed.blocks, difference.added.blocks);
     this.announce(difference);
+  }
+
+  /** Shows what a command would do, in place of the last one that was previewed. */
+  previewCommand(command: Command | null): void {
+    const shown = this.previewed ?? this.draft;
+    this.previewed = command && this.draft.snapshot();
+    if (command) this.previewed?.perform(command);
+    this.announce(differenceBetween(shown, this.previewed ?? this.draft));
   }
 
   /** Ends the preview without repainting, so the caller must make the same change to the draft. */
@@ -61,6 +71,7 @@ export class ShownPage {
   }
 
   dropPreview(): void {
+    if (this.previewed) this.previewCommand(null);
     const { removed, added } = this.takePreview();
     this.announce({ removed: added, added: removed });
   }

@@ -1,6 +1,7 @@
-import { add, group, reframe, remove, spliceText } from '../document/commands';
+import { add, group, keepTextApart, reframe, remove, spliceText } from '../document/commands';
 import type { Command } from '../document/draft';
 import { hasWords, type TextBlock } from '../document/marks';
+import { SHEET_WIDTH, SIDE_MARGIN } from '../paper';
 import { splitParagraphs } from '../text/layout';
 import { applySplice, spliceBetween, type Splice } from '../text/splice';
 import type { FieldChange, UndoStep } from './history';
@@ -43,7 +44,12 @@ function continues(step: OpenStep, action: Action, splice: Splice, joined: Splic
 function commandFor(before: TextBlock, after: TextBlock, splice: Splice): Command {
   if (!hasWords(before)) return add({ blocks: [after].filter(hasWords) });
   const typed = spliceText(after.id, splice);
-  return hasWords(after) ? typed : group([typed, remove({ blocks: [after] })]);
+  if (!hasWords(after)) return group([typed, remove({ blocks: [after] })]);
+  // A few words can be moved so far right that the room they have to wrap in leaves the sheet.
+  const overhangs = splice.text && after.x + after.width > SHEET_WIDTH;
+  return overhangs
+    ? group([typed, reframe(after.id, { width: SHEET_WIDTH - SIDE_MARGIN - after.x })])
+    : typed;
 }
 
 const sameFrame = (a: TextBlock, b: TextBlock) => a.x === b.x && a.y === b.y && a.width === b.width;
@@ -79,10 +85,9 @@ export class Typing {
       splice: this.step ? joined! : splice,
       lastChangedAt: Date.now(),
     };
-    this.perform(commandFor(before, block, splice));
-    const stored = this.page.draft.text.block(block.id);
-    // The draft's own object, where it can be, so that the two share one layout.
-    this.block = stored && sameFrame(stored, block) ? stored : block;
+    this.block = block;
+    // A drag reaches the draft only when it ends, so that it pushes nothing that it passes over.
+    if (action !== 'drag') this.perform(commandFor(before, block, splice));
   }
 
   endStep(): void {
@@ -90,7 +95,7 @@ export class Typing {
     if (!step) return;
     const { id, x, y, width, text } = block;
     const { from, splice, action, undos } = step;
-    if (!sameFrame(from, block)) this.perform(reframe(id, { x, y, width }));
+    if (action === 'drag' && !sameFrame(from, block)) this.perform(reframe(id, { x, y, width }));
     this.step = null;
     if (sameFrame(from, block) && from.text === text) return;
     const field: FieldChange = { from: withoutWords(block), to: withoutWords(from) };
@@ -104,7 +109,8 @@ export class Typing {
   }
 
   private perform(command: Command): void {
-    const { undo } = this.page.perform(command);
+    const { undo } = this.page.perform(keepTextApart(command));
     if (undo) this.step!.undos.unshift(undo);
+    this.block = this.page.draft.text.block(this.block.id) ?? this.block;
   }
 }

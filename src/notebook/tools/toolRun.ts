@@ -30,7 +30,9 @@ export interface ToolContext {
  * editor then keeps as one edit, or drops if the run is cancelled.
  */
 export interface ToolRun {
-  extend(point: InkPoint): void;
+  /** The page then scrolls while it is held at the window's edge, and so `view` changes. */
+  scrollsAtEdges?: true;
+  extend(point: InkPoint, view: Box): void;
   /** Returns what is selected afterwards. */
   finish(): Marks | null;
   /** The edit to make on lifting, for a tool that does more than remove and add what it previewed. */

@@ -1,6 +1,8 @@
 import type { Command } from '../draft';
 
 export { add } from './add';
+export { insertSpace } from './insertSpace';
+export { keepTextApart } from './keepTextApart';
 export { move, reframe } from './move';
 export { remove } from './remove';
 export { shiftBelow } from './shiftBelow';

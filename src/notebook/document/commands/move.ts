@@ -18,12 +18,7 @@ export function reframe(blockId: string, change: Partial<Omit<TextFrame, 'id'>>)
 export function move({ strokes, blocks }: Marks, by: PagePoint): Command {
   return function* (draft) {
     if (by.x === 0 && by.y === 0) return;
-    const following = new Set(
-      draft.text
-        .annotatedParagraphs()
-        .filter(({ blockId }) => blocks.some(({ id }) => id === blockId))
-        .flatMap((paragraph) => draft.text.annotationsOf(paragraph).map(({ id }) => id)),
-    );
+    const following = new Set(draft.text.annotationsIn(blocks).map(({ id }) => id));
     const others = strokes.filter(({ id }) => !following.has(id));
     yield* remove({ strokes: others })(draft);
     for (const { id, x, y } of blocks) yield* reframe(id, { x: x + by.x, y: y + by.y })(draft);

@@ -28,10 +28,7 @@ export function remove({ strokes = [], blocks = [] }: Partial<Marks>): Command {
       yield paragraphChange(paragraph, { removedIds: [...hit] });
     }
     if (removedBlockIds.length > 0) {
-      for (const paragraph of text.annotatedParagraphs()) {
-        if (removedBlockIds.includes(paragraph.blockId))
-          survivors.push(...text.annotationsOf(paragraph));
-      }
+      survivors.push(...text.annotationsIn(blocks));
       yield layoutChange({ removedBlockIds });
     }
     yield* add({ strokes: survivors })(draft);

@@ -7,7 +7,7 @@ import { middleOf } from '../marks';
  * Moves every stroke whose middle is at or below `line`, and every text block that starts there.
  * Only a chunk that the line crosses has ink rewritten: its smaller part becomes a new chunk.
  */
-export function shiftBelow(line: number, distance: number): Command {
+export function shiftBelow(line: number, distance: number, exceptBlockId?: string): Command {
   return function* ({ ink, text }) {
     if (distance === 0) return;
     const moving: ChunkPlace[] = ink.chunks.filter((chunk) => extentOnPage(chunk).top >= line);
@@ -25,7 +25,7 @@ export function shiftBelow(line: number, distance: number): Command {
     }
     const chunks = moving.map(({ id, offset }) => ({ id, offset: offset + distance }));
     const blocks = text.layouts
-      .filter(({ frame }) => frame.y >= line)
+      .filter(({ frame }) => frame.y >= line && frame.id !== exceptBlockId)
       .map((layout) => ({ ...layout, frame: { ...layout.frame, y: layout.frame.y + distance } }));
     if (chunks.length + blocks.length > 0) yield layoutChange({ chunks, blocks });
   };
