@@ -111,7 +111,7 @@ test('a long export lets the pen write, and can be cancelled', async ({ page }) 
   await (await handsOn(page)).pen.draw(line(at(30, 600), at(80, 600), 4));
   expect((await lookAt(page)).inkAt(at(55, 600))).toBe(true);
   await page.getByTestId('export-cancel').click();
-  await expect(page.getByText('PDF export cancelled.')).toBeVisible();
+  await expect(page.getByText('PDF export canceled.')).toBeVisible();
   await expect(page.getByTestId('export-progress')).toBeHidden();
   expect(downloads).toEqual([]);
 });

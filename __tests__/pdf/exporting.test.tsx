@@ -76,7 +76,7 @@ test.each([
   press('Share');
   expect(screen.getByRole('progressbar')).toBeTruthy();
   stop();
-  await until(() => expect(showToast).toHaveBeenCalledWith('PDF export cancelled.'));
+  await until(() => expect(showToast).toHaveBeenCalledWith('PDF export canceled.'));
   expect(shareAsync).not.toHaveBeenCalled();
 });
 
