@@ -1,12 +1,20 @@
 import fc from 'fast-check';
 import type { DocumentInfo } from '@/notebook/document/details';
-import { filterDocuments, SORT_ORDERS, sortDocuments, sortFolders } from '@/notebook/listing';
-import { cleanTitle, nameLength, TITLE_LIMIT } from '@/notebook/names';
+import {
+  correctionsFor,
+  filterDocuments,
+  SORT_ORDERS,
+  sortDocuments,
+  sortFolders,
+  withCorrectedDates,
+  withDistinctNames,
+} from '@/notebook/listing';
+import { cleanTitle, nameKey, nameLength, TITLE_LIMIT } from '@/notebook/names';
 
 const titled = (...titles: string[]) =>
   titles.map(
     (title, index) =>
-      ({ id: `d${index}`, title, updatedAt: index, folderId: null }) as DocumentInfo,
+      ({ id: `d${index}`, title, writtenAt: index, folderId: null }) as DocumentInfo,
   );
 const titlesOf = (documents: DocumentInfo[]) => documents.map(({ title }) => title);
 
@@ -27,7 +35,11 @@ test('the latest change comes first, and also settles equal titles', () => {
 });
 
 test('the order does not depend on how the documents were stored', () => {
-  const entry = fc.record({ title: fc.constantFrom('a', 'A', 'á', 'b1'), updatedAt: fc.nat(2) });
+  const entry = fc.record({
+    title: fc.constantFrom('a', 'A', 'á', 'b1'),
+    updatedAt: fc.nat(2),
+    writtenAt: fc.nat(2),
+  });
   fc.assert(
     fc.property(fc.array(entry), fc.constantFrom(...SORT_ORDERS), (entries, order) => {
       const documents = entries.map(
@@ -48,6 +60,56 @@ test('folders sort by name', () => {
     updatedAt: 0,
   }));
   expect(sortFolders(folders).map(({ name }) => name)).toEqual(['art', 'Week 9', 'Week 10']);
+});
+
+const folderNames = (...names: string[]) =>
+  withDistinctNames(
+    names.map((name, createdAt) => ({ id: `f${createdAt}`, name, createdAt, updatedAt: 0 })),
+    ['All', 'Unfiled'],
+  ).map(({ name }) => name);
+
+test('folders that share a name are numbered, and the oldest keeps it', () => {
+  expect(folderNames('English', 'english', 'English (2)', 'Unfiled', 'Résumé', 'Resume')).toEqual([
+    'English',
+    'english (3)',
+    'English (2)',
+    'Unfiled (2)',
+    'Résumé',
+    'Resume',
+  ]);
+  fc.assert(
+    fc.property(
+      fc.array(fc.constantFrom('a', 'A', 'a (2)', 'a (3)', 'a (2) (2)', 'all')),
+      (names) => {
+        expect(new Set(['All', ...folderNames(...names)].map(nameKey)).size).toBe(names.length + 1);
+      },
+    ),
+  );
+});
+
+describe('a date from a wrong clock', () => {
+  const on = (year: number, day = 1) => new Date(year, 0, day, 12).getTime();
+  const dated = (dates: Record<string, number>) =>
+    Object.entries(dates).map(
+      ([title, writtenAt]) =>
+        ({ id: title, title, writtenAt, updatedAt: writtenAt }) as DocumentInfo,
+    );
+  const order = (documents, corrections) =>
+    titlesOf(sortDocuments(withCorrectedDates(documents, corrections), 'modified'));
+
+  test('ages from the day that it is first seen', () => {
+    const documents = dated({ old: on(2027), wrong: on(2099), later: on(2027, 6) });
+    const first = correctionsFor(documents.slice(0, 2), {}, on(2027, 5));
+    const corrections = correctionsFor(documents, first, on(2027, 9));
+    expect(order(documents, corrections)).toEqual(['later', 'wrong', 'old']);
+  });
+
+  test('that is behind keeps the order, and leaves no trace once it is put right', () => {
+    const documents = dated({ a: on(2027), b: on(2027, 3), c: on(2027, 2) });
+    const behind = correctionsFor(documents, {}, on(2001));
+    expect(order(documents, behind)).toEqual(['b', 'c', 'a']);
+    expect(correctionsFor(documents, behind, on(2027, 4))).toEqual({});
+  });
 });
 
 test.each([

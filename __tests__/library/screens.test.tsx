@@ -103,7 +103,7 @@ describe('the loaded Library', () => {
       ...model!,
       id: `${index}`,
       title: `Essay ${index}`,
-      updatedAt: -index,
+      writtenAt: -index,
     }));
     act(() => useLibrary.setState({ documents }));
     expect(screen.getAllByTestId('document-card').length).toBeLessThan(50);

@@ -1,4 +1,6 @@
 import type { DocumentInfo, Folder } from './document/details';
+import { firstFreeName, nameKey } from './names';
+import { searchable, wordsOf } from './search';
 
 export const SORT_ORDERS = ['modified', 'title'] as const;
 type SortOrder = (typeof SORT_ORDERS)[number];
@@ -9,8 +11,10 @@ export type FolderScope = string | null | undefined;
 /** The device's alphabet, with "Draft 2" before "Draft 10". */
 const collator = new Intl.Collator(undefined, { numeric: true });
 
+const byId = (a: { id: string }, b: { id: string }) => (a.id < b.id ? -1 : 1);
+
 const newestFirst = (a: DocumentInfo, b: DocumentInfo) =>
-  b.updatedAt - a.updatedAt || (a.id < b.id ? -1 : 1);
+  b.writtenAt - a.writtenAt || b.updatedAt - a.updatedAt || byId(a, b);
 
 const byTitle = (a: DocumentInfo, b: DocumentInfo) =>
   collator.compare(a.title, b.title) || newestFirst(a, b);
@@ -23,36 +27,73 @@ export function sortFolders(folders: readonly Folder[]) {
   return [...folders].sort((a, b) => collator.compare(a.name, b.name) || a.createdAt - b.createdAt);
 }
 
-/** Struck letters have no accent to split off, and keyboards curl quotes unasked. */
-const PLAIN_FORMS: Record<string, string> = {
-  Ø: 'O',
-  Ł: 'L',
-  Đ: 'D',
-  '‘': "'",
-  '’': "'",
-  '“': '"',
-  '”': '"',
-};
+/**
+ * A restore or sync can bring a second "English". The oldest keeps the name, and the next is shown
+ * as "English (2)", as is a folder with a `reserved` name. Nothing stored is changed.
+ */
+export function withDistinctNames(folders: readonly Folder[], reserved: readonly string[]) {
+  const given = new Set(reserved.map(nameKey));
+  const taken = new Set([...given, ...folders.map(({ name }) => nameKey(name))]);
+  return [...folders]
+    .sort((a, b) => a.createdAt - b.createdAt || byId(a, b))
+    .map((folder): Folder => {
+      const name = given.has(nameKey(folder.name))
+        ? firstFreeName(taken, (count) => `${folder.name} (${count + 1})`)
+        : folder.name;
+      for (const keys of [given, taken]) keys.add(nameKey(name));
+      return { ...folder, name };
+    });
+}
 
-// Upper case, because it also joins ß with ss and the two forms of sigma.
-const searchable = (text: string) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toUpperCase()
-    .replace(/[^ -~]/g, (character) => PLAIN_FORMS[character] ?? character);
+/** Another device's clock may be this far ahead without being wrong. */
+const CLOCK_DRIFT_MS = 10 * 60_000;
 
-/** Those in `scope` whose title holds every word of `query`, whatever the case and accents. */
+/** The date that stands in for each date that has yet to come. */
+export type DateCorrections = Record<string, number>;
+
+/** A date in the future counts as the start of the day on which it was first seen, and so ages. */
+export function correctionsFor(
+  documents: readonly DocumentInfo[],
+  known: DateCorrections,
+  now: number,
+): DateCorrections {
+  const today = new Date(now).setHours(0, 0, 0, 0);
+  return Object.fromEntries(
+    documents
+      .filter(({ writtenAt }) => writtenAt > now + CLOCK_DRIFT_MS)
+      .map(({ writtenAt }) => [writtenAt, Math.min(known[writtenAt] ?? today, today)]),
+  );
+}
+
+export const withCorrectedDates = (
+  documents: readonly DocumentInfo[],
+  corrections: DateCorrections,
+) =>
+  documents.map((document) => {
+    const writtenAt = corrections[document.writtenAt];
+    return writtenAt === undefined ? document : { ...document, writtenAt };
+  });
+
+/**
+ * Those in `scope` whose title and text hold every word of `query`, whatever the case and accents.
+ * Those whose title alone does come first.
+ */
 export function filterDocuments(
   documents: readonly DocumentInfo[],
   scope: FolderScope,
   query: string,
+  texts?: ReadonlyMap<string, { searchable: string }>,
 ) {
   const inScope = documents.filter(({ folderId }) => scope === undefined || folderId === scope);
-  const words = searchable(query).match(/\S+/g);
-  if (!words) return inScope;
-  return inScope.filter((document) => {
+  const words = wordsOf(query);
+  if (words.length === 0) return inScope;
+  const inTitle: DocumentInfo[] = [];
+  const inText: DocumentInfo[] = [];
+  for (const document of inScope) {
     const title = searchable(document.title);
-    return words.every((word) => title.includes(word));
-  });
+    const text = texts?.get(document.id)?.searchable ?? '';
+    const rest = words.filter((word) => !title.includes(word));
+    if (rest.every((word) => text.includes(word))) (rest.length ? inText : inTitle).push(document);
+  }
+  return [...inTitle, ...inText];
 }

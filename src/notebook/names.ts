@@ -22,12 +22,6 @@ export function withSuffix(title: string, suffix: string): string {
   return shortenTo(TITLE_LIMIT - ending.length, title) + ending;
 }
 
-/** Parts "Rome (copy)" into "Rome " and "(copy)", which is all that tells it from "Rome". */
-export function splitSuffix(name: string): [stem: string, suffix: string] {
-  const start = name.search(/( \([^()]{1,40}\)){1,2}$/) + 1;
-  return start > 0 ? [name.slice(0, start), name.slice(start)] : [name, ''];
-}
-
 /** Equal for names that a reader would take for the same. */
 export const nameKey = (name: string) =>
   oneLine(name.normalize('NFKC').replace(/[\u00ad\u200b\u2060]/g, '')).toUpperCase();
