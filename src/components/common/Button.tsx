@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 10,
   },
-  caption: { flexShrink: 1, textAlign: 'center' },
+  caption: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/theme/usePalette';
 import { Icon, type IconName } from './Icon';
-import { Label } from './Label';
+import { NameLabel } from './NameLabel';
 import { Tappable, type TappableProps } from './Tappable';
 
 interface ChipProps extends TappableProps {
@@ -32,14 +32,13 @@ export function Chip({ label, icon, chosen, style, ...tappable }: ChipProps) {
         ]}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Label
+        <NameLabel
+          name={label}
           variant="small"
           color={color}
           numberOfLines={1}
-          style={[styles.caption, chosen && styles.chosenCaption]}
-        >
-          {label}
-        </Label>
+          style={chosen && styles.chosenCaption}
+        />
       </View>
     </Tappable>
   );
@@ -57,6 +56,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 999,
   },
-  caption: { flexShrink: 1 },
   chosenCaption: { fontWeight: '600' },
 });

@@ -1,14 +1,15 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Animated,
   Keyboard,
   KeyboardAvoidingView,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
+  type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalmGuardedPress } from '@/gestures/usePalmGuard';
@@ -17,8 +18,14 @@ import { usePalette } from '@/theme/usePalette';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
 import { ModalWindow } from './ModalWindow';
+import { RevealingScrollView } from './RevealingScrollView';
 import { withoutSecondTap } from './secondTap';
 import { ToastDock } from './ToastHost';
+import { useDragToClose } from './useDragToClose';
+
+const WIDTHS = { card: 440, popover: 340 };
+/** The title is never cut and does not scroll, so it must leave room for what does. */
+const TITLE_GROWTH = 1.5;
 
 interface DialogProps {
   title: string;
@@ -44,11 +51,21 @@ export function Dialog({
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const wide = useWindowDimensions().width >= WIDE_WINDOW;
+  const { width, fontScale } = useWindowDimensions();
+  const wide = width >= WIDE_WINDOW;
+  const { handlers, pulled } = useDragToClose(onClose);
   const popover = wide && popoverTop !== undefined;
   const backdropPress = usePalmGuardedPress(
     withoutSecondTap(holdsTyping ? Keyboard.dismiss : onClose),
   );
+  const floating = {
+    width: Math.min(
+      WIDTHS[popover ? 'popover' : 'card'] * Math.max(1, fontScale),
+      width - insets.left - insets.right - 2 * SPACING,
+    ),
+    marginBottom: Math.max(insets.bottom, SPACING),
+  };
+  const docked = { paddingBottom: insets.bottom, transform: [{ translateY: pulled }] };
   const reportsDismissal = Platform.OS === 'ios';
   useEffect(() => {
     if (!reportsDismissal) makeWayFor?.();
@@ -63,6 +80,7 @@ export function Dialog({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        testID="sheet-stage"
         style={[
           styles.stage,
           wide && styles.centredStage,
@@ -77,30 +95,41 @@ export function Dialog({
           style={StyleSheet.absoluteFill}
           {...backdropPress}
         />
-        <View
+        <Animated.View
+          testID="sheet-panel"
           style={[
             styles.panel,
-            wide ? styles.floating : { paddingBottom: insets.bottom },
-            popover && [styles.popover, { marginRight: insets.right + 12 }],
+            wide ? [styles.floating, floating] : docked,
+            popover && { marginRight: insets.right + 12 },
             { backgroundColor: palette.card, borderColor: palette.line },
           ]}
         >
-          {!wide && <View style={[styles.grip, { backgroundColor: palette.strongLine }]} />}
-          <View style={styles.heading}>
-            <Label variant="strong" role="heading" numberOfLines={2} style={styles.headingText}>
-              {title}
-            </Label>
-            <IconButton
-              icon="close"
-              label={t('common.close')}
-              testID="sheet-close"
-              onPress={onClose}
-            />
+          <View {...(!wide && { ...handlers, testID: 'sheet-handle', style: styles.handle })}>
+            {!wide && <View style={[styles.grip, { backgroundColor: palette.strongLine }]} />}
+            <View style={styles.heading}>
+              <Label
+                variant="strong"
+                role="heading"
+                maxFontSizeMultiplier={TITLE_GROWTH}
+                style={styles.headingText}
+              >
+                {title}
+              </Label>
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                testID="sheet-close"
+                onPress={onClose}
+              />
+            </View>
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.contents}>
+          <RevealingScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.contents}
+          >
             {children}
-          </ScrollView>
-        </View>
+          </RevealingScrollView>
+        </Animated.View>
       </KeyboardAvoidingView>
       <ToastDock atTop />
     </ModalWindow>
@@ -117,8 +146,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 16,
     boxShadow: RAISED_SHADOW,
   },
-  floating: { width: 440, borderRadius: 16, borderWidth: 1, marginBottom: SPACING },
-  popover: { width: 340 },
+  floating: { borderRadius: 16, borderWidth: 1 },
+  // A browser would scroll, or select the title.
+  handle: { touchAction: 'none', userSelect: 'none' } as ViewStyle,
   grip: { alignSelf: 'center', width: 40, height: 5, borderRadius: 3, marginTop: 8, opacity: 0.5 },
   heading: {
     flexDirection: 'row',
@@ -127,6 +157,6 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     paddingTop: 4,
   },
-  headingText: { flex: 1 },
+  headingText: { flex: 1, minWidth: 0, paddingVertical: 8 },
   contents: { padding: SPACING, paddingTop: 4, gap: 12 },
 });

@@ -24,5 +24,5 @@ export function EmptyState({ icon, message, children }: EmptyStateProps) {
 
 const styles = StyleSheet.create({
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING, padding: 32 },
-  words: { textAlign: 'center', maxWidth: 420 },
+  words: { textAlign: 'center', width: '100%', maxWidth: 420 },
 });

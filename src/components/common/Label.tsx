@@ -8,8 +8,18 @@ interface LabelProps extends TextProps {
   color?: keyof Palette;
 }
 
+/** Large system text stops here, where a long word still fits across a phone. Body text triples. */
+const LARGEST_SIZE = 48;
+
 /** All interface text. */
 export function Label({ variant = 'body', color = 'text', style, ...text }: LabelProps) {
   const palette = usePalette();
-  return <Text {...text} style={[typeScale[variant], { color: palette[color] }, style]} />;
+  const type = typeScale[variant];
+  return (
+    <Text
+      maxFontSizeMultiplier={LARGEST_SIZE / type.fontSize}
+      {...text}
+      style={[type, { color: palette[color] }, style]}
+    />
+  );
 }

@@ -26,5 +26,5 @@ export function MenuRow({ icon, label, destructive, ticked, ...tappable }: MenuR
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 12 },
-  caption: { flex: 1 },
+  caption: { flex: 1, minWidth: 0 },
 });

@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: SPACING,
   },
-  words: { flexShrink: 1, paddingVertical: 8 },
+  words: { flexShrink: 1, minWidth: 0, paddingVertical: 8 },
 });

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -17,13 +18,26 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a role, a thumb-sized target and a pressed state. */
-export function Tappable({ repeatable, onPress, style, ...pressable }: TappableProps) {
+export function Tappable({ repeatable, onPress, onLongPress, style, ...pressable }: TappableProps) {
   const press = usePalmGuardedPress(onPress && withoutSecondTap(onPress, { repeatable }));
+  const wasHeld = useRef(false);
+  const longPress: PressableProps | null | undefined = onLongPress && {
+    onLongPress(event) {
+      wasHeld.current = true;
+      onLongPress(event);
+    },
+    onTouchEnd(event) {
+      // On lifting, a browser clicks whatever the long press has put under the finger.
+      if (wasHeld.current && event.cancelable) event.preventDefault();
+    },
+    onTouchStart: () => (wasHeld.current = false),
+  };
   return (
     <Pressable
       role="button"
       {...pressable}
       {...press}
+      {...longPress}
       style={({ pressed }) => [
         styles.target,
         style,

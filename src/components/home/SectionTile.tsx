@@ -1,23 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Label } from '@/components/common/Label';
 import { Tappable } from '@/components/common/Tappable';
 import { useCardStyle } from '@/components/common/useCardStyle';
-import { SPACING } from '@/theme/metrics';
+import { SPACING, typeScale } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { LearnPicture, WritePicture } from './TilePictures';
 
 interface SectionTileProps {
   section: 'learn' | 'write';
   large: boolean;
+  /** It has the other tile beside it, and not above or below. */
+  inRow: boolean;
   lastOpened: boolean;
   onPress: () => void;
 }
 
-export function SectionTile({ section, large, lastOpened, onPress }: SectionTileProps) {
+export function SectionTile({ section, large, inRow, lastOpened, onPress }: SectionTileProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const card = useCardStyle();
+  // Side by side, the titles stay level whether a summary takes one line or two.
+  const twoLines = 2 * typeScale.body.lineHeight * useWindowDimensions().fontScale;
   return (
     <Tappable
       testID={`home-${section}`}
@@ -25,18 +29,20 @@ export function SectionTile({ section, large, lastOpened, onPress }: SectionTile
       style={[
         card,
         styles.tile,
-        large && styles.half,
+        inRow && styles.half,
         lastOpened && { borderColor: palette.accent, boxShadow: `0 0 0 1px ${palette.accent}` },
       ]}
     >
       <View
         aria-hidden
         style={[
-          large ? styles.tallPicture : styles.shortPicture,
+          styles.picture,
           { backgroundColor: lastOpened ? palette.accentTint : palette.well },
         ]}
       >
-        {section === 'learn' ? <LearnPicture /> : <WritePicture />}
+        <View style={StyleSheet.absoluteFill}>
+          {section === 'learn' ? <LearnPicture /> : <WritePicture />}
+        </View>
       </View>
       <View style={styles.words}>
         <View style={styles.titleRow}>
@@ -47,17 +53,19 @@ export function SectionTile({ section, large, lastOpened, onPress }: SectionTile
             </Label>
           )}
         </View>
-        <Label color="quietText">{t(`common.${section}Summary`)}</Label>
+        <Label color="quietText" style={inRow && { minHeight: twoLines }}>
+          {t(`common.${section}Summary`)}
+        </Label>
       </View>
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { overflow: 'hidden' },
-  half: { flex: 1 },
-  tallPicture: { width: '100%', aspectRatio: 1.1 },
-  shortPicture: { height: 160 },
+  tile: { flexGrow: 1, overflow: 'hidden' },
+  half: { flexBasis: 0 },
+  // Takes the height that the words leave, so that a short window still shows those.
+  picture: { flexGrow: 1, minHeight: 64 },
   words: { padding: SPACING, gap: 4 },
   titleRow: {
     flexDirection: 'row',

@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
+import { NameLabel } from '@/components/common/NameLabel';
 import { Tappable } from '@/components/common/Tappable';
 import { useCardStyle } from '@/components/common/useCardStyle';
 import { useThumbnail } from '@/hooks/useThumbnail';
 import type { DocumentInfo } from '@/notebook/document/details';
 import { PAGE_LOOKS } from '@/notebook/pageColors';
 import { SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
+import type { TypedText } from '@/notebook/search';
 import { RADIUS, TOUCH_TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
+import { MatchingLine } from './MatchingLine';
 
 /** A card shows the top of the first sheet, where writing starts. */
 export const PREVIEW_ASPECT = 6 / 5;
@@ -23,12 +26,17 @@ const dates = new Intl.DateTimeFormat(undefined, {
 
 interface DocumentCardProps {
   document: DocumentInfo;
+  query: string;
+  /** Given during a search. */
+  typed?: TypedText;
   onOpen: (documentId: string) => void;
   onActions: (documentId: string) => void;
 }
 
 export const DocumentCard = memo(function DocumentCard({
   document,
+  query,
+  typed,
   onOpen,
   onActions,
 }: DocumentCardProps) {
@@ -37,7 +45,7 @@ export const DocumentCard = memo(function DocumentCard({
   const card = useCardStyle();
   const thumbnail = useThumbnail(document);
   const { id, title, pageColor } = document;
-  const date = dates.format(document.updatedAt);
+  const date = dates.format(document.writtenAt);
   return (
     <>
       <Tappable
@@ -63,9 +71,8 @@ export const DocumentCard = memo(function DocumentCard({
           ) : null}
         </View>
         <View style={styles.words}>
-          <Label variant="strong" numberOfLines={2} testID="document-title">
-            {title}
-          </Label>
+          <NameLabel variant="strong" numberOfLines={2} testID="document-title" name={title} />
+          {typed && <MatchingLine typed={typed} query={query} />}
           <Label variant="small" color="quietText" style={styles.date}>
             {date}
           </Label>
@@ -92,7 +99,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS - 1,
   },
   sheet: { position: 'absolute', width: '100%', aspectRatio: SHEET_WIDTH / SHEET_HEIGHT },
-  words: { flexGrow: 1, justifyContent: 'space-between', gap: 6, padding: 12 },
-  date: { marginRight: TOUCH_TARGET - 16 },
+  words: { flexGrow: 1, gap: 6, padding: 12 },
+  date: { marginTop: 'auto', marginRight: TOUCH_TARGET - 16 },
   actions: { position: 'absolute', right: 0, bottom: 0 },
 });

@@ -1,16 +1,17 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Label } from '@/components/common/Label';
 import { MenuRow } from '@/components/common/MenuRow';
+import { useReveal } from '@/components/common/RevealingScrollView';
 import { withoutSecondTap } from '@/components/common/secondTap';
 import { TOUCH_TARGET, typeScale } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
-/** Half a row is cut off, which shows that a longer list scrolls. */
-const LIST_HEIGHT = 208;
+/** The list is never cut short, since one that scrolls by itself can look complete. */
+const NO_LIMIT = 1e6;
 
 interface DropdownProps<Value extends string> {
   label: string;
@@ -31,6 +32,8 @@ export function Dropdown<Value extends string>({
   const { t } = useTranslation();
   const palette = usePalette();
   const [open, setOpen] = useState(false);
+  const reveal = useReveal();
+  const field = useRef<View>(null);
   const choiceOf = (wanted: Value) => choices.find((choice) => choice.value === wanted);
   const surface = { backgroundColor: palette.ground, borderColor: palette.strongLine };
   const toggle = () => {
@@ -38,7 +41,7 @@ export function Dropdown<Value extends string>({
     setOpen(!open);
   };
   return (
-    <View style={styles.field}>
+    <View ref={field} style={styles.field} onLayout={() => open && reveal(field.current)}>
       <Label variant="section" color="quietText">
         {label}
       </Label>
@@ -51,7 +54,7 @@ export function Dropdown<Value extends string>({
         setOpen={setOpen}
         listMode="SCROLLVIEW"
         dropDownDirection="BOTTOM"
-        maxHeight={LIST_HEIGHT}
+        maxHeight={NO_LIMIT}
         props={{
           role: 'button',
           'aria-label': t('library.chosen', { label, choice: choiceOf(value)?.label }),
@@ -61,6 +64,7 @@ export function Dropdown<Value extends string>({
         labelProps={{ numberOfLines: 1 }}
         scrollViewProps={{
           role: 'radiogroup',
+          scrollEnabled: false,
           'aria-label': label,
           keyboardShouldPersistTaps: 'handled',
         }}

@@ -8,6 +8,7 @@ import type { Folder } from '@/notebook/document/details';
 import { deleteFolder, renameFolder } from '@/store/library';
 import { showToast } from '@/store/toast';
 import { NameForm } from './NameForm';
+import { useFolderNameClash } from './useFolderChoices';
 
 interface FolderActionsProps {
   folder: Folder;
@@ -16,6 +17,7 @@ interface FolderActionsProps {
 
 export function FolderActions({ folder: { id, name }, onClose }: FolderActionsProps) {
   const { t } = useTranslation();
+  const clashOf = useFolderNameClash(id);
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
   const titles = {
     menu: name,
@@ -52,6 +54,7 @@ export function FolderActions({ folder: { id, name }, onClose }: FolderActionsPr
           kind="folder"
           testID="folder"
           current={name}
+          clashOf={clashOf}
           save={(typed) => renameFolder(id, typed)}
           onSaved={onClose}
         />

@@ -1,10 +1,27 @@
+import { useEffect, useRef, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
+import { RevealingScrollView, useReveal } from '@/components/common/RevealingScrollView';
 import type { Folder } from '@/notebook/document/details';
 import type { FolderScope } from '@/notebook/listing';
 import { SPACING } from '@/theme/metrics';
+
+/** Scrolls into view when it is chosen, and when a new name moves it. */
+function ScopeChip(chip: ComponentProps<typeof Chip>) {
+  const reveal = useReveal();
+  const frame = useRef<View>(null);
+  const { chosen, label } = chip;
+  useEffect(() => {
+    if (chosen) reveal(frame.current);
+  }, [chosen, label, reveal]);
+  return (
+    <View ref={frame} collapsable={false}>
+      <Chip {...chip} />
+    </View>
+  );
+}
 
 interface FolderStripProps {
   folders: readonly Folder[];
@@ -19,27 +36,26 @@ export function FolderStrip({ folders, scope, onChoose, onActions }: FolderStrip
   const choice = (own: FolderScope) => ({ chosen: own === scope, onPress: () => onChoose(own) });
   return (
     <View style={styles.strip}>
-      <ScrollView
+      <RevealingScrollView
         horizontal
         role="radiogroup"
         aria-label={t('library.folders')}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
-        <Chip label={t('library.all')} testID="folder-all" {...choice(undefined)} />
-        <Chip label={t('library.unfiled')} testID="folder-unfiled" {...choice(null)} />
+        <ScopeChip label={t('library.all')} testID="folder-all" {...choice(undefined)} />
+        <ScopeChip label={t('library.unfiled')} testID="folder-unfiled" {...choice(null)} />
         {folders.map((folder) => (
-          <Chip
+          <ScopeChip
             key={folder.id}
             icon="folder-outline"
             label={folder.name}
             testID="folder-chip"
-            style={styles.folder}
             onLongPress={() => onActions(folder.id)}
             {...choice(folder.id)}
           />
         ))}
-      </ScrollView>
+      </RevealingScrollView>
       {/* There before a folder is chosen, or it would cover the chip that was just tapped. */}
       {folders.length > 0 && (
         <IconButton
@@ -61,6 +77,5 @@ export function FolderStrip({ folders, scope, onChoose, onActions }: FolderStrip
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'center', paddingTop: 8 },
   chips: { gap: 8, paddingHorizontal: SPACING },
-  folder: { maxWidth: 200 },
   actions: { marginLeft: 8, marginRight: SPACING },
 });

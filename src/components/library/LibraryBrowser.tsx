@@ -1,7 +1,7 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { filterDocuments, sortFolders, type FolderScope } from '@/notebook/listing';
-import { useLibrary } from '@/store/library';
+import { useCallback, useMemo, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { filterDocuments, type FolderScope } from '@/notebook/listing';
+import { useSettings } from '@/store/settings';
 import { SPACING } from '@/theme/metrics';
 import { CardGrid } from './CardGrid';
 import { DocumentActions } from './DocumentActions';
@@ -15,6 +15,7 @@ import { NothingListed } from './NothingListed';
 import { OnlyCopyLine } from './OnlyCopyLine';
 import { SearchPill } from './SearchPill';
 import { SortButton } from './SortButton';
+import { useFolders } from './useFolderChoices';
 import { useSortedDocuments } from './useSortedDocuments';
 
 interface LibraryBrowserProps {
@@ -25,7 +26,8 @@ interface LibraryBrowserProps {
 
 export function LibraryBrowser({ loading, onOpen, onBackUp }: LibraryBrowserProps) {
   const documents = useSortedDocuments();
-  const folders = useLibrary((library) => library.folders);
+  const folders = useFolders();
+  const sortBy = useSettings((settings) => settings.sortBy);
   const [chosenScope, setScope] = useState<FolderScope>();
   const [query, setQuery] = useState('');
   const [creating, setCreating] = useState(false);
@@ -38,6 +40,17 @@ export function LibraryBrowser({ loading, onOpen, onBackUp }: LibraryBrowserProp
   const document = documents.find(({ id }) => id === actingOn);
   const folder = folders.find(({ id }) => id === actingOn);
   const closeActions = () => setActingOn(undefined);
+
+  // A dialog makes way only for a keyboard that comes up after it, so the search's is put away.
+  const openActions = useCallback((id: string) => {
+    Keyboard.dismiss();
+    setActingOn(id);
+  }, []);
+
+  function startCreating() {
+    Keyboard.dismiss();
+    setCreating(true);
+  }
 
   function openCreated(documentId: string) {
     setCreating(false);
@@ -52,23 +65,17 @@ export function LibraryBrowser({ loading, onOpen, onBackUp }: LibraryBrowserProp
         <SearchPill query={query} onChange={setQuery} />
         <SortButton />
       </View>
-      <FolderStrip
-        folders={sortFolders(folders)}
-        scope={scope}
-        onChoose={setScope}
-        onActions={setActingOn}
-      />
+      <FolderStrip folders={folders} scope={scope} onChoose={setScope} onActions={openActions} />
       {loading ? (
         <LoadingCards />
       ) : (
         <>
           <CardGrid
-            // Another folder starts at its top.
-            key={String(scope)}
+            viewKey={`${scope} ${sortBy} ${query}`}
             testID="library-grid"
             data={listed}
             renderCard={(item) => (
-              <DocumentCard document={item} onOpen={onOpen} onActions={setActingOn} />
+              <DocumentCard document={item} query={query} onOpen={onOpen} onActions={openActions} />
             )}
             ListHeaderComponent={<OnlyCopyLine onPress={onBackUp} />}
             ListEmptyComponent={
@@ -81,7 +88,7 @@ export function LibraryBrowser({ loading, onOpen, onBackUp }: LibraryBrowserProp
               />
             }
           />
-          <NewButton onPress={() => setCreating(true)} />
+          <NewButton onPress={startCreating} />
         </>
       )}
       {creating && (

@@ -14,6 +14,8 @@ interface NameFormProps<Saved> {
   kind: keyof typeof KINDS;
   /** The name being replaced, if there is one. */
   current?: string;
+  /** Says why a name cannot be used beside the others, if it cannot. */
+  clashOf?: (name: string) => string | undefined;
   /** Resolves to something falsy when the library refuses the change. */
   save: (name: string) => Promise<Saved | false>;
   onSaved: (saved: Saved, name: string) => void;
@@ -26,6 +28,7 @@ interface NameFormProps<Saved> {
 export function NameForm<Saved>({
   kind,
   current,
+  clashOf,
   save,
   onSaved,
   testID,
@@ -49,6 +52,8 @@ export function NameForm<Saved>({
   async function submit() {
     setTried(true);
     if (missing || length > limit || submitting.current) return;
+    const clash = clashOf?.(name);
+    if (clash) return setRefusal(clash);
     submitting.current = true;
     const saved = await save(name);
     if (saved) return onSaved(saved, name);
@@ -69,7 +74,10 @@ export function NameForm<Saved>({
         autoComplete="off"
         selectTextOnFocus={current !== undefined}
         returnKeyType="done"
-        onChangeText={setName}
+        onChangeText={(typed) => {
+          setName(typed);
+          setRefusal(undefined);
+        }}
         onSubmitEditing={() => void submit()}
       />
       {children}

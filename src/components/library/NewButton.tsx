@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/common/Button';
-import { RAISED_SHADOW, SPACING } from '@/theme/metrics';
+import { RAISED_SHADOW, SPACING, typeScale } from '@/theme/metrics';
 
 const HEIGHT = 56;
 /** What a list leaves free at its foot, above the safe area. */
-export const NEW_BUTTON_CLEARANCE = HEIGHT + 2 * SPACING;
+export const newButtonClearance = (fontScale: number) =>
+  Math.max(HEIGHT, typeScale.strong.lineHeight * fontScale + SPACING) + 2 * SPACING;
 
 interface NewButtonProps {
   onPress: () => void;

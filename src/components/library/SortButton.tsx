@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { MenuRow } from '@/components/common/MenuRow';
 import { Dialog } from '@/components/common/Dialog';
@@ -23,7 +23,10 @@ export function SortButton() {
         icon="swap-vertical"
         label={t('library.chosen', { label, choice: t(`library.sortOrders.${sortBy}`) })}
         testID="library-sort"
-        onPress={() => setOpen(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setOpen(true);
+        }}
       />
       {open && (
         <Dialog title={label} popoverTop={MENU_TOP} onClose={() => setOpen(false)}>

@@ -1,6 +1,7 @@
-import { useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import type { DocumentInfo } from '@/notebook/document/details';
-import { sortDocuments } from '@/notebook/listing';
+import { sortDocuments, withCorrectedDates } from '@/notebook/listing';
+import { correctFutureDates, useDateCorrections } from '@/store/dateCorrections';
 import { useLibrary } from '@/store/library';
 import { useSettings } from '@/store/settings';
 
@@ -9,6 +10,16 @@ export function useSortedDocuments(): DocumentInfo[] {
   const current = useLibrary((library) => (library.editing ? null : library.documents));
   const [shown, setShown] = useState(current ?? []);
   if (current && current !== shown) setShown(current);
+
+  const isLoaded = useLibrary((library) => library.status === 'ready');
+  useLayoutEffect(() => {
+    if (isLoaded && current) correctFutureDates(current);
+  }, [isLoaded, current]);
+
+  const corrections = useDateCorrections((dates) => dates.corrections);
   const sortBy = useSettings((settings) => settings.sortBy);
-  return useMemo(() => sortDocuments(shown, sortBy), [shown, sortBy]);
+  return useMemo(
+    () => sortDocuments(withCorrectedDates(shown, corrections), sortBy),
+    [shown, corrections, sortBy],
+  );
 }
