@@ -1,5 +1,6 @@
 import 'fake-indexeddb/auto';
 import { files as deviceFiles } from '@/platform/files/files';
+import { FileCutShort } from '@/platform/files/filesContract';
 import { windows } from '@/platform/windows/windows';
 import { Library } from '@/storage/library/library';
 import { saveIndex, scan, sweep } from '@/storage/library/libraryIndex';
@@ -93,6 +94,15 @@ describe.each([
     await files.remove('a/log');
     await files.append('a/log', bytes(3));
     expect(await read('a/log')).toEqual([3]);
+  });
+
+  test('nothing is appended to a file that is shorter than it was', async () => {
+    await expect(files.append('a/log', bytes(1), 1)).rejects.toThrow(FileCutShort);
+    expect(await list()).toEqual([]);
+    await files.append('a/log', bytes(1, 2));
+    await expect(files.append('a/log', bytes(9), 3)).rejects.toThrow(FileCutShort);
+    await files.append('a/log', bytes(3), 2);
+    expect(await read('a/log')).toEqual([1, 2, 3]);
   });
 
   test('a document lives through edits, compaction, launches, deletion and erasing', async () => {

@@ -43,3 +43,19 @@ test('a tail is not added to a file that went on without it', async () => {
   await keepTail({ path, offset: 1, bytes: Uint8Array.of(7, 8, 9) });
   expect([...(await files.read(path))]).toEqual([1, 2]);
 });
+
+test('a tail counts toward its file’s size, and does not outlive a database that was cleared', async () => {
+  const disk = new MemoryDisk();
+  const files = withKeptTails(disk.files());
+  await files.append(path, Uint8Array.of(1));
+  await keepTail({ path, offset: 1, bytes: Uint8Array.of(2) });
+  await files.list();
+  await files.read(path);
+  await files.append(path, Uint8Array.of(3), 2);
+  expect([...(await files.read(path))]).toEqual([1, 2, 3]);
+
+  await keepTail({ path, offset: 3, bytes: Uint8Array.of(4) });
+  disk.stored.clear();
+  await files.list();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});

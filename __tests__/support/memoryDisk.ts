@@ -1,4 +1,4 @@
-import type { Files } from '../../src/platform/files/filesContract';
+import { FileCutShort, type Files } from '../../src/platform/files/filesContract';
 import { Library } from '../../src/storage/library/library';
 import { scan, sweep } from '../../src/storage/library/libraryIndex';
 
@@ -8,6 +8,8 @@ export class MemoryDisk {
   capacity = Infinity;
   /** Called before each write. Returning a share from 0 to 1 kills the app that far into it. */
   killer: (operation: string, path: string) => number | undefined = () => undefined;
+  /** Paths that fail to be read, as on a bad sector. */
+  unreadable = new Set<string>();
   reads: string[] = [];
   bytesWritten = 0;
   private life = 0;
@@ -68,9 +70,14 @@ export class MemoryDisk {
       read: async (path: string) => {
         live();
         this.reads.push(path);
+        if (this.unreadable.has(path)) throw new Error('Input/output error');
         return stored.get(path)?.slice() ?? null;
       },
-      append: (path, bytes) => write('append', path, (share) => add(path, bytes, share)),
+      append: (path, bytes, leastSize = 0) =>
+        write('append', path, (share) => {
+          if ((stored.get(path)?.length ?? 0) < leastSize) throw new FileCutShort();
+          add(path, bytes, share);
+        }),
       overwrite: (path, bytes) =>
         write('overwrite', path, (share) => {
           stored.delete(path);

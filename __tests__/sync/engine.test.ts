@@ -1,3 +1,4 @@
+import { EditSession } from '@/storage/autosave/editSession';
 import { SyncEngine } from '../../src/sync/engine';
 import { localSyncStore } from '../../src/sync/localSyncStore';
 import { memoryCloud } from '../support/memoryCloud';
@@ -42,6 +43,27 @@ test('up to date comes only with acceptance, and an edit ends it until that is a
   expect([statuses.at(-1), cloud.records.get(id).revision]).toEqual(['syncing', 1]);
   await pass(5);
   expect([statuses.at(-1), cloud.records.get(id).revision]).toEqual(['upToDate', 2]);
+});
+
+test('a save or a read that fails ends up to date at once, until it succeeds', async () => {
+  await start(memoryCloud());
+  const session = await EditSession.open(library, id);
+  disk.capacity = disk.used;
+  draw(session.draft);
+  await pass(600);
+  expect(statuses).toEqual(['syncing', 'upToDate', 'syncing']);
+  disk.capacity = Infinity;
+  await session.close();
+  await pass(600);
+
+  statuses = [statuses.at(-1)];
+  disk.unreadable.add(`${id}/1.journal`);
+  await expect(library.read(id)).rejects.toThrow();
+  await pass(600);
+  expect(statuses).toEqual(['upToDate', 'syncing']);
+  disk.unreadable.clear();
+  await pass(600);
+  expect(statuses.at(-1)).toBe('upToDate');
 });
 
 test('another device’s work arrives by itself', async () => {

@@ -1,9 +1,12 @@
 import { FIRST_VIEW } from '@/notebook/document/details';
 import { EditSession } from '@/storage/autosave/editSession';
+import { saveIndex } from '@/storage/library/libraryIndex';
 import { changeItem, createItem, deleteItem } from '@/storage/library/organize';
+import { deleteForGood, restoreDocument, trashDocument } from '@/storage/library/trash';
 import { syncRound } from '../../src/sync/round';
 import { memoryCloud } from '../support/memoryCloud';
 import { MemoryDisk } from '../support/memoryDisk';
+import { deletedTexts, sit } from '../support/sittings';
 import {
   backupBytes,
   draw,
@@ -178,15 +181,76 @@ describe('once both devices have a document', () => {
     },
   );
 
-  test('a delete spreads, stays, and leaves no writing anywhere; a restore undoes it', async () => {
+  test('a delete spreads, stays, and for good leaves no writing; a restore undoes it', async () => {
     const backup = await backupBytes(phone);
     await deleteItem(phone, id);
     await sync(phone, tablet, phone, tablet);
+    await deleteForGood(tablet, [id]);
     expect([titlesIn(tablet), titlesIn(phone), disk.holds('first')]).toEqual([[], [], false]);
     expect(Buffer.from(cloud.records.get(id).data).includes('Essay')).toBe(false);
     await restoreBytes(tablet, backup);
     await sync(tablet, phone);
     expect(await textsOn(phone)).toEqual({ Essay: 'first' });
+  });
+
+  test('only the fact of a deletion is sent, and it arrives in Recently deleted', async () => {
+    await sit(tablet, id, (draft) => type(draft, 'second'));
+    await sync(tablet, phone);
+    const sent = () => Buffer.from(cloud.records.get(id).data).toString('latin1');
+    expect(sent()).not.toMatch(/first|versions/);
+    await trashDocument(tablet, id);
+    await sync(tablet, phone);
+    expect(sent()).not.toMatch(/Essay|first|second|block/);
+    expect([titlesIn(phone), await deletedTexts(phone)]).toEqual([[], ['second']]);
+
+    const { revision } = cloud.records.get(id);
+    await deleteForGood(tablet, [id]);
+    await sync(tablet, phone);
+    expect([cloud.records.get(id).revision, await deletedTexts(phone)]).toEqual([
+      revision,
+      ['second'],
+    ]);
+    await restoreDocument(phone, id);
+    await sync(phone, tablet);
+    expect(await textsOn(tablet)).toEqual({ Essay: 'second' });
+  });
+
+  test('Undo during the upload of a deletion stands, and leaves nothing in Recently deleted', async () => {
+    await trashDocument(tablet, id);
+    const push = (...given) => restoreDocument(tablet, id).then(() => cloud.push(...given));
+    await syncRound(tablet, { ...cloud, push }, noPause);
+    await sync(phone, tablet, phone);
+    for (const library of [tablet, phone])
+      expect([await textsOn(library), await deletedTexts(library)]).toEqual([
+        { Essay: 'first' },
+        [],
+      ]);
+  });
+
+  test.each([
+    ['an edit', (library) => say(library, 'edited'), { Essay: 'edited' }],
+    ['a deletion', (library) => deleteItem(library, id), {}],
+  ])('%s that arrives leaves what is in Recently deleted', async (_, act, texts) => {
+    await say(tablet, 'never sent');
+    await trashDocument(tablet, id);
+    await act(phone);
+    await sync(phone, tablet, phone, tablet);
+    expect([await textsOn(tablet), await deletedTexts(tablet)]).toEqual([texts, ['never sent']]);
+  });
+
+  test('it is not up to date while an item cannot be read, whatever the index says', async () => {
+    await saveIndex(tablet);
+    await say(tablet, 'second');
+    disk.kill();
+    disk.unreadable.add(`${id}/1.journal`);
+    tablet = await disk.launch();
+    expect(await syncRound(tablet, cloud, noPause)).toBe(false);
+    disk.unreadable.clear();
+    await sync(tablet, phone);
+    expect([await syncRound(tablet, cloud, noPause), await textsOn(phone)]).toEqual([
+      true,
+      { Essay: 'second' },
+    ]);
   });
 
   test('a document whose folder was deleted elsewhere is unfiled', async () => {

@@ -11,6 +11,23 @@ export { listingOf } from './library/listing';
 export { changeItem, createItem, deleteItem } from './library/organize';
 export { loadThumbnail } from './library/thumbnails';
 
+// Recently deleted, and earlier versions
+export { deleteForGood, restoreDocument, trashDocument, trashOf } from './library/trash';
+export {
+  bytesIn,
+  deletedIdsIn,
+  expireTrash,
+  KEPT_DAYS,
+  listTrash,
+  type DeletedDocument,
+} from './library/trashListing';
+export {
+  copyVersion,
+  earlierVersions,
+  type EarlierVersion,
+  type VersionContent,
+} from './versions/earlierVersions';
+
 // Backups
 export type { Progress } from './backup/backupFormat';
 export { checkBackup, restore, type Restored } from './backup/restore';
@@ -22,6 +39,6 @@ export { copyOf, isLive, type Item } from './format/item';
 export type { SyncMark } from './format/metadata';
 export { unpackItem } from './format/unpack';
 export type { Journal } from './journal/journal';
-export { keepCopy } from './library/copies';
+export { keepCopy, replaceItem } from './library/copies';
 export { sameWriting } from './library/sameWriting';
 export { syncCursorOf, syncStateOf } from './library/syncState';

@@ -3,8 +3,10 @@ import {
   copyOf,
   isLive,
   keepCopy,
+  replaceItem,
   sameWriting,
   StorageError,
+  trashOf,
   unpackItem,
   type Item,
   type Journal,
@@ -30,7 +32,7 @@ const hasSeen = (mark: SyncMark | undefined, { revision }: StoredRecord) =>
 async function reconcile(library: Library, journal: Journal, record: StoredRecord, theirs: Item) {
   const agreed = markAt(record.revision, theirs.updatedAt);
   const ours = journal.item;
-  if (!ours) return journal.replace(copyOf(theirs, { sync: agreed }));
+  if (!ours) return replaceItem(library, journal, copyOf(theirs, { sync: agreed }));
   if (hasSeen(ours.sync, record)) return;
   // Our own upload, whose answer was lost.
   if (record.token.startsWith(`${ours.sync.token} `))
@@ -50,8 +52,18 @@ async function reconcile(library: Library, journal: Journal, record: StoredRecor
     await keepCopy(library, record.id, oursWins ? theirs : ours, 'conflict copy');
   }
   if (oursWins) return journal.changeMetadata({ sync: markAt(record.revision, null) });
+  const trash = !isLive(theirs) && trashOf(library, ours);
+  if (trash) {
+    const { details, updatedAt } = theirs;
+    const writtenAt = Math.min(ours.writtenAt, updatedAt);
+    return journal.replace({
+      ...copyOf(ours, { details, trash, sync: agreed }),
+      updatedAt,
+      writtenAt,
+    });
+  }
   const local = isLive(theirs) ? { view: ours.view, damage: ours.damage } : {};
-  return journal.replace(copyOf(theirs, { ...local, sync: agreed }));
+  return replaceItem(library, journal, copyOf(theirs, { ...local, sync: agreed }));
 }
 
 /**

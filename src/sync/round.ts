@@ -4,10 +4,13 @@ import { copyOf, packItem, syncCursorOf, syncStateOf, type Item, type Library } 
 import { markAt, merge, tokenOf } from './merge';
 import type { SyncStore } from './syncStore';
 
-export const unsyncedIds = ({ entries }: Library) =>
-  [...entries.values()]
-    .filter((entry) => syncStateOf(entry, true) !== 'synced')
+/** The entry of an item that has failed may be out of date, so it proves nothing. */
+export function unsyncedIds({ entries, unreadable, failedIds }: Library): string[] {
+  const failed = new Set([...unreadable, ...failedIds]);
+  return [...entries.values()]
+    .filter((entry) => syncStateOf(entry, true) !== 'synced' || failed.has(entry.id))
     .map(({ id }) => id);
+}
 
 /** Trouble with one item on this device must not hold up the others. */
 const succeeds = (work: Promise<unknown>) =>

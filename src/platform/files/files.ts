@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { appendToFile } from './appendToFile';
-import type { FileEntry, Files } from './filesContract';
+import { FileCutShort, type FileEntry, type Files } from './filesContract';
 
 /** Never removed, since this folder carries the mark that keeps it out of iCloud backups. */
 const ROOT = 'library';
@@ -25,7 +25,11 @@ export const files: Files = {
     const file = fileAt(path);
     return file.exists ? file.bytes() : null;
   },
-  append: async (path, bytes) => appendToFile(fileAt(path), bytes),
+  async append(path, bytes, leastSize = 0) {
+    const file = fileAt(path);
+    if ((file.exists ? file.size : 0) < leastSize) throw new FileCutShort();
+    appendToFile(file, bytes);
+  },
   async overwrite(path, bytes) {
     const file = fileAt(path);
     if (file.exists) file.delete();

@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { openDB, type DBSchema, type IDBPDatabase, type IDBPTransaction } from 'idb';
 import { joinBytes } from '../bytes';
-import type { FileEntry, Files } from './filesContract';
+import { FileCutShort, type FileEntry, type Files } from './filesContract';
+import { isOutOfSpace } from './isOutOfSpace';
 import { pageLeft } from '../windows/pageLeft';
 import { withKeptTails } from './unsavedTails';
 
@@ -17,13 +18,28 @@ interface Schema extends DBSchema {
 
 const STORES = ['files', 'chunks'] as const;
 type Writing = IDBPTransaction<Schema, typeof STORES, 'readwrite'>;
+type Reading = IDBPTransaction<Schema, typeof STORES>;
 
 let connection: Promise<IDBPDatabase<Schema>> | undefined;
 /** Lets an append be sent in one go, with no answer to wait for, so that a closing tab completes it. */
 const lastSeen = new Map<string, StoredFile>();
 
+const disconnectListeners = new Set<() => void>();
+
+/** The next connection may find other files than this one knew, or none. */
+function disconnect(): void {
+  connection?.then((opened) => opened.close()).catch(() => {});
+  connection = undefined;
+  lastSeen.clear();
+}
+
+function reportDisconnection(): void {
+  disconnect();
+  disconnectListeners.forEach((listener) => listener());
+}
+
 // An open connection would hold up another page that upgrades or deletes the database.
-pageLeft.addEventListener('abort', () => void connection?.then((opened) => opened.close()));
+pageLeft.addEventListener('abort', disconnect);
 
 /** A page that has been left answers no request, so its transaction would never end. */
 function abortOnLeaving<Transaction extends Pick<Writing, 'abort' | 'done'>>(begun: Transaction) {
@@ -48,7 +64,8 @@ async function database() {
       created.createObjectStore('files', { keyPath: 'path' });
       created.createObjectStore('chunks');
     },
-    terminated: () => (connection = undefined),
+    blocking: reportDisconnection,
+    terminated: reportDisconnection,
   }).catch((error: unknown) => {
     connection = undefined;
     throw error;
@@ -56,22 +73,37 @@ async function database() {
   return connection;
 }
 
-async function transact<Result>(
-  work: (writing: Writing) => Promise<Result>,
-  durability: IDBTransactionDurability = 'relaxed',
-): Promise<Result> {
-  const writing = abortOnLeaving(
-    (await database()).transaction(STORES, 'readwrite', { durability }),
-  );
+/** A connection can break with no event, as Safari's does, so a failure is followed by a new one. */
+async function connected<Result>(work: (opened: IDBPDatabase<Schema>) => Promise<Result>) {
   try {
-    return (await Promise.all([work(writing), writing.done]))[0];
+    return await work(await database());
   } catch (error) {
-    // Requests only report that they were aborted; the transaction knows why.
-    throw writing.error ?? error;
+    if (!isOutOfSpace(error)) disconnect();
+    throw error;
   }
 }
 
-const beginReading = async () => abortOnLeaving((await database()).transaction(STORES));
+function transact<Result>(
+  work: (writing: Writing) => Promise<Result>,
+  durability: IDBTransactionDurability = 'relaxed',
+): Promise<Result> {
+  return connected(async (opened) => {
+    const writing = abortOnLeaving(opened.transaction(STORES, 'readwrite', { durability }));
+    try {
+      return (await Promise.all([work(writing), writing.done]))[0];
+    } catch (error) {
+      // Requests only report that they were aborted; the transaction knows why.
+      throw writing.error ?? error;
+    }
+  });
+}
+
+/** Tried twice, since only failed writes are retried by their callers. */
+function query<Result>(work: (reading: Reading) => Promise<Result>): Promise<Result> {
+  const attempt = () => connected((opened) => work(abortOnLeaving(opened.transaction(STORES))));
+  return attempt().catch(attempt);
+}
+
 const chunksOf = ({ key }: StoredFile) => IDBKeyRange.bound([key, 0], [key, Infinity]);
 const emptyFile = (path: string): StoredFile => ({ path, key: randomUUID(), size: 0 });
 
@@ -98,19 +130,20 @@ async function dropFile(writing: Writing, path: string) {
 export const files: Files = withKeptTails({
   async list(folder) {
     const range = folder ? IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`) : undefined;
-    const found = await (await beginReading()).objectStore('files').getAll(range);
+    const found = await query((reading) => reading.objectStore('files').getAll(range));
     return found.map(({ path, size }) => ({ path, size }));
   },
-  async read(path) {
-    const reading = await beginReading();
-    const file = await reading.objectStore('files').get(path);
-    if (!file) return null;
-    lastSeen.set(path, file);
-    return joinBytes(await reading.objectStore('chunks').getAll(chunksOf(file)));
-  },
-  async append(path, bytes) {
+  read: (path) =>
+    query(async (reading) => {
+      const file = await reading.objectStore('files').get(path);
+      if (!file) return null;
+      lastSeen.set(path, file);
+      return joinBytes(await reading.objectStore('chunks').getAll(chunksOf(file)));
+    }),
+  async append(path, bytes, leastSize = 0) {
     const longer = await transact(async (writing) => {
       const file = lastSeen.get(path) ?? (await writing.objectStore('files').get(path));
+      if ((file?.size ?? 0) < leastSize) throw new FileCutShort();
       return addChunk(writing, file ?? emptyFile(path), bytes);
     });
     lastSeen.set(path, longer);
@@ -133,4 +166,5 @@ export const files: Files = withKeptTails({
     lastSeen.set(to, renamed);
   },
   remove: (path) => transact((writing) => dropFile(writing, path)),
+  onDisconnect: (listener) => disconnectListeners.add(listener),
 });

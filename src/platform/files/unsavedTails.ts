@@ -45,12 +45,26 @@ export const withKeptTails = (files: Files): Files => ({
     lacking.set(path, missing);
     return joinBytes([stored, missing]);
   },
-  async append(path, bytes) {
-    await files.append(path, afterLacking(path, bytes));
+  async append(path, bytes, leastSize = 0) {
+    const whole = afterLacking(path, bytes);
+    await files.append(path, whole, leastSize + bytes.length - whole.length);
     if (lacking.has(path)) await forgetTail(path);
   },
   async remove(path) {
     await files.remove(path);
     await forgetTail(path);
+  },
+  async list(folder) {
+    // Keys first: a tail is kept only for a file that is already there.
+    const keys = await AsyncStorage.getAllKeys();
+    const found = await files.list(folder);
+    // A kill, or a cleared database, can leave a tail whose words would outlive their document.
+    const orphans = keys.filter(
+      (key) =>
+        key.startsWith(keyOf(folder ? `${folder}/` : '')) &&
+        !found.some(({ path }) => keyOf(path) === key),
+    );
+    for (const key of orphans) await AsyncStorage.removeItem(key);
+    return found;
   },
 });

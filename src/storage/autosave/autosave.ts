@@ -46,6 +46,7 @@ export class Autosave {
       await library.saveAll();
       if (state === 'background') await this.writeIndex();
     });
+    library.files.onDisconnect?.(() => void library.saveAll());
     library.windows.keepOnLeaving(() => library.unsavedTails);
     library.windows.warnBeforeClosing(() => library.hasUnsavedWork);
   }
@@ -55,15 +56,21 @@ export class Autosave {
     const session = await EditSession.open(this.library, id);
     let { view } = session;
     let isOpen = true;
+    let versionKept: Promise<void> | undefined;
 
     const viewSaving = throttled(DELAY_MS, () => session.saveView(view));
     const leaving = AppState.addEventListener('change', viewSaving.flush);
     const compaction = throttled(DELAY_MS, async () => {
       const pause = backgroundSlices();
+      // Until then only the log holds the earlier version.
+      await versionKept;
       await pause();
       if (isOpen) await session.compactIfDue(pause).catch(() => {});
     });
-    session.draft.onEdit(compaction.request);
+    session.draft.onEdit(() => {
+      versionKept ??= session.keepVersion(backgroundSlices());
+      compaction.request();
+    });
 
     return {
       draft: session.draft,

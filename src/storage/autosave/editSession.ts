@@ -3,8 +3,10 @@ import type { DocumentView } from '@/notebook/document/details';
 import { replay, type Draft } from '@/notebook/document/draft';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { StorageError } from '../errors';
+import { copyOf, type Item } from '../format/item';
 import type { Journal } from '../journal/journal';
 import type { Library } from '../library/library';
+import { keepVersion } from '../versions/keepVersion';
 
 /** Compaction waits for a log of this size, and of this share of its checkpoint. */
 const SMALLEST_LOG = 1 << 17;
@@ -15,6 +17,8 @@ const isDocument = (journal: Journal) => journal.item?.details.kind === 'documen
 /** A document in the editor: it is held in memory, and every edit is appended to its journal at once. */
 export class EditSession {
   readonly draft: Draft;
+  /** The document as this sitting found it. */
+  private readonly before: Item;
   private isHeld = true;
 
   private constructor(
@@ -22,6 +26,7 @@ export class EditSession {
     private readonly journal: Journal,
   ) {
     this.draft = journal.item!.draft;
+    this.before = copyOf(journal.item!);
     this.draft.onEdit((changes) => this.write((current) => this.carryOver(changes, current)));
   }
 
@@ -43,6 +48,11 @@ export class EditSession {
     this.write((journal) => journal.changeMetadata({ view }));
   }
 
+  /** Called once, at the first edit, so that a sitting with none keeps nothing. */
+  async keepVersion(pause: Pause): Promise<void> {
+    if (this.isHeld) await keepVersion(this.library, this.journal, this.before, pause);
+  }
+
   /** Also renews the library's entry. It awaits `pause` between slices. */
   compactIfDue(pause: Pause): Promise<void> {
     return this.library.use(this.journal.id, async (journal) => {
@@ -55,9 +65,10 @@ export class EditSession {
 
   /** The library lets go of the document once it is all saved. */
   close(): Promise<void> {
-    return this.library.use(this.journal.id, ({ id }) => {
+    return this.library.use(this.journal.id, async (journal) => {
+      await journal.checkFile();
       this.isHeld = false;
-      this.library.opened.delete(id);
+      this.library.opened.delete(journal.id);
     });
   }
 

@@ -3,7 +3,7 @@ import { wholeParagraph } from '@/notebook/document/paragraph';
 import { joinBytes } from '@/platform/bytes';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { framed } from './frames';
-import type { Item } from './item';
+import { isLive, newItem, type Item } from './item';
 import type { Metadata } from './metadata';
 import { encodeRecord, type Payload } from './records';
 
@@ -44,11 +44,11 @@ export function* checkpointOf(item: Item, extras: Partial<Metadata> = {}): Gener
   if (slice.length > 0) yield slice;
 }
 
-/** An item's checkpoint in one piece, without what concerns only this device. */
+/** An item's checkpoint in one piece, without what stays on this device, such as deleted writing. */
 export async function packItem(item: Item, pause: Pause): Promise<Uint8Array> {
   const parts: Uint8Array[] = [];
   let number = 0;
-  for (const slice of checkpointOf(item)) {
+  for (const slice of checkpointOf(isLive(item) ? item : newItem(item.details, item.updatedAt))) {
     parts.push(framed(slice, number));
     number += slice.length;
     await pause();

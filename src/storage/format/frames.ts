@@ -1,5 +1,6 @@
 import { buf as crc32 } from 'crc-32';
 import { sizeOf } from '@/platform/bytes';
+import type { Pause } from '@/platform/scheduling/timeSlices';
 import { StorageError } from '../errors';
 
 /** The format that is written. docs/formats.md draws the frame, which no later format may change. */
@@ -76,7 +77,7 @@ export interface Salvage {
  * write uses its number again. So stray bytes are harmless where the numbers run on, or where the
  * file ends inside a frame. Anywhere else they are damage.
  */
-export function salvageFrames(bytes: Uint8Array): Salvage {
+function* salvaging(bytes: Uint8Array): Generator<void, Salvage> {
   const frames: Frame[] = [];
   let nextNumber = 0;
   let ending: 'clean' | 'stray' | 'stopped' = 'clean';
@@ -91,6 +92,7 @@ export function salvageFrames(bytes: Uint8Array): Salvage {
       }
       ending = 'clean';
       at += HEADER_SIZE + body.length;
+      yield;
     } else {
       if (header ? body.length < header.length : isStartOfHeader(rest)) ending = 'stopped';
       else if (ending === 'clean') ending = 'stray';
@@ -99,6 +101,21 @@ export function salvageFrames(bytes: Uint8Array): Salvage {
   }
   const endsInDamage = ending === 'stray';
   return { frames, nextNumber, damaged: endsInDamage || frames.length < nextNumber, endsInDamage };
+}
+
+export function salvageFrames(bytes: Uint8Array): Salvage {
+  for (const steps = salvaging(bytes); ;) {
+    const { done, value } = steps.next();
+    if (done) return value;
+  }
+}
+
+/** For a file that is read while the writer works. */
+export async function salvageInSlices(bytes: Uint8Array, pause: Pause): Promise<Salvage> {
+  for (const steps = salvaging(bytes); ; await pause()) {
+    const { done, value } = steps.next();
+    if (done) return value;
+  }
 }
 
 /** Frames that came from elsewhere, which must be all there is, intact and in order. */

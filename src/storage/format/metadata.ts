@@ -7,9 +7,15 @@ export const isId = (text: string) => /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12
 
 const count = z.int().check(z.nonnegative());
 
+export const storedDocumentSchema = z.object({
+  kind: z.literal('document'),
+  ...documentDetailsSchema.shape,
+  createdAt: count,
+});
+
 /** What an item is. Documents, folders and the tombstones of deleted ones are all stored alike. */
 export const itemDetailsSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('document'), ...documentDetailsSchema.shape, createdAt: count }),
+  storedDocumentSchema,
   z.object({ kind: z.literal('folder'), name: z.string(), createdAt: count }),
   z.object({ kind: z.literal('deleted') }),
 ]);
@@ -46,11 +52,22 @@ export const damageSchema = z.object({
 });
 export const NO_DAMAGE: z.infer<typeof damageSchema> = { kept: [], untold: false };
 
+/** Set on a tombstone that is in Recently deleted, and so still holds its writing. */
+export const trashSchema = z.object({
+  details: storedDocumentSchema,
+  deletedAt: count,
+  /** The generation that has the writing, if that could not be read when it was deleted. */
+  unreadGeneration: z.optional(count),
+});
+
 const metadataSchema = z.object({
   details: itemDetailsSchema,
   view: z.catch(documentViewSchema, FIRST_VIEW),
   sync: syncMarkSchema,
   damage: damageSchema,
+  trash: z.nullable(trashSchema),
+  /** The `updatedAt` of each earlier version that so far only the log holds. */
+  versionsDue: z.array(count),
 });
 /** All that is stored of an item besides its writing and its dates. */
 export type Metadata = z.infer<typeof metadataSchema>;

@@ -1,16 +1,18 @@
-import type { Files, Tail } from '@/platform/files/filesContract';
-import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
+import {
+  FileCutShort,
+  type FileEntry,
+  type Files,
+  type Tail,
+} from '@/platform/files/filesContract';
 import { TaskQueue } from '@/platform/scheduling/taskQueue';
 import type { Pause } from '@/platform/scheduling/timeSlices';
-import { checkpointOf } from '../format/checkpoint';
 import { framed } from '../format/frames';
-import { copyOf, isLive, type Item } from '../format/item';
+import { copyOf, type Item } from '../format/item';
 import type { ItemDetails, Metadata } from '../format/metadata';
 import { encodeTransaction, type Payload } from '../format/records';
-import { journalPath, leftovers, oldestFirst, partPath, thumbnailPath } from './paths';
-import type { JournalEnd, Recovered } from './recovery';
-
-const NO_FILE: JournalEnd = { generation: 0, size: 0, checkpointSize: 0, nextNumber: 0 };
+import { advanced, Generations, NO_FILE, type JournalEnd } from './generations';
+import { journalPath, thumbnailPath } from './paths';
+import type { Recovered } from './recovery';
 
 /**
  * One item, in memory and on disk. An edit of its draft takes effect at once and is then appended.
@@ -21,6 +23,9 @@ export class Journal {
   item: Item | null = null;
   /** The file is in an earlier format, so nothing can be appended to it. */
   isOutdated: boolean;
+  /** What the index remembers of a file that has lost its end, until a new one is written. */
+  cutFrom?: FileEntry;
+  private readonly generations: Generations;
   private end: JournalEnd;
   /** The file is missing, is damaged or holds what was deleted. */
   private needsCheckpoint: boolean;
@@ -37,7 +42,9 @@ export class Journal {
     recovered: Recovered | null,
     private readonly dateAfter: (item: Item | null) => number,
   ) {
+    this.generations = new Generations(files, id);
     this.takeOn(recovered?.item ?? null);
+    this.cutFrom = recovered?.cutFrom;
     this.end = recovered?.end ?? NO_FILE;
     this.needsCheckpoint = recovered?.damaged ?? false;
     this.isOutdated = recovered?.outdated ?? false;
@@ -70,9 +77,9 @@ export class Journal {
     return { checkpoint, log: size - Math.max(checkpoint, this.failedCompactionAt) };
   }
 
-  changeDetails(details: ItemDetails): void {
+  changeDetails(details: ItemDetails, metadata: Partial<Metadata> = {}): void {
     this.item!.updatedAt = this.dateAfter(this.item!);
-    this.changeMetadata({ details });
+    this.changeMetadata({ ...metadata, details });
   }
 
   /** It is no edit, and so leaves the dates alone. */
@@ -92,18 +99,23 @@ export class Journal {
   /** Resolves once all that was recorded before the call is on disk. */
   save(): Promise<void> {
     return this.writes.run(async () => {
-      const count = this.unsaved.length;
-      const tail = this.unsavedTail;
-      if (tail) {
-        await this.files.append(tail.path, tail.bytes);
-        this.end = advanced(this.end, tail.bytes, count);
-      } else if (this.needsCheckpoint) {
-        await this.replaceFiles(copyOf(this.item!));
-      } else if (count > 0) {
-        await this.writeGeneration(copyOf(this.item!));
+      try {
+        await this.writeUnsaved();
+      } catch (error) {
+        if (!(error instanceof FileCutShort)) throw error;
+        this.needsCheckpoint = true;
+        await this.writeUnsaved();
       }
-      this.unsaved.splice(0, count);
     });
+  }
+
+  /** If the file no longer holds what was saved, the next save writes the item whole from memory. */
+  async checkFile(): Promise<void> {
+    const { savedAs, item } = this;
+    if (!savedAs || !item) return;
+    const found = await this.files.list(this.id).catch(() => []);
+    if (!found.some(({ path, size }) => path === savedAs.path && size >= savedAs.size))
+      this.needsCheckpoint = true;
   }
 
   /** Puts another item in this one's place. If that cannot be written, nothing changes. */
@@ -125,19 +137,16 @@ export class Journal {
     const copy = copyOf(this.item!);
     try {
       await this.tidy();
-      const checkpointEnd = await this.writePart(copy, pause);
+      const checkpointEnd = await this.generations.writePart(copy, this.end, pause);
       await this.writes.run(async () => {
         const count = this.unsaved.length;
-        const bytes = framed(meanwhile, checkpointEnd.nextNumber);
-        const end = advanced(checkpointEnd, bytes, meanwhile.length);
-        if (bytes.length > 0) await this.files.append(partPath(this.id), bytes);
-        await this.commitPart(end);
+        this.moveTo(await this.generations.commitPart(checkpointEnd, meanwhile));
         this.unsaved.splice(0, count);
       });
     } catch {
       // Nothing is lost: the log stays as it is until it has grown as much again.
       this.failedCompactionAt = this.end.size;
-      await this.dropPart();
+      await this.generations.dropPart();
     } finally {
       this.meanwhile = null;
     }
@@ -147,10 +156,7 @@ export class Journal {
   async tidy(item = this.item): Promise<void> {
     if (this.needsCheckpoint) return;
     const needed = [this.end.generation, ...(item?.damage.kept ?? [])];
-    try {
-      const found = await this.files.list(this.id);
-      for (const { path } of leftovers(this.id, found, needed)) await this.files.remove(path);
-    } catch {}
+    await this.generations.removeAllBut(needed, item).catch(() => {});
   }
 
   private takeOn(item: Item | null): void {
@@ -172,60 +178,32 @@ export class Journal {
     }
   }
 
+  private async writeUnsaved(): Promise<void> {
+    const count = this.unsaved.length;
+    const tail = this.unsavedTail;
+    if (tail) {
+      await this.files.append(tail.path, tail.bytes, tail.offset);
+      this.end = advanced(this.end, tail.bytes, count);
+    } else if (this.needsCheckpoint) {
+      if (this.meanwhile) throw new Error('A compaction is writing the next generation');
+      await this.replaceFiles(copyOf(this.item!));
+    } else if (count > 0) {
+      this.moveTo(await this.generations.write(copyOf(this.item!), this.end));
+    }
+    this.unsaved.splice(0, count);
+  }
+
   /** Writes a new generation, and removes those before it. */
   private async replaceFiles(item: Item): Promise<void> {
-    if (isLive(item)) {
-      await this.writeGeneration(item);
-    } else {
-      await this.files.remove(thumbnailPath(this.id));
-      // Deleting is how a writer makes room, so it must not need any.
-      await this.writeGeneration(item).catch(async (error: unknown) => {
-        if (!isOutOfSpace(error)) throw error;
-        for (const { path } of oldestFirst(await this.files.list(this.id))) {
-          await this.files.remove(path);
-        }
-        await this.writeGeneration(item);
-      });
-    }
+    this.moveTo(await this.generations.write(item, this.end));
     // The first generation leaves nothing behind.
     if (this.end.generation > 1) await this.tidy(item);
   }
 
-  private async writeGeneration(item: Item): Promise<void> {
-    try {
-      await this.commitPart(await this.writePart(item));
-    } catch (error) {
-      await this.dropPart();
-      throw error;
-    }
-  }
-
-  private async writePart(item: Item, pause?: Pause): Promise<JournalEnd> {
-    const { details, view, sync, damage } = item;
-    const extras = details.kind === 'document' ? { view, sync, damage } : { sync, damage };
-    let end = { ...NO_FILE, generation: this.end.generation + 1 };
-    for (const slice of checkpointOf(item, extras)) {
-      const bytes = framed(slice, end.nextNumber);
-      // The first slice replaces whatever a stopped write left.
-      await this.files[end.size === 0 ? 'overwrite' : 'append'](partPath(this.id), bytes);
-      end = advanced(end, bytes, slice.length);
-      await pause?.();
-    }
-    return { ...end, checkpointSize: end.size };
-  }
-
-  private async commitPart(end: JournalEnd): Promise<void> {
-    await this.files.rename(partPath(this.id), journalPath(this.id, end.generation));
+  private moveTo(end: JournalEnd): void {
     this.end = end;
     this.needsCheckpoint = this.isOutdated = false;
+    this.cutFrom = undefined;
     this.failedCompactionAt = 0;
   }
-
-  private dropPart(): Promise<void> {
-    return this.files.remove(partPath(this.id)).catch(() => {});
-  }
-}
-
-function advanced(end: JournalEnd, bytes: Uint8Array, frames: number): JournalEnd {
-  return { ...end, size: end.size + bytes.length, nextNumber: end.nextNumber + frames };
 }

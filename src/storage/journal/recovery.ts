@@ -1,54 +1,77 @@
 import { remove } from '@/notebook/document/commands';
 import { hasWords } from '@/notebook/document/marks';
-import type { Files } from '@/platform/files/filesContract';
+import type { FileEntry, Files } from '@/platform/files/filesContract';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { salvageFrames, type Salvage } from '../format/frames';
-import { isLive, newItem, type Item } from '../format/item';
+import { isGone, isLive, newItem, type Item } from '../format/item';
 import { NEVER_SYNCED } from '../format/metadata';
 import { isOutdated, replayFiles } from '../format/replay';
-import { generationOf, journalPath, newestJournal } from './paths';
-
-/** Where an item's current journal ends. */
-export interface JournalEnd {
-  generation: number;
-  size: number;
-  checkpointSize: number;
-  nextNumber: number;
-}
+import { NO_FILE, type JournalEnd } from './generations';
+import { generationOf, journalPath, newestJournal, segmentOf } from './paths';
 
 export interface Recovered {
   item: Item;
   end: JournalEnd;
   damaged: boolean;
-  /** The file is in an earlier format. */
+  /** Nothing can be appended to the file. */
   outdated: boolean;
+  /** The file as the index remembers it, if less than that was found. */
+  cutFrom?: FileEntry;
 }
+
+/** What the index remembers of an item. */
+interface LastKnown extends Pick<Item, 'details' | 'updatedAt'> {
+  savedAs?: FileEntry | null;
+  cutFrom?: FileEntry;
+}
+
+const fallsShortOf = (file: FileEntry, { generation, size }: JournalEnd) =>
+  generation === generationOf(file) ? size < file.size : generation < generationOf(file);
 
 /** Reads all that can be read of an item, and writes nothing. Null if there is no such item. */
 export async function recover(
   files: Files,
   id: string,
-  lastKnown: Pick<Item, 'details' | 'updatedAt'>,
+  lastKnown: LastKnown,
   pause: Pause,
 ): Promise<Recovered | null> {
-  const newest = newestJournal(await files.list(id));
-  if (!newest) return null;
-  const generation = generationOf(newest);
-  const bytes = await files.read(newest.path);
+  const found = await files.list(id);
+  const newest = newestJournal(found);
+  // Deleting removes earlier versions first, so where only they are left the journal was lost.
+  if (!newest && !found.some(segmentOf)) return null;
+  const bytes = newest ? await files.read(newest.path) : new Uint8Array();
   // Another window replaced it between the two calls.
   if (!bytes) return recover(files, id, lastKnown, pause);
+  const generation = newest ? generationOf(newest) : 0;
+  return recoverGeneration(files, { id, generation, bytes }, lastKnown, pause);
+}
 
+export async function recoverGeneration(
+  files: Files,
+  { id, generation, bytes }: { id: string; generation: number; bytes: Uint8Array },
+  lastKnown: LastKnown & Partial<Pick<Item, 'trash'>>,
+  pause: Pause,
+): Promise<Recovered> {
   const read = async (...generations: Salvage[]) => {
     const item = newItem(lastKnown.details, lastKnown.updatedAt);
-    return { item, ...(await replayFiles(generations, item, pause)) };
+    const outcome = await replayFiles(generations, item, pause);
+    // No record said what the item is.
+    if (item.details === lastKnown.details) item.trash = lastKnown.trash ?? null;
+    return { item, ...outcome };
   };
   const file = salvageFrames(bytes);
   const { isWhole, checkpointSize, ...found } = await read(file);
-  const damaged = file.damaged || !isWhole;
+  const end = { generation, size: bytes.length, checkpointSize, nextNumber: file.nextNumber };
+  const remembered = lastKnown.savedAs ?? lastKnown.cutFrom;
+  const cutFrom = remembered && fallsShortOf(remembered, end) ? remembered : undefined;
+  if (cutFrom) end.generation = generationOf(cutFrom);
+  const damaged = file.damaged || !isWhole || !!cutFrom;
   // The generation before ended where this one begins, so it can fill holes in the checkpoint.
-  const before = damaged && (await files.read(journalPath(id, generation - 1)));
+  const before =
+    damaged && !isGone(found.item) && (await files.read(journalPath(id, generation - 1)));
   const { item } = before ? await read(salvageFrames(before), file) : found;
-  if (damaged && isLive(item)) {
+  if (isLive(item)) item.trash = null;
+  if (damaged && !isGone(item)) {
     const { draft } = item;
     draft.perform(remove({ blocks: draft.blocks.filter((block) => !hasWords(block)) }));
     draft.countSheets();
@@ -56,6 +79,17 @@ export async function recover(
     // Sync then keeps both, rather than letting this copy replace a whole one in the cloud.
     item.sync = NEVER_SYNCED;
   }
-  const end = { generation, size: bytes.length, checkpointSize, nextNumber: file.nextNumber };
-  return { item, damaged, outdated: isOutdated(file), end };
+  return { item, damaged, outdated: isOutdated(file), end, cutFrom };
+}
+
+/** An empty item in the place of one that cannot be read. Changing it keeps every file it has. */
+export async function standInFor(
+  files: Files,
+  id: string,
+  { details, updatedAt, sync, trash }: Pick<Item, 'details' | 'updatedAt' | 'sync' | 'trash'>,
+): Promise<Recovered> {
+  const kept = (await files.list(id)).map(generationOf).filter(Boolean);
+  const item = { ...newItem(details, updatedAt), sync, trash, damage: { kept, untold: true } };
+  const end = { ...NO_FILE, generation: Math.max(0, ...kept) };
+  return { item, damaged: false, outdated: true, end };
 }

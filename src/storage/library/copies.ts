@@ -1,9 +1,36 @@
 import { str as crc32 } from 'crc-32';
 import { withSuffix } from '@/notebook/names';
-import { copyOf, isLive, type Item } from '../format/item';
+import { copyOf, isGone, isLive, type Item } from '../format/item';
 import { NEVER_SYNCED, NO_DAMAGE } from '../format/metadata';
+import type { Journal } from '../journal/journal';
+import { moveSegments } from '../versions/segments';
 import type { Library } from './library';
-import { samePages, titleOf } from './sameWriting';
+import { samePages, sameWriting, titleOf } from './sameWriting';
+
+/** Gives a document in Recently deleted another id, along with its earlier versions. */
+async function setAside(library: Library, id: string, deleted: Item): Promise<void> {
+  const trash = deleted.trash && { ...deleted.trash, unreadGeneration: undefined };
+  const takeIn = async (journal: Journal) => {
+    const there = journal.item;
+    if (isGone(there)) {
+      const sync = there?.sync ?? NEVER_SYNCED;
+      await journal.replace(copyOf(deleted, { sync, trash, damage: NO_DAMAGE }));
+    } else if (!there?.trash || !sameWriting(there, deleted)) {
+      return false;
+    }
+    await moveSegments(library.files, id, journal.id);
+    return true;
+  };
+  let newId = copyIdOf(id, deleted);
+  while (!(await library.use(newId, takeIn))) newId = copyIdOf(newId, deleted);
+}
+
+/** Stores an item from a backup or the cloud. Other writing that was deleted stays recoverable. */
+export async function replaceItem(library: Library, journal: Journal, item: Item): Promise<void> {
+  const old = journal.item;
+  if (old?.trash && !sameWriting(old, item)) await setAside(library, journal.id, old);
+  await journal.replace(copyOf(item, { trash: null, versionsDue: [] }));
+}
 
 /** Stores an item under an id that is free or deleted. False if something is there after all. */
 export function addIfAbsent(library: Library, id: string, item: Item): Promise<boolean> {
@@ -11,7 +38,7 @@ export function addIfAbsent(library: Library, id: string, item: Item): Promise<b
     if (isLive(journal.item)) return false;
     // To sync, this is a new edit of what was deleted, even if that version was once uploaded.
     const sync = { ...(journal.item?.sync ?? NEVER_SYNCED), agreedAt: null, token: null };
-    await journal.replace(copyOf(item, { sync }));
+    await replaceItem(library, journal, copyOf(item, { sync }));
     return true;
   });
 }

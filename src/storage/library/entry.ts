@@ -1,6 +1,8 @@
 import * as z from 'zod/mini';
 import { newItem, type Item } from '../format/item';
-import { damageSchema, itemDetailsSchema, syncMarkSchema } from '../format/metadata';
+import { damageSchema, itemDetailsSchema, syncMarkSchema, trashSchema } from '../format/metadata';
+
+const fileSchema = z.object({ path: z.string(), size: z.number() });
 
 export const entrySchema = z.object({
   id: z.string(),
@@ -10,8 +12,11 @@ export const entrySchema = z.object({
   sheetCount: z.number(),
   sync: syncMarkSchema,
   damage: damageSchema,
+  trash: z.catch(z.nullable(trashSchema), null),
   /** The entry is true for as long as this is the item's newest journal, at this size. */
-  savedAs: z.nullable(z.object({ path: z.string(), size: z.number() })),
+  savedAs: z.nullable(fileSchema),
+  /** What `savedAs` was, while less than that is on disk. */
+  cutFrom: z.optional(fileSchema),
 });
 
 /** What the library knows of an item without reading it. */
@@ -27,12 +32,13 @@ export const format1EntrySchema = z.pipe(
   })),
 );
 
-type StoredItem = Pick<Entry, 'id' | 'savedAs'> & { item: Item | null };
+type StoredItem = Pick<Entry, 'id' | 'savedAs' | 'cutFrom'> & { item: Item | null };
 
-export function entryOf({ id, item, savedAs }: StoredItem): Entry | null {
+export function entryOf({ id, item, savedAs, cutFrom }: StoredItem): Entry | null {
   if (!item) return null;
-  const { details, updatedAt, writtenAt, sync, damage, draft } = item;
-  return { id, details, updatedAt, writtenAt, sheetCount: draft.sheetCount, sync, damage, savedAs };
+  const { details, updatedAt, writtenAt, sync, damage, trash, draft } = item;
+  const { sheetCount } = draft;
+  return { id, details, updatedAt, writtenAt, sheetCount, sync, damage, trash, savedAs, cutFrom };
 }
 
 /** What an item is taken for when nothing readable says what it is. */

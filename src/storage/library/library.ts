@@ -1,15 +1,14 @@
 import type { Files, Tail } from '@/platform/files/filesContract';
 import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
-import { TaskQueue } from '@/platform/scheduling/taskQueue';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import type { Unlock, Windows } from '@/platform/windows/windowsContract';
 import { StorageError } from '../errors';
 import { copyOf, type Item } from '../format/item';
-import { isId } from '../format/metadata';
 import { Journal } from '../journal/journal';
 import { groupByItem, oldestFirst } from '../journal/paths';
-import { recover } from '../journal/recovery';
+import { recover, standInFor } from '../journal/recovery';
 import { entryOf, unknownEntry, type Entry } from './entry';
+import { ItemQueues } from './itemQueues';
 
 /** Long enough for another window to finish a rename, or to close. */
 const LOCK_WAIT_MS = 1500;
@@ -36,12 +35,15 @@ export class Library {
   readonly entries = new Map<string, Entry>();
   /** The documents that an editor shows. */
   readonly opened = new Set<string>();
+  /** The items that could not be read when that was last tried. */
+  readonly unreadable = new Set<string>();
   private readonly held = new Map<string, Held>();
-  private readonly queues = new Map<string, TaskQueue>();
+  private readonly queues = new ItemQueues();
+  private readonly backgroundWork = new ItemQueues();
   private readonly listeners = new Set<() => void>();
   private readonly itemListeners = new Set<(id: string, item: Item | null) => void>();
-  private readonly clock: () => number;
-  private readonly newPause: () => Pause;
+  readonly clock: () => number;
+  readonly newPause: () => Pause;
 
   constructor(
     readonly files: Files,
@@ -85,9 +87,13 @@ export class Library {
   readonly dateAfter = (item: Item | null) => Math.max(this.clock(), (item?.updatedAt ?? 0) + 1);
 
   /** Lets `work` change an item, then saves it. A failed save shows in `failure`, and does not reject. */
-  use<Result>(id: string, work: (journal: Journal) => Result | Promise<Result>): Promise<Result> {
-    return this.enqueue(id, async () => {
-      const held = this.held.get(id) ?? (await this.hold(id));
+  use<Result>(
+    id: string,
+    work: (journal: Journal) => Result | Promise<Result>,
+    { evenIfUnreadable = false } = {},
+  ): Promise<Result> {
+    return this.queues.run(id, async () => {
+      const held = this.held.get(id) ?? (await this.hold(id, evenIfUnreadable));
       const { journal } = held;
       const before = JSON.stringify(this.entries.get(id)?.savedAs);
       try {
@@ -95,7 +101,7 @@ export class Library {
       } finally {
         if (!journal.isSaved) this.publish(id, entryOf(journal));
         await this.save(journal);
-        if (journal.isSaved && !this.opened.has(id)) {
+        if (journal.isSaved && !this.opened.has(id) && !this.backgroundWork.isBusy(id)) {
           this.held.delete(id);
           held.unlock();
         }
@@ -104,6 +110,11 @@ export class Library {
         if (JSON.stringify(journal.savedAs) !== before) this.windows.announce();
       }
     });
+  }
+
+  /** Keeps a held item in memory for long work, which lets other work in between its own uses. */
+  async inBackground(id: string, work: () => Promise<void>): Promise<void> {
+    await this.backgroundWork.run(id, work).finally(() => this.use(id, () => {}));
   }
 
   /** Saves a held item without waiting in its queue, so that no other work delays a stroke. */
@@ -119,12 +130,14 @@ export class Library {
   }
 
   async saveAll(): Promise<void> {
-    await Promise.allSettled([...this.held.keys()].map((id) => this.use(id, () => {})));
+    await Promise.allSettled(
+      [...this.held.keys()].map((id) => this.use(id, (journal) => journal.checkFile())),
+    );
   }
 
   /** An item as it is now, unsaved work included. It needs no lock, and also renews its entry. */
   read(id: string): Promise<Item | null> {
-    return this.enqueue(id, async () => {
+    return this.queues.run(id, async () => {
       const journal = this.held.get(id)?.journal ?? (await this.load(id));
       this.publish(id, entryOf(journal));
       this.itemListeners.forEach((listener) => listener(id, journal.item));
@@ -140,21 +153,9 @@ export class Library {
   /** Removes every file, unless another window is using one. */
   async erase(): Promise<void> {
     const ids = new Set([...groupByItem(await this.files.list()).keys(), ...this.entries.keys()]);
-    let finish = () => {};
-    const erased = new Promise<void>((resolve) => (finish = resolve));
-    // Each item's queue is blocked until the end, so that no waiting work writes it back.
-    const block = (id: string) =>
-      new Promise<Unlock | null>((resolve, reject) => {
-        this.enqueue(id, async () => {
-          const unlock = this.held.has(id) ? () => {} : await this.windows.lock(id, LOCK_WAIT_MS);
-          resolve(unlock);
-          await erased;
-          unlock?.();
-        }).catch(reject);
-      });
-    try {
-      if ((await Promise.all([...ids].map(block))).includes(null))
-        throw new StorageError('openElsewhere');
+    const lock = async (id: string) =>
+      this.held.has(id) ? () => {} : this.windows.lock(id, LOCK_WAIT_MS);
+    const removeAll = async () => {
       for (const { journal, unlock } of this.held.values()) {
         await journal.restart(null);
         unlock();
@@ -163,26 +164,24 @@ export class Library {
       // First, so that an index saved meanwhile lists nothing.
       this.entries.clear();
       for (const { path } of oldestFirst(await this.files.list())) await this.files.remove(path);
+    };
+    try {
+      // So that no waiting work writes an item back.
+      await this.queues.whileBlocked([...ids], lock, removeAll);
     } finally {
-      finish();
       this.notify();
       this.windows.announce();
     }
   }
 
-  private enqueue<Result>(id: string, task: () => Promise<Result>): Promise<Result> {
-    if (!isId(id)) return Promise.reject(new StorageError('missing'));
-    if (!this.queues.has(id)) this.queues.set(id, new TaskQueue());
-    return this.queues.get(id)!.run(task);
-  }
-
-  private async hold(id: string): Promise<Held> {
+  private async hold(id: string, evenIfUnreadable: boolean): Promise<Held> {
     const unlock = await this.windows.lock(id, LOCK_WAIT_MS);
     if (!unlock) throw new StorageError('openElsewhere');
     try {
-      const journal = await this.load(id);
+      const journal = await this.load(id, evenIfUnreadable);
+      const isRead = !this.unreadable.has(id);
       // Migrating is compacting, so a kill or a full disk leaves the old file as the truth.
-      if (journal.isOutdated && journal.isSaved) await journal.compact(this.newPause());
+      if (isRead && journal.isOutdated && journal.isSaved) await journal.compact(this.newPause());
       else if (journal.item) await journal.tidy();
       const held = { journal, unlock, failure: null };
       this.held.set(id, held);
@@ -193,10 +192,20 @@ export class Library {
     }
   }
 
-  private async load(id: string): Promise<Journal> {
+  private async load(id: string, evenIfUnreadable = false): Promise<Journal> {
     const lastKnown = this.entries.get(id) ?? unknownEntry(id, this.clock());
-    const recovered = await recover(this.files, id, lastKnown, this.newPause());
-    return new Journal(this.files, id, recovered, this.dateAfter);
+    try {
+      const recovered = await recover(this.files, id, lastKnown, this.newPause());
+      this.unreadable.delete(id);
+      return new Journal(this.files, id, recovered, this.dateAfter);
+    } catch (error) {
+      this.unreadable.add(id);
+      this.notify();
+      // A newer format is no damage, and is left as it is.
+      if (!evenIfUnreadable || error instanceof StorageError) throw error;
+      const standIn = await standInFor(this.files, id, lastKnown);
+      return new Journal(this.files, id, standIn, this.dateAfter);
+    }
   }
 
   private publish(id: string, entry: Entry | null): void {

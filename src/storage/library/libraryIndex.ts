@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { isGone } from '../format/item';
 import { cacheFile } from './cacheFile';
 import { entrySchema, format1EntrySchema, unknownEntry, type Entry } from './entry';
 import type { FileEntry } from '@/platform/files/filesContract';
@@ -35,6 +36,9 @@ export async function scan(library: Library): Promise<void> {
         library.adopt(unknownEntry(id, library.dateAfter(null), 'Unreadable document'));
     });
   }
+  // A kill can leave the title of what was deleted for good.
+  if (index?.some((entry) => !isGone(entry) && isGone(library.entries.get(entry.id))))
+    await saveIndex(library);
 }
 
 export function saveIndex(library: Library): Promise<void> {
@@ -46,8 +50,9 @@ export function saveIndex(library: Library): Promise<void> {
 export async function sweep(library: Library): Promise<void> {
   for (const [id, found] of groupByItem(await library.files.list())) {
     const newest = newestJournal(found);
-    const kept = library.entries.get(id)?.damage.kept ?? [];
-    if (leftovers(id, found, [newest ? generationOf(newest) : 0, ...kept]).length === 0) continue;
+    const entry = library.entries.get(id);
+    const needed = [newest ? generationOf(newest) : 0, ...(entry?.damage.kept ?? [])];
+    if (leftovers(id, found, needed, isGone(entry)).length === 0) continue;
     await library.use(id, (journal) => journal.tidy()).catch(() => {});
   }
 }

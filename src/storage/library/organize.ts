@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import type { DocumentDetails } from '@/notebook/document/details';
 import { StorageError } from '../errors';
-import { isLive, newItem } from '../format/item';
+import { isGone, isLive, newItem, type Item } from '../format/item';
 import { withCleanName } from '../format/metadata';
+import type { Journal } from '../journal/journal';
 import type { Library } from './library';
 import { saveIndex } from './libraryIndex';
 
@@ -31,15 +32,33 @@ export function changeItem(
 }
 
 /**
- * Leaves a tombstone: an id, a date and the mark that sync needs. A folder's documents are not
- * touched: one whose folder is gone is unfiled, so there is no halfway state for a kill to leave.
+ * Deletes for good each item of which `isDoomed` holds once it is locked. That leaves a tombstone:
+ * an id, a date and the mark that sync needs. One that fails rejects only after the rest are done.
  */
-export async function deleteItem(library: Library, id: string): Promise<void> {
-  await library.use(id, async (journal) => {
+export async function deleteItems(
+  library: Library,
+  ids: readonly string[],
+  isDoomed: (item: Item) => boolean,
+): Promise<void> {
+  const leaveTombstone = async (journal: Journal) => {
     const { item } = journal;
-    if (!item || !isLive(item)) return;
-    const tombstone = newItem({ kind: 'deleted' }, library.dateAfter(item));
-    await journal.restart({ ...tombstone, sync: item.sync });
-  });
+    if (!item || isGone(item) || !isDoomed(item)) return;
+    // To sync, what is in Recently deleted has been deleted already.
+    const date = isLive(item) ? library.dateAfter(item) : item.updatedAt;
+    await journal.restart({ ...newItem({ kind: 'deleted' }, date), sync: item.sync });
+  };
+  const errors: unknown[] = [];
+  for (const id of ids) {
+    await library
+      .use(id, leaveTombstone, { evenIfUnreadable: true })
+      .catch((error: unknown) => errors.push(error));
+  }
   await saveIndex(library);
+  if (errors.length > 0) throw errors[0];
 }
+
+/**
+ * A folder's documents are not touched: one whose folder is gone is unfiled, so there is no halfway
+ * state for a kill to leave.
+ */
+export const deleteItem = (library: Library, id: string) => deleteItems(library, [id], () => true);

@@ -3,13 +3,14 @@ import type { Draft } from '@/notebook/document/draft';
 import { extentOnPage } from '@/notebook/document/inkLayer';
 import { sheetsUnder } from '@/notebook/paper';
 import { sameBytes } from '@/platform/bytes';
-import type { Item } from '../format/item';
+import { documentDetailsOf, type Item } from '../format/item';
 
-export const titleOf = ({ details }: Item) => (details.kind === 'document' ? details.title : '');
+export const titleOf = (item: Item) => documentDetailsOf(item)?.title ?? '';
 
-function pageAndText({ details, draft }: Item): string {
-  const page = details.kind === 'document' && [details.paper, details.pageColor];
-  const text = draft.blocks.map(({ id, x, y, width, fontSize, text }) => [
+function pageAndText(item: Item): string {
+  const details = documentDetailsOf(item);
+  const page = [details?.paper, details?.pageColor];
+  const text = item.draft.blocks.map(({ id, x, y, width, fontSize, text }) => [
     id,
     x,
     y,

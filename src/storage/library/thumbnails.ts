@@ -3,6 +3,7 @@ import type { Draft } from '@/notebook/document/draft';
 import type { PageStyle } from '@/notebook/paintPage';
 import { TaskQueue } from '@/platform/scheduling/taskQueue';
 import { backgroundSlices } from '@/platform/scheduling/timeSlices';
+import { documentDetailsOf } from '../format/item';
 import { thumbnailPath } from '../journal/paths';
 import { cacheFile } from './cacheFile';
 import type { Library } from './library';
@@ -33,10 +34,11 @@ export async function loadThumbnail(
   // Under the document's lock, so that no picture is written after its document was deleted.
   const redraw = () =>
     library.use(id, async ({ item }) => {
-      if (item?.details.kind !== 'document') return undefined;
+      const details = documentDetailsOf(item);
+      if (!item || !details) return undefined;
       const drawn = {
         updatedAt: item.updatedAt,
-        png: await draw(item.draft.snapshot(), item.details),
+        png: await draw(item.draft.snapshot(), details),
       };
       await file.write(drawn);
       return drawn.png;
