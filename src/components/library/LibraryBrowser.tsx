@@ -1,5 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { SearchPill } from '@/components/common/SearchPill';
 import { filterDocuments, type FolderScope } from '@/notebook/listing';
 import { useSettings } from '@/store/settings';
 import { SPACING } from '@/theme/metrics';
@@ -13,7 +15,6 @@ import { NewButton } from './NewButton';
 import { NewDocumentDialog } from './NewDocumentDialog';
 import { NothingListed } from './NothingListed';
 import { OnlyCopyLine } from './OnlyCopyLine';
-import { SearchPill } from './SearchPill';
 import { SortButton } from './SortButton';
 import { useFolders } from './useFolderChoices';
 import { useSortedDocuments } from './useSortedDocuments';
@@ -25,6 +26,7 @@ interface LibraryBrowserProps {
 }
 
 export function LibraryBrowser({ loading, onOpen, onBackUp }: LibraryBrowserProps) {
+  const { t } = useTranslation();
   const documents = useSortedDocuments();
   const folders = useFolders();
   const sortBy = useSettings((settings) => settings.sortBy);
@@ -62,7 +64,12 @@ export function LibraryBrowser({ loading, onOpen, onBackUp }: LibraryBrowserProp
   return (
     <>
       <View style={styles.tools}>
-        <SearchPill query={query} onChange={setQuery} />
+        <SearchPill
+          label={t('library.search')}
+          testID="library-search"
+          query={query}
+          onChange={setQuery}
+        />
         <SortButton />
       </View>
       <FolderStrip folders={folders} scope={scope} onChoose={setScope} onActions={openActions} />

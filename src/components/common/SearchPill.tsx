@@ -1,28 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Icon } from '@/components/common/Icon';
-import { IconButton } from '@/components/common/IconButton';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
 interface SearchPillProps {
+  label: string;
+  testID: string;
   query: string;
   onChange: (query: string) => void;
+  onFocus?: () => void;
 }
 
-export function SearchPill({ query, onChange }: SearchPillProps) {
+export function SearchPill({ label, testID, query, onChange, onFocus }: SearchPillProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
     <View style={styles.pill}>
       <TextInput
         role="searchbox"
-        aria-label={t('library.search')}
-        testID="library-search"
-        placeholder={t('library.search')}
+        aria-label={label}
+        testID={testID}
+        placeholder={label}
         placeholderTextColor={palette.quietText}
         value={query}
         onChangeText={onChange}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -38,8 +42,8 @@ export function SearchPill({ query, onChange }: SearchPillProps) {
       {query !== '' && (
         <IconButton
           icon="close"
-          label={t('library.clearSearch')}
-          testID="library-search-clear"
+          label={t('common.clearSearch')}
+          testID={`${testID}-clear`}
           style={styles.clear}
           onPress={() => onChange('')}
         />
