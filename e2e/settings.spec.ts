@@ -86,3 +86,29 @@ test('Settings, opened by its address, goes back to Home', async ({ page }) => {
   await page.getByTestId('settings-back').click();
   await expect(page.getByTestId('home-write')).toBeVisible();
 });
+
+test('windows follow each other’s settings, and a stale one undoes none', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/settings');
+  await page.getByTestId('settings-sync').click();
+  const [follower, stale] = [await context.newPage(), await context.newPage()];
+  // As if it had been frozen when the news came.
+  await stale.addInitScript(() =>
+    addEventListener('storage', (event) => event.stopImmediatePropagation()),
+  );
+  for (const other of [follower, stale]) {
+    await other.goto('/settings');
+    await expect(other.getByTestId('settings-sync')).toBeChecked();
+  }
+
+  await page.getByTestId('settings-sync').click();
+  await expect(follower.getByTestId('sync-status')).toHaveText('Off');
+  await stale.getByTestId('settings-paper').click();
+  await stale.getByTestId('settings-paper-grid').click();
+  await expect(page.getByTestId('settings-paper')).toContainText('Grid');
+  await stale.reload();
+  for (const each of [page, follower, stale])
+    await expect(each.getByTestId('sync-status')).toHaveText('Off');
+});

@@ -1,4 +1,5 @@
 import { FileCutShort, type Files } from '../../src/platform/files/filesContract';
+import { windows } from '../../src/platform/windows/windows';
 import { Library } from '../../src/storage/library/library';
 import { scan, sweep } from '../../src/storage/library/libraryIndex';
 
@@ -97,13 +98,9 @@ export class MemoryDisk {
   windows() {
     const { locks } = this;
     return {
+      ...windows,
       lock: async (id: string) =>
         locks.has(id) ? null : locks.add(id) && (() => locks.delete(id)),
-      announce() {},
-      onAnnouncement() {},
-      keepOnLeaving() {},
-      warnBeforeClosing() {},
-      requestPersistence: async () => 'device' as const,
     };
   }
 }
