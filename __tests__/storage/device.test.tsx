@@ -14,6 +14,7 @@ import { StrictMode } from 'react';
 import { Platform } from 'react-native';
 import { drawThumbnail } from '../../src/canvas/thumbnail';
 import { DamageNotice } from '../../src/components/data/DamageNotice';
+import { EraseEverything } from '../../src/components/data/EraseEverything';
 import { SavingNotice } from '../../src/components/data/SavingNotice';
 import { YourData } from '../../src/components/data/YourData';
 import { useOpenDocument } from '../../src/hooks/useOpenDocument';
@@ -154,7 +155,12 @@ test('damage is told until it is dismissed', async () => {
 
 test('back up, erase and restore, leaving no copy in the picker’s temporary folder', async () => {
   useSettings.setState({ defaultPaper: 'grid' });
-  render(<YourData />);
+  render(
+    <>
+      <YourData />
+      <EraseEverything onStart={() => {}} />
+    </>,
+  );
   await press('data-backup');
   await press('data-backup');
   const saved = chosenFolder.list() as File[];

@@ -7,7 +7,7 @@ import { backupOf } from '../../src/storage/backup/writeBackup';
 import { EditSession } from '../../src/storage/autosave/editSession';
 import { listingOf } from '../../src/storage/library/listing';
 import { createItem } from '../../src/storage/library/organize';
-import { checkBackup, restore } from '../../src/storage/backup/restore';
+import { restore } from '../../src/storage/backup/restore';
 import { denseSheet, scribble, seededRandom } from './handwriting';
 
 export const PEN = { nib: 'pen', color: 'default', width: 1.5 } as const;
@@ -96,6 +96,5 @@ export const fileOf = (bytes: Uint8Array) => ({
 });
 
 export async function restoreBytes(library, bytes: Uint8Array) {
-  await checkBackup(fileOf(bytes), quietly);
   return restore(library, fileOf(bytes), quietly);
 }

@@ -3,10 +3,12 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { shareMenu } from '@/platform/sharing/shareMenu';
+import { watchWriting } from '@/store/backup/watchWriting';
 import { persistedStoresLoaded } from '@/store/persistedStore';
 import { followSyncSetting } from '@/store/sync';
 import { bundledFonts } from '@/theme/fonts';
 // Modules run on first use, so every persisted store is named here, to be read before any screen.
+import '@/store/backup/history';
 import '@/store/reading';
 import '@/store/settings';
 import '@/store/tips';
@@ -21,6 +23,7 @@ export function useStartup(): boolean {
     void shareMenu.removeCopies();
   }, []);
   useEffect(() => followSyncSetting(), []);
+  useEffect(() => watchWriting(), []);
   const ready = storesLoaded && (fontsLoaded || fontError !== null);
   useEffect(() => {
     if (ready) SplashScreen.hide();

@@ -1,7 +1,7 @@
 export const sizeOf = (parts: readonly Uint8Array[]) =>
   parts.reduce((sum, part) => sum + part.length, 0);
 
-export function joinBytes(parts: readonly Uint8Array[]): Uint8Array {
+export function joinBytes(parts: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
   const joined = new Uint8Array(sizeOf(parts));
   let at = 0;
   for (const part of parts) {

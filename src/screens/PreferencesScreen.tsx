@@ -1,7 +1,9 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Page } from '@/components/common/Page';
+import { EraseEverything } from '@/components/data/EraseEverything';
 import { SavingNotice } from '@/components/data/SavingNotice';
 import { YourData } from '@/components/data/YourData';
 import { PaperPicker } from '@/components/library/PaperPicker';
@@ -17,11 +19,15 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const defaultPaper = useSettings((settings) => settings.defaultPaper);
+  const scroller = useRef<ScrollView>(null);
   return (
     // A deep link has Home beneath it, so there is always somewhere to go back to.
     <Page title={t('common.settings')} backTestID="settings-back" onBack={navigation.goBack}>
       <SavingNotice />
-      <ScrollView contentContainerStyle={[styles.column, { paddingBottom: bottom + SPACING }]}>
+      <ScrollView
+        ref={scroller}
+        contentContainerStyle={[styles.column, { paddingBottom: bottom + SPACING }]}
+      >
         <SettingsGroup title={t('settings.yourData')}>
           <YourData />
         </SettingsGroup>
@@ -38,6 +44,9 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Settings'>) {
         </SettingsGroup>
         <SettingsGroup title={t('settings.tips.heading')}>
           <TipJar />
+        </SettingsGroup>
+        <SettingsGroup title={t('settings.startOver')}>
+          <EraseEverything onStart={() => scroller.current?.scrollTo({ y: 0, animated: false })} />
         </SettingsGroup>
         <SettingsGroup title={t('settings.about.heading')}>
           <About />

@@ -4,7 +4,6 @@ export type StorageErrorReason =
   | 'openElsewhere'
   | 'unreadable'
   | 'notABackup'
-  | 'cutOff'
   | 'damagedFile'
   | 'tooLarge';
 

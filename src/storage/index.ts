@@ -30,8 +30,15 @@ export {
 
 // Backups
 export type { Progress } from './backup/backupFormat';
-export { checkBackup, restore, type Restored } from './backup/restore';
-export { backupOf } from './backup/writeBackup';
+export { checkBackup } from './backup/readBackup';
+export { noFindings, restore, type Findings, type Restored } from './backup/restore';
+export {
+  forgetUnfinishedRestore,
+  hasUnfinishedRestore,
+  isRefusal,
+  markedAsRestoring,
+} from './backup/restoreMark';
+export { backupOf, backupOfItems, liveEntries } from './backup/writeBackup';
 
 // Whole items, for sync
 export { packItem } from './format/checkpoint';

@@ -14,5 +14,6 @@ export const useSettings = persistedStore(
     stylusSeen: z.catch(z.boolean(), false),
     lastSection: z.catch(z.nullable(z.enum(['learn', 'write'])), null),
     sortBy: z.catch(z.enum(SORT_ORDERS), 'modified'),
+    homeScreenAdviceDismissed: z.catch(z.boolean(), false),
   }),
 );

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Label } from '@/components/common/Label';
 import type { Persistence } from '@/platform/windows/windowsContract';
-import { requestPersistence, bytesStored, useDataJob } from '@/store/backup';
+import {
+  bytesStored,
+  homeScreen,
+  requestPersistence,
+  useBackupHistory,
+  useDataJob,
+} from '@/store/backup';
 import { loadLibrary, useLibrary } from '@/store/library';
 
 function sizeInWords(bytes: number): string {
@@ -11,12 +17,21 @@ function sizeInWords(bytes: number): string {
   return bytes < 999_950_000 ? `${(bytes / 1e6).toFixed(1)} MB` : `${(bytes / 1e9).toFixed(1)} GB`;
 }
 
-/** Where writing is kept, and how much of it there is. */
+const dates = new Intl.DateTimeFormat(undefined, {
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+});
+
+/** Where writing is kept, how much of it there is, and when it was last backed up. */
 export function StorageFacts() {
   const { t } = useTranslation();
   const documents = useLibrary((library) => library.documents);
   const ready = useLibrary((library) => library.status === 'ready');
   const busy = useDataJob((data) => data.job !== null);
+  const lastBackupAt = useBackupHistory((history) => history.lastBackupAt);
   const [keeping, setKeeping] = useState<Persistence>();
   const [bytes, setBytes] = useState<number>();
 
@@ -33,7 +48,7 @@ export function StorageFacts() {
       <Label testID="data-place">
         {t(Platform.OS === 'web' ? 'data.inBrowser' : 'data.onDevice')}
       </Label>
-      {keeping && keeping !== 'device' && (
+      {keeping && keeping !== 'device' && homeScreen() !== 'notAdded' && (
         <Label
           testID="data-keeping"
           variant="small"
@@ -47,6 +62,11 @@ export function StorageFacts() {
           {t('data.size', { count: documents.length, size: sizeInWords(bytes) })}
         </Label>
       )}
+      <Label testID="data-last-backup" variant="small" color="quietText">
+        {lastBackupAt === null
+          ? t('data.neverBackedUp')
+          : t('data.lastBackup', { date: dates.format(lastBackupAt) })}
+      </Label>
     </>
   );
 }

@@ -1,20 +1,30 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Label } from '@/components/common/Label';
-import { ProgressBar } from '@/components/common/ProgressBar';
-import { backUp, eraseEverything, restoreBackup, useDataJob } from '@/store/backup';
+import {
+  backUp,
+  homeScreen,
+  reportUnfinishedRestore,
+  restoreBackup,
+  useDataJob,
+  whileSettingsShown,
+} from '@/store/backup';
+import { HomeScreenSteps } from './HomeScreenSteps';
+import { JobProgress } from './JobProgress';
 import { StorageFacts } from './StorageFacts';
 
 /** The rows of the "Your data" section in Settings. */
 export function YourData() {
   const { t } = useTranslation();
-  const { job, outcome } = useDataJob();
-  const [confirming, setConfirming] = useState(false);
-  useEffect(() => () => useDataJob.setState({ outcome: null }), []);
-  const shared = { disabled: job !== null, style: styles.action };
+  const busy = useDataJob(({ job }) => job !== null);
+  const outcome = useDataJob((data) => data.outcome);
+  useEffect(() => {
+    void reportUnfinishedRestore();
+    return whileSettingsShown();
+  }, []);
+  const shared = { disabled: busy, style: styles.action };
   return (
     <>
       <StorageFacts />
@@ -33,25 +43,8 @@ export function YourData() {
           testID="data-restore"
           onPress={() => void restoreBackup()}
         />
-        <Button
-          {...shared}
-          look="destructive"
-          icon="trash-outline"
-          label={t('data.erase')}
-          testID="data-erase"
-          onPress={() => setConfirming(true)}
-        />
       </View>
-      {job && (
-        <View style={styles.job}>
-          <Label variant="small">{t(`data.working.${job.task}`)}</Label>
-          <ProgressBar
-            label={t(`data.working.${job.task}`)}
-            percent={job.percent}
-            testID="data-progress"
-          />
-        </View>
-      )}
+      <JobProgress testID="data-progress" />
       {outcome && (
         <Label
           role="alert"
@@ -62,17 +55,16 @@ export function YourData() {
           {outcome.message}
         </Label>
       )}
-      {confirming && (
-        <ConfirmDialog
-          title={t('data.eraseTitle')}
-          message={t('data.eraseWarning')}
-          confirmLabel={t('data.erase')}
-          onClose={() => setConfirming(false)}
-          onConfirm={() => {
-            setConfirming(false);
-            void eraseEverything();
-          }}
-        />
+      <Label testID="data-scope" variant="small" color="quietText">
+        {t('data.scope')}
+      </Label>
+      {homeScreen() === 'notAdded' && (
+        <>
+          <Label variant="strong" role="heading" aria-level={3}>
+            {t('data.homeScreen.title')}
+          </Label>
+          <HomeScreenSteps />
+        </>
       )}
     </>
   );
@@ -81,5 +73,4 @@ export function YourData() {
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   action: { flexGrow: 1 },
-  job: { flexDirection: 'row', alignItems: 'center', gap: 12 },
 });

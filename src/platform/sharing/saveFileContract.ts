@@ -2,7 +2,7 @@ interface OutgoingFile {
   /** With its extension, and free of characters that a file name cannot hold. */
   name: string;
   mimeType: string;
-  /** Not read until the writer has chosen a place. If it throws, no file is left behind. */
+  /** It may be read from its start a second time. If it throws, no file is left behind. */
   chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 }
 

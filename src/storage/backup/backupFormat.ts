@@ -1,4 +1,6 @@
+import * as z from 'zod/mini';
 import type { Pause } from '@/platform/scheduling/timeSlices';
+import { isId, itemDetailsSchema } from '../format/metadata';
 
 /** In bytes. Nothing is compressed, so a file is as large as it is unpacked. */
 export const BACKUP_LIMITS = { file: 8e9, item: 5e8 };
@@ -11,6 +13,11 @@ export const ENDING = utf8('End of backup');
 export const MANIFEST_LABEL = 'Items ';
 /** Followed by the id of the item whose checkpoint comes next. */
 export const ITEM_LABEL = 'Item ';
+export const LABEL_SIZE = ITEM_LABEL.length + 36;
+
+export const manifestSchema = z.array(
+  z.object({ id: z.string().check(z.refine(isId)), details: itemDetailsSchema }),
+);
 
 export interface Progress {
   /** Told the share of the work that is done, from 0 to 1. */

@@ -1,80 +1,152 @@
+import { str as crc32 } from 'crc-32';
 import { sameBytes } from '@/platform/bytes';
+import type { Pause } from '@/platform/scheduling/timeSlices';
 import type { IncomingFile } from '@/platform/sharing/pickFileContract';
 import { StorageError } from '../errors';
-import { HEADER_SIZE, isBodyOf, readHeader, type Frame } from '../format/frames';
-import type { Item } from '../format/item';
-import { isId } from '../format/metadata';
-import { unpack } from '../format/unpack';
-import { BACKUP_LIMITS, ENDING, ITEM_LABEL, OPENING, type Progress } from './backupFormat';
+import { framed, HEADER_SIZE, readHeader } from '../format/frames';
+import { newItem, type Item } from '../format/item';
+import { isId, withCleanName, type ItemDetails } from '../format/metadata';
+import { unpackRemains } from '../format/unpack';
+import { unknownEntry } from '../library/entry';
+import {
+  BACKUP_LIMITS,
+  ENDING,
+  ITEM_LABEL,
+  MANIFEST_LABEL,
+  manifestSchema,
+  OPENING,
+  utf8,
+  type Progress,
+} from './backupFormat';
+import { framesIn } from './readFrames';
+import { areOfOneItem, FEWEST_FRAMES, isUnderLabel, lacksNothing, type Section } from './sections';
 
-const ID_LENGTH = 36;
-const READ_SIZE = 1 << 20;
+/** An item of a backup. `item` is null if none of its writing could be read. */
+export interface FoundItem {
+  id: string;
+  details: ItemDetails;
+  item: Item | null;
+  isWhole: boolean;
+}
 
-/** Refuses a wrong, oversized or cut-off file from its size and its two ends alone. */
-async function checkEnds(file: IncomingFile, limits: typeof BACKUP_LIMITS): Promise<void> {
-  const holds = async (offset: number, body: Uint8Array) => {
-    const bytes = await file.read(offset, HEADER_SIZE + body.length);
-    return readHeader(bytes) !== null && sameBytes(bytes.subarray(HEADER_SIZE), body);
+/** What reading learns of the file as a whole. */
+export interface Survey {
+  /** How many documents its list names. */
+  documentCount?: number;
+  /** Whole items may be gone, and there is no list to name them. */
+  mayLackOthers?: boolean;
+}
+
+/** Refuses a wrong, newer or oversized file from its size and its two ends alone. */
+export async function checkBackup(file: IncomingFile, limits = BACKUP_LIMITS): Promise<void> {
+  const resembles = async (offset: number, body: Uint8Array) => {
+    const expected = framed([body]);
+    const bytes = await file.read(Math.max(offset, 0), expected.length);
+    // Throws for a newer format, whatever its frames hold.
+    readHeader(bytes);
+    return expected.filter((byte, at) => byte === bytes[at]).length > expected.length / 2;
   };
-  if (!(await holds(0, OPENING))) throw new StorageError('notABackup');
+  const endingAt = file.size - HEADER_SIZE - ENDING.length;
+  if (!(await resembles(0, OPENING)) && !(await resembles(endingAt, ENDING)))
+    throw new StorageError('notABackup');
   if (file.size > limits.file) throw new StorageError('tooLarge');
-  if (!(await holds(file.size - HEADER_SIZE - ENDING.length, ENDING)))
-    throw new StorageError('cutOff');
 }
 
-/** Reads a file from start to end in large pieces, however small the pieces asked for. */
-function bufferedReader(file: IncomingFile) {
-  let ahead: Uint8Array = new Uint8Array();
-  const reader = {
-    offset: 0,
-    async take(length: number): Promise<Uint8Array> {
-      if (length > ahead.length) {
-        const rest = file.size - reader.offset;
-        ahead = await file.read(reader.offset, Math.min(rest, Math.max(length, READ_SIZE)));
-      }
-      const taken = ahead.subarray(0, length);
-      ahead = ahead.subarray(length);
-      reader.offset += length;
-      return taken;
-    },
-  };
-  return reader;
+function textAfter(label: string, body: Uint8Array): string | null {
+  if (!sameBytes(body.subarray(0, label.length), utf8(label))) return null;
+  return new TextDecoder().decode(body.subarray(label.length));
 }
 
-function labeledId(body: Uint8Array): string | null {
-  const label = body.length === ITEM_LABEL.length + ID_LENGTH ? String.fromCharCode(...body) : '';
-  const id = label.slice(ITEM_LABEL.length);
-  return label.startsWith(ITEM_LABEL) && isId(id) ? id : null;
+function parseManifest(json: string): Map<string, ItemDetails> | null {
+  try {
+    const list = manifestSchema.parse(JSON.parse(json));
+    return new Map(list.map(({ id, details }) => [id, withCleanName(details)]));
+  } catch {
+    return null;
+  }
 }
 
-/** The items of a backup, each read as it is asked for. Throws a `StorageError` at any flaw. */
+/** For an item whose label is lost: the listed id, or else one that is the same on every try. */
+function idByDetails(details: ItemDetails, awaited: ReadonlyMap<string, ItemDetails>): string {
+  const json = JSON.stringify(details);
+  for (const [id, listed] of awaited) if (JSON.stringify(listed) === json) return id;
+  return `${(crc32(json) >>> 0).toString(16).padStart(8, '0')}-0000-4000-8000-000000000000`;
+}
+
+/** A folder is no more than its details, so the list is enough to bring it back. */
+function fromDetailsAlone(id: string, details: ItemDetails): FoundItem {
+  const item = details.kind === 'folder' ? newItem(details, details.createdAt) : null;
+  return { id, details, item, isWhole: item !== null };
+}
+
+async function readSection(
+  section: Section,
+  awaited: ReadonlyMap<string, ItemDetails>,
+  pause: Pause,
+): Promise<FoundItem> {
+  const labeledId = section.label?.id;
+  const presumed = awaited.get(labeledId ?? '') ?? unknownEntry('', 0).details;
+  const isWhole = lacksNothing(section);
+  const item = await unpackRemains(section.frames, presumed, isWhole, pause);
+  const details = item?.details ?? presumed;
+  const id = labeledId ?? idByDetails(details, awaited);
+  const hasWriting = !!item && item.draft.ink.chunks.length + item.draft.text.layouts.length > 0;
+  return item && (isWhole || hasWriting)
+    ? { id, details, item, isWhole }
+    : fromDetailsAlone(id, details);
+}
+
+/**
+ * The items of a backup, each read as it is asked for, and then those that only its list names.
+ * Throws a `StorageError` if the file is no backup, is of a newer format or is past the limits.
+ */
 export async function* itemsIn(
   file: IncomingFile,
-  { report, pause }: Progress,
+  progress: Progress,
   limits = BACKUP_LIMITS,
-): AsyncGenerator<{ id: string; item: Item }> {
-  await checkEnds(file, limits);
-  const reader = bufferedReader(file);
-  let current: { id: string; frames: Frame[]; size: number } | null = null;
-  for (let number = 0; reader.offset < file.size; number++) {
-    const header = readHeader(await reader.take(HEADER_SIZE));
-    if (header?.number !== number) throw new StorageError('damagedFile');
-    if (header.length > limits.item) throw new StorageError('tooLarge');
-    const body = await reader.take(header.length);
-    if (!isBodyOf(header, body)) throw new StorageError('damagedFile');
-    const isManifest = number === 1 && header.format > 1;
-    if (number === 0 || isManifest) continue;
+  survey: Survey = {},
+): AsyncGenerator<FoundItem> {
+  await checkBackup(file, limits);
+  /** The listed items that have yet to turn up. */
+  let awaited = new Map<string, ItemDetails>();
+  let section: Section = { frames: [] };
+  let [lastNumber, mayHaveLostItem, hasEnded] = [0, false, false];
 
-    const id = labeledId(body);
-    if (id || reader.offset === file.size) {
-      if (current) yield { id: current.id, item: await unpack(current.frames, pause) };
-      current = id ? { id, frames: [], size: 0 } : null;
-    } else {
-      if (!current) throw new StorageError('damagedFile');
-      current.frames.push({ format: header.format, number, body });
-      current.size += body.length;
-      if (current.size > limits.item) throw new StorageError('tooLarge');
+  async function* finishSection(nextLabel?: number) {
+    const finished = { ...section, nextLabel };
+    section = { frames: [] };
+    if (finished.frames.length === 0) {
+      mayHaveLostItem ||= !!finished.label;
+      return;
     }
-    report(reader.offset / file.size);
+    const found = await readSection(finished, awaited, progress.pause);
+    awaited.delete(found.id);
+    yield found;
   }
+
+  for await (const frame of framesIn(file, progress, limits.item)) {
+    const { number, body } = frame;
+    mayHaveLostItem ||= number - lastNumber > FEWEST_FRAMES;
+    lastNumber = number;
+    hasEnded = sameBytes(body, ENDING);
+    const [id, manifest] = [textAfter(ITEM_LABEL, body), textAfter(MANIFEST_LABEL, body)];
+    if (hasEnded || id !== null) {
+      yield* finishSection(number);
+      if (id === null) break;
+      if (isId(id)) section.label = { id, number };
+    } else if (manifest !== null) {
+      const listed = parseManifest(manifest);
+      if (!listed) continue;
+      awaited = listed;
+      survey.documentCount = [...listed.values()].filter(({ kind }) => kind === 'document').length;
+    } else if (number > 0) {
+      const last = section.frames.at(-1);
+      const isLabeled = section.label && isUnderLabel(section.label.number, frame);
+      if (!(last ? areOfOneItem(last, frame) : isLabeled)) yield* finishSection();
+      if (number > (section.frames.at(-1)?.number ?? 0)) section.frames.push(frame);
+    }
+  }
+  yield* finishSection();
+  survey.mayLackOthers = survey.documentCount === undefined && (mayHaveLostItem || !hasEnded);
+  for (const [id, details] of awaited) yield fromDetailsAlone(id, details);
 }

@@ -19,9 +19,13 @@ import { inBatches } from './batches';
 /** Small items go out together, since each piece costs a write of its own. */
 const SMALLEST_PIECE = 1 << 18;
 
-async function* readAll(library: Library, entries: Entry[], onLeftOut: (id: string) => void) {
+/** Told of each item that could not be read and is left out, or that has lost writing to damage. */
+type OnFlaw = (id: string, flaw: 'leftOut' | 'damaged') => void;
+
+async function* readAll(library: Library, entries: Entry[], onFlaw: OnFlaw) {
   const read = async ({ id, sheetCount }: Entry) => {
-    const item = await library.read(id).catch(() => void onLeftOut(id));
+    const item = await library.read(id).catch(() => void onFlaw(id, 'leftOut'));
+    if (item?.damage.untold) onFlaw(id, 'damaged');
     return { id, sheetCount, item };
   };
   for await (const batch of inBatches(entries, ({ sheetCount }) => sheetCount)) {
@@ -29,14 +33,14 @@ async function* readAll(library: Library, entries: Entry[], onLeftOut: (id: stri
   }
 }
 
-/** The whole library as one file, unsaved work included. It keeps to the limits of a restore. */
-export async function* backupOf(
+/** Items as one file, unsaved work included. It keeps to the limits of a restore. */
+export async function* backupOfItems(
   library: Library,
+  entries: Entry[],
   { report, pause }: Progress,
-  onLeftOut: (id: string) => void,
+  onFlaw: OnFlaw,
   limits = BACKUP_LIMITS,
 ): AsyncGenerator<Uint8Array> {
-  const entries = [...library.entries.values()].filter(({ details }) => details.kind !== 'deleted');
   const manifest = JSON.stringify(entries.map(({ id, details }) => ({ id, details })));
   const waiting: Uint8Array[] = [OPENING, utf8(MANIFEST_LABEL + manifest)];
   let [frames, size] = [0, 0];
@@ -51,7 +55,7 @@ export async function* backupOf(
   const allSheets = entries.reduce((sum, { sheetCount }) => sum + sheetCount, 0);
   let doneSheets = 0;
 
-  for await (const { id, sheetCount, item } of readAll(library, entries, onLeftOut)) {
+  for await (const { id, sheetCount, item } of readAll(library, entries, onFlaw)) {
     if (item && isLive(item)) {
       waiting.push(utf8(ITEM_LABEL + id));
       let [itemSize, records] = [0, 0];
@@ -70,3 +74,14 @@ export async function* backupOf(
   waiting.push(ENDING);
   yield nextPiece();
 }
+
+export const liveEntries = ({ entries }: Library) =>
+  [...entries.values()].filter(({ details }) => details.kind !== 'deleted');
+
+/** The whole library, without Recently deleted and earlier versions. */
+export const backupOf = (
+  library: Library,
+  progress: Progress,
+  onFlaw: OnFlaw,
+  limits = BACKUP_LIMITS,
+) => backupOfItems(library, liveEntries(library), progress, onFlaw, limits);

@@ -1,5 +1,6 @@
+import { remove } from '@/notebook/document/commands';
 import type { Draft } from '@/notebook/document/draft';
-import type { TextFrame } from '@/notebook/document/marks';
+import { hasWords, type TextFrame } from '@/notebook/document/marks';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { StorageError } from '../errors';
 import { wholeFrames, type Frame } from './frames';
@@ -20,20 +21,25 @@ const areInRange = (lengths: number[]) => lengths.every((one) => Math.abs(one) <
 const isSound = ({ x, y, width, fontSize }: TextFrame) =>
   fontSize > 0 && areInRange([x, y, width, fontSize]);
 
-/** The checkpoint of an item from a backup or the cloud. It is taken whole or refused. */
-export async function unpack(checkpoint: readonly Frame[], pause: Pause): Promise<Item> {
-  const frames = checkpoint.map((frame, number) => ({ ...frame, number }));
-  const file = { frames, nextNumber: frames.length, damaged: false, endsInDamage: false };
-  const item = newItem(UNSTATED, 0);
-  const outcome = await replayFiles([file], item, pause).catch(() => null);
+/** Refuses what no writer could have made, and drops what concerns only the device it came from. */
+function checked(item: Item): Item {
   const { details, updatedAt, writtenAt, draft } = item;
-  check(!!outcome?.isWhole && details !== UNSTATED);
   check(draft.sheetCount > 0 && draft.sheetCount <= MOST.sheets);
   check(draft.nextStrokeId <= MOST.strokeId && writtenAt >= 0);
   check(Math.max(updatedAt, 'createdAt' in details ? details.createdAt : 0) <= MOST.date);
   check(draft.text.layouts.every(({ frame }) => isSound(frame)));
   check(draft.ink.chunks.every(({ offset, top, bottom }) => areInRange([offset, top, bottom])));
   return { ...item, details: withCleanName(details), sync: NEVER_SYNCED, damage: NO_DAMAGE };
+}
+
+/** The checkpoint of an item from elsewhere. It is taken whole or refused. */
+export async function unpack(checkpoint: readonly Frame[], pause: Pause): Promise<Item> {
+  const frames = checkpoint.map((frame, number) => ({ ...frame, number }));
+  const file = { frames, nextNumber: frames.length, damaged: false, endsInDamage: false };
+  const item = newItem(UNSTATED, 0);
+  const outcome = await replayFiles([file], item, pause).catch(() => null);
+  check(!!outcome?.isWhole && item.details !== UNSTATED);
+  return checked(item);
 }
 
 /** Decodes all the ink once, because the editor trusts whatever a journal holds. */
@@ -57,4 +63,30 @@ export async function unpackItem(bytes: Uint8Array, pause: Pause): Promise<Item>
   const item = await unpack(wholeFrames(bytes), pause);
   await checkInk(item.draft, pause);
   return item;
+}
+
+/**
+ * An item from whichever records of its checkpoint are left, with all its ink checked. It has the
+ * `presumed` details if none of them says what it is. Null if they are not sound.
+ */
+export async function unpackRemains(
+  frames: Frame[],
+  presumed: ItemDetails,
+  isWhole: boolean,
+  pause: Pause,
+): Promise<Item | null> {
+  const file = { frames, nextNumber: Infinity, damaged: true, endsInDamage: true };
+  const remains = newItem(presumed, 0);
+  try {
+    await replayFiles([file], remains, pause);
+    const { draft } = checked(remains);
+    await checkInk(draft, pause);
+    if (!isWhole) {
+      draft.perform(remove({ blocks: draft.blocks.filter((block) => !hasWords(block)) }));
+      draft.countSheets();
+    }
+    return checked(remains);
+  } catch {
+    return null;
+  }
 }
