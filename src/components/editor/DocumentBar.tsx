@@ -11,6 +11,7 @@ import { PageStyleFields } from '@/components/library/PageStyleFields';
 import { RenameDialog } from '@/components/library/RenameDialog';
 import { ZoomControl } from '@/components/viewport/ZoomControl';
 import type { DocumentInfo } from '@/notebook/document/details';
+import { sendEditableCopy } from '@/store/backup';
 import { changeDocument } from '@/store/library';
 import { HistoryButtons } from './HistoryButtons';
 import { SheetPosition } from './SheetPosition';
@@ -45,12 +46,13 @@ export function DocumentBar({
 }: DocumentBarProps) {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'rename' | 'settings' | 'more' | null>(null);
-  const [chosen, setChosen] = useState<keyof typeof actions>();
+  const [chosen, setChosen] = useState<keyof typeof actions | 'send'>();
   const close = () => setSheet(null);
-  const perform = (action: keyof typeof actions) => {
+  const perform = (action: NonNullable<typeof chosen>) => {
     close();
     setChosen(undefined);
-    actions[action]();
+    if (action === 'send') void sendEditableCopy(info.id);
+    else actions[action]();
   };
   const controlFor = (action: Action) => ({
     icon: ICONS[action],
@@ -126,6 +128,14 @@ export function DocumentBar({
               testID="document"
               value={info}
               onChange={(change) => void changeDocument(info.id, change)}
+            />
+          )}
+          {(sheet === 'more' || roomy) && (
+            <MenuRow
+              icon="paper-plane-outline"
+              label={t('data.sendCopy')}
+              testID="editor-send"
+              onPress={() => setChosen('send')}
             />
           )}
         </Dialog>
