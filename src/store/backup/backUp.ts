@@ -24,8 +24,10 @@ function today(): string {
 async function saveBackup() {
   startJob('backUp');
   await loadLibrary();
-  // Another window may have added to it, and a failed load must not pass for an empty library.
-  await scan(deviceLibrary);
+  // Another window may have added to it. If storage fails, what memory holds must still get out.
+  await scan(deviceLibrary).catch((error: unknown) => {
+    if (deviceLibrary.opened.size === 0 && !deviceLibrary.hasUnsavedWork) throw error;
+  });
   const unsaved = naming('unsavedElsewhere', await windows.unsavedElsewhere());
   if (liveEntries(deviceLibrary).length === 0)
     return unsaved[0] ? failed(unsaved[0]) : done(i18n.t('data.nothingToBackUp'));
