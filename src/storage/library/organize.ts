@@ -53,7 +53,7 @@ export async function deleteItems(
       .use(id, leaveTombstone, { evenIfUnreadable: true })
       .catch((error: unknown) => errors.push(error));
   }
-  await saveIndex(library);
+  if (errors.length < ids.length) await saveIndex(library);
   if (errors.length > 0) throw errors[0];
 }
 
