@@ -82,7 +82,7 @@ test('changing the page colour never hides writing', async ({ page }) => {
   expect(screen.colorAt(at(300, 400))).toEqual([0, 0, 0]);
 });
 
-test('the marker is translucent, and even where it crosses itself', async ({ page }) => {
+test('the marker lets ink show, and is even where it crosses itself', async ({ page }) => {
   const pen = await penOnPlainPaper(page);
   await pen.draw(line(at(300, 350), at(300, 450)));
   await page.getByTestId('tool-marker').click();
