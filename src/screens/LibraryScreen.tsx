@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Page } from '@/components/common/Page';
+import { DataJobNotice } from '@/components/data/DataJobNotice';
 import { SavingNotice } from '@/components/data/SavingNotice';
 import { LibraryBrowser } from '@/components/library/LibraryBrowser';
 import { NewFolderButton } from '@/components/library/NewFolderButton';
@@ -27,6 +28,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
       actions={status === 'ready' && <NewFolderButton />}
     >
       <SavingNotice />
+      <DataJobNotice />
       {status === 'failed' ? (
         <EmptyState icon="alert-circle-outline" message={t('library.loadFailed')}>
           <Button

@@ -7,6 +7,7 @@ import { Label } from '@/components/common/Label';
 import { MenuRow } from '@/components/common/MenuRow';
 import { Dialog } from '@/components/common/Dialog';
 import type { DocumentInfo } from '@/notebook/document/details';
+import { sendEditableCopy } from '@/store/backup';
 import { changeDocument, deleteDocument } from '@/store/library';
 import { showToast } from '@/store/toast';
 import { RenameForm } from './RenameDialog';
@@ -22,6 +23,7 @@ export function DocumentActions({ document, onClose }: DocumentActionsProps) {
   const { t } = useTranslation();
   const choices = useFolderChoices();
   const [step, setStep] = useState<'menu' | 'rename' | 'move' | 'delete'>('menu');
+  const [sending, setSending] = useState(false);
   const titles = {
     menu: document.title,
     rename: t('library.renameDocument'),
@@ -37,6 +39,11 @@ export function DocumentActions({ document, onClose }: DocumentActionsProps) {
     }
   }
 
+  function send() {
+    onClose();
+    void sendEditableCopy(document.id);
+  }
+
   async function remove() {
     onClose();
     if (!(await deleteDocument(document.id))) return;
@@ -45,7 +52,12 @@ export function DocumentActions({ document, onClose }: DocumentActionsProps) {
   }
 
   return (
-    <Dialog title={titles[step]} holdsTyping={step === 'rename'} onClose={onClose}>
+    <Dialog
+      title={titles[step]}
+      holdsTyping={step === 'rename'}
+      makeWayFor={sending ? send : undefined}
+      onClose={onClose}
+    >
       {step === 'menu' && (
         <View>
           <MenuRow
@@ -59,6 +71,12 @@ export function DocumentActions({ document, onClose }: DocumentActionsProps) {
             label={t('library.move')}
             testID="document-move"
             onPress={() => setStep('move')}
+          />
+          <MenuRow
+            icon="paper-plane-outline"
+            label={t('data.sendCopy')}
+            testID="document-send"
+            onPress={() => setSending(true)}
           />
           <MenuRow
             destructive
