@@ -1,5 +1,5 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Modal, Platform } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -13,9 +13,11 @@ import { files } from '@/platform/files/files';
 import { showToast } from '@/store/toast';
 import { readWord } from '../support/readWord';
 import { documentOf, ink, typed } from './documents';
+import { nativeDialogs } from '../support/nativeDialogs';
 
 jest.mock('@/canvas/bitmaps', () => require('../support/paintedRuns'));
 jest.mock('@/store/toast');
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 const SLOW = { timeout: 30_000 };
@@ -60,9 +62,7 @@ test('Share opens the sheet once, on a copy in the library that the next launch 
 });
 
 test('Export saves in the chosen folder, and keeps no copy', async () => {
-  const folder = new Directory(Paths.document, 'chosen');
-  folder.create();
-  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValueOnce(folder);
+  const { folder } = nativeDialogs();
   press('Export');
   await until(() => expect(showToast).toHaveBeenCalledWith('PDF exported.'));
   expect(await startOf(new File(folder, 'Why not.pdf'))).toBe('%PDF-');

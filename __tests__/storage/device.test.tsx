@@ -9,7 +9,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { type Directory, File, Paths } from 'expo-file-system';
 import { StrictMode } from 'react';
 import { Platform } from 'react-native';
 import { drawThumbnail } from '../../src/canvas/thumbnail';
@@ -28,9 +28,11 @@ import { setPenDown } from '@/platform/scheduling/timeSlices';
 import { useSettings } from '../../src/store/settings';
 import { followSyncSetting, useSyncStatus } from '../../src/store/sync';
 import { localSyncStore } from '../../src/sync/localSyncStore';
+import { nativeDialogs } from '../support/nativeDialogs';
 import { draftOf, draw, fillSheets } from '../support/writer';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('../../src/canvas/thumbnail', () => ({
   drawThumbnail: jest.fn(async (draft) => `strokes${draft.strokesOn(0).length}`),
 }));
@@ -45,20 +47,14 @@ async function press(testID: string) {
 }
 
 let id: string;
+let system;
 let chosenFolder: Directory;
 
 beforeEach(async () => {
   jest.useFakeTimers();
   id = await createDocument({ title: 'Essay', folderId: null, paper: 'ruled', pageColor: 'black' });
-  chosenFolder = new Directory(Paths.cache, id);
-  chosenFolder.create();
-  // Expo's mock leaves spaces in the new file's URI, which a device encodes.
-  chosenFolder.createFile = (name) => {
-    const file = new File(chosenFolder, name);
-    file.create();
-    return file;
-  };
-  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(chosenFolder);
+  system = nativeDialogs();
+  chosenFolder = system.folder;
 });
 
 afterEach(async () => {
@@ -165,7 +161,8 @@ test('back up, erase and restore, leaving no copy in the picker’s temporary fo
   await press('data-backup');
   const saved = chosenFolder.list() as File[];
   expect(saved.map(({ name }) => name.replace(/\d{4}-\d\d-\d\d/, 'date')).sort()).toEqual([
-    'Essay Notebook date 2.essaybackup',
+    // Android numbers the second file itself.
+    `Essay Notebook date ${Platform.OS === 'android' ? '(1)' : '2'}.essaybackup`,
     'Essay Notebook date.essaybackup',
   ]);
 
@@ -193,7 +190,8 @@ test('a saved file joins its pieces, through a handle on iOS and never on Androi
   const open = jest.spyOn(File.prototype, 'open');
   const chunks = [Uint8Array.of(1, 2), Uint8Array.of(3)];
   await saveFile({ name: 'a.pdf', mimeType: 'application/pdf', chunks });
-  expect(open).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 2);
+  const opened = open.mock.contexts.filter(({ uri }) => uri.startsWith(chosenFolder.uri));
+  expect(opened).toHaveLength(Platform.OS === 'android' ? 0 : 2);
   open.mockRestore();
   expect([...(await new File(chosenFolder, 'a.pdf').bytes())]).toEqual([1, 2, 3]);
 });
@@ -204,12 +202,11 @@ test('a saved file that is cancelled or fails leaves no file', async () => {
     throw new Error('Broke');
   }
   const file = { name: 'a.pdf', mimeType: 'application/pdf', chunks: failing() };
-  jest
-    .mocked(Directory.pickDirectoryAsync)
-    .mockRejectedValueOnce(new Error('The file picker was cancelled by the user'));
-  expect(await saveFile(file)).toBe('cancelled');
+  system.answer = 'cancel';
+  expect(await saveFile({ ...file, chunks: [Uint8Array.of(1)] })).toBe('cancelled');
+  system.answer = 'accept';
   await expect(saveFile(file)).rejects.toThrow('Broke');
-  expect(chosenFolder.list()).toEqual([]);
+  expect([chosenFolder.list(), await files.list('exports')]).toEqual([[], []]);
 });
 
 test('the sync store is called only while sync is on', async () => {

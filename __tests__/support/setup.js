@@ -8,3 +8,5 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+// Its library looks for it on being imported. nativeDialogs.ts gives it behavior.
+require('react-native').NativeModules.RNDocumentPicker = {};
