@@ -2,7 +2,9 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { handsOn, line } from './support/hands';
-import { addDocument, addFolder, editorReady } from './support/notebook';
+import { addDocument, addFolder, editorReady, submitNewDocument } from './support/notebook';
+
+const PHONE = { width: 390, height: 844 };
 
 const titles = (page: Page) => page.getByTestId('document-title');
 const actionsFor = (page: Page, name: string) =>
@@ -193,7 +195,7 @@ test('search ignores case and accents, and can be widened to all folders', async
   await addDocument(page, 'Tea');
   await page.getByTestId('folder-unfiled').click();
   await page.getByTestId('library-search').fill('CAFE');
-  await expect(page.getByText('No title here matches “CAFE”.')).toBeVisible();
+  await expect(page.getByText('No title or typed text here matches “CAFE”.')).toBeVisible();
   await page.getByTestId('library-search-all').click();
   await expect(titles(page)).toHaveText(['Café society']);
   await page.getByTestId('library-search-clear').click();
@@ -208,6 +210,189 @@ test('the line about the only copy leads to Settings, and Back retraces the way'
   await page.getByTestId('settings-back').click();
   await page.getByTestId('library-back').click();
   await expect(page.getByTestId('home-write')).toBeVisible();
+});
+
+async function typeAndLeave(page: Page, text: string) {
+  await editorReady(page);
+  await page.keyboard.press('Control+Enter');
+  await page.getByTestId('text-field').fill(text);
+  await page.getByTestId('editor-back').click();
+}
+
+test('search shows the matching line of typed text, and follows another window', async ({
+  page,
+  context,
+}) => {
+  await addDocument(page, 'Naïve art');
+  await submitNewDocument(page, 'Rome');
+  await typeAndLeave(page, 'First line.\nThe senate was naïve about <b>Caesar</b>.');
+  await page.reload();
+  await page.getByTestId('library-search').fill('NAIVE');
+  await expect(titles(page)).toHaveText(['Naïve art', 'Rome']);
+  await expect(page.getByTestId('document-match')).toHaveText(
+    'The senate was naïve about <b>Caesar</b>.',
+  );
+  await expect(page.getByTestId('matched-words')).toHaveText('naïve');
+
+  await page.getByTestId('library-search').fill('rousseau');
+  await expect(page.getByTestId('empty-state')).toBeVisible();
+  const other = await context.newPage();
+  await other.goto('/write');
+  await other.getByTestId('document-card').filter({ hasText: 'Naïve art' }).click();
+  await typeAndLeave(other, 'Henri Rousseau');
+  await expect(page.getByTestId('document-match')).toHaveText('Henri Rousseau');
+});
+
+test('a duplicate has the text, and a long title never hides that it is the copy', async ({
+  page,
+}) => {
+  const long = 'W'.repeat(100);
+  await submitNewDocument(page, long);
+  await typeAndLeave(page, 'Seven hills');
+  await page.setViewportSize(PHONE);
+  await actionsFor(page, long);
+  await page.getByTestId('document-duplicate').click();
+  await expect(titles(page)).toHaveText([`${long} (copy)`, long]);
+  await page.reload();
+  await page.getByTestId('library-search').fill('hills');
+  await expect(page.getByTestId('document-match')).toHaveText(['Seven hills', 'Seven hills']);
+  await expect(page.getByText('(copy)', { exact: true })).toBeInViewport({ ratio: 1 });
+
+  await actionsFor(page, `${long} (copy)`);
+  await page.getByTestId('document-delete').click();
+  const question = page.getByRole('dialog').getByRole('heading');
+  await expect(question).toBeInViewport({ ratio: 1 });
+  expect(
+    await question.evaluate((text) => [
+      text.scrollWidth - text.clientWidth,
+      text.scrollHeight - text.clientHeight,
+    ]),
+  ).toEqual([0, 0]);
+  await expect(page.getByTestId('sheet-close')).toBeInViewport({ ratio: 1 });
+});
+
+test('a card is dated by its writing, and a wrong clock does not keep it on top', async ({
+  page,
+}) => {
+  const launchOn = async (day: string) => {
+    await page.clock.setSystemTime(`${day}T12:00`);
+    await page.reload();
+  };
+  await launchOn('2099-06-01');
+  await addDocument(page, 'Wrong');
+  await launchOn('2027-03-01');
+  await addDocument(page, 'Moved');
+  await launchOn('2027-03-02');
+  await addDocument(page, 'Latest');
+  await launchOn('2027-03-03');
+  await addFolder(page, 'Art');
+  await actionsFor(page, 'Moved');
+  await page.getByTestId('document-move').click();
+  await page.getByTestId('move-target').last().click();
+  await expect(page.getByTestId('toast')).toHaveText('Moved to Art');
+  const cards = page.getByTestId('document-card');
+  await expect(cards).toHaveText(['LatestMar 2, 2027', 'MovedMar 1, 2027', 'WrongMar 1, 2027']);
+
+  await cards.last().click();
+  await typeAndLeave(page, 'Again');
+  await expect(cards.first()).toHaveText('WrongMar 3, 2027');
+});
+
+test('a folder cannot take a name that is in use', async ({ page }) => {
+  await addFolder(page, 'English');
+  await page.getByTestId('library-new-folder').click();
+  for (const [typed, taken] of [
+    [' ENGLISH ', 'English'],
+    ['unfiled', 'Unfiled'],
+  ]) {
+    await page.getByTestId('folder-title').fill(typed);
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('alert')).toContainText(`“${taken}” is already in use.`);
+  }
+  await expect(page.getByTestId('folder-chip')).toHaveCount(1);
+});
+
+test('a search or a new order starts at the top', async ({ page }) => {
+  for (const count of [1, 2, 3, 4, 5]) await addDocument(page, `Draft ${count}`);
+  await page.setViewportSize({ width: 390, height: 500 });
+  const grid = page.getByTestId('library-grid');
+  const scrolled = () => grid.evaluate(({ scrollTop }) => scrollTop);
+  const search = () => page.getByTestId('library-search').fill('draft');
+  const sort = async () => {
+    await page.getByTestId('library-sort').click();
+    await page.getByTestId('sort-title').click();
+  };
+  for (const change of [search, sort]) {
+    await grid.evaluate((scroller) => (scroller.scrollTop = 300));
+    expect(await scrolled()).toBe(300);
+    await change();
+    await expect.poll(scrolled).toBe(0);
+  }
+});
+
+test('on a phone, an opened list and the chosen folder come wholly into view', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  for (const name of ['Art', 'Biology', 'Chemistry', 'Drama', 'English', 'French'])
+    await addFolder(page, name);
+  await page.getByTestId('folder-chip').first().click();
+  await actionsFor(page, 'Art');
+  await page.getByTestId('folder-rename').click();
+  await page.getByTestId('folder-title').fill('Zoology');
+  await page.getByTestId('folder-confirm').click();
+  await expect(page.getByRole('radio', { name: 'Zoology' })).toBeInViewport({ ratio: 0.99 });
+
+  await page.getByTestId('library-new').click();
+  await page.getByTestId('new-folder').click();
+  for (const name of ['Unfiled', 'Zoology'])
+    await expect(page.getByRole('dialog').getByRole('radio', { name })).toBeInViewport({
+      ratio: 1,
+    });
+
+  await page.goto('/settings');
+  await page.getByTestId('settings-paper').evaluate((field) => field.scrollIntoView(false));
+  await page.getByTestId('settings-paper').click();
+  await expect(page.getByTestId('settings-paper-grid')).toBeInViewport({ ratio: 1 });
+});
+
+test('a long press opens a card’s sheet, and its handle drags it shut', async ({ page }) => {
+  await addDocument(page, 'Draft');
+  await page.setViewportSize(PHONE);
+  const { session } = await handsOn(page);
+  const touch = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const handle = page.getByTestId('sheet-handle');
+  const top = async () => (await handle.boundingBox()).y;
+  const card = await page.getByTestId('document-card').boundingBox();
+  await touch('touchStart', { x: card.x + 40, y: card.y + 40 });
+  await expect(handle).toBeVisible();
+  await touch('touchEnd');
+
+  const resting = await top();
+  const pull = async (distance: number) => {
+    await touch('touchStart', { x: 195, y: resting + 10 });
+    await touch('touchMove', { x: 195, y: resting + 10 + distance });
+    await expect.poll(top).toBe(resting + distance);
+    await touch('touchEnd');
+  };
+  await pull(20);
+  await expect.poll(top).toBe(resting);
+  await pull(120);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page).toHaveURL(/\/write$/);
+});
+
+test('Home shows both tiles whole on a phone, either way up', async ({ page }) => {
+  await page.goto('/');
+  for (const [width, height] of [
+    [844, 390],
+    [667, 375],
+    [375, 667],
+    [320, 568],
+  ]) {
+    await page.setViewportSize({ width, height });
+    for (const tile of ['home-learn', 'home-write'])
+      await expect(page.getByTestId(tile)).toBeInViewport({ ratio: 0.99 });
+  }
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {

@@ -9,6 +9,7 @@ import { followSyncSetting } from '@/store/sync';
 import { bundledFonts } from '@/theme/fonts';
 // Modules run on first use, so every persisted store is named here, to be read before any screen.
 import '@/store/backup/history';
+import '@/store/dateCorrections';
 import '@/store/reading';
 import '@/store/settings';
 import '@/store/tips';

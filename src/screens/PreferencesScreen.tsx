@@ -1,8 +1,9 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Page } from '@/components/common/Page';
+import { RevealingScrollView } from '@/components/common/RevealingScrollView';
 import { EraseEverything } from '@/components/data/EraseEverything';
 import { SavingNotice } from '@/components/data/SavingNotice';
 import { YourData } from '@/components/data/YourData';
@@ -24,7 +25,7 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Settings'>) {
     // A deep link has Home beneath it, so there is always somewhere to go back to.
     <Page title={t('common.settings')} backTestID="settings-back" onBack={navigation.goBack}>
       <SavingNotice />
-      <ScrollView
+      <RevealingScrollView
         ref={scroller}
         contentContainerStyle={[styles.column, { paddingBottom: bottom + SPACING }]}
       >
@@ -51,7 +52,7 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Settings'>) {
         <SettingsGroup title={t('settings.about.heading')}>
           <About />
         </SettingsGroup>
-      </ScrollView>
+      </RevealingScrollView>
     </Page>
   );
 }

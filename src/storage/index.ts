@@ -7,6 +7,8 @@ export { reasonOf, StorageError, type StorageErrorReason } from './errors';
 // The library and its documents
 export type { Library, SaveFailure } from './library/library';
 export { scan, sweep } from './library/libraryIndex';
+export { duplicateItem } from './library/duplicate';
+export { SearchCache } from './library/searchCache';
 export { listingOf } from './library/listing';
 export { changeItem, createItem, deleteItem } from './library/organize';
 export { loadThumbnail } from './library/thumbnails';

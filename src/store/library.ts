@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { i18n } from '@/i18n';
 import type { DocumentDetails, DocumentInfo, Folder } from '@/notebook/document/details';
+import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
 import { TaskQueue } from '@/platform/scheduling/taskQueue';
 import { throttled } from '@/platform/scheduling/throttled';
 import { windows } from '@/platform/windows/windows';
@@ -10,6 +11,7 @@ import {
   createItem,
   deleteItem,
   deviceLibrary,
+  duplicateItem,
   listingOf,
   reasonOf,
   scan,
@@ -17,6 +19,7 @@ import {
   type OpenDocument,
   type SaveFailure,
 } from '@/storage';
+import { updateSearch } from './librarySearch';
 import { useSettings } from './settings';
 import { showToast } from './toast';
 
@@ -72,6 +75,7 @@ let isWatching = false;
 function watchLibrary(): void {
   isWatching = true;
   autosave.start();
+  useLibrary.subscribe(updateSearch);
   deviceLibrary.onChange(() => {
     const { failure } = deviceLibrary;
     if (failure !== useLibrary.getState().saveFailure)
@@ -137,6 +141,14 @@ export const changeDocument = (id: string, change: Partial<DocumentDetails>) =>
   succeeds(() => changeItem(deviceLibrary, id, change));
 
 export const deleteDocument = (id: string) => succeeds(() => deleteItem(deviceLibrary, id));
+
+export const duplicateDocument = (id: string) =>
+  attempt(async () =>
+    duplicateItem(deviceLibrary, await deviceLibrary.read(id)).catch((error: unknown) => {
+      if (!isOutOfSpace(error)) throw error;
+      showToast(i18n.t('library.duplicateFull'));
+    }),
+  );
 
 export const createFolder = async (name: string) =>
   (await attempt(() => createItem(deviceLibrary, { kind: 'folder', name }))) ?? '';

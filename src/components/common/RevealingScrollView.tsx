@@ -1,4 +1,11 @@
-import { createContext, useCallback, useContext, useRef } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useImperativeHandle,
+  useRef,
+  type Ref,
+} from 'react';
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { SPACING } from '@/theme/metrics';
 
@@ -7,9 +14,14 @@ const RevealContext = createContext<(target: View | null) => void>(() => {});
 /** Gives a function that scrolls a view into the nearest `RevealingScrollView`'s window. */
 export const useReveal = () => useContext(RevealContext);
 
+interface RevealingScrollViewProps extends Omit<ScrollViewProps, 'onScroll'> {
+  ref?: Ref<ScrollView>;
+}
+
 /** A scroller that anything inside it can ask to be shown in. */
-export function RevealingScrollView({ children, ...props }: Omit<ScrollViewProps, 'onScroll'>) {
+export function RevealingScrollView({ ref, children, ...props }: RevealingScrollViewProps) {
   const scroller = useRef<ScrollView>(null);
+  useImperativeHandle(ref, () => scroller.current!, []);
   const offset = useRef(0);
   const axis = props.horizontal ? 'x' : 'y';
 

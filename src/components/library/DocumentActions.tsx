@@ -8,7 +8,7 @@ import { MenuRow } from '@/components/common/MenuRow';
 import { Dialog } from '@/components/common/Dialog';
 import type { DocumentInfo } from '@/notebook/document/details';
 import { sendEditableCopy } from '@/store/backup';
-import { changeDocument, deleteDocument } from '@/store/library';
+import { changeDocument, deleteDocument, duplicateDocument } from '@/store/library';
 import { showToast } from '@/store/toast';
 import { RenameForm } from './RenameDialog';
 import { useFolderChoices, type FolderChoice } from './useFolderChoices';
@@ -37,6 +37,12 @@ export function DocumentActions({ document, onClose }: DocumentActionsProps) {
     if (await changeDocument(document.id, { folderId })) {
       showToast(t('library.moved', { name: label }));
     }
+  }
+
+  async function duplicate() {
+    onClose();
+    const copy = await duplicateDocument(document.id);
+    if (copy) showToast(t('library.duplicated', { name: copy.title }));
   }
 
   function send() {
@@ -71,6 +77,12 @@ export function DocumentActions({ document, onClose }: DocumentActionsProps) {
             label={t('library.move')}
             testID="document-move"
             onPress={() => setStep('move')}
+          />
+          <MenuRow
+            icon="copy-outline"
+            label={t('library.duplicate')}
+            testID="document-duplicate"
+            onPress={() => void duplicate()}
           />
           <MenuRow
             icon="paper-plane-outline"

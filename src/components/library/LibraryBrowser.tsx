@@ -1,7 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { SearchPill } from '@/components/common/SearchPill';
+import { useTypedTexts } from '@/hooks/useTypedTexts';
 import { filterDocuments, type FolderScope } from '@/notebook/listing';
 import { useSettings } from '@/store/settings';
 import { SPACING } from '@/theme/metrics';
@@ -38,7 +39,12 @@ export function LibraryBrowser({ loading, onOpen, onBackUp }: LibraryBrowserProp
 
   // When the open folder is deleted, the view follows its documents to Unfiled.
   const scope = chosenScope && (folders.find(({ id }) => id === chosenScope)?.id ?? null);
-  const listed = useMemo(() => filterDocuments(documents, scope, query), [documents, scope, query]);
+  const searching = query.trim() !== '';
+  const texts = useTypedTexts(searching);
+  const listed = useMemo(
+    () => filterDocuments(documents, scope, query, texts),
+    [documents, scope, query, texts],
+  );
   const document = documents.find(({ id }) => id === actingOn);
   const folder = folders.find(({ id }) => id === actingOn);
   const closeActions = () => setActingOn(undefined);
@@ -82,17 +88,27 @@ export function LibraryBrowser({ loading, onOpen, onBackUp }: LibraryBrowserProp
             testID="library-grid"
             data={listed}
             renderCard={(item) => (
-              <DocumentCard document={item} query={query} onOpen={onOpen} onActions={openActions} />
+              <DocumentCard
+                document={item}
+                query={query}
+                typed={texts?.get(item.id)}
+                onOpen={onOpen}
+                onActions={openActions}
+              />
             )}
             ListHeaderComponent={<OnlyCopyLine onPress={onBackUp} />}
             ListEmptyComponent={
-              <NothingListed
-                query={query}
-                othersHidden={
-                  scope !== undefined && documents.some(({ folderId }) => folderId !== scope)
-                }
-                onShowAll={() => setScope(undefined)}
-              />
+              searching && !texts ? (
+                <ActivityIndicator aria-label={t('library.searching')} style={styles.searching} />
+              ) : (
+                <NothingListed
+                  query={query}
+                  othersHidden={
+                    scope !== undefined && documents.some(({ folderId }) => folderId !== scope)
+                  }
+                  onShowAll={() => setScope(undefined)}
+                />
+              )
             }
           />
           <NewButton onPress={startCreating} />
@@ -119,4 +135,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING,
     paddingTop: 4,
   },
+  searching: { margin: 2 * SPACING },
 });
