@@ -1,29 +1,42 @@
 import { useEffect, useEffectEvent } from 'react';
+import { chordOf, isForInputMethod } from './chords';
 import type { UseShortcuts } from './contracts';
 
-const EDITS_TEXT = /^(?!Escape)[A-Z]/;
-const EDITS_PAGE = /^(mod\+(shift\+)?[yz]|mod\+Enter|Delete|Backspace|Escape)$/;
+const ZOOMS = /^mod\+[-+=0]$/;
+/** The page's text field shares the page's history. Every other key is a field's own. */
+const WORKS_WHILE_TYPING = /^(mod\+(shift\+)?[yz]|mod\+Enter|Escape)$/;
+const EDITS_PAGE = /^(mod\+.+|Delete|Backspace|Escape)$/;
 
-function chordOf({ key, ctrlKey, metaKey, shiftKey }: KeyboardEvent): string {
-  if (!ctrlKey && !metaKey) return key;
-  return /^[a-z]$/i.test(key)
-    ? `mod+${shiftKey ? 'shift+' : ''}${key.toLowerCase()}`
-    : `mod+${key}`;
+/** Undo and Redo from a menu, or from shaking an iPad, come with no key. */
+const MENU_CHORDS: Record<string, string> = { historyUndo: 'mod+z', historyRedo: 'mod+shift+z' };
+
+function isForPage(chord: string, target: EventTarget | null): boolean {
+  if (ZOOMS.test(chord)) return true;
+  if (EDITS_PAGE.test(chord) && document.querySelector('[aria-modal=true]')) return false;
+  if (target instanceof HTMLInputElement) return chord === 'Escape';
+  return !(target instanceof HTMLTextAreaElement) || WORKS_WHILE_TYPING.test(chord);
 }
 
 export const useShortcuts: UseShortcuts = (actions) => {
-  const onKey = useEffectEvent((event: KeyboardEvent) => {
-    const chord = chordOf(event);
-    const inField = event.target instanceof Element && event.target.matches('input, textarea');
-    if (!actions[chord] || event.isComposing || (inField && EDITS_TEXT.test(chord))) return;
-    if (EDITS_PAGE.test(chord) && document.querySelector('[aria-modal=true]')) return;
+  const perform = useEffectEvent((chord: string, event: Event) => {
+    if (!actions[chord] || !isForPage(chord, event.target)) return;
     event.preventDefault();
     actions[chord]();
   });
   useEffect(() => {
-    const listener = (event: KeyboardEvent) => onKey(event);
+    const listening = new AbortController();
     // Captured, because a TextInput stops its keys from bubbling.
-    window.addEventListener('keydown', listener, true);
-    return () => window.removeEventListener('keydown', listener, true);
+    const options = { capture: true, signal: listening.signal };
+    window.addEventListener(
+      'keydown',
+      (event) => isForInputMethod(event) || perform(chordOf(event), event),
+      options,
+    );
+    window.addEventListener(
+      'beforeinput',
+      (event) => perform(MENU_CHORDS[event.inputType] ?? '', event),
+      options,
+    );
+    return () => listening.abort();
   }, []);
 };

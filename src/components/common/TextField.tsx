@@ -1,6 +1,7 @@
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
+import { BaseTextInput } from './BaseTextInput';
 import { Label } from './Label';
 
 interface TextFieldProps extends TextInputProps {
@@ -16,7 +17,7 @@ export function TextField({ label, problem, ...input }: TextFieldProps) {
       <Label variant="section" color="quietText">
         {label}
       </Label>
-      <TextInput
+      <BaseTextInput
         aria-label={label}
         placeholderTextColor={palette.quietText}
         {...input}

@@ -1,0 +1,2 @@
+/** What every text field of the app is made of. */
+export { TextInput as BaseTextInput } from 'react-native';
