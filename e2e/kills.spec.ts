@@ -35,7 +35,7 @@ async function launch(url?: string) {
 }
 
 async function openField(page: Page) {
-  await page.getByTestId('editor-keyboard').click();
+  await page.getByTestId('editor-keyboard').setChecked(true);
   await page.mouse.click(210, 400);
   await expect(page.getByTestId('text-field')).toBeFocused();
 }

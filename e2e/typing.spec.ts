@@ -1,13 +1,14 @@
 import { expect, test, type Page } from '@playwright/test';
 import { handsOn, line } from './support/hands';
 import { editorReady, newDocument } from './support/notebook';
-import { lookAt } from './support/screen';
+import { isWhite, lookAt } from './support/screen';
 import { dragHandle, typeAt } from './support/typing';
 
 const at = (x: number, y: number) => ({ x, y });
 const PARAGRAPH =
   'The office staff waived every fine, and AVA’s “Sunday” trial filled the reading room by noon. Nobody had expected the queue.';
-const wordsOn = async (page: Page) => (await lookAt(page)).find(at(20, 390), at(1005, 1300));
+/** Up to the right margin, where a block's controls stand. */
+const wordsOn = async (page: Page) => (await lookAt(page)).find(at(20, 390), at(958, 1300));
 
 test('check 3: ink drawn over typed text lies on top, and both stay put', async ({ page }) => {
   await typeAt(page, 100, 400, PARAGRAPH);
@@ -57,7 +58,7 @@ test('a block is edited at the tapped word, moved, resized, deleted and brought 
   await page.touchscreen.tap(500, 900);
   await expect(field).toHaveValue('');
   const before = (await lookAt(page)).find(at(20, 300), at(600, 600));
-  await page.touchscreen.tap(before.left + 60, before.top + 8);
+  await page.touchscreen.tap(before.left + 84, before.top + 8);
   await expect(field).toHaveValue('one two three');
   await page.keyboard.type(',');
   await expect(field).toHaveValue('one two, three');
@@ -115,16 +116,20 @@ test('every script, and composed input, is kept and shown', async ({ page }) => 
   expect(
     screen.find(at(100, 370), at(900, 430), ([red, , blue]) => red > 200 && blue < 90),
   ).not.toBeNull();
-  await page.getByTestId('editor-keyboard').click();
   await page.mouse.click(150, 400);
   await expect(page.getByTestId('text-field')).toHaveValue(`${text}漢字`);
 });
 
-test('a paste past the limit is refused, and what was typed stays', async ({ page }) => {
+test('a paste past the limit is refused, and what was typed stays, with its caret', async ({
+  page,
+}) => {
   await typeAt(page, 100, 400, 'Kept');
+  await page.keyboard.press('ArrowLeft');
   await page.keyboard.insertText('word '.repeat(40_001));
   await expect(page.getByTestId('toast')).toContainText('200,000 characters');
   await expect(page.getByTestId('text-field')).toHaveValue('Kept');
+  await page.keyboard.type('-');
+  await expect(page.getByTestId('text-field')).toHaveValue('Kep-t');
 });
 
 test('breaks and bullets pasted from Word are plain ones, with the caret after them', async ({
@@ -140,8 +145,7 @@ test('breaks and bullets pasted from Word are plain ones, with the caret after t
 test('a finger that stops a glide starts no block, and the next tap does', async ({ page }) => {
   await typeAt(page, 100, 200, 'Line\n'.repeat(400));
   await expect(page.getByTestId('editor-position')).toHaveText(/Sheet 1[23] of 13/);
-  await page.getByTestId('editor-keyboard').click();
-  await page.getByTestId('editor-keyboard').click();
+  await page.keyboard.press('Escape');
   await lookAt(page);
   const { fingers } = await handsOn(page, { ownClock: true });
   await fingers.sweep(line(at(300, 300), at(300, 700), 3));
@@ -167,4 +171,88 @@ test('keys alone start a block under the ink, close it and go on with it', async
   await expect(field).toBeFocused();
   await page.keyboard.type(', and more');
   await expect(field).toHaveValue('First words, and more');
+});
+
+test('a tap puts the caret between the characters that it lands on', async ({ page }) => {
+  await typeAt(page, 100, 400, '川は町の形を決めます。橋はその後に作られます。'.repeat(5));
+  const field = page.getByTestId('text-field');
+  const { x, y, width } = await field.boundingBox();
+  await page.keyboard.press('Escape');
+  await page.touchscreen.tap(x + (7.2 * 14 * width) / 540, y + 20);
+  await expect(field).toHaveJSProperty('selectionEnd', 7);
+});
+
+for (const [device, viewport] of Object.entries({
+  phone: { width: 390, height: 844 },
+  tablet: { width: 820, height: 1180 },
+})) {
+  test.describe(`on a ${device}`, () => {
+    test.use({ viewport });
+
+    test('Keyboard types at once, readably, across the page and clear of the controls', async ({
+      page,
+    }) => {
+      await newDocument(page);
+      const field = page.getByTestId('text-field');
+      await page.getByTestId('editor-keyboard').click();
+      await expect(field).toBeFocused();
+      await lookAt(page);
+      await page.touchscreen.tap(viewport.width / 2, viewport.height / 2);
+      await expect(field).toHaveCSS('width', '540px');
+      await page.keyboard.insertText(Array(30).fill(PARAGRAPH).join('\n'));
+      await lookAt(page);
+      const text = await field.boundingBox();
+      const window = await page.getByTestId('editor-canvas').boundingBox();
+      expect(text.width).toBeGreaterThanOrEqual(540);
+      expect(text.y + text.height).toBeLessThan(window.y + window.height);
+      for (const id of ['text-delete', 'text-move', 'text-resize']) {
+        await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
+        const { x, y } = await page.getByTestId(id).boundingBox();
+        expect(x >= text.x + text.width || y >= window.y + window.height).toBe(true);
+      }
+    });
+  });
+}
+
+test('a typed essay reopens in keyboard mode, where a swipe scrolls', async ({ page }) => {
+  await typeAt(page, 100, 200, Array(40).fill(PARAGRAPH).join('\n'));
+  await page.getByTestId('editor-back').click();
+  await page.getByTestId('document-card').click();
+  await editorReady(page);
+  await expect(page.getByTestId('editor-keyboard')).toBeChecked();
+  const { fingers } = await handsOn(page);
+  const swipe = async (by: number) => {
+    await fingers.sweep(line(at(400, 600), at(400, 600 + by)));
+    await lookAt(page);
+  };
+  await swipe(300);
+  await page.touchscreen.tap(400, 600);
+  const field = page.getByTestId('text-field');
+  const { y } = await field.boundingBox();
+  await swipe(-300);
+  await expect(field).toBeFocused();
+  expect((await field.boundingBox()).y).toBeLessThan(y - 200);
+  await expect(page.getByTestId('editor-undo')).toBeDisabled();
+});
+
+test('right-to-left text and symbols are painted just as the field showed them', async ({
+  page,
+}) => {
+  await typeAt(
+    page,
+    100,
+    400,
+    'שלחתי PDF למורה (בשנת 1914) אתמול.\nHawaiʻi ● ○ \uf0d8 \uf0fc \uf0e0 שלום, עולם end',
+  );
+  const typed = await lookAt(page);
+  await page.keyboard.press('Escape');
+  const painted = await lookAt(page);
+  const spots = Array.from({ length: 880 * 90 }, (_, n) =>
+    at(72 + (n % 880), 370 + Math.floor(n / 880)),
+  );
+  const lit = spots.filter((spot) => isWhite(painted.colorAt(spot)));
+  const isNearTyped = ({ x, y }) =>
+    typed.find(at(x - 2, y - 2), at(x + 3, y + 3), ([red]) => red > 60);
+  expect(lit.length).toBeGreaterThan(2000);
+  expect(lit.filter((spot) => !isNearTyped(spot)).length).toBe(0);
 });

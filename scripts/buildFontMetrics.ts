@@ -1,15 +1,12 @@
 // Reads the page font once, so that the app needs no font parser: the text layout gets its advance
 // widths, and the PDF gets a copy that is ready to embed.
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { create, type Font } from '@cantoo/fontkit';
 import { zlibSync } from 'fflate';
 import { buildPageFont } from './buildPageFont';
 
-const FONT_FILE = require.resolve('@expo-google-fonts/literata/400Regular/Literata_400Regular.ttf');
-
-buildPageFont(FONT_FILE);
-
-const font = create(readFileSync(FONT_FILE)) as Font;
+const { file, borrowed } = buildPageFont();
+const font = create(file) as Font;
 const inThousandths = (length: number) => (length * 1000) / font.unitsPerEm;
 
 // Kerning and alternate glyphs, more than half of the file, are left out.
@@ -37,6 +34,8 @@ writeFileSync(
   'src/notebook/text/advances.generated.ts',
   `/** In ems, by code point. */
 export const ADVANCES: Record<number, number> = ${JSON.stringify(advances)};
+/** The characters that Literata itself lacks. */
+export const BORROWED: string = ${JSON.stringify(borrowed)};
 `,
 );
 writeFileSync(

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useStore } from 'zustand';
 import { InkCanvas } from '@/canvas/inkCanvas';
 import { BlockField } from '@/components/editor/BlockField';
-import { MarkControls } from '@/components/editor/MarkControls';
+import { BlockControls } from '@/components/editor/BlockControls';
 import '@/i18n';
 import { FIRST_VIEW } from '@/notebook/document/details';
 import { Draft } from '@/notebook/document/draft';
@@ -15,7 +15,7 @@ function OpenBlock({ canvas }) {
         typing={useStore(canvas.editor.status).typing}
         pageColor="black"
       />
-      <MarkControls canvas={canvas} />
+      <BlockControls canvas={canvas} />
     </>
   );
 }
@@ -47,4 +47,41 @@ test('Tab is left to the native field, and no key presses the bin', async () => 
   fireEvent(field, 'keyPress', { nativeEvent: { key: 'Tab' } });
   expect(field.props.value).toBe('');
   expect(screen.getByTestId('text-delete').props.focusable).toBe(false);
+});
+
+test('a refused paste leaves the selection alone', async () => {
+  const { field } = await openField();
+  fireEvent.changeText(field, 'See thing');
+  fireEvent(field, 'selectionChange', { nativeEvent: { selection: { start: 1, end: 3 } } });
+  act(() => {
+    field.props.onChangeText('word '.repeat(40_001));
+    field.props.onSelectionChange(caretAt(200_005));
+  });
+  expect(field.props).toMatchObject({ value: 'See thing', selection: { start: 1, end: 3 } });
+});
+
+test.each([
+  ['Hangul', ['ㄱ', '가', '간', '가나', '가낟', '가나다']],
+  [
+    'Japanese',
+    ['k', 'か', 'かn', 'かんj', 'かんじ', 'pause', '感じ', 'pause', '漢字', '漢字w', '漢字を'],
+  ],
+  ['a dead key', ['d', 'd´', 'pause', 'dé', 'déj', 'déj`', 'déjà']],
+])('a word typed with %s is one undo step', async (_, states) => {
+  const { editor, field } = await openField();
+  fireEvent.changeText(field, 'Pasted: ');
+  for (const state of states) {
+    if (state === 'pause') await act(() => jest.advanceTimersByTimeAsync(2000));
+    else fireEvent.changeText(field, `Pasted: ${state}`);
+  }
+  act(() => editor.undo());
+  expect(field.props.value).toBe('Pasted: ');
+});
+
+test('a key changes only its own place in text that was stored with Word’s symbols', async () => {
+  const { editor, field } = await openField();
+  act(() => editor.changeBlock({ text: '\uf0d8 Point' }));
+  fireEvent(field, 'selectionChange', caretAt(7));
+  fireEvent.changeText(field, '\uf0d8 Point\uf0fc');
+  expect(field.props.value).toBe('\uf0d8 Point✓');
 });

@@ -5,7 +5,7 @@ import { sweepTouches } from '@/ink/erase';
 import { pathOf } from '@/ink/stroke';
 import { FIRST_VIEW } from '@/notebook/document/details';
 import { pageBox } from '@/notebook/paper';
-import { caretBox } from '@/notebook/editor/textBlocks';
+import { caretBox } from '@/notebook/text/caret';
 import {
   resetActiveTools,
   switchKeyboard,

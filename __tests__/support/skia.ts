@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-const PAGE_FONT = 'node_modules/@expo-google-fonts/literata/400Regular/Literata_400Regular.ttf';
+const PAGE_FONT = 'src/theme/pageFont.generated.ttf';
 
 /** Skia's API on CanvasKit, which draws real pixels. It needs `skiaEnvironment.js`. */
 export function skiaWithPageFont() {

@@ -30,7 +30,8 @@ async function openFromLibrary(tab: Tab) {
 }
 
 async function openBlock(tab: Tab) {
-  await tab.click('editor-keyboard');
+  const keyboard = await tab.find('editor-keyboard');
+  if ((await keyboard.getAttribute('aria-checked')) !== 'true') await tab.click('editor-keyboard');
   await tab.clickAt(TEXT_SPOT);
   return tab.find('text-field');
 }

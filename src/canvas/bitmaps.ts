@@ -1,6 +1,6 @@
-import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
 import { ClipOp, loadData, Skia, type SkFont, type SkImage } from '@shopify/react-native-skia';
 import { pixelsOf, type Painter, type PixelArea } from '@/notebook/painter';
+import LiterataPage from '@/theme/pageFont.generated.ttf';
 import type { BitmapMaker } from './bitmapContract';
 import { skiaPainter } from './skia/skiaPainter';
 
@@ -12,7 +12,7 @@ export const pagePainter = (canvas: Parameters<typeof skiaPainter>[0], area: Pix
 export const bitmaps: BitmapMaker<SkImage> = {
   async loadFont() {
     if (pageFont) return;
-    const typeface = await loadData(Literata_400Regular, (data) =>
+    const typeface = await loadData(LiterataPage, (data) =>
       Skia.Typeface.MakeFreeTypeFaceFromData(data),
     );
     if (!typeface) throw new Error('The page font could not be read.');

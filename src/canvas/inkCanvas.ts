@@ -5,7 +5,7 @@ import { add, group, remove } from '@/notebook/document/commands';
 import type { Draft } from '@/notebook/document/draft';
 import { Editor, type Tool } from '@/notebook/editor/editor';
 import { pageBox, SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
-import { nextTypingSpot } from '@/notebook/editor/textBlocks';
+import { nextTypingSpot, typingSpotOf } from '@/notebook/editor/textBlocks';
 import {
   toPage,
   toScreen,
@@ -236,7 +236,7 @@ export class InkCanvas implements PageSource {
       },
       tap: (point) => {
         if (this.tapsType && !viewport.state.get().stoppedFling)
-          editor.typeAt((this.lastWritten = toPage(camera(), point)));
+          editor.typeAt((this.lastWritten = typingSpotOf(toPage(camera(), point), this.draft)));
       },
     };
   }

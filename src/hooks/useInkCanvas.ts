@@ -45,10 +45,15 @@ export function useInkCanvas(document: OpenDocument) {
       'change',
       (status) => status !== 'active' && canvas.flush(),
     );
+    useActiveTools.setState({ keyboard: document.view.keyboardMode });
+    canvas.setKeyboardMode(document.view.keyboardMode);
     const subscriptions = [
       useActiveTools.subscribe((tools, before) => {
         canvas.setKeyboardMode(tools.keyboard);
         if (tools.tool !== before.tool) canvas.editor.deselect();
+        if (tools.keyboard === before.keyboard) return;
+        document.saveView({ keyboardMode: tools.keyboard });
+        if (tools.keyboard) canvas.typeInView();
       }),
       canvas.viewport.subscribe(() => {
         const state = canvas.viewport.state.get();

@@ -42,7 +42,7 @@ export class RunPictures {
   constructor(private readonly context: PDFContext) {}
 
   reserve(run: TextRun, fontSize: number, color: string): { ref: PDFRef; box: Box } {
-    const key = `${fontSize} ${color} ${run.text}`;
+    const key = `${fontSize} ${color} ${run.rightToLeft} ${run.text}`;
     let ref = this.refs.get(key);
     if (!ref) {
       this.refs.set(key, (ref = this.context.nextRef()));

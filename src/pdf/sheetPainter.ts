@@ -92,7 +92,7 @@ export class SheetPainter implements PagePainter {
     this.hasWriting = true;
     this.setColor(color);
     this.resources.Font.Page = font.ref;
-    const { literal, width } = font.encode(run.bundled ? run.text : inVisualOrder(run.text));
+    const { literal, width } = font.encode(inVisualOrder(run));
     // Stretching changes only the unseen text that goes with a picture.
     const stretch = width ? run.width / (width * fontSize) : 1;
     this.content.write(

@@ -2,14 +2,15 @@ import type { Box } from '@/geometry/box';
 import { followOutline, outlinesIn, type CurvePath } from '@/ink/outline';
 import { pixelsOf, type Painter, type PixelArea } from '@/notebook/painter';
 import { PAGE_FONT } from '@/notebook/text/pageFont';
+import { fitOf } from '@/notebook/text/runs';
 
 type Context = CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D;
 
 function canvasPainter(context: Context, { origin, density }: PixelArea): Painter {
   // Positions are made relative here, in double precision, so sheet 1,000 is as exact as sheet 1.
-  const startAt = (x: number, y: number, stretch = 1) =>
+  const startAt = (x: number, y: number) =>
     context.setTransform(
-      density * stretch,
+      density,
       0,
       0,
       density,
@@ -41,7 +42,13 @@ function canvasPainter(context: Context, { origin, density }: PixelArea): Painte
     drawRun(run, { x, y }, fontSize, color) {
       context.font = `${fontSize}px ${PAGE_FONT}`;
       context.textRendering = 'geometricPrecision';
-      startAt(x, y, run.bundled ? 1 : run.width / context.measureText(run.text).width);
+      context.direction = run.rightToLeft ? 'rtl' : 'ltr';
+      context.textAlign = 'left';
+      startAt(x, y);
+      if (!run.bundled) {
+        const { inset, scaleX, scaleY } = fitOf(run, context.measureText(run.text).width);
+        context.transform(scaleX, 0, 0, scaleY, inset, 0);
+      }
       context.fillStyle = color;
       context.fillText(run.text, 0, 0);
     },

@@ -2,13 +2,15 @@ import {
   BlendMode,
   PaintStyle,
   Skia,
+  TextAlign,
+  TextDirection,
   type SkCanvas,
   type SkFont,
 } from '@shopify/react-native-skia';
 import type { PagePoint } from '@/geometry/box';
 import { outlinesIn, type Outline } from '@/ink/outline';
 import type { Painter, PixelArea } from '@/notebook/painter';
-import type { TextRun } from '@/notebook/text/layout';
+import { fitOf, inVisualOrder, type TextRun } from '@/notebook/text/runs';
 
 const UNWRAPPED = 100_000;
 /** Units to a point in a path's text. Whole numbers are quick to write, and exact to read. */
@@ -31,14 +33,17 @@ function pathText(outline: Outline): string {
 
 /** A paragraph, unlike `drawText`, shapes its text and falls back to the system's fonts. */
 function drawWithSystemFonts(canvas: SkCanvas, run: TextRun, fontSize: number, color: string) {
-  const paragraph = Skia.ParagraphBuilder.Make()
+  const textDirection = run.rightToLeft ? TextDirection.RTL : TextDirection.LTR;
+  const paragraph = Skia.ParagraphBuilder.Make({ textDirection, textAlign: TextAlign.Left })
     .pushStyle({ fontSize, color: Skia.Color(color) })
     .addText(run.text)
     .build();
   paragraph.layout(UNWRAPPED);
   const [line] = paragraph.getLineMetrics();
   if (line?.width) {
-    canvas.scale(run.width / line.width, 1);
+    const { inset, scaleX, scaleY } = fitOf(run, line.width);
+    canvas.translate(inset, 0);
+    canvas.scale(scaleX, scaleY);
     paragraph.paint(canvas, 0, -line.baseline);
   }
   paragraph.dispose();
@@ -81,7 +86,7 @@ export function skiaPainter(
       startingAt(start, () => {
         if (!run.bundled || !font) return drawWithSystemFonts(canvas, run, fontSize, color);
         font.setSize(fontSize);
-        canvas.drawText(run.text, 0, 0, brushOf(color), font);
+        canvas.drawText(inVisualOrder(run), 0, 0, brushOf(color), font);
       });
     },
     dashLoop(points, width, color) {

@@ -9,12 +9,20 @@ import { useViewportValue } from '@/gestures/useViewportValue';
 import type { EditorStatus } from '@/notebook/editor/editor';
 import { PAGE_LOOKS, type PageColor } from '@/notebook/pageColors';
 import { ROW_HEIGHT } from '@/notebook/paper';
-import { layOutText } from '@/notebook/text/layout';
+import { caretBox } from '@/notebook/text/caret';
+import { blockBounds } from '@/notebook/text/layout';
 import { PAGE_FONT } from '@/notebook/text/pageFont';
-import { BLOCK_LIMIT, caretBox, withPlainMarks } from '@/notebook/editor/textBlocks';
+import { BLOCK_LIMIT } from '@/notebook/editor/textBlocks';
 import { indented, type TextRange } from '@/notebook/text/indent';
+import { applySplice, spliceBetween } from '@/notebook/text/splice';
+import { withPlainMarks } from '@/notebook/text/wordSymbols';
 import { showToast } from '@/store/toast';
 import { PageTextInput } from './PageTextInput';
+
+/** In layout points. Smaller text is brought to its actual size to be typed in. */
+const SMALLEST_READABLE = 11;
+/** On a page that is wider than the window, this much shows on each side of the caret. */
+const CARET_CONTEXT = 24;
 
 interface BlockFieldProps {
   canvas: InkCanvas;
@@ -31,7 +39,7 @@ export function BlockField({
   const { t } = useTranslation();
   const placement = usePagePlacement(viewport, block.x, block.y);
   const field = useRef<TextInput>(null);
-  const caret = useRef(placedCaret.end);
+  const caret = useRef(placedCaret);
   // Controlled only until it takes hold, since a controlled selection breaks input methods.
   const [selection, setSelection] = useState<TextRange | undefined>(placedCaret);
   const [lastPlaced, setLastPlaced] = useState(placedCaret);
@@ -39,7 +47,7 @@ export function BlockField({
     setLastPlaced(placedCaret);
     setSelection(placedCaret);
   }
-  useEffect(() => void (caret.current = placedCaret.end), [placedCaret]);
+  useEffect(() => void (caret.current = placedCaret), [placedCaret]);
   // Undo and the handles take the focus when clicked, and typing must go on after them.
   useEffect(() => field.current?.focus(), [block]);
   const room = useViewportValue(
@@ -48,35 +56,57 @@ export function BlockField({
     '',
   );
 
+  const { fontSize } = block;
+  useEffect(() => {
+    const { camera, options } = viewport.state.get();
+    if (fontSize * camera.scale < SMALLEST_READABLE && !options.zoomLocked)
+      viewport.send({ type: 'showView', mode: 'actual' });
+  }, [viewport, fontSize]);
   const showCaret = useCallback(() => {
     const current = editor.status.getState().typing;
-    if (current) viewport.send({ type: 'reveal', region: caretBox(current.block, caret.current) });
+    if (!current) return;
+    const box = caretBox(current.block, caret.current.end);
+    const region = { ...box, left: box.left - CARET_CONTEXT, right: box.right + CARET_CONTEXT };
+    viewport.send({ type: 'reveal', region });
   }, [editor, viewport]);
   // Also when a keyboard takes room away, or a new sheet gives more.
   useEffect(showCaret, [showCaret, block.text, room]);
 
+  const refuse = () => {
+    setSelection({ ...caret.current });
+    showToast(t('editor.textTooLong', { limit: BLOCK_LIMIT.toLocaleString('en') }));
+  };
   /** `range` is for text that the field did not make itself, which would send its caret to the end. */
-  const changeText = (text: string, range?: TextRange) => {
-    if (text.length > BLOCK_LIMIT)
-      return showToast(t('editor.textTooLong', { limit: BLOCK_LIMIT.toLocaleString('en') }));
-    const end = range?.end ?? caret.current + text.length - block.text.length;
-    const plain = withPlainMarks(text);
-    caret.current = end;
-    setSelection(plain === text ? range : { start: end, end });
-    editor.changeBlock({ text: plain }, end);
+  const changeText = (text: string, composing = false, range?: TextRange) => {
+    if (text.length > BLOCK_LIMIT) return refuse();
+    const before = caret.current;
+    const end = range?.end ?? before.end + text.length - block.text.length;
+    const splice = spliceBetween(block.text, text, end);
+    // With nothing selected, only an input method replaces text.
+    const rewrites = before.start === before.end && splice.cut > 0 && splice.text !== '';
+    const plain = withPlainMarks(splice.text);
+    const isPlain = plain === splice.text;
+    caret.current = range ?? { start: Math.max(end, splice.at), end: Math.max(end, splice.at) };
+    setSelection(isPlain ? range : caret.current);
+    editor.changeBlock(
+      { text: isPlain ? text : applySplice(block.text, { ...splice, text: plain }) },
+      caret.current.end,
+      composing || rewrites,
+    );
   };
   const indentOnTab = (press: TextInputKeyPressEvent) => {
     const event = press as unknown as KeyboardEvent<HTMLTextAreaElement>;
-    if (event.key !== 'Tab' || event.shiftKey || event.nativeEvent.isComposing) return;
+    if (event.key !== 'Tab' || event.shiftKey || event.ctrlKey || event.altKey || event.metaKey)
+      return;
     event.preventDefault();
     const { value, selectionStart: start, selectionEnd: end } = event.currentTarget;
     const { text, ...range } = indented(value, { start, end });
-    changeText(text, range);
+    changeText(text, false, range);
   };
 
   const look = PAGE_LOOKS[pageColor];
   // A system font may wrap other scripts onto more rows than the layout estimates.
-  const minHeight = layOutText(block).length * ROW_HEIGHT;
+  const minHeight = blockBounds(block).bottom - block.y;
   return (
     <Animated.View style={[styles.frame, { outlineColor: look.selection }, placement]}>
       <FieldOnPage viewport={viewport}>
@@ -90,8 +120,6 @@ export function BlockField({
           scrollEnabled={false}
           textBreakStrategy="simple"
           disableFullscreenUI
-          // Some browsers send text to a server to check its spelling.
-          spellCheck={Platform.OS !== 'web'}
           value={block.text}
           selection={selection}
           onChangeText={changeText}
@@ -99,8 +127,9 @@ export function BlockField({
           onKeyPress={Platform.OS === 'web' ? indentOnTab : undefined}
           onSelectionChange={({ nativeEvent }) => {
             const { start, end } = nativeEvent.selection;
-            setSelection(undefined);
-            caret.current = end;
+            // One that has been asked for since the last render has yet to take hold.
+            if (selection) setSelection((wanted) => (wanted === selection ? undefined : wanted));
+            caret.current = { start, end };
             if (start === end) showCaret();
           }}
           style={[
@@ -128,7 +157,6 @@ const styles = StyleSheet.create({
     paddingTop: 0,
     fontFamily: PAGE_FONT,
     lineHeight: ROW_HEIGHT,
-    textAlign: 'left',
     textAlignVertical: 'top',
     includeFontPadding: false,
   },

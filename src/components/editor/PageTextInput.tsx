@@ -1,2 +1,7 @@
+import { BaseTextInput } from '@/components/common/BaseTextInput';
+import type { PageTextInputProps } from './pageTextInputContract';
+
 /** The field that a block is typed in. On a device it grows with its text by itself. */
-export { TextInput as PageTextInput } from 'react-native';
+export function PageTextInput(props: PageTextInputProps) {
+  return <BaseTextInput {...props} />;
+}

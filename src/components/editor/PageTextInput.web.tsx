@@ -1,16 +1,53 @@
-import { useImperativeHandle, useLayoutEffect, useRef, type ComponentPropsWithRef } from 'react';
-import { TextInput, type TextStyle } from 'react-native';
+import { useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import type { TextInput, TextInputChangeEvent, TextStyle } from 'react-native';
+import { BaseTextInput } from '@/components/common/BaseTextInput';
+import type { PageTextInputProps } from './pageTextInputContract';
 
 /** A textarea that is always as tall as its text. Not every browser has `field-sizing`. */
-export function PageTextInput({ ref, style, ...props }: ComponentPropsWithRef<typeof TextInput>) {
+export function PageTextInput({
+  ref,
+  style,
+  value,
+  selection,
+  onChangeText,
+  ...props
+}: PageTextInputProps) {
   const input = useRef<TextInput & HTMLTextAreaElement>(null);
+  const shown = useRef('');
+  const composing = useRef(false);
   useImperativeHandle(ref, () => input.current!, []);
+  useEffect(() => {
+    const field = input.current!;
+    const stop = () => (composing.current = false);
+    field.addEventListener('compositionend', stop);
+    return () => field.removeEventListener('compositionend', stop);
+  }, []);
+  // React is not given the text, because it would copy all of it into the markup at every key.
   useLayoutEffect(() => {
     const field = input.current!;
-    field.style.height = '0';
-    field.style.height = `${field.scrollHeight}px`;
+    if (shown.current !== value) field.value = shown.current = value;
+    if (selection) field.setSelectionRange(selection.start, selection.end);
+  }, [value, selection]);
+  useLayoutEffect(() => {
+    const field = input.current!;
+    field.style.height = '';
+    if (field.scrollHeight > field.clientHeight) field.style.height = `${field.scrollHeight}px`;
   });
-  return <TextInput {...props} ref={input} style={[style, ON_THE_PAGE]} />;
+
+  const change = ({ nativeEvent }: TextInputChangeEvent) => {
+    shown.current = nativeEvent.text;
+    onChangeText(nativeEvent.text, composing.current);
+    composing.current = (nativeEvent as unknown as InputEvent).isComposing;
+  };
+  return (
+    <BaseTextInput
+      {...props}
+      ref={input}
+      numberOfLines={1}
+      style={[style, ON_THE_PAGE]}
+      onChange={change}
+    />
+  );
 }
 
 const ON_THE_PAGE = {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Box } from '@/geometry/box';
@@ -9,6 +9,17 @@ import { usePalette } from '@/theme/usePalette';
 import { toScreen } from '@/viewport/camera/camera';
 
 const GAP = 12;
+
+interface ControlPillProps {
+  direction: 'row' | 'column';
+  placement: ComponentProps<typeof Animated.View>['style'];
+  children: ReactNode;
+}
+
+export function ControlPill({ direction, placement, children }: ControlPillProps) {
+  const look = { flexDirection: direction, backgroundColor: usePalette().card };
+  return <Animated.View style={[styles.pill, look, placement]}>{children}</Animated.View>;
+}
 
 interface PinnedControlsProps {
   viewport: Viewport;
@@ -25,7 +36,6 @@ export function PinnedControls({
   count,
   children,
 }: PinnedControlsProps) {
-  const palette = usePalette();
   const { top, right, bottom } = beside;
   const placement = useAnimatedStyle(() => {
     const { camera, layout } = state.get();
@@ -42,9 +52,9 @@ export function PinnedControls({
     };
   });
   return (
-    <Animated.View style={[styles.pill, { backgroundColor: palette.card }, placement]}>
+    <ControlPill direction="row" placement={placement}>
       {children}
-    </Animated.View>
+    </ControlPill>
   );
 }
 
@@ -53,7 +63,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     top: 0,
-    flexDirection: 'row',
     borderRadius: TOUCH_TARGET / 2,
     boxShadow: RAISED_SHADOW,
   },

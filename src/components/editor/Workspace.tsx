@@ -10,6 +10,7 @@ import type { DocumentInfo } from '@/notebook/document/details';
 import type { OpenDocument } from '@/storage';
 import { usePalette } from '@/theme/usePalette';
 import { CleanCopyDialog } from './CleanCopyDialog';
+import { BlockControls } from './BlockControls';
 import { DocumentBar } from './DocumentBar';
 import { ExportProgress } from './ExportProgress';
 import { HistoryButtons } from './HistoryButtons';
@@ -63,6 +64,7 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
             <WritingArea
               canvas={canvas}
               ruler={ruler}
+              roomy={roomy}
               paper={info.paper}
               pageColor={info.pageColor}
             />
@@ -85,8 +87,10 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
         </View>
         {!roomy && (
           <SafeAreaView edges={['bottom']} style={[styles.footer, rule]}>
-            <SheetPosition viewport={canvas.viewport} />
-            <View style={styles.fill} />
+            <View style={styles.position}>
+              <SheetPosition viewport={canvas.viewport} />
+            </View>
+            <BlockControls canvas={canvas} />
             <HistoryButtons canvas={canvas} />
           </SafeAreaView>
         )}
@@ -106,5 +110,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   desk: { flex: 1, flexDirection: 'row', borderTopWidth: 1 },
   banners: { position: 'absolute', top: 0, left: 0, right: 0 },
+  position: { flex: 1, alignItems: 'flex-start' },
   footer: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6, borderTopWidth: 1 },
 });

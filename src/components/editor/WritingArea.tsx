@@ -8,6 +8,7 @@ import { ViewportFrame } from '@/components/viewport/ViewportFrame';
 import type { PageStyle } from '@/notebook/paintPage';
 import { useActiveTools } from '@/store/tools';
 import { usePalette } from '@/theme/usePalette';
+import { BlockControlsInMargin } from './BlockControls';
 import { BlockField } from './BlockField';
 import { MarkControls } from './MarkControls';
 import { RulerView } from './RulerView';
@@ -15,6 +16,8 @@ import { RulerView } from './RulerView';
 interface WritingAreaProps extends PageStyle {
   canvas: InkCanvas;
   ruler: SharedValue<RulerPose>;
+  /** Whether the page's margin has room for a text block's controls. */
+  roomy: boolean;
 }
 
 function OpenBlock({ canvas, pageColor }: Pick<WritingAreaProps, 'canvas' | 'pageColor'>) {
@@ -26,7 +29,7 @@ function OpenBlock({ canvas, pageColor }: Pick<WritingAreaProps, 'canvas' | 'pag
   );
 }
 
-export function WritingArea({ canvas, ruler, paper, pageColor }: WritingAreaProps) {
+export function WritingArea({ canvas, ruler, roomy, paper, pageColor }: WritingAreaProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const rulerShown = useActiveTools((tools) => tools.ruler);
@@ -36,7 +39,12 @@ export function WritingArea({ canvas, ruler, paper, pageColor }: WritingAreaProp
       label={t('editor.page')}
       viewport={canvas.viewport}
       onPointer={canvas.route}
-      controls={<MarkControls canvas={canvas} />}
+      controls={
+        <>
+          <MarkControls canvas={canvas} />
+          {roomy && <BlockControlsInMargin canvas={canvas} />}
+        </>
+      }
     >
       <PageView source={canvas} paper={paper} pageColor={pageColor} deskColor={palette.desk} />
       <OpenBlock canvas={canvas} pageColor={pageColor} />

@@ -1,5 +1,6 @@
 import type { TextBlock } from '../document/marks';
 import { splitParagraphs } from '../text/layout';
+import { withPlainMarks } from '../text/wordSymbols';
 
 const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 
@@ -28,5 +29,5 @@ export function cleanParagraphs(blocks: readonly TextBlock[]): string[] {
   return rejoinedTexts(essayBlocks(blocks))
     .flatMap(splitParagraphs)
     .filter((paragraph) => VISIBLE.test(paragraph))
-    .map((paragraph) => paragraph.trim());
+    .map((paragraph) => withPlainMarks(paragraph).trim());
 }

@@ -1,6 +1,6 @@
 import type { Stroke } from '@/ink/stroke';
 import { ROW_HEIGHT } from '../paper';
-import { layOutParagraph } from '../text/layout';
+import { joinParagraphs, layOutParagraph } from '../text/layout';
 import { ANNOTATION_REACH } from './annotations/anchor';
 import { placeAnnotations } from './annotations/place';
 import type { BlockLayout, Extent, LayoutChange, ParagraphChange } from './changes';
@@ -60,7 +60,7 @@ export class TextLayer {
     const layout = this.layoutOf(blockId);
     if (!layout) return undefined;
     const texts = () => this.paragraphsOf(blockId).map(({ text }) => text);
-    return (this.derivedFrom(blockId).block ??= { ...layout.frame, text: texts().join('\n') });
+    return (this.derivedFrom(blockId).block ??= joinParagraphs(layout.frame, texts()));
   }
 
   paragraph(id: number, blockId: string): Paragraph {

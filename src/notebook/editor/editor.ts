@@ -7,6 +7,7 @@ import type { Difference } from '../document/difference';
 import type { Command, Draft } from '../document/draft';
 import { hasWords, isBlank, type Marks, type TextBlock } from '../document/marks';
 import { ENDLESS_PAGE } from '../paper';
+import { caretBox, caretOffsetAt } from '../text/caret';
 import type { TextRange } from '../text/indent';
 import { startEraser, type EraserMode } from '../tools/eraser';
 import { startLasso } from '../tools/lasso';
@@ -19,7 +20,7 @@ import { besideOthers } from './besideOthers';
 import { copiesOf } from './copies';
 import { History, type Direction, type UndoStep } from './history';
 import { ShownPage } from './shownPage';
-import { blockAt, caretBox, caretOffsetAt, reachOfTap } from './textBlocks';
+import { blockAt, reachOfTap } from './textBlocks';
 import { Typing } from './typing';
 
 export type Tool =
@@ -157,13 +158,13 @@ export class Editor {
     this.publish({ typing: { block, placedCaret: caretAt(caretOffsetAt(block, point)) } });
   }
 
-  /** `caret` is where a change of text left the caret. */
-  changeBlock(change: Partial<Omit<TextBlock, 'id'>>, caret?: number): void {
+  /** `caret` is where a change of text left the caret. An input method is `composing`. */
+  changeBlock(change: Partial<Omit<TextBlock, 'id'>>, caret?: number, composing = false): void {
     const { typing } = this.status.getState();
     if (!typing || !this.typing) return;
     const block = { ...typing.block, ...change };
     if (shallow(block, typing.block)) return;
-    this.typing.change(block, caret);
+    this.typing.change(block, caret, composing);
     this.publish({
       typing: { ...typing, block: this.typing.block },
       canUndo: true,

@@ -1,88 +1,113 @@
-import { joinBoxes, type Box, type PagePoint } from '@/geometry/box';
+import { boxesOverlap, joinBoxes, type Box, type PagePoint } from '@/geometry/box';
 import { clamp } from '@/geometry/clamp';
+import type { Draft } from '../document/draft';
 import type { Marks, TextBlock } from '../document/marks';
-import { ROW_HEIGHT, SHEET_WIDTH } from '../paper';
-import { blockBounds, layOutText } from '../text/layout';
+import { ROW_HEIGHT, SHEET_WIDTH, SIDE_MARGIN, snapToRow } from '../paper';
+import { isRightToLeftAt } from '../text/caret';
+import { blockBounds, layOutText, paragraphsOf } from '../text/layout';
 import { PAGE_FONT_SIZE } from '../text/pageFont';
 
 /** Characters in one block: about 35,000 words. Far more would stall the text field. */
 export const BLOCK_LIMIT = 200_000;
 
-const MARGIN = 36;
 const NARROWEST = 60;
 const NARROWEST_NEW = 120;
+const RIGHT_MARGIN = SHEET_WIDTH - SIDE_MARGIN;
+/** A tap past here asks for text at the side, such as a name or a date. */
+const SIDE_NOTES_FROM = (SHEET_WIDTH * 2) / 3;
+/** What a block's controls may cover, at the smallest zoom that is typed at. */
+const CONTROLS = { width: 66, height: 7 * ROW_HEIGHT };
+
+const rowTopAt = (y: number) => Math.floor(y / ROW_HEIGHT) * ROW_HEIGHT;
 
 /** A block this near to a tap, along its row, is edited: a new one would be typed over it. */
 export function reachOfTap({ x, y }: PagePoint): Box {
-  const inMargins = clamp(x, MARGIN, SHEET_WIDTH - MARGIN);
-  return { left: inMargins - MARGIN, top: y, right: inMargins + MARGIN, bottom: y + 0.01 };
+  const inMargins = clamp(x, SIDE_MARGIN, RIGHT_MARGIN);
+  return {
+    left: inMargins - SIDE_MARGIN,
+    top: y,
+    right: inMargins + SIDE_MARGIN,
+    bottom: y + 0.01,
+  };
 }
 
 /** Where typing goes on in a region: at the end of its lowest block, or under its lowest ink. */
 export function nextTypingSpot({ strokes, blocks }: Marks, region: Box): PagePoint {
   const inRegion = (y: number) => Math.min(y, region.bottom) - 1;
   const inkEnd = joinBoxes(strokes.map((stroke) => stroke.bounds)).bottom;
-  const [lowest] = blocks.map(blockBounds).sort((a, b) => b.bottom - a.bottom);
-  return lowest && lowest.bottom + ROW_HEIGHT > inkEnd
-    ? { x: lowest.right - 1, y: inRegion(lowest.bottom) }
-    : { x: MARGIN, y: inRegion(Math.max(inkEnd, region.top + MARGIN) + ROW_HEIGHT) };
+  const [lowest] = blocks
+    .map((block) => ({ block, ...blockBounds(block) }))
+    .sort((a, b) => b.bottom - a.bottom);
+  if (!lowest || lowest.bottom + ROW_HEIGHT <= inkEnd)
+    return { x: SIDE_MARGIN, y: inRegion(Math.max(inkEnd, region.top + SIDE_MARGIN) + ROW_HEIGHT) };
+  const y = inRegion(lowest.bottom);
+  return {
+    x: isRightToLeftAt(lowest.block, y) ? lowest.left : Math.min(lowest.right, SHEET_WIDTH - 1),
+    y,
+  };
 }
 
-/** Word's own breaks and bullets, which a text field shows as boxes. The length stays the same. */
-export const withPlainMarks = (text: string) =>
-  text.replace(/[\v\f\u0085\u2028\u2029]/g, '\n').replace(/[\uf0a7\uf0b7]/g, '•');
+/** Where a tap asks to type. On a row that is free up to it, that is the margin. */
+export function typingSpotOf(tap: PagePoint, draft: Draft): PagePoint {
+  const middle = rowTopAt(tap.y) + ROW_HEIGHT / 2;
+  const row = { left: 0, top: middle, right: SHEET_WIDTH, bottom: middle + 1 };
+  const { strokes, blocks } = draft.marksIn(row);
+  const followsInk = strokes.some(
+    ({ bounds }) => bounds.right > SIDE_MARGIN && bounds.left < tap.x,
+  );
+  const isOnSheet = tap.x >= 0;
+  return !isOnSheet || tap.x > SIDE_NOTES_FROM || followsInk || blocks.length > 0
+    ? tap
+    : { ...tap, x: SIDE_MARGIN };
+}
 
 /** An empty block on the tapped row, reaching to the right margin. */
 export function blockAt({ x, y }: PagePoint, id: string): TextBlock {
-  const left = Math.round(clamp(x, MARGIN, SHEET_WIDTH - MARGIN - NARROWEST_NEW));
+  const left = Math.round(clamp(x, SIDE_MARGIN, RIGHT_MARGIN - NARROWEST_NEW));
   return {
     id,
     x: left,
-    y: Math.floor(y / ROW_HEIGHT) * ROW_HEIGHT,
-    width: SHEET_WIDTH - MARGIN - left,
+    y: rowTopAt(y),
+    width: RIGHT_MARGIN - left,
     text: '',
     fontSize: PAGE_FONT_SIZE,
   };
 }
 
-/** Moved by whole rows, and narrowed rather than pushed off the sheet. */
+/** A block with no line that wraps, such as a title, can do without the room after its words. */
+function widthNeeded(block: TextBlock): number {
+  const lines = layOutText(block);
+  if (lines.length > paragraphsOf(block).length) return block.width;
+  const longest = lines.flat().reduce((end, { x, width }) => Math.max(end, x + width), NARROWEST);
+  return Math.min(block.width, Math.ceil(longest));
+}
+
+/** Moved by whole rows, inside the margins and with no rewrapping. */
 export function movedBlock(block: TextBlock, by: PagePoint): TextBlock {
-  const x = Math.round(clamp(block.x + by.x, 0, SHEET_WIDTH - NARROWEST));
-  const y = Math.max(0, block.y + Math.round(by.y / ROW_HEIGHT) * ROW_HEIGHT);
-  return { ...block, x, y, width: Math.min(block.width, SHEET_WIDTH - x) };
+  const needed = widthNeeded(block);
+  // One that already crosses a margin goes no further out.
+  const [first, last] = [Math.min(block.x, SIDE_MARGIN), Math.max(block.x, RIGHT_MARGIN - needed)];
+  const x = clamp(Math.round(block.x + by.x), first, last);
+  const y = Math.max(0, block.y + snapToRow(by.y));
+  return { ...block, x, y, width: clamp(RIGHT_MARGIN - x, needed, block.width) };
 }
 
 export function widenedBlock(block: TextBlock, by: PagePoint): TextBlock {
-  return {
-    ...block,
-    width: Math.round(clamp(block.width + by.x, NARROWEST, SHEET_WIDTH - block.x)),
+  const widest = Math.max(NARROWEST, RIGHT_MARGIN - block.x);
+  return { ...block, width: clamp(Math.round(block.width + by.x), NARROWEST, widest) };
+}
+
+/** A block's bounds, taken out to the margin if other text stands where its controls would. */
+export function withTextBeside(block: TextBlock, blocks: readonly TextBlock[]): Box {
+  const bounds = blockBounds(block);
+  const beside = {
+    left: bounds.right,
+    top: bounds.top - CONTROLS.height,
+    right: bounds.right + CONTROLS.width,
+    bottom: bounds.bottom + CONTROLS.height,
   };
-}
-
-/** The row and place of the caret after `offset` characters. */
-export function caretBox(block: TextBlock, offset: number): Box {
-  const lines = layOutText(
-    offset >= block.text.length ? block : { ...block, text: block.text.slice(0, offset) },
+  const isTaken = blocks.some(
+    (one) => one.id !== block.id && boxesOverlap(blockBounds(one), beside),
   );
-  const run = lines[lines.length - 1]!.at(-1);
-  const x = block.x + (run ? run.x + run.width : 0);
-  const bottom = block.y + lines.length * ROW_HEIGHT;
-  return { left: x, top: bottom - ROW_HEIGHT, right: x, bottom };
-}
-
-/** The caret for a tap: after the tapped word, or at the end of the tapped row. */
-export function caretOffsetAt(block: TextBlock, point: PagePoint): number {
-  const stops = [
-    ...Array.from(block.text.matchAll(/\s/g), (space) => space.index),
-    block.text.length,
-  ];
-  let [low, high] = [0, stops.length - 1];
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    const caret = caretBox(block, stops[middle]!);
-    if (caret.top > point.y || (caret.bottom > point.y && caret.left >= point.x)) high = middle;
-    else low = middle + 1;
-  }
-  const pastTheRow = low > 0 && caretBox(block, stops[low]!).top > point.y;
-  return stops[pastTheRow ? low - 1 : low]!;
+  return { ...bounds, right: isTaken ? RIGHT_MARGIN : Math.min(bounds.right, RIGHT_MARGIN) };
 }

@@ -10,7 +10,7 @@ import type { ShownPage } from './shownPage';
 /** A pause this long ends an undo step. */
 const PAUSE_MS = 1000;
 const ONE_CHARACTER = /^[^]$/u;
-const SENTENCE_END = /([.!?] |\n)$/;
+const SENTENCE_END = /([.!?؟।] |[。！？\n])$/;
 
 /** Single keys of one kind gather into a step, as the moves of one drag do. */
 type Action = 'type' | 'delete' | 'drag' | 'other';
@@ -38,6 +38,11 @@ function continues(step: OpenStep, action: Action, splice: Splice, joined: Splic
   if (Date.now() - step.lastChangedAt >= PAUSE_MS) return false;
   if (action === 'delete') return !joined.text;
   return !splice.cut && joined.cut <= step.splice.cut && !SENTENCE_END.test(step.splice.text);
+}
+
+/** Whether `splice` changes what a step has put in. An input method does, however long it is given. */
+function rewritesTyping({ splice: typed }: OpenStep, { at, cut }: Splice): boolean {
+  return typed.text !== '' && at <= typed.at + typed.text.length && at + cut >= typed.at;
 }
 
 /** A block with no words exists only in the text field. */
@@ -69,14 +74,15 @@ export class Typing {
     page.hideBlock(block.id);
   }
 
-  change(typed: TextBlock, caret?: number): void {
+  change(typed: TextBlock, caret?: number, composing = false): void {
     const before = this.block;
     const splice = spliceBetween(before.text, typed.text, caret);
-    const action = actionOf(before.text, splice);
+    const recomposes = composing && this.step !== null && rewritesTyping(this.step, splice);
+    const action = recomposes ? 'type' : actionOf(before.text, splice);
     splice.text = splitParagraphs(splice.text).join('\n');
     const block = { ...typed, text: applySplice(before.text, splice) };
     const joined = this.step && spliceBetween(this.step.from.text, block.text, caret);
-    if (this.step && !continues(this.step, action, splice, joined!)) this.endStep();
+    if (this.step && !recomposes && !continues(this.step, action, splice, joined!)) this.endStep();
     this.step = {
       from: before,
       undos: [],

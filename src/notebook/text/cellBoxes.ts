@@ -1,5 +1,9 @@
-import { endOf, isSpace } from './cells';
-import { wrapParagraph, type TextMeasure } from './layout';
+import type { TextFrame } from '../document/marks';
+import { directionsOf, type Directions } from './bidi';
+import { cellsOf, endOf, isSpace, type Cell } from './cells';
+import { wrap } from './wrap';
+
+export type TextMeasure = Pick<TextFrame, 'width' | 'fontSize'>;
 
 /** A stretch of one row of a paragraph, from its block's left edge. */
 export interface Span {
@@ -10,27 +14,75 @@ export interface Span {
 
 /** Where one character stands, and its range in the paragraph's text. */
 export interface CellBox extends Span {
+  cell: Cell;
   start: number;
   end: number;
   isSpace: boolean;
+  rightToLeft: boolean;
 }
 
-/** In the order of the text. */
-export function cellBoxesOf(paragraph: string, measure: TextMeasure): CellBox[] {
-  const { fontSize } = measure;
+/** A browser lets a line overrun by this many points. */
+const SLACK = 1 / 64;
+
+export const wrapCells = (cells: readonly Cell[], { width, fontSize }: TextMeasure) =>
+  wrap(cells, (width + SLACK) / fontSize);
+
+/** Each row is in the order of the text. A right-to-left paragraph starts at the right. */
+export function placeLines(
+  lines: readonly Cell[][],
+  { width, fontSize }: TextMeasure,
+  directions: Directions | null,
+): CellBox[][] {
+  const rightToLeft = directions?.rightToLeft ?? false;
   let offset = 0;
-  return wrapParagraph(paragraph, measure).flatMap((line, row) => {
-    let x = 0;
-    return line.map((cell) => ({
+  return lines.map((line, row) => {
+    const { levels, order } = directions?.lines[row] ?? {};
+    const boxes = line.map((cell, index): CellBox => ({
+      cell,
       row,
-      left: x * fontSize,
-      right: (x = endOf(cell, x)) * fontSize,
+      left: 0,
+      right: 0,
       start: offset,
       end: (offset += cell.length),
       isSpace: isSpace(cell),
+      rightToLeft: (levels?.[index] ?? 0) % 2 === 1,
     }));
+    let x = 0;
+    for (const box of order?.map((index) => boxes[index]!) ?? boxes) {
+      const from = x * fontSize;
+      const to = (x = endOf(box.cell, x)) * fontSize;
+      box.left = rightToLeft ? width - to : from;
+      box.right = rightToLeft ? width - from : to;
+    }
+    return boxes;
   });
 }
+
+interface PlacedCells extends TextMeasure {
+  paragraph: string;
+  rows: readonly (readonly CellBox[])[];
+  rightToLeft: boolean;
+}
+
+/** A key needs its paragraph's cells for the lines, for the marks and for the caret. */
+let latest: PlacedCells | undefined;
+
+export function placeCells(paragraph: string, measure: TextMeasure): PlacedCells {
+  const { width, fontSize } = measure;
+  if (latest?.paragraph === paragraph && latest.width === width && latest.fontSize === fontSize)
+    return latest;
+  const lines = wrapCells(cellsOf(paragraph), measure);
+  const directions = directionsOf(paragraph, lines);
+  const rows = placeLines(lines, measure, directions);
+  latest = { paragraph, width, fontSize, rows, rightToLeft: directions?.rightToLeft ?? false };
+  return latest;
+}
+
+/** In the order of the text. */
+export const cellBoxesOf = (paragraph: string, measure: TextMeasure): CellBox[] =>
+  placeCells(paragraph, measure).rows.flat();
+
+const adjoin = (a: Span, b: Span) => a.row === b.row && a.left <= b.right && b.left <= a.right;
 
 /** The index of the first cell that ends after `offset`. */
 function indexAt(cells: readonly CellBox[], offset: number): number {
@@ -46,13 +98,14 @@ function indexAt(cells: readonly CellBox[], offset: number): number {
 export const rowAt = (cells: readonly CellBox[], offset: number) =>
   (cells[indexAt(cells, offset)] ?? cells.at(-1))?.row ?? 0;
 
-/** Where a range of the text stands: one span for each row that it touches. */
+/** Where a range of the text stands. A row's end parts it, as a change of direction may. */
 export function spansOf(cells: readonly CellBox[], start: number, end: number): Span[] {
   const spans: Span[] = [];
   for (let index = indexAt(cells, start); (cells[index]?.start ?? end) < end; index++) {
-    const { row, left, right } = cells[index]!;
+    const cell = cells[index]!;
+    const { row, left, right } = cell;
     const last = spans.at(-1);
-    if (last?.row !== row) spans.push({ row, left, right });
+    if (!last || !adjoin(last, cell)) spans.push({ row, left, right });
     else [last.left, last.right] = [Math.min(last.left, left), Math.max(last.right, right)];
   }
   return spans;

@@ -1,5 +1,6 @@
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 import { ADVANCES } from './advances.generated';
+import { WORD_SYMBOLS } from './wordSymbols';
 
 /** One character as a reader counts them, which a line never splits. */
 export interface Cell {
@@ -16,22 +17,34 @@ export interface Cell {
 
 const UNSEEN = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
 const LONE_SURROGATE = /\p{Cs}/gu;
-const EMOJI = /\p{Emoji_Presentation}|\p{Emoji}[\ufe0f\u20e3]/u;
+export const EMOJI = /\p{Emoji_Presentation}|\p{Emoji}[\ufe0f\u20e3]/u;
 const TAKES_NO_ROOM = /[\p{Mn}\p{Me}\p{Cf}]/u;
-
-/** Characters that the font lacks, and its own that look the same. */
-const LOOKALIKES: Record<string, string> = { '\u2011': '\u2010', '\u202f': '\u2009' };
 
 const EMOJI_WIDTH = 1.25;
 const USUAL_WIDTH = 0.62;
 /** Typical advances of scripts that the font lacks. */
 const SCRIPT_WIDTHS: [RegExp, number][] = [
-  [/[\u2001\u2003\u2e80-\ud7ff\uf900-\ufaff\ufe30-\ufe4f\uff00-\uff60\u{20000}-\u{3ffff}]/u, 1],
-  [/\p{Script=Arabic}/u, 0.46],
+  [
+    /[\u2001\u2460-\u24ff\u2e80-\ud7ff\uf900-\ufaff\ufe30-\ufe4f\uff00-\uff60\u{20000}-\u{3ffff}]/u,
+    1,
+  ],
+  [/[اأإآٱل]/, 0.28],
+  [/[بتثنيئپٹی]/, 0.3],
+  [/[جحخچ]/, 0.63],
+  [/[سشصضطظ]/, 0.8],
+  [/\p{Script=Arabic}/u, 0.48],
+  [/[،؛]/, 0.32],
   [/\p{Script=Hebrew}/u, 0.54],
   [/\p{Mc}/u, 0.3],
   [/\p{Zs}/u, 0.4],
   [/\p{So}/u, 0.85],
+];
+const ARABIC_LETTER = /[\u0620-\u064a\u066e-\u06d3]/;
+/** What Arabic letters gain at the end of a word, where they have their tails. */
+const TAIL_WIDTHS: [RegExp, number][] = [
+  [/[بتثپٹف]/, 0.55],
+  [/[سشصضلنيئی]/, 0.42],
+  [/[قكکگى]/, 0.28],
 ];
 
 function estimateWidth(grapheme: string): number {
@@ -49,7 +62,7 @@ function estimateWidth(grapheme: string): number {
 
 function measure(typed: string): Omit<Cell, 'length'> {
   if (EMOJI.test(typed)) return { typed, shown: typed, width: EMOJI_WIDTH, bundled: false };
-  const shown = LOOKALIKES[typed] ?? typed.replace(UNSEEN, '');
+  const shown = WORD_SYMBOLS.get(typed) ?? typed.replace(UNSEEN, '');
   if (!shown) return { typed, shown, width: 0, bundled: true };
   // Accents that do not compose must be placed by a shaper, so they are left to the platform.
   const advance = shown.length === 1 && ADVANCES[shown.charCodeAt(0)];
@@ -70,8 +83,17 @@ export function cellOf(grapheme: string): Cell {
   return cell;
 }
 
-export const cellsOf = (paragraph: string): Cell[] =>
-  Array.from(graphemeSegments(paragraph), ({ segment }) => cellOf(segment));
+function withTail(cell: Cell, next: Cell | undefined): Cell {
+  if (cell.bundled || ARABIC_LETTER.test(next?.typed ?? '')) return cell;
+  const tail = TAIL_WIDTHS.find(([letters]) => letters.test(cell.typed));
+  return tail ? { ...cell, width: cell.width + tail[1] } : cell;
+}
+
+export function cellsOf(paragraph: string): Cell[] {
+  const cells = Array.from(graphemeSegments(paragraph), ({ segment }) => cellOf(segment));
+  if (!ARABIC_LETTER.test(paragraph)) return cells;
+  return cells.map((cell, index) => withTail(cell, cells[index + 1]));
+}
 
 export const isSpace = ({ typed }: Cell) => typed === ' ' || typed === '\t' || typed === '\u3000';
 

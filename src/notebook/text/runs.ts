@@ -1,66 +1,56 @@
-import { endOf, isSpace, type Cell } from './cells';
+import { reversed } from './bidi';
+import type { CellBox } from './cellBoxes';
 
-/** Drawn from `x` with no kerning or ligatures. */
+/** Text of one direction, drawn from `x` with no kerning or ligatures. */
 export interface TextRun {
+  /** In the order in which it is read. */
   text: string;
   /** From the block's left edge. */
   x: number;
   width: number;
-  /** False when the bundled font lacks it: the platform draws it, fitted to `width`. */
+  /** False when the bundled font lacks it: the platform draws it, placed by `fitOf`. */
   bundled: boolean;
+  rightToLeft: boolean;
 }
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
-const ENDS_PHRASE = /[\p{L}\t]/u;
-const DIGIT = /\d/;
+/** For what draws characters as they come, from left to right. */
+export const inVisualOrder = ({ text, rightToLeft }: TextRun) =>
+  rightToLeft ? reversed(text) : text;
+
+const WORD = /\p{L}\p{M}*\p{L}/u;
+/** A word may be this much wider or narrower than its font has it before that shows. */
+const UNSEEN_STRETCH = 1.1;
 
 /**
- * The last cell of the right-to-left phrase that starts at `first`. Its spaces, punctuation and
- * numbers must reach the platform in one piece, or its words would come out in the wrong order.
+ * How to draw a run whose width in the platform's font is not the estimated one. It keeps its
+ * shape: it is made smaller if it is too wide, and centered if it is too narrow.
  */
-function phraseEnd(cells: readonly Cell[], first: number): number {
-  let last = first;
-  for (let index = first + 1; index < cells.length; index++) {
-    const { typed } = cells[index]!;
-    if (RIGHT_TO_LEFT.test(typed) || DIGIT.test(typed)) last = index;
-    else if (ENDS_PHRASE.test(typed)) break;
-  }
-  return last;
+export function fitOf(run: TextRun, naturalWidth: number) {
+  const stretch = WORD.test(run.text) ? UNSEEN_STRETCH : 1;
+  const scaleX = Math.min(run.width / naturalWidth, stretch);
+  const scaleY = Math.min(scaleX * stretch, 1);
+  return { inset: (run.width - naturalWidth * scaleX) / 2, scaleX, scaleY };
 }
 
-const PHRASE = new RegExp(`${RIGHT_TO_LEFT.source}(.*(${RIGHT_TO_LEFT.source}|\\d))?`, 'u');
+const shareRun = (a: CellBox, b: CellBox) =>
+  a.cell.bundled === b.cell.bundled &&
+  a.rightToLeft === b.rightToLeft &&
+  (a.rightToLeft ? a.left === b.right : a.right === b.left);
 
-/** A run's characters from left to right, which is how a PDF holds them. Numbers keep their order. */
-export const inVisualOrder = (text: string) =>
-  text.replace(PHRASE, (phrase) =>
-    phrase
-      .match(/\p{Nd}+(?:[.,:]\p{Nd}+)*|./gu)!
-      .reverse()
-      .join(''),
-  );
-
-export function runsOf(line: readonly Cell[], fontSize: number): TextRun[] {
-  let length = line.length;
-  while (length > 0 && (isSpace(line[length - 1]!) || !line[length - 1]!.shown)) length--;
+/** In the order in which they are read. */
+export function runsOf(row: readonly CellBox[]): TextRun[] {
+  const boxes = row.filter(({ cell }) => cell.shown);
+  while (boxes.at(-1)?.isSpace) boxes.pop();
 
   const runs: TextRun[] = [];
-  let open: TextRun | undefined;
-  let [x, phraseLast] = [0, -1];
-  for (let index = 0; index < length; index++) {
-    const cell = line[index]!;
-    if (index > phraseLast && !cell.bundled && RIGHT_TO_LEFT.test(cell.typed)) {
-      phraseLast = phraseEnd(line, index);
-    }
-    const end = endOf(cell, x);
-    if (cell.shown) {
-      const bundled = cell.bundled && index > phraseLast;
-      if (open?.bundled !== bundled) {
-        runs.push((open = { text: '', x: x * fontSize, width: 0, bundled }));
-      }
-      open.text += cell.shown;
-      open.width = end * fontSize - open.x;
-    } else if (end > x) open = undefined;
-    x = end;
-  }
+  boxes.forEach((box, index) => {
+    const { cell, left, right, rightToLeft } = box;
+    if (index === 0 || !shareRun(boxes[index - 1]!, box))
+      runs.push({ text: '', x: left, width: 0, bundled: cell.bundled, rightToLeft });
+    const run = runs[runs.length - 1]!;
+    run.text += cell.shown;
+    run.width = rightToLeft ? run.width + right - left : right - run.x;
+    if (rightToLeft) run.x = left;
+  });
   return runs;
 }

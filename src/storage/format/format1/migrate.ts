@@ -4,6 +4,7 @@ import { inReadingOrder, type Marks, type TextBlock } from '@/notebook/document/
 import { applySplice } from '@/notebook/text/splice';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import type { Item } from '../item';
+import { format1CellBoxes } from './layout';
 import { decodeFormat1Record, type BlockPatch } from './records';
 
 /** Format 1 kept whole text blocks, and each stroke on every sheet that it touches. */
@@ -44,7 +45,7 @@ export async function migrateFormat1(bodies: readonly Uint8Array[], item: Item, 
   }
 
   const addToDraft = (marks: Partial<Marks>) => {
-    for (const change of add(marks)(draft)) draft.apply(change);
+    for (const change of add(marks, format1CellBoxes)(draft)) draft.apply(change);
   };
   addToDraft({ blocks: [...writing.blocks.values()].sort(inReadingOrder) });
   const seen = new Set<number>();
