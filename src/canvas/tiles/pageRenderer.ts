@@ -3,6 +3,7 @@ import { commonBox } from '@/geometry/box';
 import type { PageStyle } from '@/notebook/paintPage';
 import { pageBox } from '@/notebook/paper';
 import type { Overlay } from '@/notebook/tools/toolRun';
+import { sameCamera, type Camera } from '@/viewport/camera/camera';
 import { isMoving, type ViewportState } from '@/viewport/camera/state';
 import type { BitmapMaker } from '../bitmapContract';
 import type { Frame, PageSource } from '../pageViewContract';
@@ -25,6 +26,8 @@ export class PageRenderer<Image> {
   private shown = { version: '', levels: [] as TileLevel<Image>[] };
   private overlay: Overlay | null = null;
   private overlayOutdated = true;
+  /** Where the camera stood when a key last moved ink. The next key will move it again. */
+  private typedAt: Camera | null = null;
 
   constructor(
     private readonly source: PageSource,
@@ -38,6 +41,7 @@ export class PageRenderer<Image> {
       viewport.subscribe(() => this.wake()),
       editor.page.onChange((change) => {
         this.tiles.change(change);
+        this.typedAt = editor.status.getState().typing && viewport.state.get().camera;
         this.wake();
       }),
       source.onOverlayChange(() => {
@@ -89,7 +93,8 @@ export class PageRenderer<Image> {
     if (!inMotion && this.zoom.eased) this.zoom = { ...this.zoom, since: -Infinity, eased: false };
     if (frozen) return 'writing';
     if (now - this.zoom.since < (gesture ? STEADY_IN_PINCH_MS : STEADY_MS)) return 'zooming';
-    return inMotion ? 'moving' : 'idle';
+    if (inMotion) return 'moving';
+    return this.typedAt && sameCamera(camera, this.typedAt) ? 'writing' : 'idle';
   }
 
   private paintFrame(): void {
