@@ -102,6 +102,11 @@ test('ink and typing below the last sheet add sheets, and stay', async ({ page }
   await page.reload();
   expect([await inkAt(page, at(200, 910)), await inkAt(page, at(200, 950))]).toEqual([true, false]);
   await page.getByTestId('editor-keyboard').click();
+  // Typing has zoomed the page, whose end is now further down.
+  await lookAt(page);
+  await page.getByTestId('editor-canvas').hover();
+  await page.mouse.wheel(0, 250);
+  await lookAt(page);
   await page.touchscreen.tap(100, 1550);
   await expect(fieldOf(page)).toBeFocused();
   await page.keyboard.type('Down here');

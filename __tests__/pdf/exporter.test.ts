@@ -191,6 +191,14 @@ describe('typed text', () => {
     expect(page.boxOf(isDark, { left: 110, right: 290, top: 60, bottom: 64 })).toBeNull();
   });
 
+  it('keeps text of both directions in its order, ending at the right margin', async () => {
+    const lines = ['שלחתי PDF למורה אתמול.', 'ارتفع النهر في الليل.'];
+    const block = typed(lines.join('\n'));
+    const [page] = await pagesOf({ blocks: [block] }, 'plain', 2);
+    expect(page.text.split('\n')).toEqual(lines);
+    expectNear(page.boxOf(isDark), { right: block.x + block.width }, 1);
+  });
+
   it('shows what the font lacks as a picture in its place, and still as text', async () => {
     const blocks = [typed('\t文章'), typed('😀', 36, 96), typed('مرحبا بالعالم 25', 36, 144)];
     const [page] = await pagesOf({ blocks }, 'plain', 2);

@@ -52,6 +52,8 @@ export class SheetPainter implements PagePainter {
   private origin = { x: 0, y: 0 };
   private color = '#000000';
   private lineWidth = 0;
+  /** The runs of the line being painted, which are written together. */
+  private readonly line: (PagePoint & { text: string; picture: string })[] = [];
 
   constructor(
     private readonly sheet: Box,
@@ -62,12 +64,14 @@ export class SheetPainter implements PagePainter {
   }
 
   fillBox(box: Box, color: string): void {
+    this.endLine();
     this.setColor(color);
     const size = `${units(box.right - box.left)} ${units(box.bottom - box.top)}`;
     this.content.write(`${this.place(box.left, box.top)} ${size} re f\n`);
   }
 
   drawStroke(stroke: Stroke, _: Box, color: string): void {
+    this.endLine();
     const { bounds, width } = stroke;
     const [left, top] = [bounds.left + width, bounds.top + width];
     this.hasWriting ||= top >= this.sheet.top || bounds.bottom - width > this.sheet.top + width / 2;
@@ -88,31 +92,43 @@ export class SheetPainter implements PagePainter {
   drawRun(run: TextRun, start: PagePoint, fontSize: number, color: string): void {
     // A line belongs to one page only, or readers would copy it twice.
     if (start.y < this.sheet.top || start.y >= this.sheet.bottom) return;
-    const { font, pictures } = this.shared;
+    if (start.y !== this.line[0]?.y) this.endLine();
+    const { font } = this.shared;
     this.hasWriting = true;
     this.setColor(color);
     this.resources.Font.Page = font.ref;
     const { literal, width } = font.encode(inVisualOrder(run));
     // Stretching changes only the unseen text that goes with a picture.
     const stretch = width ? run.width / (width * fontSize) : 1;
-    this.content.write(
+    const text =
       `BT /Page ${units(fontSize)} Tf ${run.bundled ? 0 : 3} Tr ` +
-        `${stretch.toFixed(4)} 0 0 -1 ${this.place(start.x, start.y)} Tm ${literal} Tj ET\n`,
-    );
-    if (run.bundled) return;
-
-    const { ref, box } = pictures.reserve(run, fontSize, color);
-    const name = `Run${ref.objectNumber}`;
-    this.resources.XObject[name] = ref;
-    const scale = `${units(box.right - box.left)} 0 0 ${units(box.top - box.bottom)}`;
-    const corner = this.place(start.x + box.left, start.y + box.bottom);
-    this.content.write(`q ${scale} ${corner} cm /${name} Do Q\n`);
+      `${(100 * stretch).toFixed(2)} Tz 1 0 0 -1 ${this.place(start.x, start.y)} Tm ${literal} Tj ET\n`;
+    const picture = run.bundled ? '' : this.pictureOf(run, start, fontSize, color);
+    this.line.push({ ...start, text, picture });
   }
 
   /** Ends the painting, and gives the page's content, compressed. */
   finish(): Uint8Array {
+    this.endLine();
     this.content.write('Q\n');
     return this.content.finish();
+  }
+
+  private pictureOf(run: TextRun, start: PagePoint, fontSize: number, color: string): string {
+    const { ref, box } = this.shared.pictures.reserve(run, fontSize, color);
+    const name = `Run${ref.objectNumber}`;
+    this.resources.XObject[name] = ref;
+    const scale = `${units(box.right - box.left)} 0 0 ${units(box.top - box.bottom)}`;
+    const corner = this.place(start.x + box.left, start.y + box.bottom);
+    return `q ${scale} ${corner} cm /${name} Do Q\n`;
+  }
+
+  /** Readers find a line's spaces and direction only if its text comes unbroken, from the left. */
+  private endLine(): void {
+    if (this.line.length === 0) return;
+    const runs = this.line.splice(0).sort((a, b) => a.x - b.x);
+    for (const { text } of runs) this.content.write(text);
+    for (const { picture } of runs) this.content.write(picture);
   }
 
   private place(x: number, y: number): string {
