@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { BaseTextInput } from './BaseTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TOUCH_TARGET } from '@/theme/metrics';
@@ -18,7 +19,7 @@ export function SearchPill({ label, testID, query, onChange, onFocus }: SearchPi
   const palette = usePalette();
   return (
     <View style={styles.pill}>
-      <TextInput
+      <BaseTextInput
         role="searchbox"
         aria-label={label}
         testID={testID}

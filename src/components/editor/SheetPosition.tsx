@@ -9,6 +9,7 @@ import { Tappable } from '@/components/common/Tappable';
 import { TextField } from '@/components/common/TextField';
 import { useViewportValue } from '@/gestures/useViewportValue';
 import type { Viewport } from '@/gestures/viewport';
+import { typedNumber } from '@/notebook/text/digits';
 import { SHEET_HEIGHT } from '@/notebook/paper';
 import { sheetInView } from '@/viewport/camera/layout';
 
@@ -23,7 +24,7 @@ function SheetChooser({ count, onChoose, onClose }: SheetChooserProps) {
   const [typed, setTyped] = useState('');
   const [refused, setRefused] = useState(false);
   const go = () => {
-    const sheetNumber = Number(typed.normalize('NFKC'));
+    const sheetNumber = typedNumber(typed);
     if (Number.isInteger(sheetNumber) && sheetNumber >= 1 && sheetNumber <= count)
       onChoose(sheetNumber);
     else setRefused(true);
