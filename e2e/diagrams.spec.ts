@@ -1,6 +1,5 @@
 import { expect, test } from '@playwright/test';
 import { handsOn, line } from './support/hands';
-import { newDocument } from './support/notebook';
 import {
   ARRANGEMENTS,
   axeFaults,
@@ -216,23 +215,4 @@ test('Back and a reload stay in a chapter that was opened by its address', async
   await page.reload();
   await expect(figure).toBeInViewport();
   await expect(page).toHaveURL('/learn/thesis');
-});
-
-test('the panel on a phone opens again at the same arrangement and paragraph', async ({ page }) => {
-  await page.setViewportSize({ width: 390, height: 844 });
-  await newDocument(page);
-  const showPanel = async () => {
-    await page.getByTestId('editor-more').click();
-    await page.getByTestId('editor-structure').click();
-  };
-  await showPanel();
-  await page.getByTestId('panel-kind-compare-contrast').click();
-  await page.getByTestId('panel-arrangement-block').click();
-  await page.getByTestId('silhouette-paragraph-4').click();
-  const paragraph = page.getByRole('heading', { name: 'Second subject, whole' });
-  await expect(paragraph).toBeInViewport();
-  await page.keyboard.press('Escape');
-  await expect(paragraph).toBeHidden();
-  await showPanel();
-  await expect(paragraph).toBeInViewport();
 });

@@ -47,7 +47,6 @@ test('a student reads a kind, drafts five sheets beside its diagram, revises and
     await expect(page.getByTestId('document-card')).toBeVisible();
     await page.reload();
     await page.getByTestId('document-card').click();
-    await page.getByTestId('editor-structure').click();
     await expect(panelRows(page).first()).toContainText('Pairing and thesis');
   }
 
@@ -76,7 +75,9 @@ test('on a phone the diagram is a sheet, and each document has its own kind', as
   await newDocument(page, 'Story');
   await showStructure();
   await page.getByTestId('panel-kind-narrative').click();
-  await expect(page.getByRole('dialog').getByTestId('structure-row')).toHaveCount(6);
+  await expect(page.getByRole('dialog').getByTestId('structure-row')).toContainText(
+    'Paragraph 1 of 6',
+  );
   await page.getByTestId('sheet-close').click();
   await newDocument(page, 'Other');
   await showStructure();

@@ -11,7 +11,7 @@ import { HangingText } from '@/components/learn/page/HangingText';
 import { StickyColumn } from '@/components/learn/page/StickyColumn';
 import { ScrollContext } from '@/components/learn/page/stickyContract';
 import { HANGING_INDENT } from '@/components/learn/page/textUnits';
-import { StructurePanel } from '@/components/learn/StructurePanel';
+import { StructurePanel } from '@/components/learn/panel/StructurePanel';
 import '@/i18n';
 import { ChapterScreen } from '@/screens/ChapterScreen';
 import { ShelvesScreen } from '@/screens/ShelvesScreen';
@@ -159,18 +159,23 @@ test('the native SVG library takes every figure without complaint', () => {
   for (const spy of complaints) expect(spy).not.toHaveBeenCalled();
 });
 
-test('the panel asks for a kind, and then shows each of its arrangements', async () => {
+test('the panel asks for a kind, and then steps through each of its arrangements', async () => {
   function Host() {
-    const [kindId, setKindId] = useState('thesis');
-    return <StructurePanel kindId={kindId} onChooseKind={setKindId} />;
+    const [place, setPlace] = useState({ panelKind: 'thesis', panelParagraph: 9 });
+    const move = (change) => setPlace({ ...place, ...change });
+    return <StructurePanel place={place} onMove={move} plan={{}} />;
   }
   render(<Host />);
   expect(screen.getAllByRole('radio')).toHaveLength(9);
   await press('panel-kind-argumentative');
-  expect(screen.getAllByTestId('structure-row')).toHaveLength(7);
+  await press('panel-paragraph-6');
+  await press('panel-next');
+  expect(screen.getByTestId('structure-row')).toHaveTextContent(/Paragraph 7 of 7/);
+  await press('panel-picker');
   await press('panel-arrangement-rogerian');
-  expect(screen.getAllByTestId('structure-row')).toHaveLength(5);
+  expect(screen.getByTestId('structure-row')).toHaveTextContent(/Paragraph 1 of 5/);
+  await press('panel-picker');
   await press('panel-change-kind');
   await press('panel-kind-narrative');
-  expect(screen.getAllByTestId('structure-row')).toHaveLength(6);
+  expect(screen.getByTestId('structure-row')).toHaveTextContent(/Paragraph 1 of 6/);
 });

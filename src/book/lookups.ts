@@ -17,3 +17,13 @@ export function findArrangement(
 export function thesisRowOf({ rows }: Arrangement): StructureRow | undefined {
   return rows.find(({ moves }) => moves.some(({ term }) => term === 'thesis statement'));
 }
+
+/** Each paragraph's name and length, for laying out a plan. */
+export function outlineOf({ rows }: Arrangement) {
+  return rows.map(({ term, role, weight }) => ({
+    name: term.includes(role) ? `${term}:` : `${term}: ${role}`,
+    weight,
+  }));
+}
+
+export type Outline = ReturnType<typeof outlineOf>;

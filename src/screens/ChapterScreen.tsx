@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findChapter } from '@/book/contents';
+import { outlineOf } from '@/book/lookups';
+import type { Arrangement, Chapter } from '@/book/types';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
@@ -9,6 +11,7 @@ import { Page } from '@/components/common/Page';
 import { ChapterDrawer } from '@/components/learn/ChapterDrawer';
 import { ChapterLayers } from '@/components/learn/ChapterLayers';
 import { Reader } from '@/components/learn/reader/Reader';
+import { useStartPlan } from '@/hooks/useStartPlan';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>) {
@@ -25,6 +28,21 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>) {
   const followLink = useCallback(
     (chapterId: string) => navigation.push('Chapter', { chapterId }),
     [navigation],
+  );
+  const startPlan = useStartPlan(
+    useCallback(
+      (documentId: string) => navigation.navigate('Editor', { documentId }),
+      [navigation],
+    ),
+  );
+  const plan = useCallback(
+    (kind: Chapter, arrangement: Arrangement) =>
+      startPlan({
+        title: t('learn.plan.title', { kind: kind.title, arrangement: arrangement.name }),
+        parts: outlineOf(arrangement),
+        view: { panelOpen: true, panelKind: kind.id, panelArrangement: arrangement.id },
+      }),
+    [startPlan, t],
   );
   const toShelves = () => navigation.popTo('Shelves');
   const goBack = () =>
@@ -58,6 +76,7 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>) {
                   onArrange={arrange}
                   onTurnTo={turnTo}
                   onFollowLink={followLink}
+                  onPlan={plan}
                   onEnlarge={enlarge}
                 />
               ) : (

@@ -1,11 +1,23 @@
 import { useState } from 'react';
 import { DocumentUnavailable } from '@/components/data/DocumentUnavailable';
 import { Workspace } from '@/components/editor/Workspace';
-import { StructurePanel } from '@/components/learn/StructurePanel';
+import {
+  StructurePanel,
+  type PanelPlace,
+  type StructurePanelProps,
+} from '@/components/learn/panel/StructurePanel';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
+import { usePlan } from '@/hooks/usePlan';
 import type { ScreenProps } from '@/navigation/routes';
+import type { Editor } from '@/notebook/editor/editor';
 import { useLibrary } from '@/store/library';
 import type { OpenDocument } from '@/storage';
+
+type PanelBesidePageProps = Omit<StructurePanelProps, 'plan'> & { editor: Editor };
+
+function PanelBesidePage({ editor, ...panel }: PanelBesidePageProps) {
+  return <StructurePanel {...panel} plan={usePlan(editor)} />;
+}
 
 interface OpenEditorProps {
   documentId: string;
@@ -15,17 +27,17 @@ interface OpenEditorProps {
 
 function OpenEditor({ documentId, document, onBack }: OpenEditorProps) {
   const info = useLibrary((library) => library.documents.find(({ id }) => id === documentId));
-  const [kindId, setKindId] = useState(document.view.panelKind);
+  const [place, setPlace] = useState<PanelPlace>(document.view);
   if (!info) return <DocumentUnavailable reason="missing" onBack={onBack} />;
-  const chooseKind = (panelKind: string) => {
-    setKindId(panelKind);
-    document.saveView({ panelKind });
+  const movePanel = (change: Partial<PanelPlace>) => {
+    setPlace({ ...place, ...change });
+    document.saveView(change);
   };
   return (
     <Workspace
       document={document}
       info={info}
-      structure={<StructurePanel kindId={kindId} onChooseKind={chooseKind} />}
+      structure={(around) => <PanelBesidePage {...around} place={place} onMove={movePanel} />}
       onBack={onBack}
     />
   );

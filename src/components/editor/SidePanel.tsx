@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/common/IconButton';
-import { Label } from '@/components/common/Label';
 import { Dialog } from '@/components/common/Dialog';
 import { clamp } from '@/geometry/clamp';
 import { SPACING } from '@/theme/metrics';
@@ -12,7 +12,8 @@ interface SidePanelProps {
   title: string;
   roomy: boolean;
   onClose: () => void;
-  children: ReactNode;
+  /** Beside the page there is no title bar, so the contents place the button that closes it. */
+  children: (closeButton?: ReactNode) => ReactNode;
 }
 
 /** Stands beside the page where there is room, and is a sheet where there is not. */
@@ -20,10 +21,11 @@ export function SidePanel({ title, roomy, onClose, children }: SidePanelProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { width, height } = useWindowDimensions();
+  const paddingBottom = useSafeAreaInsets().bottom;
   if (!roomy) {
     return (
       <Dialog title={title} onClose={onClose}>
-        <View style={[styles.edgeToEdge, { height: height * 0.72 }]}>{children}</View>
+        <View style={[styles.edgeToEdge, { height: height * 0.72 }]}>{children()}</View>
       </Dialog>
     );
   }
@@ -33,28 +35,26 @@ export function SidePanel({ title, roomy, onClose, children }: SidePanelProps) {
       aria-label={title}
       style={[
         styles.panel,
-        { width: Math.round(clamp(width * 0.35, 320, 400)), borderColor: palette.line },
+        {
+          width: Math.round(clamp(width * 0.35, 320, 400)),
+          borderColor: palette.line,
+          paddingBottom,
+        },
       ]}
     >
-      <View style={styles.heading}>
-        <Label variant="strong" role="heading">
-          {title}
-        </Label>
-        <IconButton icon="close" testID="panel-close" label={t('common.close')} onPress={onClose} />
-      </View>
-      {children}
+      {children(
+        <IconButton
+          icon="close"
+          testID="panel-close"
+          label={t('common.close')}
+          onPress={onClose}
+        />,
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { borderLeftWidth: 1 },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: SPACING,
-    paddingRight: 6,
-  },
   edgeToEdge: { marginHorizontal: -SPACING, marginBottom: -SPACING },
 });

@@ -8,7 +8,7 @@ export const textFrameSchema = z.object({
   y: z.number(),
   width: z.number(),
   fontSize: z.number(),
-  /** Set on a paragraph's name in a plan, which is no part of the essay: the plan's key for it. */
+  /** Set on a paragraph's name in a plan, which is no part of the essay: the name as it was first typed. */
   planLabel: z.optional(z.string()),
   /** Set where inserted space split a paragraph: the block that has its first part. */
   continues: z.optional(z.string()),

@@ -24,7 +24,7 @@ function Note({ title, color, testID, children }: NoteProps) {
   );
 }
 
-export function ThesisNote({ arrangement }: { arrangement: Arrangement }) {
+function ThesisNote({ arrangement }: { arrangement: Arrangement }) {
   const { t } = useTranslation();
   const row = thesisRowOf(arrangement);
   return (
@@ -46,10 +46,10 @@ export function DiagramNotes({ arrangement, breaksWhen }: DiagramNotesProps) {
   const { t } = useTranslation();
   return (
     <View testID="diagram-notes" style={styles.notes}>
+      <ThesisNote arrangement={arrangement} />
       <BookText variant="quoted" style={faces.serifItalic}>
         {arrangement.silhouette.caption}
       </BookText>
-      <ThesisNote arrangement={arrangement} />
       {breaksWhen && (
         <Note title={t('learn.breaksWhen')} color="fault" testID="diagram-breaks">
           {breaksWhen}

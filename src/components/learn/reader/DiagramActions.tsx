@@ -34,11 +34,12 @@ function Action({ icon, label, primary, ...tappable }: ActionProps) {
 
 interface DiagramActionsProps {
   onStep: () => void;
+  onPlan: () => void;
   onEnlarge: () => void;
 }
 
 /** A row under the drawing, or on a phone a column beside it. */
-export function DiagramActions({ onStep, onEnlarge }: DiagramActionsProps) {
+export function DiagramActions({ onStep, onPlan, onEnlarge }: DiagramActionsProps) {
   const { t } = useTranslation();
   const { compact } = useSurface();
   return (
@@ -49,6 +50,12 @@ export function DiagramActions({ onStep, onEnlarge }: DiagramActionsProps) {
         label={t('learn.stepThrough')}
         testID="diagram-step"
         onPress={onStep}
+      />
+      <Action
+        icon="create-outline"
+        label={t('learn.plan.start')}
+        testID="diagram-plan"
+        onPress={onPlan}
       />
       <Action
         icon="expand"
@@ -70,10 +77,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: 4,
+    paddingHorizontal: 6,
     paddingVertical: 8,
     borderRadius: RADIUS,
   },
   label: { fontSize: 13, lineHeight: 16, fontWeight: '600', textAlign: 'center' },
-  railLabel: { fontSize: 12, lineHeight: 15 },
+  railLabel: { fontSize: 12, lineHeight: 15, marginHorizontal: -5 },
 });

@@ -48,6 +48,7 @@ interface ReaderProps {
   onTurnTo: (chapterId: string) => void;
   /** Opens another chapter on top of this one. */
   onFollowLink: (chapterId: string) => void;
+  onPlan: (chapter: Chapter, arrangement: Arrangement) => void;
   onEnlarge: (name: EnlargementName) => void;
 }
 
@@ -58,6 +59,7 @@ export function Reader({
   onArrange,
   onTurnTo,
   onFollowLink,
+  onPlan,
   onEnlarge,
 }: ReaderProps) {
   const backgroundColor = useBookColors().paper;
@@ -94,14 +96,15 @@ export function Reader({
           onArrange(id);
         }),
       enlargeFigure: ({ id }) => onEnlarge({ view: 'figure', id }),
-      diagramActions: ({ id }) => (
+      diagramActions: (shown) => (
         <DiagramActions
-          onStep={() => onEnlarge({ view: 'steps', id })}
-          onEnlarge={() => onEnlarge({ view: 'diagram', id })}
+          onStep={() => onEnlarge({ view: 'steps', id: shown.id })}
+          onPlan={() => onPlan(chapter, shown)}
+          onEnlarge={() => onEnlarge({ view: 'diagram', id: shown.id })}
         />
       ),
     }),
-    [chapter.id, layout, markPlace, linkToPlace, holdAt, onArrange, onFollowLink, onEnlarge],
+    [chapter, layout, markPlace, linkToPlace, holdAt, onArrange, onFollowLink, onPlan, onEnlarge],
   );
 
   return (

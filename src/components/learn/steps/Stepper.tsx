@@ -1,8 +1,6 @@
-import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DRAWING_WIDTH, NARROWEST_DRAWING } from '@/book/drawingMeasures';
 import type { Arrangement } from '@/book/types';
-import { clamp } from '@/geometry/clamp';
 import { keepStep, useStep } from '@/store/reading';
 import { SPACING } from '@/theme/metrics';
 import { ParagraphLesson } from '../diagram/ParagraphLesson';
@@ -11,6 +9,7 @@ import { SurfaceContext } from '../page/surface';
 import { StepControls } from './StepControls';
 import { SwipeArea } from './SwipeArea';
 import { useArrowKeys } from './useArrowKeys';
+import { useSteps } from './useSteps';
 
 /** Taken by the title bar and the system's bars. */
 const BARS_HEIGHT = 100;
@@ -27,13 +26,10 @@ interface StepperProps {
 /** One paragraph at a time, with the whole shape and that paragraph lit. */
 export function Stepper({ chapterId, arrangement }: StepperProps) {
   const { width, height } = useWindowDimensions();
-  const total = arrangement.rows.length;
-  const number = clamp(useStep(chapterId, arrangement.id), 1, total);
-  const show = (chosen: number) => keepStep(chapterId, arrangement.id, clamp(chosen, 1, total));
-  const step = (by: number) => show(number + by);
+  const show = (chosen: number) => keepStep(chapterId, arrangement.id, chosen);
+  const stored = useStep(chapterId, arrangement.id);
+  const { number, total, step, scrollRef } = useSteps(arrangement, stored, show);
   useArrowKeys(step);
-  const scrollRef = useRef<ScrollView>(null);
-  useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [number]);
 
   const sideBySide = width > height;
   const scrollsAway = !sideBySide && height <= SHORT_WINDOW;
