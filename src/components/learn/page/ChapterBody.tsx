@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shelves } from '@/book/contents';
@@ -67,7 +67,7 @@ interface ChapterBodyProps {
 
 const OPENING_BLOCKS = 8;
 
-export const ChapterBody = memo(function ChapterBody({
+const ChapterText = memo(function ChapterText({
   chapter,
   arrangement,
   openingOnly,
@@ -75,6 +75,25 @@ export const ChapterBody = memo(function ChapterBody({
   const { structure } = chapter;
   const blocks = chapter.blocks.filter(({ only }) => !only || only === arrangement?.id);
   const shown = openingOnly ? blocks.slice(0, structure ? 0 : OPENING_BLOCKS) : blocks;
+  return shown.map((block) => (
+    <Place key={block.place} name={block.place} style={styles.column}>
+      {block.type === 'model' ? (
+        arrangement && <ModelEssayView structure={structure!} arrangement={arrangement} />
+      ) : (
+        <BlockView block={block} />
+      )}
+    </Place>
+  ));
+});
+
+export const ChapterBody = memo(function ChapterBody({
+  chapter,
+  arrangement,
+  openingOnly,
+}: ChapterBodyProps) {
+  const { structure } = chapter;
+  // The diagram is under the switch, so it changes first and the text a moment later.
+  const followed = useDeferredValue(arrangement);
   return (
     <View testID="chapter-body" style={styles.body}>
       {structure && arrangement ? (
@@ -90,15 +109,7 @@ export const ChapterBody = memo(function ChapterBody({
           <ChapterTitle chapter={chapter} />
         </Place>
       )}
-      {shown.map((block) => (
-        <Place key={block.place} name={block.place} style={styles.column}>
-          {block.type === 'model' ? (
-            arrangement && <ModelEssayView structure={structure!} arrangement={arrangement} />
-          ) : (
-            <BlockView block={block} />
-          )}
-        </Place>
-      ))}
+      <ChapterText chapter={chapter} arrangement={followed} openingOnly={openingOnly} />
     </View>
   );
 });
