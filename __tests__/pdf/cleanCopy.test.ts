@@ -17,7 +17,7 @@ const essay = () =>
         typed(`\t${LONG}\n\n \u200b\n${ADDRESS}\n`, 36, 240),
         { ...typed('Beside\tit', 320, 96), width: 200 },
         { ...typed('Left <w:b/> & “right”\r\n\r\n   CURRENT', 36, 96), width: 250 },
-        { ...typed('Introduction'), planLabel: 'introduction' },
+        { ...typed('Introduction'), planLabel: 'Introduction' },
       ],
       strokes: [across(20), across(5000)],
     },

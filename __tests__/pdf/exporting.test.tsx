@@ -99,7 +99,7 @@ describe('Clean copy', () => {
     const exporting = usePdfExport(() => doc);
     return <CleanCopyDialog draft={doc.draft} exporting={exporting} onClose={() => {}} />;
   }
-  const label = { ...typed('Introduction', 36, 0), planLabel: 'introduction' };
+  const label = { ...typed('Introduction', 36, 0), planLabel: 'Introduction' };
 
   test('shows struck words, and shares a Word file once its dialog has gone', async () => {
     const strike = ink(

@@ -122,7 +122,7 @@ it.each([
 
 it('passes over highlights and the names in a plan', () => {
   expect(struckBy([through(very)], undefined, MARKER)).toEqual([]);
-  expect(struckBy([through(very)], [{ ...typed(TEXT), planLabel: 'first' }])).toEqual([]);
+  expect(struckBy([through(very)], [{ ...typed(TEXT), planLabel: TEXT }])).toEqual([]);
 });
 
 it('joins neighbors into passages, in reading order and with their context', () => {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { InkCanvas } from '@/canvas/inkCanvas';
+import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
 import { MenuRow } from '@/components/common/MenuRow';
@@ -91,13 +92,23 @@ export function DocumentBar({
         focus={() => canvas.writingSpot()}
       />
       {roomy &&
-        LESSER_ACTIONS.map((action) => (
-          <IconButton
-            key={action}
-            {...controlFor(action)}
-            highlighted={action === 'structure' && structureShown}
-          />
-        ))}
+        LESSER_ACTIONS.map((action) =>
+          action === 'structure' ? (
+            <Chip
+              key={action}
+              role="button"
+              label={t('editor.structure')}
+              aria-label={t('editor.actions.structure')}
+              aria-expanded={structureShown}
+              aria-checked={undefined}
+              chosen={structureShown}
+              testID="editor-structure"
+              onPress={actions.structure}
+            />
+          ) : (
+            <IconButton key={action} {...controlFor(action)} />
+          ),
+        )}
       <IconButton {...controlFor('export')} />
       {!roomy && (
         <IconButton

@@ -7,6 +7,7 @@ import { SavingNotice } from '@/components/data/SavingNotice';
 import { useInkCanvas } from '@/hooks/useInkCanvas';
 import { usePdfExport } from '@/hooks/usePdfExport';
 import type { DocumentInfo } from '@/notebook/document/details';
+import type { Editor } from '@/notebook/editor/editor';
 import type { OpenDocument } from '@/storage';
 import { usePalette } from '@/theme/usePalette';
 import { CleanCopyDialog } from './CleanCopyDialog';
@@ -26,7 +27,7 @@ interface WorkspaceProps {
   document: OpenDocument;
   info: DocumentInfo;
   /** The book's diagram, which the notebook knows nothing about. */
-  structure: ReactNode;
+  structure: (around: { editor: Editor; closeButton?: ReactNode }) => ReactNode;
   onBack: () => void;
 }
 
@@ -35,7 +36,11 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
   const palette = usePalette();
   const roomy = useWindowDimensions().width >= ROOMY_WINDOW;
   const { canvas, ruler } = useInkCanvas(document);
-  const [structureShown, setStructureShown] = useState(false);
+  const [structureShown, setStructureShown] = useState(document.view.panelOpen);
+  const showStructure = (panelOpen: boolean) => {
+    setStructureShown(panelOpen);
+    document.saveView({ panelOpen });
+  };
   const [cleanCopyOf, setCleanCopyOf] = useState<OpenDocument['draft'] | null>(null);
   const exporting = usePdfExport(() => ({ info, draft: document.draft }));
   const rule = { borderColor: palette.line };
@@ -52,7 +57,7 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
           structureShown={structureShown}
           onBack={onBack}
           actions={{
-            structure: () => setStructureShown(!structureShown),
+            structure: () => showStructure(!structureShown),
             'clean-copy': () => setCleanCopyOf(document.draft.snapshot()),
             share: () => exporting.share(),
             export: () => exporting.save(),
@@ -79,9 +84,9 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
             <SidePanel
               title={t('editor.actions.structure')}
               roomy={roomy}
-              onClose={() => setStructureShown(false)}
+              onClose={() => showStructure(false)}
             >
-              {structure}
+              {(closeButton) => structure({ editor: canvas.editor, closeButton })}
             </SidePanel>
           )}
         </View>

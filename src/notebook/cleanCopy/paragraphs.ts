@@ -1,4 +1,5 @@
-import type { TextBlock } from '../document/marks';
+import { hasWords, type TextBlock } from '../document/marks';
+import { withoutPlanLabel } from '../document/planLabels';
 import { splitParagraphs } from '../text/layout';
 import { withPlainMarks } from '../text/wordSymbols';
 
@@ -6,7 +7,7 @@ const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 
 /** The blocks that a clean copy is made of. */
 export const essayBlocks = (blocks: readonly TextBlock[]) =>
-  blocks.filter((block) => block.planLabel === undefined);
+  blocks.filter((block) => hasWords(withoutPlanLabel(block)));
 
 /** A paragraph that inserted space split is one again, with whatever was typed in the gap. */
 function rejoinedTexts(blocks: readonly TextBlock[]): string[] {
@@ -26,7 +27,7 @@ function rejoinedTexts(blocks: readonly TextBlock[]): string[] {
 
 /** Empty lines and typed indents go, since a clean copy spaces and indents every paragraph alike. */
 export function cleanParagraphs(blocks: readonly TextBlock[]): string[] {
-  return rejoinedTexts(essayBlocks(blocks))
+  return rejoinedTexts(essayBlocks(blocks).map(withoutPlanLabel))
     .flatMap(splitParagraphs)
     .filter((paragraph) => VISIBLE.test(paragraph))
     .map((paragraph) => withPlainMarks(paragraph).trim());
