@@ -128,6 +128,28 @@ describe('a tool that runs on past the window', () => {
   });
 });
 
+test('a selection that is held at the window’s edge scrolls the page, and goes along', () => {
+  const { canvas, editor, use, view } = openCanvas(NARROW, 3);
+  use('pen', at(100, 100), at(150, 100));
+  use('lasso', at(50, 50), at(200, 50), at(200, 150), at(50, 150));
+  const send = (phase, screenY) =>
+    canvas.route({
+      id: 1,
+      kind: 'pen',
+      phase,
+      pressure: 0.5,
+      time: Date.now(),
+      screenX: 130,
+      screenY,
+    });
+  send('down', 100 - view().top);
+  send('move', NARROW.height - 2);
+  jest.advanceTimersByTime(1200);
+  send('up', NARROW.height - 2);
+  const [moved] = editor.status.getState().selection.strokes;
+  expect([moved.y > 1000, boxesOverlap(moved.bounds, view())]).toEqual([true, true]);
+});
+
 describe('the page goes to', () => {
   test('a selection that is deleted out of view', () => {
     const { editor, draft, use, scroll, view } = openCanvas(NARROW, 3);

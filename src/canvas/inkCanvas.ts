@@ -3,6 +3,8 @@ import { createViewport, type Viewport } from '@/gestures/viewport';
 import { decodeStrokes, encodeStrokes } from '@/ink/encoding';
 import { add, group, remove } from '@/notebook/document/commands';
 import type { Draft } from '@/notebook/document/draft';
+import type { Marks } from '@/notebook/document/marks';
+import { shiftIntoView } from '@/notebook/editor/copies';
 import { Editor, type Tool } from '@/notebook/editor/editor';
 import { pageBox, SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
 import { nextTypingSpot, typingSpotOf } from '@/notebook/editor/textBlocks';
@@ -13,6 +15,7 @@ import {
   type Camera,
   type ScreenPoint,
 } from '@/viewport/camera/camera';
+import { clampCamera } from '@/viewport/camera/layout';
 import { initialViewportState } from '@/viewport/camera/state';
 import type { ViewPlace } from '@/viewport/camera/views';
 import type { PointerKind } from '@/viewport/input/contact';
@@ -20,6 +23,7 @@ import type { ContactTracker } from '@/viewport/input/contactTracker';
 import type { PointerSample, PressedPoint } from '@/viewport/input/pointer';
 import { PointerRouter } from '@/viewport/input/pointerRouter';
 import type { DrawingTarget, PointerJob } from '@/viewport/input/strokeInput';
+import { EdgeScroller } from './edgeScroller';
 import type { PageSource } from './pageViewContract';
 import { RulerDrag, type MovableRuler } from './rulerDrag';
 import { rulerOnPage } from './rulerPose';
@@ -147,6 +151,10 @@ export class InkCanvas implements PageSource {
     this.editor.typeAt(nextTypingSpot(this.draft.marksIn(region), region));
   }
 
+  paste(marks: Marks): void {
+    this.editor.addCopies(marks, shiftIntoView(marks, this.view()));
+  }
+
   /** Ends the stroke in hand, as the app is about to stop. */
   flush(): void {
     this.router.interrupt();
@@ -197,13 +205,20 @@ export class InkCanvas implements PageSource {
       ...(this.lastWritten = toPage(camera(), point)),
       pressure: point.pressure,
     });
+    const extend = (point: PressedPoint) => {
+      editor.extend(inkPoint(point), this.view());
+      this.overlayChanged();
+    };
+    const freezeAt = (frozen: Camera) => {
+      this.camera = frozen;
+      viewport.send({ type: 'freeze', camera: frozen });
+    };
+    const edgeScroller = new EdgeScroller();
     return {
       jobOf: (kind) => this.jobOf(kind),
-      confirmed: () => {
-        this.camera = camera();
-        viewport.send({ type: 'freeze', camera: this.camera });
-      },
+      confirmed: () => freezeAt(camera()),
       lifted: () => {
+        edgeScroller.stop();
         if (this.camera) viewport.send({ type: 'unfreeze' });
         this.camera = null;
         delegate.drawing(false);
@@ -222,8 +237,14 @@ export class InkCanvas implements PageSource {
         this.overlayChanged();
       },
       extend: (point) => {
-        editor.extend(inkPoint(point));
-        this.overlayChanged();
+        extend(point);
+        if (!editor.scrollsAtEdges || !this.camera) return;
+        const { layout } = viewport.state.get();
+        edgeScroller.dragAt(point, layout.window, (by) => {
+          const { x: left, y: top } = toPage(camera(), by);
+          freezeAt(clampCamera(layout, { ...camera(), left, top }));
+          extend(point);
+        });
       },
       finish: (kind) => {
         editor.finish();

@@ -5,7 +5,7 @@ import type { Tool } from '@/notebook/editor/editor';
 import { ERASER_MODES } from '@/notebook/tools/eraser';
 import { persistedStore } from './persistedStore';
 
-export const TOOL_NAMES = ['pen', 'marker', 'eraser', 'lasso'] as const;
+export const TOOL_NAMES = ['pen', 'marker', 'eraser', 'lasso', 'space'] as const;
 export type NibSize = 'finest' | 'fine' | 'medium' | 'broad';
 
 export const NIB_COLORS: Record<Nib, readonly InkColor[]> = {
@@ -42,14 +42,14 @@ export const useActiveTools = create(() => INITIAL_TOOLS);
 
 export const resetActiveTools = () => useActiveTools.setState(INITIAL_TOOLS);
 
-/** A stroke over typed text is meant to mark it, so the keyboard puts eraser and lasso away. */
+/** A stroke over typed text is meant to mark it, so the keyboard puts other tools away. */
 export const switchKeyboard = (keyboard: boolean) =>
   useActiveTools.setState(({ tool }) => ({ keyboard, tool: tool === 'marker' ? tool : 'pen' }));
 
 export function activeTool(): Tool {
   const { tool } = useActiveTools.getState();
   const choices = useToolChoices.getState();
-  if (tool === 'lasso') return { name: 'lasso' };
+  if (tool === 'lasso' || tool === 'space') return { name: tool };
   if (tool === 'eraser') return { name: 'eraser', mode: choices.eraser };
   const { color, size } = choices[tool];
   return { name: 'ink', style: { nib: tool, color, width: NIB_WIDTHS[tool][size]! } };

@@ -73,10 +73,11 @@ export function ToolOptions({ pageColor }: ToolOptionsProps) {
   const { t } = useTranslation();
   const { tool, keyboard } = useActiveTools();
   const eraser = useToolChoices((choices) => choices.eraser);
-  if (keyboard || tool === 'lasso') {
+  if (keyboard || tool === 'lasso' || tool === 'space') {
+    const hint = keyboard ? 'keyboard' : tool === 'space' ? tool : 'lasso';
     return (
       <Label variant="small" color="quietText" numberOfLines={2}>
-        {t(keyboard ? 'editor.keyboardHint' : 'editor.lassoHint')}
+        {t(`editor.${hint}Hint`)}
       </Label>
     );
   }

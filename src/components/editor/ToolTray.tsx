@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { Dialog } from '@/components/common/Dialog';
 import type { PageColor } from '@/notebook/pageColors';
@@ -9,6 +9,9 @@ import { useSettings } from '@/store/settings';
 import { switchKeyboard, TOOL_NAMES, useActiveTools } from '@/store/tools';
 import { ToolIcon } from './ToolIcon';
 import { ToolOptions } from './ToolOptions';
+
+/** In a narrower window, a second tap on a tool opens its options in a dialog. */
+const ROOM_FOR_OPTIONS = 764;
 
 interface ToolSwitchProps {
   icon: 'ruler' | 'keyboard' | 'finger';
@@ -33,32 +36,31 @@ function ToolSwitch({ icon, on, onChange, ...button }: ToolSwitchProps) {
 
 interface ToolTrayProps {
   pageColor: PageColor;
-  /** Without room for the options, a second tap on a tool opens them in a sheet. */
-  roomy: boolean;
 }
 
-export function ToolTray({ pageColor, roomy }: ToolTrayProps) {
+export function ToolTray({ pageColor }: ToolTrayProps) {
   const { t } = useTranslation();
-  const hand = useActiveTools();
+  const roomy = useWindowDimensions().width >= ROOM_FOR_OPTIONS;
+  const tools = useActiveTools();
   const fingerDraw = useSettings((settings) => settings.fingerDraw);
   const [optionsOpen, setOptionsOpen] = useState(false);
   return (
-    <View style={[styles.tray, roomy && styles.roomyTray]}>
+    <View style={styles.tray}>
       <View role="radiogroup" aria-label={t('editor.toolGroup')} style={styles.tools}>
         {TOOL_NAMES.map((tool) => {
-          const inHand = tool === hand.tool;
+          const isActive = tool === tools.tool;
           return (
             <IconButton
               key={tool}
               testID={`tool-${tool}`}
               role="radio"
-              aria-checked={inHand}
-              highlighted={inHand}
-              repeatable={!inHand}
+              aria-checked={isActive}
+              highlighted={isActive}
+              repeatable={!isActive}
               label={t(`editor.tools.${tool}`)}
-              icon={<ToolIcon name={tool} active={inHand} />}
+              icon={<ToolIcon name={tool} active={isActive} />}
               onPress={() =>
-                inHand && !hand.keyboard
+                isActive && !tools.keyboard
                   ? setOptionsOpen(!roomy)
                   : useActiveTools.setState({ tool, keyboard: false })
               }
@@ -70,14 +72,14 @@ export function ToolTray({ pageColor, roomy }: ToolTrayProps) {
         icon="ruler"
         testID="tool-ruler"
         label={t('editor.ruler')}
-        on={hand.ruler}
+        on={tools.ruler}
         onChange={(ruler) => useActiveTools.setState({ ruler })}
       />
       <ToolSwitch
         icon="keyboard"
         testID="editor-keyboard"
         label={t('editor.keyboard')}
-        on={hand.keyboard}
+        on={tools.keyboard}
         onChange={switchKeyboard}
       />
       <View style={styles.options}>{roomy && <ToolOptions pageColor={pageColor} />}</View>
@@ -89,7 +91,7 @@ export function ToolTray({ pageColor, roomy }: ToolTrayProps) {
         onChange={chooseFingerDraw}
       />
       {optionsOpen && (
-        <Dialog title={t(`editor.tools.${hand.tool}`)} onClose={() => setOptionsOpen(false)}>
+        <Dialog title={t(`editor.tools.${tools.tool}`)} onClose={() => setOptionsOpen(false)}>
           <ToolOptions pageColor={pageColor} />
         </Dialog>
       )}
@@ -98,8 +100,13 @@ export function ToolTray({ pageColor, roomy }: ToolTrayProps) {
 }
 
 const styles = StyleSheet.create({
-  tray: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6, paddingBottom: 4 },
-  roomyTray: { gap: 2 },
+  tray: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: 4,
+    paddingBottom: 4,
+  },
   tools: { flexDirection: 'row' },
   options: { flex: 1, alignItems: 'center' },
 });

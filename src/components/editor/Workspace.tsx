@@ -63,7 +63,7 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
             export: () => exporting.save(),
           }}
         />
-        <ToolTray pageColor={info.pageColor} roomy={roomy} />
+        <ToolTray pageColor={info.pageColor} />
         <View style={[styles.desk, rule]}>
           <View style={styles.fill}>
             <WritingArea

@@ -5,13 +5,14 @@ import type { InkCanvas } from '@/canvas/inkCanvas';
 import { PageView } from '@/canvas/PageView';
 import type { RulerPose } from '@/canvas/rulerPose';
 import { ViewportFrame } from '@/components/viewport/ViewportFrame';
+import { useShortcuts } from '@/gestures/useShortcuts';
 import type { PageStyle } from '@/notebook/paintPage';
-import { useActiveTools } from '@/store/tools';
+import { switchKeyboard, useActiveTools } from '@/store/tools';
 import { usePalette } from '@/theme/usePalette';
 import { BlockControlsInMargin } from './BlockControls';
 import { BlockField } from './BlockField';
-import { MarkControls } from './MarkControls';
 import { RulerView } from './RulerView';
+import { SelectionControls } from './SelectionControls';
 
 interface WritingAreaProps extends PageStyle {
   canvas: InkCanvas;
@@ -22,6 +23,13 @@ interface WritingAreaProps extends PageStyle {
 
 function OpenBlock({ canvas, pageColor }: Pick<WritingAreaProps, 'canvas' | 'pageColor'>) {
   const typing = useStore(canvas.editor.status, (status) => status.typing);
+  useShortcuts({
+    'mod+Enter': () => {
+      switchKeyboard(true);
+      canvas.typeInView();
+    },
+    ...(typing && { Escape: () => canvas.editor.deselect() }),
+  });
   return (
     typing && (
       <BlockField key={typing.block.id} canvas={canvas} typing={typing} pageColor={pageColor} />
@@ -41,7 +49,7 @@ export function WritingArea({ canvas, ruler, roomy, paper, pageColor }: WritingA
       onPointer={canvas.route}
       controls={
         <>
-          <MarkControls canvas={canvas} />
+          <SelectionControls canvas={canvas} />
           {roomy && <BlockControlsInMargin canvas={canvas} />}
         </>
       }
