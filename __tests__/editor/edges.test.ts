@@ -47,17 +47,25 @@ function openCanvas(window: { width: number; height: number }, sheetCount = 1) {
   viewport.send({ type: 'setLayout', change: { window } });
   viewport.send({ type: 'showView', mode: 'actual' });
   scroll(-9999, -9999);
+  const send = (phase, spot) =>
+    canvas.route({
+      id: 1,
+      kind: 'pen',
+      phase,
+      pressure: 0.5,
+      time: Date.now(),
+      ...spot,
+      inWindow: spot,
+    });
   const use = (tool, ...points) => {
     useActiveTools.setState({ tool });
     const spots = points.map((point) => toScreen(camera(), point));
-    const send = (phase, spot) =>
-      canvas.route({ id: 1, kind: 'pen', phase, pressure: 0.5, time: Date.now(), ...spot });
     spots.forEach((spot, index) => send(index ? 'move' : 'down', spot));
     send('up', spots.at(-1));
   };
   const view = () => visibleBox(camera(), window);
   const strokes = () => draft.marksIn(pageBox(9)).strokes;
-  return { canvas, editor, draft, scroll, use, view, strokes };
+  return { canvas, editor, draft, scroll, send, use, view, strokes };
 }
 
 const TALL = { width: 900, height: 2000 };
@@ -129,23 +137,13 @@ describe('a tool that runs on past the window', () => {
 });
 
 test('a selection that is held at the window’s edge scrolls the page, and goes along', () => {
-  const { canvas, editor, use, view } = openCanvas(NARROW, 3);
+  const { editor, send, use, view } = openCanvas(NARROW, 3);
   use('pen', at(100, 100), at(150, 100));
   use('lasso', at(50, 50), at(200, 50), at(200, 150), at(50, 150));
-  const send = (phase, screenY) =>
-    canvas.route({
-      id: 1,
-      kind: 'pen',
-      phase,
-      pressure: 0.5,
-      time: Date.now(),
-      screenX: 130,
-      screenY,
-    });
-  send('down', 100 - view().top);
-  send('move', NARROW.height - 2);
+  send('down', { screenX: 130, screenY: 100 - view().top });
+  send('move', { screenX: 130, screenY: NARROW.height - 2 });
   jest.advanceTimersByTime(1200);
-  send('up', NARROW.height - 2);
+  send('up', { screenX: 130, screenY: NARROW.height - 2 });
   const [moved] = editor.status.getState().selection.strokes;
   expect([moved.y > 1000, boxesOverlap(moved.bounds, view())]).toEqual([true, true]);
 });
