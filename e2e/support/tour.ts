@@ -83,6 +83,8 @@ async function tourEditor(tools: Guide) {
   // A browser with no share sheet downloads the PDF instead.
   await page.evaluate(() => delete Navigator.prototype.share);
   await download('editor-share');
+  await tap('editor-settings');
+  await download('editor-send');
   await open('editor-back', 'document-thumbnail');
 }
 
