@@ -35,7 +35,7 @@ export function CardGrid<Item extends { id: string }>({
       key={columns}
       numColumns={columns}
       initialNumToRender={5}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       contentContainerStyle={[styles.rows, { paddingBottom }]}

@@ -26,7 +26,6 @@ const dates = new Intl.DateTimeFormat(undefined, {
 
 interface DocumentCardProps {
   document: DocumentInfo;
-  query: string;
   /** Given during a search. */
   typed?: TypedText;
   onOpen: (documentId: string) => void;
@@ -35,7 +34,6 @@ interface DocumentCardProps {
 
 export const DocumentCard = memo(function DocumentCard({
   document,
-  query,
   typed,
   onOpen,
   onActions,
@@ -72,7 +70,7 @@ export const DocumentCard = memo(function DocumentCard({
         </View>
         <View style={styles.words}>
           <NameLabel variant="strong" numberOfLines={2} testID="document-title" name={title} />
-          {typed && <MatchingLine typed={typed} query={query} />}
+          {typed && <MatchingLine typed={typed} />}
           <Label variant="small" color="quietText" style={styles.date}>
             {date}
           </Label>

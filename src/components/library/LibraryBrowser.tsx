@@ -12,6 +12,7 @@ import { DocumentCard } from './DocumentCard';
 import { FolderActions } from './FolderActions';
 import { FolderStrip } from './FolderStrip';
 import { LoadingCards } from './LoadingCards';
+import { QueryContext } from './MatchingLine';
 import { NewButton } from './NewButton';
 import { NewDocumentDialog } from './NewDocumentDialog';
 import { NothingListed } from './NothingListed';
@@ -82,7 +83,7 @@ export function LibraryBrowser({ loading, onOpen, onBackUp }: LibraryBrowserProp
       {loading ? (
         <LoadingCards />
       ) : (
-        <>
+        <QueryContext value={query}>
           <CardGrid
             viewKey={`${scope} ${sortBy} ${query}`}
             testID="library-grid"
@@ -90,7 +91,6 @@ export function LibraryBrowser({ loading, onOpen, onBackUp }: LibraryBrowserProp
             renderCard={(item) => (
               <DocumentCard
                 document={item}
-                query={query}
                 typed={texts?.get(item.id)}
                 onOpen={onOpen}
                 onActions={openActions}
@@ -112,7 +112,7 @@ export function LibraryBrowser({ loading, onOpen, onBackUp }: LibraryBrowserProp
             }
           />
           <NewButton onPress={startCreating} />
-        </>
+        </QueryContext>
       )}
       {creating && (
         <NewDocumentDialog

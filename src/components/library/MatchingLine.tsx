@@ -1,16 +1,19 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { Label } from '@/components/common/Label';
 import { matchingLine, type TypedText } from '@/notebook/search';
 import { usePalette } from '@/theme/usePalette';
 
+/** Passed around the cards, so that a key renders only their matching lines again. */
+export const QueryContext = createContext('');
+
 interface MatchingLineProps {
   typed: TypedText;
-  query: string;
 }
 
-export function MatchingLine({ typed, query }: MatchingLineProps) {
+export function MatchingLine({ typed }: MatchingLineProps) {
   const { text, cautionTint } = usePalette();
-  const parts = matchingLine(typed, query);
+  const parts = matchingLine(typed, useContext(QueryContext));
   if (parts.length === 0) return null;
   return (
     <Label variant="small" color="quietText" numberOfLines={3} testID="document-match">
