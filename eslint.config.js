@@ -15,7 +15,14 @@ const LAYERS = [
   PLAIN,
 ];
 const BOOK_SIDE = ['book', 'components/learn'];
-const NOTEBOOK_SIDE = ['ink', 'notebook', ...SERVICES, 'components/library', 'components/editor'];
+const NOTEBOOK_SIDE = [
+  'ink',
+  'notebook',
+  ...SERVICES,
+  'components/library',
+  'components/recovery',
+  'components/editor',
+];
 
 const inSource = (folders) => folders.map((folder) => `./src/${folder}`);
 const forbid = (target, from) => ({ target: inSource(target), from: inSource(from) });

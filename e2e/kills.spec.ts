@@ -2,6 +2,7 @@ import { chromium, expect, test, type BrowserContext, type Page } from '@playwri
 import { handsOn, line } from './support/hands';
 import { drawRow, expectRows } from './support/inkRows';
 import { editorReady, newDocument } from './support/notebook';
+import { retype } from './support/recovery';
 
 let context: BrowserContext;
 
@@ -100,4 +101,20 @@ test('a reload straight after a keystroke keeps it', async () => {
   await editorReady(page);
   await openField(page);
   await expect(page.getByTestId('text-field')).toHaveValue('To the last letter');
+});
+
+test('a kill straight after deleting a paragraph leaves it in an earlier version', async () => {
+  const { page, prepareKill } = await launch();
+  await newDocument(page);
+  const [url, kill] = [page.url(), await prepareKill()];
+  await retype(page, 'The paragraph that went');
+  await page.getByTestId('editor-back').click();
+  await page.getByTestId('document-card').click();
+  await retype(page, '');
+  await page.waitForTimeout(700);
+  await kill();
+  const { page: reopened } = await launch(`${url}/versions`);
+  await expect(reopened.getByTestId('version-sheet')).toHaveAccessibleName(
+    /The paragraph that went/,
+  );
 });

@@ -130,7 +130,7 @@ test('a document is deleted only once that is confirmed', async ({ page }) => {
   await expect(titles(page)).toHaveText(['Drop', 'Keep']);
   await askToDelete();
   await page.getByTestId('confirm-accept').click();
-  await expect(page.getByTestId('toast')).toHaveText('Deleted “Drop”');
+  await expect(page.getByTestId('toast')).toHaveText('Deleted “Drop”Undo');
   await page.reload();
   await expect(titles(page)).toHaveText(['Keep']);
 });

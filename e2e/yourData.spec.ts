@@ -9,6 +9,7 @@ import {
   submitNewDocument,
 } from './support/notebook';
 import { backUp, outcome, restore } from './support/yourData';
+import { storedBytes, tap } from './support/recovery';
 
 const titles = (page: Page) => page.getByTestId('document-title');
 
@@ -16,17 +17,6 @@ async function erase(page: Page) {
   await page.getByTestId('data-erase').click();
   await page.getByTestId('confirm-accept').click();
 }
-
-/** Every byte in the library's database, as text. */
-const storedBytes = (page: Page) =>
-  page.evaluate(async () => {
-    const answer = (request) =>
-      new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await answer(indexedDB.open('library'));
-    const chunks = await answer(database.transaction('chunks').objectStore('chunks').getAll());
-    database.close();
-    return chunks.map((chunk) => new TextDecoder('latin1').decode(chunk)).join('');
-  });
 
 test('a backup brings back folders, ink and thumbnails after everything is erased', async ({
   page,
@@ -79,7 +69,7 @@ test('a wrong file is refused with its cause, and a format-1 one restores even i
   await expect(outcome(page)).toContainText('already in your library');
 });
 
-test('deleting a document leaves neither its title nor its picture in storage', async ({
+test('deleting a document for good leaves neither its title nor its picture in storage', async ({
   page,
 }) => {
   await page.goto('/write');
@@ -88,7 +78,8 @@ test('deleting a document leaves neither its title nor its picture in storage', 
   await page.getByTestId('document-actions').click();
   await page.getByTestId('document-delete').click();
   await page.getByTestId('confirm-accept').click();
-  await expect(page.getByTestId('toast')).toBeVisible();
+  await tap(page, 'library-deleted', 'deleted-for-good', 'confirm-accept');
+  await expect(page.getByTestId('toast')).toHaveText('Deleted for good');
   expect(await storedBytes(page)).not.toMatch(/Private diary|"png"/);
 });
 

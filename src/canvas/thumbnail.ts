@@ -3,18 +3,26 @@ import { paintPage, type PageStyle } from '@/notebook/paintPage';
 import { SHEET_HEIGHT, SHEET_WIDTH, sheetBox } from '@/notebook/paper';
 import { bitmaps } from './bitmaps';
 
-const DENSITY = 2 / 3;
+const THUMBNAIL_DENSITY = 2 / 3;
 
-/** The first sheet as a PNG, in base64. */
-export async function drawThumbnail(draft: Draft, style: PageStyle): Promise<string> {
+export const drawThumbnail = (draft: Draft, style: PageStyle) =>
+  drawSheet(draft, style, 0, THUMBNAIL_DENSITY);
+
+/** As a PNG, in base64. */
+export async function drawSheet(
+  draft: Draft,
+  style: PageStyle,
+  index: number,
+  density: number,
+): Promise<string> {
   await bitmaps.loadFont();
-  const sheet = sheetBox(0);
+  const sheet = sheetBox(index);
   const bitmap = bitmaps.create(
     {
       origin: { x: 0, y: 0 },
-      density: DENSITY,
-      width: Math.round(SHEET_WIDTH * DENSITY),
-      height: Math.round(SHEET_HEIGHT * DENSITY),
+      density,
+      width: Math.round(SHEET_WIDTH * density),
+      height: Math.round(SHEET_HEIGHT * density),
     },
     'opaque',
   );

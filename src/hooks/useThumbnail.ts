@@ -5,7 +5,10 @@ import { useLibrary } from '@/store/library';
 import { deviceLibrary, loadThumbnail } from '@/storage';
 
 /** An image URI for the document's first sheet, or null until there is one. */
-export function useThumbnail({ id, updatedAt }: DocumentInfo): string | null {
+export function useThumbnail({
+  id,
+  updatedAt,
+}: Pick<DocumentInfo, 'id' | 'updatedAt'>): string | null {
   const [shown, setShown] = useState<{ id: string; uri: string }>();
   // The library stays mounted under the editor, where drawing its cards would only slow the pen.
   const hidden = useLibrary((library) => library.editing);

@@ -6,9 +6,10 @@ import editor from './en/editor.json';
 import exporting from './en/exporting.json';
 import learn from './en/learn.json';
 import library from './en/library.json';
+import recovery from './en/recovery.json';
 import settings from './en/settings.json';
 
-const catalogue = { common, data, editor, exporting, learn, library, settings };
+const catalogue = { common, data, editor, exporting, learn, library, recovery, settings };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -2,11 +2,13 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { ChapterScreen } from '@/screens/ChapterScreen';
+import { DeletedScreen } from '@/screens/DeletedScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { LibraryScreen } from '@/screens/LibraryScreen';
 import { PreferencesScreen } from '@/screens/PreferencesScreen';
 import { ShelvesScreen } from '@/screens/ShelvesScreen';
+import { VersionsScreen } from '@/screens/VersionsScreen';
 import { useSettings } from '@/store/settings';
 import { usePalette, useScheme } from '@/theme/usePalette';
 import { deepLinks, type Routes } from './routes';
@@ -52,6 +54,8 @@ export function AppRoutes() {
           // iOS swipes back from anywhere on the screen, which a stroke would set off.
           options={{ gestureEnabled: false }}
         />
+        <Screens.Screen name="Deleted" component={DeletedScreen} listeners={remember('write')} />
+        <Screens.Screen name="Versions" component={VersionsScreen} listeners={remember('write')} />
         <Screens.Screen name="Settings" component={PreferencesScreen} />
       </Screens.Navigator>
     </NavigationContainer>

@@ -7,6 +7,8 @@ export type Routes = {
   Chapter: { chapterId: string; arrangementId?: string };
   Library: undefined;
   Editor: { documentId: string };
+  Deleted: undefined;
+  Versions: { documentId: string };
   Settings: undefined;
 };
 
@@ -28,6 +30,8 @@ export const deepLinks: LinkingOptions<Routes> = {
       Chapter: chapterLink,
       Library: 'write',
       Editor: 'write/:documentId',
+      Deleted: 'write/deleted',
+      Versions: 'write/:documentId/versions',
       Settings: 'settings',
     },
   },

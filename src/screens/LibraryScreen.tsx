@@ -7,6 +7,7 @@ import { DataJobNotice } from '@/components/data/DataJobNotice';
 import { SavingNotice } from '@/components/data/SavingNotice';
 import { LibraryBrowser } from '@/components/library/LibraryBrowser';
 import { NewFolderButton } from '@/components/library/NewFolderButton';
+import { DeletedButton } from '@/components/recovery/DeletedButton';
 import type { ScreenProps } from '@/navigation/routes';
 import { loadLibrary, useLibrary } from '@/store/library';
 
@@ -25,7 +26,14 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
       title={t('common.write')}
       backTestID="library-back"
       onBack={() => navigation.popTo('Home')}
-      actions={status === 'ready' && <NewFolderButton />}
+      actions={
+        status === 'ready' && (
+          <>
+            <NewFolderButton />
+            <DeletedButton onPress={() => navigation.navigate('Deleted')} />
+          </>
+        )
+      }
     >
       <SavingNotice />
       <DataJobNotice />
@@ -41,6 +49,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
         <LibraryBrowser
           loading={status === 'loading'}
           onOpen={open}
+          onShowVersions={(documentId) => navigation.navigate('Versions', { documentId })}
           onBackUp={() => navigation.navigate('Settings')}
         />
       )}

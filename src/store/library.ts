@@ -1,27 +1,37 @@
+import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { i18n } from '@/i18n';
 import type { DocumentDetails, DocumentInfo, Folder } from '@/notebook/document/details';
 import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
 import { TaskQueue } from '@/platform/scheduling/taskQueue';
 import { throttled } from '@/platform/scheduling/throttled';
+import { timeSlices } from '@/platform/scheduling/timeSlices';
 import { windows } from '@/platform/windows/windows';
 import {
   autosave,
   changeItem,
+  copyVersion,
   createItem,
+  deletedIdsIn,
   deleteItem,
   deviceLibrary,
   duplicateItem,
+  earlierVersions,
+  expireTrash,
   listingOf,
   reasonOf,
   scan,
   sweep,
+  trashDocument,
+  type EarlierVersion,
   type OpenDocument,
   type SaveFailure,
 } from '@/storage';
 import { updateSearch } from './librarySearch';
 import { useSettings } from './settings';
 import { showToast } from './toast';
+import { measureTrash, withSpaceHint } from './trashSize';
 
 /** Changes that come in a burst, from a restore or another window, are shown together. */
 const BURST_MS = 100;
@@ -32,6 +42,8 @@ interface LibraryState {
   folders: Folder[];
   /** The documents whose damage the writer has yet to acknowledge. */
   damagedIds: string[];
+  /** The documents in Recently deleted. */
+  deletedIds: string[];
   /** Whether an editor is open. */
   editing: boolean;
   saveFailure: SaveFailure | null;
@@ -42,6 +54,7 @@ export const useLibrary = create<LibraryState>(() => ({
   documents: [],
   folders: [],
   damagedIds: [],
+  deletedIds: [],
   editing: false,
   saveFailure: null,
 }));
@@ -60,9 +73,11 @@ function reusing<Item extends { id: string }>(old: Item[], fresh: Item[]): Item[
 export function showLibrary(): void {
   const { entries } = deviceLibrary;
   const { documents, folders } = listingOf(entries, useSettings.getState().syncEnabled);
+  const deletedIds = deletedIdsIn(deviceLibrary);
   useLibrary.setState((shown) => ({
     documents: reusing(shown.documents, documents),
     folders: reusing(shown.folders, folders),
+    deletedIds: shallow(shown.deletedIds, deletedIds) ? shown.deletedIds : deletedIds,
     editing: deviceLibrary.opened.size > 0,
     damagedIds: documents.map(({ id }) => id).filter((id) => entries.get(id)?.damage.untold),
   }));
@@ -70,6 +85,7 @@ export function showLibrary(): void {
 
 const scans = new TaskQueue();
 const rescan = () => scans.run(() => scan(deviceLibrary));
+const expireDeleted = () => expireTrash(deviceLibrary).catch(() => {});
 let isWatching = false;
 
 function watchLibrary(): void {
@@ -82,7 +98,15 @@ function watchLibrary(): void {
       useLibrary.setState({ saveFailure: failure });
   });
   deviceLibrary.onChange(throttled(BURST_MS, showLibrary).request);
-  windows.onAnnouncement(throttled(BURST_MS, () => rescan().catch(() => {})).request);
+  const rescanning = throttled(BURST_MS, () => rescan().catch(() => {}));
+  windows.onAnnouncement(rescanning.request);
+  deviceLibrary.files.onDisconnect?.(rescanning.request);
+  useLibrary.subscribe(
+    ({ deletedIds }, before) => deletedIds !== before.deletedIds && measureTrash(deletedIds),
+  );
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active' && useLibrary.getState().status === 'ready') void expireDeleted();
+  });
   useSettings.subscribe((now, before) => now.syncEnabled !== before.syncEnabled && showLibrary());
 }
 
@@ -96,6 +120,7 @@ async function load(): Promise<void> {
     showLibrary();
     useLibrary.setState({ status: 'ready' });
     sweep(deviceLibrary).catch(() => {});
+    void expireDeleted();
   } catch {
     loading = null;
     useLibrary.setState({ status: 'failed' });
@@ -111,14 +136,15 @@ async function attempt<Result>(action: () => Promise<Result>): Promise<Result | 
   try {
     return await action();
   } catch (error) {
-    showToast(i18n.t(`data.errors.${reasonOf(error)}`));
+    if (isOutOfSpace(error)) showToast(withSpaceHint(i18n.t('recovery.full')));
+    else showToast(i18n.t(`data.errors.${reasonOf(error)}`));
     return undefined;
   } finally {
     showLibrary();
   }
 }
 
-const succeeds = async (action: () => Promise<void>) =>
+export const succeeds = async (action: () => Promise<void>) =>
   (await attempt(() => action().then(() => true))) ?? false;
 
 export async function createDocument(details: DocumentDetails): Promise<string> {
@@ -140,13 +166,20 @@ export async function openDocument(id: string): Promise<OpenDocument> {
 export const changeDocument = (id: string, change: Partial<DocumentDetails>) =>
   succeeds(() => changeItem(deviceLibrary, id, change));
 
-export const deleteDocument = (id: string) => succeeds(() => deleteItem(deviceLibrary, id));
+export const deleteDocument = (id: string) => succeeds(() => trashDocument(deviceLibrary, id));
+
+export const loadEarlierVersions = (id: string, signal: AbortSignal) =>
+  loadLibrary().then(() => earlierVersions(deviceLibrary, id, timeSlices(signal)));
+
+/** Resolves to the id of the copy, if one was made. */
+export const copyEarlierVersion = (id: string, version: EarlierVersion) =>
+  attempt(() => copyVersion(deviceLibrary, id, version, timeSlices()));
 
 export const duplicateDocument = (id: string) =>
   attempt(async () =>
     duplicateItem(deviceLibrary, await deviceLibrary.read(id)).catch((error: unknown) => {
       if (!isOutOfSpace(error)) throw error;
-      showToast(i18n.t('library.duplicateFull'));
+      showToast(withSpaceHint(i18n.t('library.duplicateFull')));
     }),
   );
 
@@ -156,7 +189,7 @@ export const createFolder = async (name: string) =>
 export const renameFolder = (id: string, name: string) =>
   succeeds(() => changeItem(deviceLibrary, id, { name }));
 
-export const deleteFolder = deleteDocument;
+export const deleteFolder = (id: string) => succeeds(() => deleteItem(deviceLibrary, id));
 
 export const acknowledgeDamage = (id: string) =>
   attempt(() =>

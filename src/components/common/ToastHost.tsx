@@ -2,10 +2,11 @@ import { useEffect, useId } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { useToastStore } from '@/store/toast';
+import { hideToast, useToastStore } from '@/store/toast';
 import { RADIUS, RAISED_SHADOW, SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { Label } from './Label';
+import { Tappable } from './Tappable';
 
 /** Clears the floating button and the editor's sheet indicator. */
 const CLEARANCE = 88;
@@ -25,7 +26,7 @@ export function ToastDock({ atTop }: ToastDockProps) {
     return () => useDocks.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id]);
   const inFront = useDocks(({ ids }) => ids[ids.length - 1] === id);
-  const message = useToastStore((state) => state.message);
+  const { message, action } = useToastStore();
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const margin = atTop ? { marginTop: top + SPACING } : { marginBottom: bottom + CLEARANCE };
@@ -37,9 +38,26 @@ export function ToastDock({ atTop }: ToastDockProps) {
     >
       {inFront && message && (
         <View testID="toast" style={[styles.bubble, margin, { backgroundColor: palette.text }]}>
-          <Label variant="small" color="ground">
-            {message}
-          </Label>
+          <View style={styles.words}>
+            <Label variant="small" color="ground">
+              {message}
+            </Label>
+          </View>
+          {action && (
+            <Tappable
+              aria-label={action.label}
+              testID="toast-action"
+              style={styles.action}
+              onPress={() => {
+                hideToast();
+                action.run();
+              }}
+            >
+              <Label variant="strong" color="ground" style={styles.actionLabel}>
+                {action.label}
+              </Label>
+            </Tappable>
+          )}
         </View>
       )}
     </KeyboardAvoidingView>
@@ -59,16 +77,22 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING,
     right: SPACING,
-    alignItems: 'center',
-    pointerEvents: 'none',
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
   },
   top: { top: 0 },
   bottom: { bottom: 0 },
   bubble: {
+    flexShrink: 1,
     maxWidth: 560,
-    paddingHorizontal: SPACING,
-    paddingVertical: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
     borderRadius: RADIUS,
     boxShadow: RAISED_SHADOW,
+    pointerEvents: 'box-none',
   },
+  words: { flexShrink: 1, paddingHorizontal: SPACING, paddingVertical: 12, pointerEvents: 'none' },
+  action: { justifyContent: 'center', paddingLeft: 4, paddingRight: SPACING },
+  actionLabel: { textDecorationLine: 'underline' },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Page } from '@/components/common/Page';
+import { UnreadableActions } from '@/components/recovery/UnreadableActions';
 import type { StorageErrorReason } from '@/storage';
 
 interface DocumentUnavailableProps {
@@ -29,6 +30,7 @@ export function DocumentUnavailable({ reason, onBack, onRetry }: DocumentUnavail
           />
         )}
         <Button label={t('data.toLibrary')} testID="unavailable-back" onPress={onBack} />
+        {reason === 'unreadable' && <UnreadableActions onDelete={onBack} />}
       </EmptyState>
     </Page>
   );

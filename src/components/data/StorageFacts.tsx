@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Label } from '@/components/common/Label';
+import { sizeInWords } from '@/i18n/sizeInWords';
 import type { Persistence } from '@/platform/windows/windowsContract';
 import {
   bytesStored,
@@ -11,11 +12,6 @@ import {
   useDataJob,
 } from '@/store/backup';
 import { loadLibrary, useLibrary } from '@/store/library';
-
-function sizeInWords(bytes: number): string {
-  if (bytes < 999_500) return `${Math.ceil(bytes / 1e3)} kB`;
-  return bytes < 999_950_000 ? `${(bytes / 1e6).toFixed(1)} MB` : `${(bytes / 1e9).toFixed(1)} GB`;
-}
 
 const dates = new Intl.DateTimeFormat(undefined, {
   day: 'numeric',

@@ -7,6 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Tappable } from '@/components/common/Tappable';
 import type { ExportJob } from '@/hooks/usePdfExport';
+import { withSpaceHint } from '@/store/trashSize';
 import { SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
@@ -28,7 +29,11 @@ export function ExportProgress({ job }: ExportProgressProps) {
     return (
       <Notice
         testID="export-failure"
-        message={t(`exporting.${failure}`, { file })}
+        message={
+          failure === 'outOfSpace'
+            ? withSpaceHint(t('exporting.outOfSpace', { file }))
+            : t('exporting.failed', { file })
+        }
         action={close}
       />
     );

@@ -1,4 +1,3 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,19 +6,22 @@ import { Label } from '@/components/common/Label';
 import { MenuRow } from '@/components/common/MenuRow';
 import { Dialog } from '@/components/common/Dialog';
 import type { DocumentInfo } from '@/notebook/document/details';
+import { KEPT_DAYS } from '@/storage';
 import { sendEditableCopy } from '@/store/backup';
-import { changeDocument, deleteDocument, duplicateDocument } from '@/store/library';
+import { changeDocument, duplicateDocument } from '@/store/library';
 import { showToast } from '@/store/toast';
+import { deleteWithUndo } from '@/store/trash';
 import { RenameForm } from './RenameDialog';
 import { useFolderChoices, type FolderChoice } from './useFolderChoices';
 
 interface DocumentActionsProps {
   document: DocumentInfo;
+  onShowVersions: (documentId: string) => void;
   onClose: () => void;
 }
 
 /** Every step is in one sheet, since iOS may refuse to present one while another is leaving. */
-export function DocumentActions({ document, onClose }: DocumentActionsProps) {
+export function DocumentActions({ document, onShowVersions, onClose }: DocumentActionsProps) {
   const { t } = useTranslation();
   const choices = useFolderChoices();
   const [step, setStep] = useState<'menu' | 'rename' | 'move' | 'delete'>('menu');
@@ -50,11 +52,9 @@ export function DocumentActions({ document, onClose }: DocumentActionsProps) {
     void sendEditableCopy(document.id);
   }
 
-  async function remove() {
+  function remove() {
     onClose();
-    if (!(await deleteDocument(document.id))) return;
-    showToast(t('library.deleted', { name: document.title }));
-    await impactAsync(ImpactFeedbackStyle.Light);
+    void deleteWithUndo(document);
   }
 
   return (
@@ -91,6 +91,15 @@ export function DocumentActions({ document, onClose }: DocumentActionsProps) {
             onPress={() => setSending(true)}
           />
           <MenuRow
+            icon="time-outline"
+            label={t('recovery.versions.title')}
+            testID="document-versions"
+            onPress={() => {
+              onClose();
+              onShowVersions(document.id);
+            }}
+          />
+          <MenuRow
             destructive
             icon="trash-outline"
             label={t('library.deleteDocument')}
@@ -122,10 +131,10 @@ export function DocumentActions({ document, onClose }: DocumentActionsProps) {
       )}
       {step === 'delete' && (
         <Confirmation
-          message={t('library.deleteDocumentWarning')}
+          message={t('recovery.deleted.question', { days: KEPT_DAYS })}
           confirmLabel={t('library.deleteDocument')}
           onClose={onClose}
-          onConfirm={() => void remove()}
+          onConfirm={remove}
         />
       )}
     </Dialog>

@@ -24,10 +24,11 @@ import { useSortedDocuments } from './useSortedDocuments';
 interface LibraryBrowserProps {
   loading: boolean;
   onOpen: (documentId: string) => void;
+  onShowVersions: (documentId: string) => void;
   onBackUp: () => void;
 }
 
-export function LibraryBrowser({ loading, onOpen, onBackUp }: LibraryBrowserProps) {
+export function LibraryBrowser({ loading, onOpen, onShowVersions, onBackUp }: LibraryBrowserProps) {
   const { t } = useTranslation();
   const documents = useSortedDocuments();
   const folders = useFolders();
@@ -121,7 +122,13 @@ export function LibraryBrowser({ loading, onOpen, onBackUp }: LibraryBrowserProp
           onClose={() => setCreating(false)}
         />
       )}
-      {document && <DocumentActions document={document} onClose={closeActions} />}
+      {document && (
+        <DocumentActions
+          document={document}
+          onShowVersions={onShowVersions}
+          onClose={closeActions}
+        />
+      )}
       {folder && <FolderActions folder={folder} onClose={closeActions} />}
     </>
   );

@@ -2,6 +2,7 @@ import { i18n } from '@/i18n';
 import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
 import { isPickerBusy } from '@/platform/sharing/isPickerBusy';
 import { deviceLibrary, StorageError } from '@/storage';
+import { withSpaceHint } from '../trashSize';
 
 const MOST_NAMES = 200;
 
@@ -22,8 +23,14 @@ export function naming(trouble: Trouble, titles: readonly string[]): string[] {
   return count > 0 ? [i18n.t(`data.naming.${trouble}`, { count, names: names.join(', ') })] : [];
 }
 
+export function whatToDo(error: unknown, action: 'backUp' | 'read' | 'send' | 'restore'): string {
+  return isOutOfSpace(error)
+    ? withSpaceHint(i18n.t(`data.full.${action}`))
+    : i18n.t(`data.failed.${action}`);
+}
+
 export function explain(error: unknown, action: 'backUp' | 'read' | 'send'): string {
   if (isPickerBusy(error)) return i18n.t('data.pickerBusy');
   if (error instanceof StorageError) return i18n.t(`data.errors.${error.reason}`);
-  return i18n.t(`data.${isOutOfSpace(error) ? 'full' : 'failed'}.${action}`);
+  return whatToDo(error, action);
 }

@@ -1,5 +1,4 @@
 import { i18n } from '@/i18n';
-import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
 import { pickFile } from '@/platform/sharing/pickFile';
 import type { IncomingFile } from '@/platform/sharing/pickFileContract';
 import {
@@ -16,7 +15,7 @@ import {
 import { loadLibrary } from '../library';
 import { done, failed, showOutcomeOf, startJob, useDataJob, type Outcome } from './dataJob';
 import { isAllBackedUp, noteAllBackedUp } from './history';
-import { explain, naming } from './messages';
+import { explain, naming, whatToDo } from './messages';
 
 const unfinished = (message: string): Outcome => ({ ...failed(message), unfinished: true });
 
@@ -39,9 +38,7 @@ function describeStop(error: unknown, { handled, documentCount }: Findings): Out
   const where = documentCount
     ? i18n.t('data.stopped.after', { handled, count: documentCount })
     : i18n.t('data.stopped.partway');
-  return unfinished(
-    `${where} ${i18n.t(`data.${isOutOfSpace(error) ? 'full' : 'failed'}.restore`)}`,
-  );
+  return unfinished(`${where} ${whatToDo(error, 'restore')}`);
 }
 
 async function restoreFrom(file: IncomingFile): Promise<Outcome> {
