@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'rea
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { DamageNotice } from '@/components/data/DamageNotice';
 import { SavingNotice } from '@/components/data/SavingNotice';
+import { PalmGuard } from '@/gestures/PalmGuard';
 import { useInkCanvas } from '@/hooks/useInkCanvas';
 import { usePdfExport } from '@/hooks/usePdfExport';
 import type { DocumentInfo } from '@/notebook/document/details';
@@ -44,7 +45,7 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
   const [cleanCopyOf, setCleanCopyOf] = useState<OpenDocument['draft'] | null>(null);
   const exporting = usePdfExport(() => ({ info, draft: document.draft }));
   const rule = { borderColor: palette.line };
-  return (
+  const workspace = (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.fill, { backgroundColor: palette.card }]}
@@ -109,6 +110,7 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
       )}
     </KeyboardAvoidingView>
   );
+  return <PalmGuard contacts={canvas.contacts}>{workspace}</PalmGuard>;
 }
 
 const styles = StyleSheet.create({

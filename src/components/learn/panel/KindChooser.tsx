@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { kindChapters } from '@/book/contents';
 import { Label } from '@/components/common/Label';
 import { Tappable } from '@/components/common/Tappable';
 import { useCardStyle } from '@/components/common/useCardStyle';
+import { PanelScrollView } from '@/components/common/PanelScrollView';
 import { SPACING } from '@/theme/metrics';
 import { useBookColors } from '../page/surface';
 import { textLength } from '../page/textUnits';
@@ -19,7 +20,7 @@ export function KindChooser({ chosenId, onChoose }: KindChooserProps) {
   const card = useCardStyle();
   const chosenCard = { borderColor: useBookColors().claim };
   return (
-    <ScrollView nestedScrollEnabled contentContainerStyle={styles.contents}>
+    <PanelScrollView contentContainerStyle={styles.contents}>
       <View role="radiogroup" aria-label={t('learn.essayKind')} style={styles.kinds}>
         {kindChapters.map((chapter) => (
           <Tappable
@@ -38,7 +39,7 @@ export function KindChooser({ chosenId, onChoose }: KindChooserProps) {
           </Tappable>
         ))}
       </View>
-    </ScrollView>
+    </PanelScrollView>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Arrangement } from '@/book/types';
+import { PanelScrollView } from '@/components/common/PanelScrollView';
 import { SPACING } from '@/theme/metrics';
 import { DiagramNotes } from '../diagram/DiagramNotes';
 import { ParagraphLesson } from '../diagram/ParagraphLesson';
@@ -28,7 +29,7 @@ export function PanelLesson({ arrangement, paragraph, onShow, plan, children }: 
   return (
     <>
       {/* The key brings the children into view when they appear. */}
-      <ScrollView key={String(!children)} nestedScrollEnabled ref={scrollRef}>
+      <PanelScrollView key={String(!children)} ref={scrollRef}>
         {children}
         <ParagraphStrip rows={arrangement.rows} shown={number} onShow={onShow} />
         <View testID="structure-diagram" style={styles.lesson}>
@@ -45,7 +46,7 @@ export function PanelLesson({ arrangement, paragraph, onShow, plan, children }: 
             </View>
           </SurfaceContext>
         </View>
-      </ScrollView>
+      </PanelScrollView>
       <StepControls testID="panel" number={number} total={total} onStep={step} />
     </>
   );
