@@ -10,6 +10,7 @@ import {
 } from './support/reading';
 
 const BLOCK = ARRANGEMENTS.find(({ id }) => id === 'block');
+const OPENING = 'I have lived in two cities.';
 const NAMES = BLOCK.rows.map(({ term, role }) => `${term}: ${role}`);
 
 async function expectPageToRead(page: Page, lines: string[]) {
@@ -35,15 +36,17 @@ test('a plan starts from a diagram, repeats a row, is remembered and is cleared'
   await expect(page.getByTestId('panel-picker')).toContainText('Block');
   await expect(page.getByTestId('editor-structure')).toContainText('Structure');
   await expect(page.getByTestId('plan-repeat')).toBeHidden();
+  await page.getByTestId('editor-keyboard').click();
+  await page.getByTestId('text-field').fill(OPENING);
   await page.getByTestId('panel-paragraph-3').click();
   await page.getByTestId('plan-repeat').click();
 
   await reopen(page);
   await expect(page.getByTestId('panel-position')).toHaveText('Paragraph 3 of 5');
-  const repeated = [...NAMES.slice(0, 3), ...NAMES.slice(2)];
+  const repeated = [NAMES[0], OPENING, ...NAMES.slice(1, 3), ...NAMES.slice(2)];
   await expectPageToRead(page, repeated);
   await page.getByTestId('plan-clear').click();
-  await expectPageToRead(page, []);
+  await expectPageToRead(page, [OPENING]);
   await page.getByTestId('editor-undo').click();
   await expectPageToRead(page, repeated);
 

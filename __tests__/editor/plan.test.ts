@@ -4,7 +4,8 @@ import { remove } from '@/notebook/document/commands';
 import { Draft } from '@/notebook/document/draft';
 import { isPlanLabel } from '@/notebook/document/planLabels';
 import { addPlan, clearPlan, repeatPart } from '@/notebook/editor/plan';
-import { ROW_HEIGHT, SHEET_HEIGHT } from '@/notebook/paper';
+import { nextTypingSpot } from '@/notebook/editor/textBlocks';
+import { pageBox, ROW_HEIGHT, SHEET_HEIGHT } from '@/notebook/paper';
 import { draw, pagesOf, type } from '../support/writer';
 
 const PARTS = [
@@ -66,6 +67,18 @@ test('a repeated part moves the later names down with their ink, and can be undo
   expect(inkTops()).toEqual([bodyInk, expect.closeTo(endInk + draft.blocks[3].y - end)]);
   draft.perform(undo);
   expect(pagesOf(draft)).toEqual(before);
+});
+
+test('typing starts under the first name that has nothing written under it', () => {
+  const draft = planned();
+  const page = pageBox(1);
+  const rowsUnder = (name) => {
+    const { y } = draft.blocks.find(({ text }) => text === name);
+    return Math.floor((nextTypingSpot(draft.marksIn(page), page).y - y) / ROW_HEIGHT);
+  };
+  expect(rowsUnder(INTRODUCTION)).toBe(1);
+  draw(draft, draft.blocks[0].y + 60);
+  expect(rowsUnder(BODY)).toBe(1);
 });
 
 test('a part whose name was deleted comes back in its place', () => {

@@ -1,7 +1,8 @@
 import { boxesOverlap, joinBoxes, type Box, type PagePoint } from '@/geometry/box';
 import { clamp } from '@/geometry/clamp';
 import type { Draft } from '../document/draft';
-import type { Marks, TextBlock } from '../document/marks';
+import { hasWords, middleOf, type Marks, type TextBlock } from '../document/marks';
+import { isPlanLabel, withoutPlanLabel } from '../document/planLabels';
 import { ROW_HEIGHT, SHEET_WIDTH, SIDE_MARGIN, snapToRow } from '../paper';
 import { isRightToLeftAt } from '../text/caret';
 import { blockBounds, layOutText, paragraphsOf } from '../text/layout';
@@ -31,8 +32,23 @@ export function reachOfTap({ x, y }: PagePoint): Box {
   };
 }
 
-/** Where typing goes on in a region: at the end of its lowest block, or under its lowest ink. */
+/** The first of a plan's names that has nothing written under it. */
+function unwrittenPart({ strokes, blocks }: Marks): TextBlock | undefined {
+  return blocks.find((label, index) => {
+    const next = blocks[index + 1];
+    if (hasWords(withoutPlanLabel(label)) || (next && !isPlanLabel(next))) return false;
+    const isUnder = (y: number) => y > label.y + ROW_HEIGHT && y < (next?.y ?? Infinity);
+    return !strokes.map(middleOf).some(isUnder);
+  });
+}
+
+/**
+ * Where typing goes on in a region: in a plan's next empty part, at the end of the lowest block, or
+ * under the lowest ink.
+ */
 export function nextTypingSpot({ strokes, blocks }: Marks, region: Box): PagePoint {
+  const label = unwrittenPart({ strokes, blocks });
+  if (label) return { x: SIDE_MARGIN, y: blockBounds(label).bottom + ROW_HEIGHT / 2 };
   const inRegion = (y: number) => Math.min(y, region.bottom) - 1;
   const inkEnd = joinBoxes(strokes.map((stroke) => stroke.bounds)).bottom;
   const [lowest] = blocks
