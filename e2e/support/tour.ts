@@ -116,6 +116,30 @@ async function tourLibrary({ page, control, tap, open }: Guide) {
   await expect(page.getByTestId('document-title')).toHaveText(['Private draft']);
 }
 
+async function tourRecovery({ page, control, tap, open }: Guide) {
+  await open('library-deleted', 'deleted-restore');
+  await open('deleted-restore', 'empty-state');
+  await tap('deleted-back');
+  await page.getByRole('button', { name: 'Actions for Untitled' }).click();
+  await tap('document-delete', 'confirm-accept');
+  await page.getByTestId('document-card').filter({ hasText: 'Private draft' }).click();
+  await editorReady(page);
+  await (await handsOn(page)).pen.draw(line({ x: 200, y: 500 }, { x: 500, y: 520 }, 6));
+  await tap('editor-back', 'document-actions');
+  await open('document-versions', 'version-sheet');
+  await tap('version-open-copy');
+  await editorReady(page);
+  await tap('editor-back');
+  await page.getByRole('button', { name: /Actions for .*earlier version/ }).click();
+  await tap('document-delete');
+  await open('confirm-accept', 'toast-action');
+  await tap('library-deleted');
+  await open('deleted-all', 'confirm-accept');
+  await tap('confirm-accept');
+  await expect(control('empty-state')).toBeVisible();
+  await tap('deleted-back');
+}
+
 async function tourSettings({ control, tap, open }: Guide) {
   await open('library-only-copy', 'settings-sync');
   await expect(control('sync-status')).toHaveText('Off');
@@ -174,6 +198,7 @@ export async function tour(page: Page, look: Look = async () => {}) {
   await tools.open('home-write', 'empty-state');
   await tourEditor(tools);
   await tourLibrary(tools);
+  await tourRecovery(tools);
   await tourSettings(tools);
   await tourYourData(tools);
   await tourWebEdition(tools);
