@@ -7,6 +7,7 @@ const UNCOMPILED = [
   '@shopify/react-native-skia',
   'standard-navigation',
   'pbf',
+  'stemmer',
   'yaml',
 ];
 

@@ -1,6 +1,7 @@
 # A word with several senses has an entry for each, told apart by a note in parentheses.
 - term: academic integrity
   also: [academic honesty, honor code, cheating]
+  everywhere: true
   meaning: A college’s rules about honest work, including what help you may use.
   example: Asking before you have a paragraph translated.
   chapter: revising
@@ -12,24 +13,28 @@
   chapter: placement-purpose
   section: Your college’s rules are the ones that count
 - term: active voice
+  everywhere: true
   meaning: The form of a sentence in which the subject does the action.
   example: The city inspected the cables.
   chapter: sentences
   section: Give the action to someone
 - term: ad hominem
   also: [personal attack]
+  everywhere: true
   meaning: The fallacy of attacking a person and leaving the argument unanswered.
   example: The baker opposes the plan, but he’s just greedy.
   chapter: reasoning
   section: Know the common fallacies by name
 - term: adjective
   also: [adj]
+  everywhere: true
   meaning: A word that describes a noun and usually goes in front of it.
   example: “Broken” in “the broken elevator.”
   chapter: sentences
   section: Put a modifier beside what it describes
 - term: adverb
   also: [adv]
+  everywhere: true
   meaning: A word that tells how, when, where or how often.
   example: “Often” in “She often calls him.”
   chapter: sentences
@@ -48,6 +53,7 @@
   section: “Analyze” asks how the parts work
 - term: anecdote
   also: [personal example]
+  everywhere: true
   meaning: A short account of something that happened to someone.
   example: Last Thursday I missed the bus and paid $24 for a taxi.
   chapter: evidence
@@ -65,12 +71,14 @@
   section: Cite in MLA style
 - term: antecedent
   also: [pronoun agreement, pronoun-antecedent agreement, p-a agr]
+  everywhere: true
   meaning: The noun that a pronoun stands for and should match.
   example: “The cooks” in “The cooks lost their keys.”
   chapter: proofreading
   section: Match the verb to its real subject
 - term: APA style
   also: [APA, APA 7, American Psychological Association]
+  everywhere: true
   meaning: The rules for citing sources in the social sciences and nursing, by author and year.
   example: (Okonjo, 2022, p. 12)
   chapter: sources
@@ -139,12 +147,14 @@
   section: One grid gives you two orders
 - term: block quotation
   also: [block quote, long quotation]
+  everywhere: true
   meaning: A long quotation, indented half an inch and given without quotation marks.
   example: A passage of five lines or more in an MLA paper, or of forty words or more in an APA paper.
   chapter: evidence
   section: Fit a quotation into your own sentence
 - term: body paragraph
   also: [supporting paragraph]
+  everywhere: true
   meaning: A paragraph between the introduction and the conclusion that develops the essay’s point.
   example: The paragraph showing that students have nothing to eat during the break.
   chapter: paragraphs-and-moves
@@ -191,6 +201,7 @@
   section: Her last repairs are small
 - term: causal chain
   also: [domino effect]
+  everywhere: true
   meaning: An order in which each effect becomes the cause of the next.
   example: The flood brings mold, the mold drives out families, and the shop loses its customers.
   chapter: cause-effect
@@ -202,6 +213,7 @@
   chapter: cause-effect
 - term: chronological order
   also: [time order]
+  everywhere: true
   meaning: An order that follows time.
   example: The alarm, the drive, the shift.
   chapter: order
@@ -214,6 +226,7 @@
   section: Give the claim something else to stand on
 - term: citation
   also: [cite, cit, documentation]
+  everywhere: true
   meaning: A short note that credits a source and lets the reader find the passage.
   example: People go out of their way for shade (Okonjo 12).
   chapter: sources
@@ -235,6 +248,7 @@
   example: The types of customers in a checkout line.
   chapter: classification-division
 - term: clause
+  everywhere: true
   meaning: A group of words with its own subject and verb.
   example: “Although the bus is slow, it is cheap” has two.
   chapter: sentences
@@ -246,12 +260,14 @@
   section: The edge is where a meaning is tested
 - term: cliché
   also: [trite, overused phrase]
+  everywhere: true
   meaning: A phrase so familiar that nobody pictures it.
   example: The rent costs an arm and a leg.
   chapter: words
   section: Cut the words that do no work
 - term: climax
   also: [turning point]
+  everywhere: true
   meaning: The moment of greatest pressure in a story, when someone chooses or something gives way.
   example: Her father notices the gap, and she tells him the rest.
   chapter: narrative
@@ -269,6 +285,7 @@
   section: Give punctuation a reading of its own
 - term: comma splice
   also: [CS, spliced sentence, comma fault]
+  everywhere: true
   meaning: Two independent clauses joined with only a comma.
   example: The cook left a note, nobody read it.
   chapter: proofreading
@@ -301,6 +318,7 @@
   section: Let length follow meaning
 - term: concession
   also: [conceding, concede]
+  everywhere: true
   meaning: An admission that an opposing point is correct.
   example: Shops do need deliveries, so delivery trucks should still be allowed.
   chapter: reasoning
@@ -312,6 +330,7 @@
   chapter: conclusions
 - term: connotation
   also: [loaded word]
+  everywhere: true
   meaning: The feeling of approval or blame that a word carries.
   example: “Thrifty” admires, and “stingy” blames.
   chapter: words
@@ -329,6 +348,7 @@
   section: Causes lie at different depths
 - term: coordinating conjunction
   also: [FANBOYS]
+  everywhere: true
   meaning: 'One of seven words that can join independent clauses after a comma: for, and, nor, but, or, yet, so.'
   example: The cook left a note, but nobody read it.
   chapter: proofreading
@@ -341,6 +361,7 @@
   section: Put the point in the independent clause
 - term: corequisite
   also: [coreq, support class]
+  everywhere: true
   meaning: A support class taken in the same term as the course that it helps with.
   example: First-year writing, plus extra hours each week with a teacher.
   chapter: placement-purpose
@@ -359,18 +380,20 @@
   section: Use “the” when the reader knows which one
 - term: counterargument
   also: [objection, counterclaim, opposing view, naysayer]
+  everywhere: true
   meaning: A reason to reject your claim, stated as its holder would put it.
   example: Opening on Sundays would cost money that the town does not have.
   chapter: argumentative
   section: Answer the person who is really there
 - term: credible source
-  also: [reliable source, evaluating sources]
+  also: [reliable source, evaluating sources, CRAAP test]
   meaning: A source whose author, method, date and motives give you reason to trust it.
   example: A study that names its author and says how she counted.
   chapter: sources
   section: Follow the claim back
 - term: criterion
   also: [criteria, point of comparison]
+  everywhere: true
   meaning: A question that you put to both subjects of a comparison.
   example: How soon do you get help when you are stuck?
   chapter: compare-contrast
@@ -381,6 +404,7 @@
   section: Longer processes, circles and forks
 - term: dangling modifier
   also: [dm, dangling participle, dangler]
+  everywhere: true
   meaning: A describing phrase whose person or thing is missing from the sentence.
   example: Carrying six bags, the stairs seemed endless.
   chapter: sentences
@@ -398,6 +422,7 @@
   section: Similar words lean different ways
 - term: dependent clause
   also: [subordinate clause]
+  everywhere: true
   meaning: A clause that cannot stand alone, often beginning with “although,” “because” or “when.”
   example: “Although the bus is cheap” in “Although the bus is cheap, it is slow.”
   chapter: sentences
@@ -408,7 +433,7 @@
   example: A bakery before dawn.
   chapter: descriptive
 - term: develop
-  also: [dev, elaborate, expand, be specific]
+  also: [dev, elaborate, expand, be specific, PEEL, MEAL plan, too vague, too general]
   meaning: To take the reader close enough to see a point happen, and then say what it shows.
   example: From “offices close early” to the form that rode in a van for nine days.
   chapter: paragraphs
@@ -453,11 +478,12 @@
   section: Cite in MLA style
 - term: dominant impression
   also: [main impression, mood]
+  everywhere: true
   meaning: The quality that you most want the reader of a description to feel and remember.
   example: The calm of a bakery before it opens.
   chapter: descriptive
 - term: dropped quotation
-  also: [DQ, floating quotation, unintegrated quotation]
+  also: [DQ, floating quotation, unintegrated quotation, quote sandwich, integrating quotes, dropped quote]
   meaning: A quotation set down alone, with no words of yours to introduce it.
   example: Nobody leaves early. “Remain until the kitchen is clean.”
   chapter: evidence
@@ -526,6 +552,7 @@
   section: A story needs pressure
 - term: fallacy
   also: [logical fallacy, faulty logic]
+  everywhere: true
   meaning: A faulty inference that is common enough to have a name.
   example: Two shoppers liked my plan, so everyone wants it.
   chapter: reasoning
@@ -537,6 +564,7 @@
   section: A story needs pressure
 - term: false dilemma
   also: [either-or fallacy, false dichotomy]
+  everywhere: true
   meaning: Presenting two options as the only ones when there are more.
   example: Either we raise fares or we cut routes.
   chapter: reasoning
@@ -549,12 +577,14 @@
   section: Fit the voice to the reader
 - term: five-paragraph essay
   also: [five-paragraph theme]
+  everywhere: true
   meaning: A school pattern with an introduction, three body paragraphs and a conclusion.
   example: A thesis, one paragraph for each of three reasons, and an ending.
   chapter: paragraphs-and-moves
   section: Five paragraphs are scaffolding
 - term: flashback
   also: [frame story]
+  everywhere: true
   meaning: A scene from an earlier time than the one in which the essay opened.
   example: A waiting room today gives way to one from ten years ago.
   chapter: narrative
@@ -576,11 +606,13 @@
   chapter: proofreading
   section: Show where each sentence ends
 - term: freewriting
+  everywhere: true
   meaning: Writing steadily without stopping to correct anything.
   example: Saturday again, why always me, and Rosa too, she has been there six years.
   chapter: finding-ideas
   section: Gather before you judge
 - term: generalization
+  everywhere: true
   meaning: A statement that something is true across many cases.
   example: Small design choices decide who can take part.
   chapter: illustration
@@ -590,7 +622,7 @@
   chapter: what-an-essay-does
   section: An essay moves someone
 - term: global error
-  also: [serious error, meaning unclear]
+  also: [serious error, meaning unclear, ESL, ELL, second language]
   meaning: An error that makes the reader stop and guess at the meaning.
   example: “He assisted half of his classes” for “He attended half of his classes.”
   chapter: placement-readers
@@ -608,6 +640,7 @@
   section: Cite in MLA style
 - term: hasty generalization
   also: [overgeneralization, jumping to conclusions]
+  everywhere: true
   meaning: The fallacy of drawing a large conclusion from too few cases.
   example: Two shoppers liked my plan, so the whole town wants it.
   chapter: reasoning
@@ -643,12 +676,14 @@
   chapter: illustration
 - term: implied thesis
   also: [implicit thesis]
+  everywhere: true
   meaning: A point that an essay makes clear although no sentence states it.
   example: A story shows a kind lie doing harm, and never says that honesty is better.
   chapter: thesis
   section: Let the draft correct it
 - term: in-text citation
   also: [parenthetical citation]
+  everywhere: true
   meaning: A citation inside your paragraph that points to an entry in the list at the end.
   example: (Okonjo 12) in MLA style; (Okonjo, 2022, p. 12) in APA style.
   chapter: sources
@@ -661,16 +696,18 @@
   section: Fit the voice to the reader
 - term: independent clause
   also: [main clause, complete sentence]
+  everywhere: true
   meaning: A clause that can stand alone as a sentence.
   example: The bus is cheap.
   chapter: sentences
   section: Put the point in the independent clause
 - term: inference
+  everywhere: true
   meaning: A step from what you know to what you conclude.
   example: The buses are losing money, so fares must go up.
   chapter: reasoning
 - term: introduction
-  also: [intro, opening paragraph, introductory paragraph]
+  also: [intro, opening paragraph, introductory paragraph, start an essay, begin an essay]
   meaning: The opening of an essay, which gives the subject, raises a question and usually answers it.
   example: A locked pool, the reason that everyone assumed, and a thesis about lifeguards.
   chapter: introductions
@@ -692,7 +729,7 @@
   chapter: flow
   section: Change tense only when the time changes
 - term: key term
-  also: [keyword]
+  also: [keyword, repetition]
   meaning: A word for one of the main things in your essay, kept the same throughout.
   example: A patch stays a “patch” and does not become a “treatment.”
   chapter: flow
@@ -785,6 +822,7 @@
   section: Every link needs a how
 - term: metaphor
   also: [figure of speech]
+  everywhere: true
   meaning: A comparison that speaks of one thing as if it were another.
   example: The loaves are sleeping children.
   chapter: descriptive
@@ -802,18 +840,21 @@
   chapter: sentences
   section: Put a modifier beside what it describes
 - term: MLA heading
+  also: [MLA format, title page]
   meaning: 'Four lines at the top left of the first page: your name, your instructor’s, the course and the date.'
   example: Corwin Ashby / Professor Delgado / English 101 / 14 October 2025
   chapter: sources
   section: Set up the first page in MLA format
 - term: MLA style
   also: [MLA, MLA 9, Modern Language Association]
+  everywhere: true
   meaning: The rules for citing sources that most English courses use, by author and page.
   example: (Okonjo 12)
   chapter: sources
   section: Cite in MLA style
 - term: modifier
   also: [mod]
+  everywhere: true
   meaning: A word or phrase that describes something else in the sentence.
   example: “Carrying six bags” in “Carrying six bags, I climbed the stairs.”
   chapter: sentences
@@ -914,12 +955,14 @@
   section: Break where the job changes
 - term: parallel structure
   also: [parallelism, //, not parallel]
+  everywhere: true
   meaning: The same grammatical form for ideas that are equal, as in a list.
   example: I spent the weekend reading, drafting, and revising.
   chapter: sentences
   section: Keep a list on one track
 - term: paraphrase
   also: [in your own words]
+  everywhere: true
   meaning: One passage restated in your own words and sentences, at about the same length.
   example: Summer sun can make a street unusable on foot (Okonjo 12).
   chapter: sources
@@ -931,17 +974,20 @@
   section: Separate the passage from the task
 - term: passive voice
   also: [pass, PV]
+  everywhere: true
   meaning: The form of a sentence in which the subject receives the action.
   example: The elevator was built in 1962.
   chapter: sentences
   section: Give the action to someone
 - term: past participle
+  everywhere: true
   meaning: The form of a verb that follows “have,” “has” or “had,” and that the passive voice uses.
   example: “Broken” in “The ice had broken the pavement.”
   chapter: flow
   section: Change tense only when the time changes
 - term: patchwriting
   also: [mosaic plagiarism, too close to the source]
+  everywhere: true
   meaning: Keeping a source’s sentence and replacing its words one at a time.
   example: “On hot afternoons, pedestrians” becomes “On warm days, walkers.”
   chapter: sources
@@ -971,6 +1017,7 @@
   chapter: placement-purpose
 - term: plagiarism
   also: [plag]
+  everywhere: true
   meaning: Presenting someone else’s words or ideas as your own.
   example: Copying a sentence without quotation marks, even with a citation after it.
   chapter: sources
@@ -989,12 +1036,14 @@
   section: One grid gives you two orders
 - term: post hoc
   also: [false cause, post hoc ergo propter hoc]
+  everywhere: true
   meaning: The fallacy of taking “after” to mean “because of.”
   example: The floods began after the apartments opened, so the apartments caused them.
   chapter: cause-effect
   section: Together does not mean because
 - term: preposition
   also: [prep]
+  everywhere: true
   meaning: A small linking word such as “of,” “in” or “from,” often fixed by the word before it.
   example: “Afraid of him,” not “afraid from him.”
   chapter: placement-readers
@@ -1027,6 +1076,7 @@
   chapter: placement-question
 - term: pronoun
   also: [pro, pron]
+  everywhere: true
   meaning: A word that stands in for a noun.
   example: “It” in “The box fell, and it broke.”
   chapter: proofreading
@@ -1061,6 +1111,7 @@
   section: Choose a hook that leads to the thesis
 - term: qualifier
   also: [hedge]
+  everywhere: true
   meaning: A word that sets the size or certainty of a claim.
   example: “Most” in “Most late-shift workers pay for a ride.”
   chapter: evidence
@@ -1089,6 +1140,7 @@
   section: More types, and types in a line
 - term: rebuttal
   also: [refutation, refute]
+  everywhere: true
   meaning: Your reply to a counterargument.
   example: Moving the quietest weekday hours to Sunday would cover the cost.
   chapter: argumentative
@@ -1116,7 +1168,7 @@
   chapter: narrative
   section: Two selves speak
 - term: register
-  also: [formality, inf, too informal, slang, academic voice]
+  also: [formality, inf, too informal, slang, academic voice, formal tone, colloquial]
   meaning: The level of formality that suits a reader and an occasion.
   example: “ugh, wet again” to a friend; “The bike rack needs a roof” to a manager.
   chapter: words
@@ -1140,6 +1192,7 @@
   section: Check the marks that change meaning
 - term: reverse outline
   also: [backward outline]
+  everywhere: true
   meaning: An outline made after drafting, with one note for the point of each paragraph.
   example: The notes for paragraphs two and four turn out to say the same thing.
   chapter: revising
@@ -1167,12 +1220,14 @@
   chapter: what-an-essay-does
   section: An essay moves someone
 - term: rising action
+  also: [plot, narrative arc]
   meaning: The events that raise a story’s pressure on the way to its climax.
   example: She softens the news, and her father begins to suspect it.
   chapter: narrative
   section: A story needs pressure
 - term: Rogerian
   also: [Rogerian argument, common ground]
+  everywhere: true
   meaning: An order of argument that states the other side fairly first and builds on what both sides want.
   example: A letter that begins with what the budget officer is right to protect.
   chapter: argumentative
@@ -1184,12 +1239,14 @@
   chapter: cause-effect
   section: Causes lie at different depths
 - term: rubric
-  also: [scoring guide, grading criteria]
+  also: [scoring guide, grading criteria, score, grade]
+  everywhere: true
   meaning: A written description of the qualities that readers look for.
   example: Focus, order, support, sentences, correctness and thinking.
   chapter: placement-readers
 - term: run-on
   also: [RO, run-on sentence, fused sentence, FS]
+  everywhere: true
   meaning: Two independent clauses with no mark or joining word between them.
   example: The freezer was off the fish spoiled.
   chapter: proofreading
@@ -1218,7 +1275,7 @@
   chapter: sources
   section: Follow the claim back
 - term: scope
-  also: [too broad]
+  also: [too broad, narrow a thesis]
   meaning: How much a thesis claims, which has to fit the essay’s length and evidence.
   example: “Work is unfair” is too large for four pages on schedules.
   chapter: thesis
@@ -1235,6 +1292,7 @@
   chapter: placement-purpose
   section: Three formats ask for different things
 - term: semicolon
+  everywhere: true
   meaning: The mark that joins two closely related independent clauses.
   example: The power failed; the fish spoiled.
   chapter: proofreading
@@ -1245,13 +1303,14 @@
   chapter: descriptive
   section: A walking tour moves the vantage
 - term: sensory detail
-  also: [imagery, showing, 'show, don’t tell']
+  also: [imagery, showing, 'show, don’t tell', five senses, vivid detail]
+  everywhere: true
   meaning: Something seen, heard, smelled, tasted or felt, put on the page in place of a label.
   example: A hum that comes up through my boots.
   chapter: descriptive
   section: Senses do what labels cannot
 - term: sentence variety
-  also: [var, sentence fluency]
+  also: [var, sentence fluency, choppy sentences, sentence length]
   meaning: A mixture of sentence lengths and patterns that follows the meaning.
   example: Two long sentences, and then “He stayed inside nine days.”
   chapter: sentences
@@ -1269,19 +1328,21 @@
   chapter: what-an-essay-does
   section: An essay moves someone
 - term: shift in person
-  also: [pronoun shift, point of view shift, POV]
+  also: [pronoun shift, point of view shift, POV, second person, using you]
   meaning: A needless change among “I,” “you” and “they.”
   example: Drivers should slow down, or you will bend a wheel.
   chapter: flow
   section: Change tense only when the time changes
 - term: signal phrase
   also: [attributive tag, lead-in, attribution]
+  everywhere: true
   meaning: A few words that name a source and show where the borrowing begins.
   example: “Okonjo found that” or “According to Okonjo.”
   chapter: sources
   section: Show where each voice begins and ends
 - term: simile
   also: [figurative language]
+  everywhere: true
   meaning: A comparison made with “like” or “as.”
   example: The loaves lie like children at nap time.
   chapter: descriptive
@@ -1292,6 +1353,7 @@
   chapter: sentences
   section: Let length follow meaning
 - term: slippery slope
+  everywhere: true
   meaning: The fallacy of predicting a chain of results as if each possible step were certain.
   example: The shop has closed, so the street will empty, so the school will shut.
   chapter: cause-effect
@@ -1306,6 +1368,7 @@
   example: A book, a journal article, a web page or an interview.
   chapter: sources
 - term: spatial order
+  everywhere: true
   meaning: An order that moves from place to place.
   example: The door, the counter, the ovens at the back.
   chapter: order
@@ -1351,6 +1414,7 @@
   section: Longer stories, and stories in pieces
 - term: straw man
   also: [strawman]
+  everywhere: true
   meaning: A foolish version of the opposing view, made up because it is easy to answer.
   example: My opponents think that nobody should read on weekends.
   chapter: argumentative
@@ -1367,6 +1431,7 @@
   example: Work, or more narrowly, the schedule at one grocery store.
   chapter: finding-ideas
   section: Narrow until you can go and look
+  usedIn: [what-an-essay-does]
 - term: subject-verb agreement
   also: [s-v agr, agr, SVA, s-v]
   meaning: The matching of a verb to its subject, singular with singular and plural with plural.
@@ -1394,6 +1459,7 @@
   example: Okonjo shows that shade shapes where people walk.
   chapter: sources
   section: Choose how closely to reproduce it
+  usedIn: [placement-question]
 - term: supporting details
   also: [specifics, concrete details]
   meaning: The facts, events and examples that back up a topic sentence.
@@ -1418,7 +1484,7 @@
   chapter: words
   section: Similar words lean different ways
 - term: synthesis
-  also: [synthesize, so what]
+  also: [synthesize, so what, restate the thesis]
   meaning: Combining several points to reach one that none of them makes alone.
   example: Riders cannot stand for long, the wait is long and there is one bus, so the clinic is out of reach.
   chapter: conclusions
@@ -1442,11 +1508,14 @@
   chapter: flow
   section: Change tense only when the time changes
 - term: thesis
+  also: [theses]
+  everywhere: true
   meaning: The main point of an essay, which everything else in it helps to show.
   example: The view that stores should post their schedules earlier.
   chapter: thesis
 - term: thesis statement
-  also: [main claim, central claim]
+  also: [main claim, central claim, weak thesis, arguable thesis]
+  everywhere: true
   meaning: The sentence or two that state an essay’s main point, often at the end of the introduction.
   example: Large stores should post schedules two weeks ahead, because parents must book childcare.
   chapter: thesis
@@ -1457,7 +1526,7 @@
   chapter: illustration
   section: Every example needs a string
 - term: timed writing
-  also: [in-class essay, essay exam, impromptu essay]
+  also: [in-class essay, essay exam, impromptu essay, time management, running out of time]
   meaning: An essay planned, drafted and checked in one sitting.
   example: A placement essay or an exam answer.
   chapter: placement-plan
@@ -1482,6 +1551,7 @@
   section: A definition can miss in two directions
 - term: topic sentence
   also: [TS, controlling idea]
+  everywhere: true
   meaning: The sentence that states the point of its paragraph, usually the first.
   example: Our campus shuts down before its evening students arrive.
   chapter: paragraphs
@@ -1505,6 +1575,7 @@
   section: Defining by negation
 - term: transition
   also: [trans, connector, linking word, signpost, transitional phrase]
+  everywhere: true
   meaning: A word or phrase that tells how the coming sentence or paragraph relates to the last.
   example: Patching is cheap. However, it rarely lasts.
   chapter: flow
@@ -1521,6 +1592,7 @@
   example: Customers who want only speed.
   chapter: classification-division
 - term: unity
+  also: [paragraph focus]
   meaning: The quality of a paragraph whose every sentence serves its one point.
   example: The price of parking is cut from a paragraph on closing times.
   chapter: paragraphs
@@ -1564,18 +1636,20 @@
   section: Put a modifier beside what it describes
 - term: working thesis
   also: [tentative thesis]
+  everywhere: true
   meaning: A best guess at your point that lets you begin, and that the draft may correct.
   example: “It is nicer for workers” later becomes “parents must book childcare.”
   chapter: thesis
   section: Let the draft correct it
 - term: Works Cited
   also: [bibliography]
+  everywhere: true
   meaning: The alphabetical list of sources at the end of an MLA paper.
   example: 'An entry begins with the author: Okonjo, Miriam. “Shade and the Summer Pedestrian.”'
   chapter: sources
   section: Cite in MLA style
 - term: writer’s block
-  also: [getting started]
+  also: [getting started, stuck, no ideas]
   meaning: Being unable to begin or go on, often from judging sentences before you have ideas.
   example: Typing a first sentence and deleting it, again and again.
   chapter: finding-ideas

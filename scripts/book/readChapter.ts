@@ -1,3 +1,4 @@
+import { headingOf } from '@/book/headings';
 import { findFigure } from '@/book/lookups';
 import type { Block, Chapter, Structure } from '@/book/types';
 import { nameBlocks } from './nameBlocks';
@@ -6,16 +7,15 @@ import { readStructure } from './readStructure';
 import { frontMatterSchema } from './schemas';
 import { BookFault, parseYaml, readSource } from './source';
 
-const isHeading = (block: Block) => block.type === 'prose' && block.markdown.startsWith('## ');
 const isDrawn = ({ type }: Block) => type !== 'prose' && type !== 'example';
 
 function checkSections(placed: PlacedBlock[], isKind: boolean): void {
-  const marks = placed.filter(({ block }) => isHeading(block) || isDrawn(block));
+  const marks = placed.filter(({ block }) => headingOf(block) || isDrawn(block));
   marks.forEach(({ block, where }, index) => {
     const next = marks[index + 1];
     // A kind's last section may be about its diagram, which is then its figure.
     const drawn = next ? isDrawn(next.block) : isKind;
-    if (isHeading(block) && !drawn) throw new BookFault(where, 'this section has no figure');
+    if (headingOf(block) && !drawn) throw new BookFault(where, 'this section has no figure');
   });
 }
 

@@ -9,6 +9,19 @@ export const shelvesSchema = z.array(
   z.strictObject({ id, title: words, chapters: z.array(id).check(z.minLength(1)) }),
 );
 
+export const glossarySchema = z.array(
+  z.strictObject({
+    term: words,
+    also: z.optional(z.array(words)),
+    everywhere: z.optional(z.boolean()),
+    meaning: words,
+    example: words,
+    chapter: id,
+    section: z.optional(words),
+    usedIn: z.optional(z.array(id)),
+  }),
+);
+
 export const frontMatterSchema = z
   .strictObject({
     title: words,

@@ -41,3 +41,6 @@ const dark: FigureColors = {
 };
 
 export const figureColors = { light, dark };
+
+/** A word that a search found. It is the same in both schemes, so it shows on every ground. */
+export const MARK_COLORS = { color: light.ink, backgroundColor: '#fde68a' };

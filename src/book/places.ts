@@ -6,6 +6,8 @@ export const places = {
   opening: 'opening',
   shape: (arrangementId: string) => `${arrangementId}-shape`,
   row: (arrangementId: string, paragraph: number) => `${arrangementId}-${paragraph}`,
+  /** Only where a diagram's notes follow its rows. Elsewhere they are on the first screen. */
+  notes: 'diagram-notes',
   modelEssay: 'passage-model',
   model: (paragraph: number) => `model-${paragraph}`,
   repair: (paragraph: number) => `repair-${paragraph}`,
@@ -15,6 +17,14 @@ export const places = {
 export interface Bookmark {
   place: string;
   scrollOffset: number;
+}
+
+/** A place anywhere in the book, with the arrangement that shows it if only one does. */
+export interface Destination {
+  chapterId: string;
+  arrangementId?: string;
+  place: string;
+  scrollOffset?: number;
 }
 
 export interface PlaceSpan {

@@ -6,10 +6,11 @@ import editor from './en/editor.json';
 import exporting from './en/exporting.json';
 import learn from './en/learn.json';
 import library from './en/library.json';
+import lookup from './en/lookup.json';
 import recovery from './en/recovery.json';
 import settings from './en/settings.json';
 
-const catalogue = { common, data, editor, exporting, learn, library, recovery, settings };
+const catalogue = { common, data, editor, exporting, learn, library, lookup, recovery, settings };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
