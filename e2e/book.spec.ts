@@ -92,7 +92,7 @@ test('reading continues at the same passage after a restart, at any width', asyn
 
 test('a link in the text opens its chapter, and Back returns to the passage', async ({ page }) => {
   await openChapter(page, '/learn/revising');
-  const link = page.getByTestId('chapter-body').getByRole('link').last();
+  const link = page.getByTestId('chapter-body').getByTestId('chapter-link').last();
   await link.scrollIntoViewIfNeeded();
   await page.waitForFunction(() => localStorage.getItem('reading').includes('passage'));
   const top = await topOf(link);

@@ -30,7 +30,7 @@ function copyAppToRoutes() {
     `learn/${id}`,
     ...(structure?.arrangements ?? []).map((arrangement) => `learn/${id}/${arrangement.id}`),
   ]);
-  const routes = ['learn', 'write', 'write/deleted', 'settings', ...pages];
+  const routes = ['learn', 'learn/glossary', 'write', 'write/deleted', 'settings', ...pages];
   for (const copy of ['404.html', ...routes.map((route) => `${route}/index.html`)]) {
     cpSync(join(ROOT, 'index.html'), join(ROOT, copy));
   }

@@ -174,9 +174,19 @@ async function tourYourData({ page, control, tap, open, look, download }: Guide)
   await look('a restored backup');
 }
 
-async function tourBook({ tap, open }: Guide) {
+async function tourBook({ control, tap, open, look }: Guide) {
   await open('home-learn', 'chapter-card');
+  await control('book-search').fill('frag');
+  await expect(control('book-result')).toBeVisible();
+  await look('search results');
+  await tap('book-search-clear');
+  await open('book-glossary', 'glossary-entry');
+  await tap('glossary-back');
   await open('chapter-card', 'chapter-body');
+  await open('term', 'term-meaning');
+  await tap('sheet-close');
+  await open('text-size', 'text-larger');
+  await tap('sheet-close');
   await open('figure-enlarge', 'figure-viewer');
   await tap('full-screen-close', 'chapter-next');
   await open('chapter-menu', 'chapter-list');

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ChapterScreen } from '@/screens/ChapterScreen';
 import { DeletedScreen } from '@/screens/DeletedScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
+import { GlossaryScreen } from '@/screens/GlossaryScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { LibraryScreen } from '@/screens/LibraryScreen';
+import { MissingPageScreen } from '@/screens/MissingPageScreen';
 import { PreferencesScreen } from '@/screens/PreferencesScreen';
 import { ShelvesScreen } from '@/screens/ShelvesScreen';
 import { VersionsScreen } from '@/screens/VersionsScreen';
@@ -46,6 +48,8 @@ export function AppRoutes() {
         <Screens.Screen name="Home" component={HomeScreen} />
         <Screens.Screen name="Shelves" component={ShelvesScreen} listeners={remember('learn')} />
         <Screens.Screen name="Chapter" component={ChapterScreen} listeners={remember('learn')} />
+        <Screens.Screen name="Glossary" component={GlossaryScreen} listeners={remember('learn')} />
+        <Screens.Screen name="MissingPage" component={MissingPageScreen} />
         <Screens.Screen name="Library" component={LibraryScreen} listeners={remember('write')} />
         <Screens.Screen
           name="Editor"

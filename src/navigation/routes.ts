@@ -5,6 +5,8 @@ export type Routes = {
   Home: undefined;
   Shelves: undefined;
   Chapter: { chapterId: string; arrangementId?: string };
+  Glossary: undefined;
+  MissingPage: undefined;
   Library: undefined;
   Editor: { documentId: string };
   Deleted: undefined;
@@ -27,7 +29,9 @@ export const deepLinks: LinkingOptions<Routes> = {
     screens: {
       Home: '',
       Shelves: 'learn',
+      Glossary: 'learn/glossary',
       Chapter: chapterLink,
+      MissingPage: 'book/*',
       Library: 'write',
       Editor: 'write/:documentId',
       Deleted: 'write/deleted',

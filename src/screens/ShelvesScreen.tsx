@@ -1,25 +1,79 @@
-import { useCallback } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shelves } from '@/book/contents';
+import { loadSearch } from '@/book/search/loadSearch';
+import type { SearchResult } from '@/book/search/result';
+import { Chip } from '@/components/common/Chip';
 import { Page } from '@/components/common/Page';
+import { SearchPill } from '@/components/common/SearchPill';
 import { ContinueCard } from '@/components/learn/ContinueCard';
+import { NotLoaded } from '@/components/learn/lookup/NotLoaded';
+import { SearchResults } from '@/components/learn/lookup/SearchResults';
+import { useLoaded } from '@/components/learn/lookup/useLoaded';
 import { ShelfSection } from '@/components/learn/ShelfSection';
 import type { ScreenProps } from '@/navigation/routes';
+import { prepareVisit } from '@/store/reading';
 import { SPACING } from '@/theme/metrics';
 
 export function ShelvesScreen({ navigation }: ScreenProps<'Shelves'>) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
+  const [query, setQuery] = useState('');
+  const [focusedOnce, setFocusedOnce] = useState(false);
+  const searching = query.trim() !== '';
+  const [search, loading] = useLoaded(loadSearch, focusedOnce || searching);
+
   const open = useCallback(
     (chapterId: string) => navigation.navigate('Chapter', { chapterId }),
     [navigation],
   );
+  const openResult = ({ destination, marks }: SearchResult) => {
+    Keyboard.dismiss();
+    navigation.navigate('Chapter', prepareVisit({ destination, marks }));
+  };
   return (
-    <Page title={t('common.learn')} backTestID="shelves-back" onBack={navigation.goBack}>
-      <ScrollView contentContainerStyle={{ paddingBottom: bottom }}>
-        <View style={styles.shelves}>
+    <Page
+      title={t('common.learn')}
+      backTestID="shelves-back"
+      onBack={navigation.goBack}
+      actions={
+        <Chip
+          icon="reader-outline"
+          label={t('lookup.glossary')}
+          testID="book-glossary"
+          onPress={() => navigation.navigate('Glossary')}
+        />
+      }
+    >
+      <View style={[styles.column, styles.bar]}>
+        <SearchPill
+          label={t('lookup.search')}
+          testID="book-search"
+          query={query}
+          onFocus={() => setFocusedOnce(true)}
+          onChange={(typed) => {
+            scroller.current?.scrollTo({ y: 0, animated: false });
+            setQuery(typed);
+          }}
+        />
+      </View>
+      <ScrollView
+        ref={scroller}
+        onScrollBeginDrag={Keyboard.dismiss}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.column,
+          styles.contents,
+          { paddingBottom: bottom + SPACING },
+        ]}
+      >
+        {searching && !search && <NotLoaded {...loading} />}
+        {searching && search && <SearchResults search={search} query={query} onOpen={openResult} />}
+        {/* Hidden and not removed, so that clearing the field need not draw 31 pictures again. */}
+        <View style={searching ? styles.hidden : styles.shelves}>
           <ContinueCard onOpen={open} />
           {shelves.map((shelf) => (
             <ShelfSection key={shelf.id} shelf={shelf} onOpen={open} />
@@ -31,5 +85,9 @@ export function ShelvesScreen({ navigation }: ScreenProps<'Shelves'>) {
 }
 
 const styles = StyleSheet.create({
-  shelves: { alignSelf: 'center', width: '100%', maxWidth: 960, gap: 28, padding: SPACING },
+  column: { alignSelf: 'center', width: '100%', maxWidth: 960, paddingHorizontal: SPACING },
+  bar: { flexDirection: 'row', paddingTop: 4, paddingBottom: 8 },
+  contents: { paddingTop: 8 },
+  shelves: { gap: 28 },
+  hidden: { display: 'none' },
 });

@@ -3,18 +3,16 @@ import { NavigationContainer, NavigationIndependentTree, useTheme } from '@react
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '@/theme/usePalette';
-import { ChapterList } from './ChapterList';
+import { ChapterList, type ChapterListProps } from './ChapterList';
 
 const SideSheet = createDrawerNavigator<{ Reading: undefined }>();
 
-interface ChapterDrawerProps {
-  openId: string;
-  onOpen: (chapterId: string) => void;
+interface ChapterDrawerProps extends Omit<ChapterListProps, 'onClose'> {
   children: (showList: () => void) => ReactNode;
 }
 
 /** The list of chapters, in a navigation tree of its own so that it never alters the address. */
-export function ChapterDrawer({ openId, onOpen, children }: ChapterDrawerProps) {
+export function ChapterDrawer({ onOpen, onGoTo, children, ...position }: ChapterDrawerProps) {
   const theme = useTheme();
   const { scrim } = usePalette();
   return (
@@ -33,11 +31,15 @@ export function ChapterDrawer({ openId, onOpen, children }: ChapterDrawerProps) 
             // A closed drawer's entries would still be in the keyboard's way.
             getDrawerStatusFromState(state) === 'open' && (
               <ChapterList
-                openId={openId}
+                {...position}
                 onClose={navigation.closeDrawer}
                 onOpen={(chapterId) => {
                   navigation.closeDrawer();
                   onOpen(chapterId);
+                }}
+                onGoTo={(place) => {
+                  navigation.closeDrawer();
+                  onGoTo(place);
                 }}
               />
             )

@@ -71,7 +71,7 @@ export const StructureDiagram = memo(function StructureDiagram({
       testID="structure-diagram"
       style={[styles.diagram, !alone && styles.columns]}
     >
-      <View testID="diagram-aside" style={!alone && styles.aside}>
+      <View testID="diagram-aside" style={!alone && [styles.aside, compact && styles.wholeLine]}>
         <StickyColumn sticks={!!stickyDrawing} head={<DiagramDrawing arrangement={arrangement} />}>
           {!compact && notes}
         </StickyColumn>
@@ -90,7 +90,7 @@ export const StructureDiagram = memo(function StructureDiagram({
           />
         ))}
         <SpineEnd job={rows.at(-1)!.job} />
-        {compact && notes}
+        {compact && <Place name={places.notes}>{notes}</Place>}
       </View>
     </Place>
   );
@@ -100,5 +100,6 @@ const styles = StyleSheet.create({
   diagram: { columnGap: GUTTER, rowGap: 24, paddingBottom: 24 },
   columns: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 0 },
   aside: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(DRAWING_COLUMN) },
+  wholeLine: { flexBasis: '100%' },
   rows: { flexGrow: 2, flexShrink: 1, flexBasis: textLength(ROWS_COLUMN), paddingTop: 8 },
 });

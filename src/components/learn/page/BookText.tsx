@@ -1,5 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { FigureColor } from '@/book/figureColors';
+import { useMarked } from './marks';
 import { useBookColors, useSurface } from './surface';
 import { typeSize } from './textUnits';
 
@@ -43,12 +44,18 @@ export function BookText({
   color = 'ink',
   headingLevel,
   style,
+  children,
   ...text
 }: BookTextProps) {
   const colors = useBookColors();
   const { magnify = 1 } = useSurface();
+  const words = useMarked(children);
   const [face, size, leading] = VARIANTS[variant];
   const set = { fontSize: typeSize(size * magnify), lineHeight: typeSize(leading * magnify) };
   const heading = headingLevel ? { role: 'heading' as const, 'aria-level': headingLevel } : null;
-  return <Text {...heading} {...text} style={[face, set, { color: colors[color] }, style]} />;
+  return (
+    <Text {...heading} {...text} style={[face, set, { color: colors[color] }, style]}>
+      {words}
+    </Text>
+  );
 }

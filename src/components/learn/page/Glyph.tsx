@@ -8,6 +8,7 @@ const PATHS = {
   cross: 'M4 4l8 8M12 4l-8 8',
   down: 'M8 3v10M4 9l4 4l4-4',
   up: 'M8 13V3M4 7l4-4l4 4',
+  forward: 'M3 8h10M9 4l4 4l-4 4',
   repeat: 'M13 9A5.2 5.2 0 1 1 11.6 4.4M12.5 1.5v3.6H8.9',
   sizes: 'M1.5 13.5v-3h3v3zM7.5 13.5v-9h7v9z',
   tap: 'M6 10V5a1.2 1.2 0 0 1 2.4 0v3l4.4 1.2l-.8 5.3H7L3.4 10.4l.9-1zM3.5 4a3.8 3.8 0 0 1 7.4 0',

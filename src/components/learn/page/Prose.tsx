@@ -3,20 +3,24 @@ import { StyleSheet, Text, View } from 'react-native';
 import Markdown, { AstRenderer, MarkdownIt } from 'react-native-markdown-display';
 import type { ASTNode, RenderRules } from 'react-native-markdown-display';
 import { linkedChapterId } from '@/book/chapterLink';
+import { linkedTermId } from '@/book/glossary';
 import { withoutSecondTap } from '@/components/common/secondTap';
 import { BookText, faces } from './BookText';
 import { useBookColors, useSurface } from './surface';
 import { textLength } from './textUnits';
 
-function ChapterLink({ href, children }: { href: string; children: ReactNode }) {
-  const { linkToChapter } = useSurface();
-  const color = useBookColors().claim;
-  const link = linkToChapter?.(linkedChapterId(href)!);
+/** Leads to another chapter, or to a term's meaning. */
+function InlineLink({ href, children }: { href: string; children: ReactNode }) {
+  const { linkToChapter, linkToTerm } = useSurface();
+  const { claim } = useBookColors();
+  const termId = linkedTermId(href);
+  const link = termId ? linkToTerm?.(termId) : linkToChapter?.(linkedChapterId(href)!);
   return (
     <Text
+      testID={termId ? 'term' : 'chapter-link'}
       {...link}
       onPress={link?.onPress && withoutSecondTap(link.onPress)}
-      style={[styles.link, { color }]}
+      style={[styles.link, { textDecorationColor: claim }, termId ? styles.term : { color: claim }]}
     >
       {children}
     </Text>
@@ -73,9 +77,9 @@ const rules: RenderRules = {
     </View>
   ),
   link: (node, words) => (
-    <ChapterLink key={node.key} href={node.attributes.href}>
+    <InlineLink key={node.key} href={node.attributes.href}>
       {words}
-    </ChapterLink>
+    </InlineLink>
   ),
 };
 
@@ -98,6 +102,7 @@ export const Prose = memo(function Prose({ markdown }: ProseProps) {
 const styles = StyleSheet.create({
   heading: { paddingTop: 22 },
   link: { textDecorationLine: 'underline' },
+  term: { textDecorationStyle: 'dotted' },
   quotation: { gap: 14, paddingLeft: 16, borderLeftWidth: 3 },
   list: { gap: 8 },
   item: { flexDirection: 'row' },

@@ -1,6 +1,7 @@
 import { Text } from 'react-native';
 import type { StyledRun } from '@/book/types';
 import { faces } from './BookText';
+import { useMarked } from './marks';
 
 const FACES = { em: faces.serifItalic, strong: faces.serifStrong };
 
@@ -9,7 +10,7 @@ export interface StyledRunsProps {
 }
 
 export function StyledRuns({ runs }: StyledRunsProps) {
-  return runs.map(({ text, style }, index) =>
+  const words = runs.map(({ text, style }, index) =>
     style ? (
       <Text key={index} style={FACES[style]}>
         {text}
@@ -18,4 +19,5 @@ export function StyledRuns({ runs }: StyledRunsProps) {
       text
     ),
   );
+  return useMarked(words);
 }

@@ -1,6 +1,7 @@
 import { createContext, useContext, type ReactNode, type Ref } from 'react';
 import type { TextProps, View } from 'react-native';
 import { figureColors, type FigureColors } from '@/book/figureColors';
+import type { Marks } from '@/book/search/result';
 import type { Arrangement, Figure } from '@/book/types';
 import { useScheme } from '@/theme/usePalette';
 
@@ -22,9 +23,12 @@ export interface Surface {
   short?: boolean;
   /** The drawing stays in view beside the rows. */
   stickyDrawing?: boolean;
+  /** The words that a search found. */
+  marks?: Marks;
   markPlace?: (place: string) => { id?: string; ref?: Ref<View> };
   linkToPlace?: (place: string) => LinkProps;
   linkToChapter?: (chapterId: string) => LinkProps;
+  linkToTerm?: (termId: string) => LinkProps;
   /** With a `place`, the reader stays there. */
   linkToArrangement?: (arrangementId: string, place?: string) => LinkProps;
   enlargeFigure?: (figure: Figure) => void;

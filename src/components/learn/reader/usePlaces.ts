@@ -53,17 +53,17 @@ export function usePlaces(
     [],
   );
 
+  const goTo = useCallback(async (place: string) => {
+    const view = views.current.get(place);
+    if (!view || !contentRef.current) return;
+    const { top } = await measure(view, contentRef.current, place);
+    scrollRef.current?.scrollTo({ y: Math.max(top - HEADROOM, 0), animated: false });
+    moveFocusTo(view);
+  }, []);
+
   const linkToPlace = useCallback<Required<Surface>['linkToPlace']>(
-    (place) => ({
-      onPress: async () => {
-        const view = views.current.get(place);
-        if (!view || !contentRef.current) return;
-        const { top } = await measure(view, contentRef.current, place);
-        scrollRef.current?.scrollTo({ y: top - HEADROOM, animated: false });
-        moveFocusTo(view);
-      },
-    }),
-    [],
+    (place) => ({ onPress: () => goTo(place) }),
+    [goTo],
   );
 
   /** Names the place to show once the page has changed. */
@@ -96,5 +96,5 @@ export function usePlaces(
   });
 
   const scrollProps = { ref: scrollRef, onContentSizeChange, onScroll, scrollEventThrottle: 16 };
-  return { scrollProps, scroll, markPlace, linkToPlace, holdAt };
+  return { scrollProps, scroll, markPlace, goTo, linkToPlace, holdAt };
 }

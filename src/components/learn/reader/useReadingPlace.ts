@@ -3,7 +3,7 @@ import { findArrangement } from '@/book/lookups';
 import type { Bookmark } from '@/book/places';
 import { resumeChapter } from '@/book/resume';
 import type { Chapter } from '@/book/types';
-import { keepArrangement, keepBookmark, leftOffIn } from '@/store/reading';
+import { keepArrangement, keepBookmark, leftOffIn, usePendingMarks } from '@/store/reading';
 
 /** A scroll reports every frame, and each bookmark that is kept is written to disk. */
 const KEEP_EVERY_MS = 100;
@@ -12,6 +12,8 @@ const KEEP_EVERY_MS = 100;
 export function useReadingPlace(chapter: Chapter, linkedId: string | undefined, inFront: boolean) {
   const [opening] = useState(() => resumeChapter(chapter, leftOffIn(chapter.id), linkedId));
   const arrangement = findArrangement(chapter, linkedId) ?? opening.arrangement;
+  const [marks] = useState(usePendingMarks.getState().marks);
+  useEffect(() => usePendingMarks.setState({ marks: undefined }), []);
   const latest = useRef(opening.bookmark);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -38,5 +40,5 @@ export function useReadingPlace(chapter: Chapter, linkedId: string | undefined, 
     }, KEEP_EVERY_MS);
   };
 
-  return { arrangement, openingBookmark: opening.bookmark, onMove };
+  return { arrangement, openingBookmark: opening.bookmark, marks, onMove };
 }
