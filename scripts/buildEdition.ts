@@ -31,6 +31,16 @@ for (const [path, text] of Object.entries(files)) {
   mkdirSync(dirname(join(OUTPUT, path)), { recursive: true });
   writeFileSync(join(OUTPUT, path), text);
 }
+buildSync({
+  entryPoints: ['scripts/edition/browser/book.ts'],
+  outdir: join(OUTPUT, 'scripts'),
+  bundle: true,
+  splitting: true,
+  format: 'esm',
+  minify: true,
+  charset: 'utf8',
+  logLevel: 'error',
+});
 for (const path of FONT_FILES) cpSync(path, join(OUTPUT, 'fonts', basename(path)));
 for (const family of ['inter', 'literata'])
   cpSync(

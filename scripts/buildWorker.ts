@@ -14,6 +14,14 @@ export async function buildWorker(root: string) {
     ignoreURLParametersMatching: [/./],
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/book\b/],
+    // Every page of the book is cached, so offline any other address under it is a wrong one.
+    runtimeCaching: [
+      {
+        urlPattern: ({ request }) => request.mode === 'navigate',
+        handler: 'NetworkOnly',
+        options: { precacheFallback: { fallbackURL: '/book/404.html' } },
+      },
+    ],
     // The first window is served from the cache at once. A new version waits until every window
     // of the old one has closed, so none is reloaded and none loses the chunks it has yet to load.
     clientsClaim: true,

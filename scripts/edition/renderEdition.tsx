@@ -10,13 +10,16 @@ import { ChapterBody } from '@/components/learn/page/ChapterBody';
 import { SurfaceContext, type Surface } from '@/components/learn/page/surface';
 import { i18n } from '@/i18n';
 import { RADIUS } from '@/theme/metrics';
+import { folderOf, linkTo } from './addresses';
+import { Glossary, SearchBox, TermPopovers } from './lookup';
 import { editionStyles, variableColors } from './styleSheet';
 
 const bookTitle = i18n.t('learn.bookTitle');
 const bookSummary = i18n.t('common.learnSummary');
 
-// Every address is relative, so the folder works wherever it is put.
-const linkTo = (href: string) => ({ role: 'link', href }) as const;
+/** The page for a wrong address is served at any depth, so it alone must know where the book is. */
+const publishedAt = process.env.EXPO_PUBLIC_BOOK_URL;
+const absoluteRoot = publishedAt ? new URL(publishedAt).pathname : '/book/';
 
 const surface: Surface = {
   colors: variableColors,
@@ -24,9 +27,32 @@ const surface: Surface = {
   linkToPlace: (place) => linkTo(`#${place}`),
 };
 
-/** A chapter's folder shows its main arrangement, and holds a folder for each other one. */
-function folderOf({ id, structure }: Chapter, arrangementId?: string): string {
-  return arrangementId === structure?.arrangements[0].id ? `${id}/` : `${id}/${arrangementId}/`;
+function Header({ root }: { root: string }) {
+  return (
+    <header className="links">
+      <a href={root}>{bookTitle}</a>
+      <a href={`${root}#search`} hidden data-scripted>
+        {i18n.t('lookup.searchLink')}
+      </a>
+      <a href={`${root}glossary/`}>{i18n.t('lookup.glossary')}</a>
+    </header>
+  );
+}
+
+function MissingPage() {
+  return (
+    <main className="contents">
+      <section>
+        <BookText variant="title" headingLevel={1}>
+          {i18n.t('lookup.notFound')}
+        </BookText>
+        <BookText variant="prose">{i18n.t('lookup.noSuchPage')}</BookText>
+        <div className="links">
+          <a href={absoluteRoot}>{i18n.t('learn.seeShelves')}</a>
+        </div>
+      </section>
+    </main>
+  );
 }
 
 function Contents() {
@@ -39,7 +65,11 @@ function Contents() {
         <BookText variant="prose" color="muted">
           {bookSummary}
         </BookText>
+        <div className="links">
+          <a href="glossary/">{i18n.t('lookup.glossary')}</a>
+        </div>
       </section>
+      <SearchBox />
       {shelves.map((shelf) => (
         <section key={shelf.id} data-testid="shelf">
           <BookText variant="heading" headingLevel={2}>
@@ -71,18 +101,17 @@ interface ChapterPageProps {
 function ChapterPage({ chapter, arrangement, root }: ChapterPageProps) {
   const linkToChapter = (chapterId: string) => linkTo(`${root}${chapterId}/`);
   const linkToArrangement = (id: string, place?: string) =>
-    linkTo(root + folderOf(chapter, id) + (place ? `#${place}` : ''));
+    linkTo(root + folderOf(chapter.id, id) + (place ? `#${place}` : ''));
+  const linkToTerm = (id: string) => linkTo(`${root}glossary/#${id}`);
   return (
-    <SurfaceContext value={{ ...surface, linkToChapter, linkToArrangement }}>
-      <header>
-        <a href={root}>{bookTitle}</a>
-      </header>
+    <SurfaceContext value={{ ...surface, linkToChapter, linkToTerm, linkToArrangement }}>
       <main>
         <ChapterBody chapter={chapter} arrangement={arrangement} />
         <nav className="neighbors" aria-label={i18n.t('learn.chapters')}>
           <ChapterNeighbors chapter={chapter} linkTo={linkToChapter} />
         </nav>
       </main>
+      <TermPopovers chapter={chapter} root={root} />
     </SurfaceContext>
   );
 }
@@ -98,8 +127,10 @@ function page(title: string, summary: string, root: string, body: ReactNode): st
         <link rel="stylesheet" href={`${root}book.css`} />
         {/* Without this a browser asks the host's root, which may belong to someone else. */}
         <link rel="icon" href="data:," />
+        <script type="module" src={`${root}scripts/book.js`} />
       </head>
       <body>
+        {root && <Header root={root} />}
         <SurfaceContext value={surface}>{body}</SurfaceContext>
       </body>
     </html>,
@@ -107,7 +138,7 @@ function page(title: string, summary: string, root: string, body: ReactNode): st
 }
 
 function chapterFile(chapter: Chapter, arrangement?: Arrangement): [path: string, html: string] {
-  const folder = folderOf(chapter, arrangement?.id);
+  const folder = folderOf(chapter.id, arrangement?.id);
   const root = folder.replace(/[^/]+/g, '..');
   const title = [chapter.title, arrangement?.name, bookTitle].filter(Boolean).join(' · ');
   const body = <ChapterPage chapter={chapter} arrangement={arrangement} root={root} />;
@@ -124,6 +155,13 @@ export function renderEdition(fontFiles: string[]): Record<string, string> {
   return {
     ...Object.fromEntries(pages),
     'index.html': page(bookTitle, bookSummary, '', <Contents />),
+    'glossary/index.html': page(
+      `${i18n.t('lookup.glossary')} · ${bookTitle}`,
+      i18n.t('lookup.glossarySummary'),
+      '../',
+      <Glossary />,
+    ),
+    '404.html': page(i18n.t('lookup.notFound'), bookSummary, absoluteRoot, <MissingPage />),
     'book.css': web.getSheet().textContent + editionStyles(fontFiles),
   };
 }
