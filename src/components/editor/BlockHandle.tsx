@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { InkCanvas } from '@/canvas/inkCanvas';
 import { Icon, type IconName } from '@/components/common/Icon';
@@ -14,6 +14,14 @@ interface BlockHandleProps {
   label: string;
   testID: string;
   reshape: (block: TextBlock, by: PagePoint) => TextBlock;
+}
+
+const cancel = (event: Event) => event.preventDefault();
+
+/** In Chromium a quick drag would start an unseen fling, which takes the next tap. */
+function withoutFling(handle: View | null): void {
+  if (Platform.OS === 'web' && handle instanceof HTMLElement)
+    handle.addEventListener('touchmove', cancel, { passive: false });
 }
 
 /** Dragged to move or resize the block that is being typed. */
@@ -51,6 +59,7 @@ export function BlockHandle({
   return (
     <GestureDetector gesture={drag}>
       <View
+        ref={withoutFling}
         testID={testID}
         role="img"
         aria-label={label}
