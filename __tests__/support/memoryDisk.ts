@@ -1,3 +1,4 @@
+import { joinBytes } from '../../src/platform/bytes';
 import { FileCutShort, type Files } from '../../src/platform/files/filesContract';
 import { windows } from '../../src/platform/windows/windows';
 import { Library } from '../../src/storage/library/library';
@@ -57,7 +58,7 @@ export class MemoryDisk {
     const add = (path: string, bytes: Uint8Array, share: number) => {
       const room = Math.max(0, this.capacity - this.used);
       const taken = bytes.subarray(0, Math.min(Math.round(bytes.length * share), room));
-      stored.set(path, new Uint8Array(Buffer.concat([stored.get(path) ?? Buffer.of(), taken])));
+      stored.set(path, joinBytes([stored.get(path) ?? new Uint8Array(), taken]));
       this.bytesWritten += taken.length;
       if (bytes.length > room) throw new Error('write failed: ENOSPC (No space left on device)');
     };
