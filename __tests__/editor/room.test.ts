@@ -21,7 +21,7 @@ function notebook() {
     editor.begin({ name, style: PEN }, points[0], 1);
     for (const point of points.slice(1)) editor.extend(point);
   };
-  const use = (name: string, ...points) => {
+  const apply = (name: string, ...points) => {
     drag(name, ...points);
     editor.finish();
   };
@@ -33,7 +33,7 @@ function notebook() {
     editor.commit();
   };
   const select = (left, top, right, bottom) => {
-    use('lasso', at(left, top), at(right, top), at(right, bottom), at(left, bottom));
+    apply('lasso', at(left, top), at(right, top), at(right, bottom), at(left, bottom));
     return editor.status.getState().selection;
   };
   const inkTops = (source = draft) => source.marksIn(pageBox(99)).strokes.map(({ y }) => y);
@@ -41,7 +41,7 @@ function notebook() {
     draft.blocks.flatMap((block) =>
       layOutText(block).flatMap(([run], row) => (run ? [[block.y + 24 * row, run.text]] : [])),
     );
-  return { editor, draft, drag, use, place, retype, select, inkTops, lines };
+  return { editor, draft, drag, apply, place, retype, select, inkTops, lines };
 }
 
 test('no typing, dragging, pasting or inserted space makes two blocks overlap, and all undoes', () => {
@@ -64,14 +64,14 @@ test('no typing, dragging, pasting or inserted space makes two blocks overlap, a
     fc.tuple(spot, spot).map(
       ([from, to]) =>
         (n) =>
-          n.use('space', at(...from), at(...to)),
+          n.apply('space', at(...from), at(...to)),
     ),
     fc.tuple(spot, fc.boolean()).map(([to, copies]) => (n) => {
       n.editor.deselect();
       const selection = n.select(0, 0, 612, 100);
       if (selection && copies) n.editor.addCopies(selection, shiftBelowThemselves(selection));
       else if (selection)
-        n.use('lasso', at(selection.blocks[0].x, selection.blocks[0].y), at(...to));
+        n.apply('lasso', at(selection.blocks[0].x, selection.blocks[0].y), at(...to));
     }),
   );
   fc.assert(
@@ -95,9 +95,9 @@ test('no typing, dragging, pasting or inserted space makes two blocks overlap, a
 });
 
 test('a block that grows uses up the empty rows, then pushes text and ink down, as one step', () => {
-  const { editor, draft, use, place, retype, inkTops } = notebook();
+  const { editor, draft, apply, place, retype, inkTops } = notebook();
   place(48, 'First');
-  use('ink', at(100, 134), at(200, 134));
+  apply('ink', at(100, 134), at(200, 134));
   place(168, 'Second');
   const before = pagesOf(draft);
   retype(40, 50, 'First\n\n');
@@ -118,8 +118,8 @@ test('a block that is started beside another stops short of it', () => {
 
 describe('inserted space', () => {
   test('shows while it is dragged, changes nothing if canceled, and is one undo step', () => {
-    const { editor, drag, use, inkTops } = notebook();
-    for (const y of [110, 134, 900]) use('ink', at(100, y), at(200, y));
+    const { editor, drag, apply, inkTops } = notebook();
+    for (const y of [110, 134, 900]) apply('ink', at(100, y), at(200, y));
     drag('space', at(300, 122), at(300, 150), at(300, 175));
     expect([inkTops(editor.page), inkTops()]).toEqual([
       [110, 182, 948],
@@ -127,16 +127,16 @@ describe('inserted space', () => {
     ]);
     editor.abandon();
     expect(inkTops(editor.page)).toEqual([110, 134, 900]);
-    use('space', at(300, 122), at(300, 150), at(300, 175));
+    apply('space', at(300, 122), at(300, 150), at(300, 175));
     expect(inkTops()).toEqual([110, 182, 948]);
     editor.undo();
     expect(inkTops()).toEqual([110, 134, 900]);
   });
 
   test('closes only over empty rows', () => {
-    const { use, inkTops } = notebook();
-    for (const y of [110, 254]) use('ink', at(100, y), at(200, y));
-    use('space', at(300, 240), at(300, 0));
+    const { apply, inkTops } = notebook();
+    for (const y of [110, 254]) apply('ink', at(100, y), at(200, y));
+    apply('space', at(300, 240), at(300, 0));
     expect(inkTops()).toEqual([110, 134]);
   });
 
@@ -144,30 +144,30 @@ describe('inserted space', () => {
     ['a paragraph', SENTENCE.repeat(6)],
     ['a list', SENTENCE.repeat(6).replaceAll('. ', '.\n')],
   ])('parts %s with its marks, which is whole again when the gap closes', (_, text) => {
-    const { draft, use, place, inkTops, lines } = notebook();
+    const { draft, apply, place, inkTops, lines } = notebook();
     place(48, text);
-    for (const y of [62, 134]) use('ink', at(36, y), at(140, y));
+    for (const y of [62, 134]) apply('ink', at(36, y), at(140, y));
     const [before, linesBefore] = [pagesOf(draft), lines()];
-    use('space', at(300, 96), at(300, 168));
+    apply('space', at(300, 96), at(300, 168));
     expect(lines()).toEqual(linesBefore.map(([y, words]) => [y < 96 ? y : y + 72, words]));
     expect(inkTops()).toEqual([62, 206]);
-    use('space', at(300, 168), at(300, 20));
+    apply('space', at(300, 168), at(300, 20));
     expect(pagesOf(draft)).toEqual(before);
   });
 
   test('in a paragraph takes a sentence, and a clean copy still has one paragraph', () => {
-    const { draft, use, place, retype } = notebook();
+    const { draft, apply, place, retype } = notebook();
     place(48, SENTENCE.repeat(3));
-    use('space', at(300, 72), at(300, 120));
+    apply('space', at(300, 72), at(300, 120));
     const [head, tail] = draft.blocks.map(({ text }) => text);
     retype(40, 100, 'Added.');
     expect(cleanParagraphs(draft.blocks)).toEqual([`${head}Added. ${tail.trim()}`]);
   });
 
   test('closes over the blank lines inside a block', () => {
-    const { draft, use, place } = notebook();
+    const { draft, apply, place } = notebook();
     place(48, 'One\n\n\n\nTwo');
-    use('space', at(300, 144), at(300, 96));
+    apply('space', at(300, 144), at(300, 96));
     expect(draft.blocks).toMatchObject([{ y: 48, text: 'One\n\nTwo' }]);
   });
 });
@@ -176,7 +176,7 @@ describe('the lasso', () => {
   test('copies text with its marks into another document, where they still belong together', () => {
     const [first, second] = [notebook(), notebook()];
     first.place(48, 'Strike this');
-    first.use('ink', at(36, 62), at(76, 62));
+    first.apply('ink', at(36, 62), at(76, 62));
     second.editor.addCopies(first.select(0, 30, 300, 90), { x: 0, y: 240 });
     expect(second.editor.status.getState().selection).toEqual(second.draft.marksIn(pageBox(1)));
     second.retype(40, 290, 'Title\nStrike this');
@@ -184,20 +184,20 @@ describe('the lasso', () => {
   });
 
   test('moves text without changing its width, and typing on then stays on the sheet', () => {
-    const { draft, use, place, select, retype } = notebook();
+    const { draft, apply, place, select, retype } = notebook();
     place(48, 'Name');
     select(0, 30, 300, 90);
-    use('lasso', at(50, 60), at(350, 60));
+    apply('lasso', at(50, 60), at(350, 60));
     expect(draft.blocks).toMatchObject([{ x: 336, width: 540 }]);
     retype(340, 60, SENTENCE);
     expect(blockBounds(draft.blocks[0]).right).toBe(576);
   });
 
   test('takes hold of a thin selection from 20 points away', () => {
-    const { use, select, inkTops } = notebook();
-    use('ink', at(100, 100), at(200, 100));
+    const { apply, select, inkTops } = notebook();
+    apply('ink', at(100, 100), at(200, 100));
     select(50, 50, 250, 150);
-    use('lasso', at(150, 120), at(150, 220));
+    apply('lasso', at(150, 120), at(150, 220));
     expect(inkTops()).toEqual([200]);
   });
 

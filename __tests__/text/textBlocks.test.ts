@@ -6,6 +6,7 @@ import {
   movedBlock,
   typingSpotOf,
   widenedBlock,
+  widthInMargins,
   withTextBeside,
 } from '@/notebook/editor/textBlocks';
 import { strokeThrough } from '@/ink/stroke';
@@ -53,7 +54,7 @@ test('a title moves as far as its words can', () => {
   const moved = movedBlock(title, { x: 900, y: 0 });
   expect(layOutText(moved)).toEqual(layOutText(title));
   expect(moved.x + layOutText(moved)[0][0].width).toBeGreaterThan(575);
-  expect(moved.x + moved.width).toBe(576);
+  expect([moved.width, moved.x + widthInMargins(moved)]).toEqual([540, 576]);
 });
 
 test('a block’s controls go to the margin if other text stands beside it', () => {

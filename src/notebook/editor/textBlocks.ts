@@ -98,15 +98,21 @@ function widthNeeded(block: TextBlock): number {
   return Math.min(block.width, Math.ceil(longest));
 }
 
-/** Moved by whole rows, inside the margins and with no rewrapping. */
+/** Moved by whole rows, with its words inside the margins. */
 export function movedBlock(block: TextBlock, by: PagePoint): TextBlock {
   const needed = widthNeeded(block);
   // One that already crosses a margin goes no further out.
   const [first, last] = [Math.min(block.x, SIDE_MARGIN), Math.max(block.x, RIGHT_MARGIN - needed)];
   const x = clamp(Math.round(block.x + by.x), first, last);
   const y = Math.max(0, block.y + snapToRow(by.y));
-  return { ...block, x, y, width: clamp(RIGHT_MARGIN - x, needed, block.width) };
+  return { ...block, x, y };
 }
+
+/** A title can be moved so far right that the room after its words crosses the margin. */
+export const widthInMargins = (block: TextBlock) =>
+  block.x + block.width > RIGHT_MARGIN
+    ? Math.max(RIGHT_MARGIN - block.x, widthNeeded(block))
+    : block.width;
 
 export function widenedBlock(block: TextBlock, by: PagePoint): TextBlock {
   const widest = Math.max(NARROWEST, RIGHT_MARGIN - block.x);

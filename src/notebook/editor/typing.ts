@@ -1,11 +1,11 @@
 import { add, group, keepTextApart, reframe, remove, spliceText } from '../document/commands';
 import type { Command } from '../document/draft';
 import { hasWords, type TextBlock } from '../document/marks';
-import { SHEET_WIDTH, SIDE_MARGIN } from '../paper';
 import { splitParagraphs } from '../text/layout';
 import { applySplice, spliceBetween, type Splice } from '../text/splice';
 import type { FieldChange, UndoStep } from './history';
 import type { ShownPage } from './shownPage';
+import { widthInMargins } from './textBlocks';
 
 /** A pause this long ends an undo step. */
 const PAUSE_MS = 1000;
@@ -50,11 +50,8 @@ function commandFor(before: TextBlock, after: TextBlock, splice: Splice): Comman
   if (!hasWords(before)) return add({ blocks: [after].filter(hasWords) });
   const typed = spliceText(after.id, splice);
   if (!hasWords(after)) return group([typed, remove({ blocks: [after] })]);
-  // A few words can be moved so far right that the room they have to wrap in leaves the sheet.
-  const overhangs = splice.text && after.x + after.width > SHEET_WIDTH;
-  return overhangs
-    ? group([typed, reframe(after.id, { width: SHEET_WIDTH - SIDE_MARGIN - after.x })])
-    : typed;
+  const width = widthInMargins(before);
+  return width < before.width ? group([typed, reframe(after.id, { width })]) : typed;
 }
 
 const sameFrame = (a: TextBlock, b: TextBlock) => a.x === b.x && a.y === b.y && a.width === b.width;
