@@ -1,7 +1,12 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
-import { CodeGenerator, withAppDelegate, withDangerousMod } from 'expo/config-plugins';
+import {
+  CodeGenerator,
+  withAppBuildGradle,
+  withAppDelegate,
+  withDangerousMod,
+} from 'expo/config-plugins';
 
 /** Puts lines above the one that matches `anchor`, once. Throws if the template has no such line. */
 export function insertAbove(source: string, anchor: RegExp, tag: string, lines: string): string {
@@ -14,6 +19,15 @@ export function withSwiftAtLaunch(config: ExpoConfig, tag: string, swift: string
   return withAppDelegate(config, (mod) => {
     const file = mod.modResults;
     file.contents = insertAbove(file.contents, /let delegate = ReactNativeDelegate/, tag, swift);
+    return mod;
+  });
+}
+
+/** Adds Groovy to android/app/build.gradle, after the template's `android` block. */
+export function withAppGradle(config: ExpoConfig, tag: string, groovy: string): ExpoConfig {
+  return withAppBuildGradle(config, (mod) => {
+    const file = mod.modResults;
+    file.contents = insertAbove(file.contents, /^dependencies \{/, tag, groovy);
     return mod;
   });
 }

@@ -1,8 +1,18 @@
 import { execSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readFileSync,
+  realpathSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import lock from '../../package-lock.json';
+import { version } from '../../package.json';
 
 const INPUTS = ['app.config.ts', 'package.json', 'tsconfig.json', 'assets', 'plugins', 'src/theme'];
 const ANDROID = 'android/app/src';
@@ -18,9 +28,16 @@ beforeAll(() => {
   project = mkdtempSync(join(tmpdir(), 'prebuild-'));
   for (const name of INPUTS) cpSync(name, join(project, name), { recursive: true });
   symlinkSync(resolve('node_modules'), join(project, 'node_modules'), 'junction');
+  // Both templates start at 1, which would hide a number that is not passed on.
+  const raised = read('app.config.ts').replace(/BUILD_NUMBER = /, '$&70');
+  writeFileSync(join(project, 'app.config.ts'), raised);
   // The second run edits the first one's output, and must add nothing twice.
   for (const flags of ['', '--no-clean']) {
-    execSync(`npm run expo -- prebuild --no-install ${flags}`, { cwd: project, stdio: 'pipe' });
+    execSync(`npm run expo -- prebuild --no-install ${flags}`, {
+      cwd: project,
+      stdio: 'pipe',
+      env: { ...process.env, APPLE_TEAM_ID: 'TEAM123456' },
+    });
   }
 }, 300_000);
 
@@ -173,6 +190,60 @@ describe('iOS', () => {
         `@implementation ${name}`,
       );
     }
+  });
+});
+
+describe('a store build', () => {
+  const gradle = () => read('android/app/build.gradle');
+  const xcode = () => read(`${IOS}.xcodeproj/project.pbxproj`);
+
+  test('has the package’s version, and one build number on both platforms', () => {
+    const [number] = all(read('app.config.ts'), /BUILD_NUMBER = (\d+)/g);
+    const info = plist(`${IOS}/Info.plist`);
+    expect(info).toContain(`<key>CFBundleShortVersionString</key><string>${version}<`);
+    expect(info).toContain(`<key>CFBundleVersion</key><string>${number}<`);
+    expect(all(gradle(), /version(?:Code|Name) (.+)/g)).toEqual([number, `"${version}"`]);
+  });
+
+  test('declares that it has no encryption of its own', () => {
+    expect(plist(`${IOS}/Info.plist`)).toContain(
+      '<key>ITSAppUsesNonExemptEncryption</key><false/>',
+    );
+  });
+
+  test('is signed by the team and the key that the docs say how to name', () => {
+    expect(xcode()).toMatch(/DEVELOPMENT_TEAM = "?TEAM123456/);
+    expect(all(gradle(), /signingConfig signingConfigs\.(\w+)/g)).toEqual([
+      'debug',
+      'debug',
+      'upload',
+    ]);
+    const properties = (text) => new Set(all(text, /(ESSAY_UPLOAD_\w+)/g));
+    expect(properties(gradle())).toEqual(properties(readFileSync('docs/releasing.md', 'utf8')));
+  });
+
+  test('Gradle generates the book and fonts before React Native’s task bundles them', () => {
+    expectOnceBefore(gradle(), "commandLine npm, 'run', 'generate'", 'task.dependsOn generate');
+    const [dependents] = all(gradle(), /task\.name ==~ \/(.+)\//g);
+    const tasks = read(
+      'node_modules/@react-native/gradle-plugin/react-native-gradle-plugin/src/main/kotlin/com/facebook/react/TaskConfiguration.kt',
+    );
+    const [bundling] = all(tasks, /register\("(.+)", BundleHermesCTask/g);
+    expect(bundling.replace('${targetName}', 'Release')).toMatch(new RegExp(`^(${dependents})$`));
+  });
+
+  test('Xcode does too, with the Node that it was told of, and stops if that fails', () => {
+    const [phases] = all(xcode(), /buildPhases = \(([^;]+)\);/g);
+    expectOnceBefore(phases, 'Generate the book and fonts', 'Bundle React Native code');
+    const [script] = all(xcode(), /shellScript = (".*npm run generate.*");/g);
+    writeFileSync(join(project, 'ios/.xcode.env.local'), `export NODE_BINARY="${project}/node"`);
+    const runWithNpm = (body) => {
+      writeFileSync(join(project, 'npm'), `#!/bin/sh\n${body}`, { mode: 0o755 });
+      const env = { PROJECT_DIR: join(project, 'ios'), PATH: '/usr/bin:/bin' };
+      return execSync(JSON.parse(script), { env, encoding: 'utf8' });
+    };
+    expect(runWithNpm('echo "$* in $(pwd -P)"')).toBe(`run generate in ${realpathSync(project)}\n`);
+    expect(() => runWithNpm('exit 1')).toThrow();
   });
 });
 
