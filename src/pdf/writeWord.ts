@@ -14,10 +14,11 @@ const NOT_XML = /(?!\t)[\p{Cc}\ufffe\uffff]/gu;
 const forXml = (text: string) => text.replace(/\p{Cs}/gu, '\ufffd').replace(NOT_XML, '');
 
 const RIGHT_TO_LEFT = '\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc';
-const OTHER_LETTER = `[^\\P{L}${RIGHT_TO_LEFT}]`;
+// No negated property goes in brackets, where Hermes takes it for every character.
+const OTHER_LETTER = `(?![${RIGHT_TO_LEFT}])\\p{L}`;
 const STARTS_AT_RIGHT = new RegExp(`^\\P{L}*[${RIGHT_TO_LEFT}]`, 'u');
 const LEFTWARD_PHRASE = new RegExp(
-  `([${RIGHT_TO_LEFT}](?:[\\P{L}${RIGHT_TO_LEFT}]*[${RIGHT_TO_LEFT}])?)`,
+  `([${RIGHT_TO_LEFT}](?:(?:\\P{L}|[${RIGHT_TO_LEFT}])*[${RIGHT_TO_LEFT}])?)`,
   'u',
 );
 const RIGHTWARD_PHRASE = new RegExp(
