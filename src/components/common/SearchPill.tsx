@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BaseTextInput } from './BaseTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useSystemBack } from './useSystemBack';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
@@ -17,6 +18,7 @@ interface SearchPillProps {
 export function SearchPill({ label, testID, query, onChange, onFocus }: SearchPillProps) {
   const { t } = useTranslation();
   const palette = usePalette();
+  useSystemBack(query !== '', () => onChange(''));
   return (
     <View style={styles.pill}>
       <BaseTextInput

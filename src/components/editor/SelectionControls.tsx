@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { InkCanvas } from '@/canvas/inkCanvas';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
+import { useSystemBack } from '@/components/common/useSystemBack';
 import { useShortcuts } from '@/gestures/useShortcuts';
 import { shiftBelowThemselves } from '@/notebook/editor/copies';
 import { selectionFrame } from '@/notebook/tools/selection';
@@ -46,6 +47,7 @@ export function SelectionControls({ canvas }: SelectionControlsProps) {
     useActiveTools.setState({ tool: 'lasso', keyboard: false });
     if (copied) canvas.paste(copied);
   };
+  useSystemBack(selection !== null, () => editor.deselect());
   useShortcuts({
     ...(copied && { 'mod+v': paste }),
     ...(actions && {

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/common/IconButton';
 import { Dialog } from '@/components/common/Dialog';
+import { useSystemBack } from '@/components/common/useSystemBack';
 import { clamp } from '@/geometry/clamp';
 import { SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
@@ -22,6 +23,7 @@ export function SidePanel({ title, roomy, onClose, children }: SidePanelProps) {
   const palette = usePalette();
   const { width, height } = useWindowDimensions();
   const paddingBottom = useSafeAreaInsets().bottom;
+  useSystemBack(roomy, onClose);
   if (!roomy) {
     return (
       <Dialog title={title} onClose={onClose}>

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { InkCanvas } from '@/canvas/inkCanvas';
 import { PageView } from '@/canvas/PageView';
 import type { RulerPose } from '@/canvas/rulerPose';
+import { useSystemBack } from '@/components/common/useSystemBack';
 import { ViewportFrame } from '@/components/viewport/ViewportFrame';
 import { useShortcuts } from '@/gestures/useShortcuts';
 import type { PageStyle } from '@/notebook/paintPage';
@@ -23,6 +24,7 @@ interface WritingAreaProps extends PageStyle {
 
 function OpenBlock({ canvas, pageColor }: Pick<WritingAreaProps, 'canvas' | 'pageColor'>) {
   const typing = useStore(canvas.editor.status, (status) => status.typing);
+  useSystemBack(typing !== null, () => canvas.editor.deselect());
   useShortcuts({
     'mod+Enter': () => {
       switchKeyboard(true);

@@ -7,6 +7,7 @@ import { Label } from '@/components/common/Label';
 import { MenuRow } from '@/components/common/MenuRow';
 import { useReveal } from '@/components/common/RevealingScrollView';
 import { withoutSecondTap } from '@/components/common/secondTap';
+import { useSystemBack } from '@/components/common/useSystemBack';
 import { TOUCH_TARGET, typeScale } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
@@ -32,6 +33,7 @@ export function Dropdown<Value extends string>({
   const { t } = useTranslation();
   const palette = usePalette();
   const [open, setOpen] = useState(false);
+  useSystemBack(open, () => setOpen(false));
   const reveal = useReveal();
   const field = useRef<View>(null);
   const choiceOf = (wanted: Value) => choices.find((choice) => choice.value === wanted);

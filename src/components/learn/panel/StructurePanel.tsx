@@ -7,6 +7,7 @@ import { Chip } from '@/components/common/Chip';
 import { Icon } from '@/components/common/Icon';
 import { Label } from '@/components/common/Label';
 import { Tappable } from '@/components/common/Tappable';
+import { useSystemBack } from '@/components/common/useSystemBack';
 import { SPACING } from '@/theme/metrics';
 import { ArrangementSwitch } from '../diagram/ArrangementSwitch';
 import { SurfaceContext, useBookColors } from '../page/surface';
@@ -34,6 +35,7 @@ export function StructurePanel({ place, onMove, plan, closeButton }: StructurePa
   const { t } = useTranslation();
   const { paper: backgroundColor, faint: borderColor } = useBookColors();
   const [picking, setPicking] = useState<'kind' | 'arrangement' | null>(null);
+  useSystemBack(picking !== null, () => setPicking(null));
   const kind = kindChapters.find(({ id }) => id === place.panelKind);
   const arrangement =
     kind && (findArrangement(kind, place.panelArrangement) ?? kind.structure.arrangements[0]);
