@@ -11,7 +11,7 @@ export const marginOf = ({ left, top, right, bottom }) =>
   Math.min(left, top, WHOLE_PAGE.right - right, WHOLE_PAGE.bottom - bottom);
 
 /** RGBA pixels, `scale` to a point, looked at in points. */
-function pictureOf(pixels: Uint8Array, width: number, scale: number) {
+export function pictureOf(pixels: Uint8Array, width: number, scale: number) {
   const pixel = (column: number, row: number) => {
     const at = (row * width + column) * 4;
     return [pixels[at], pixels[at + 1], pixels[at + 2]];

@@ -1,5 +1,5 @@
 import { Canvas, Fill, Group, Picture, type SkImage } from '@shopify/react-native-skia';
-import { memo, useRef, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, PixelRatio, StyleSheet } from 'react-native';
 import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { Viewport } from '@/gestures/viewport';
@@ -18,9 +18,15 @@ import { usePageRenderer } from './tiles/usePageRenderer';
 /** A replaced picture keeps tiles alive, and the UI thread may draw it for a frame or two more. */
 const RETIRE_MS = 1000;
 
-function retire({ picture }: PinnedPicture): void {
-  // No frames run in the background, so there the canvas may still name it, and would throw.
-  setTimeout(() => AppState.currentState !== 'background' && picture.dispose(), RETIRE_MS);
+function retire(pinned: PinnedPicture): void {
+  setTimeout(() => {
+    if (AppState.currentState !== 'background') return pinned.picture.dispose();
+    // No frames run in the background, so there the canvas may still name it, and would throw.
+    const returning = AppState.addEventListener('change', () => {
+      returning.remove();
+      retire(pinned);
+    });
+  }, RETIRE_MS);
 }
 
 interface LayerProps {
@@ -91,6 +97,12 @@ export function PageView(props: PageViewProps) {
     const { x, y } = frame.overlay?.shift ?? { x: 0, y: 0 };
     overlay.set({ picture, origin: { x: origin.x + x, y: origin.y + y } });
   });
+  const retireLastPictures = useEffectEvent(() => {
+    replace('tiles', nothing);
+    replace('overlay', nothing);
+    shown.current.frame = null;
+  });
+  useEffect(() => () => retireLastPictures(), []);
 
   return (
     <Scene
