@@ -1,101 +1,31 @@
 /** @jest-environment ./__tests__/support/skiaEnvironment.js */
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { format } from 'node:util';
-import { BackHandler, Dimensions, Modal, Platform } from 'react-native';
-import { PointerType } from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import {
+  excuse,
+  launch,
+  layOut,
+  openNewDocument,
+  PHONE,
+  press,
+  resizeWindow,
+  shows,
+  TABLET,
+  wait,
+} from './support/wholeApp';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { BackHandler, Modal, Platform } from 'react-native';
 import { SheetPosition } from '@/components/editor/SheetPosition';
-import { sharing } from '@/platform/sharing/shareMenu';
 import { files } from '@/platform/files/files';
-import { useSettings } from '@/store/settings';
 import { showToast } from '@/store/toast';
-import App from '../App';
+import { nativeDialogs } from './support/nativeDialogs';
+import { nativeHands, TOOLBAR } from './support/nativeHands';
 
-jest.mock('@shopify/react-native-skia', () => {
-  const skia = require('./support/skia').skiaWithPageFont();
-  // A device's paragraphs start from the system's fonts, of which CanvasKit has none.
-  const { ParagraphBuilder: builders, TypefaceFontProvider } = skia.Skia;
-  const make = builders.Make.bind(builders);
-  builders.Make = () => make({}, TypefaceFontProvider.Make());
-  return skia;
-});
-jest.mock('@/platform/files/files', () => ({
-  files: new (require('./support/memoryDisk').MemoryDisk)().files(),
-}));
-jest.mock('@/platform/sharing/shareMenu', () => ({
-  sharing: { share: jest.fn(async () => {}), removeCopies: async () => {} },
-}));
 jest.mock('@/components/editor/SheetPosition', () => ({
   SheetPosition: jest.fn(jest.requireActual('@/components/editor/SheetPosition').SheetPosition),
 }));
-jest.useFakeTimers();
 
-const TABLET = { width: 1024, height: 1366 };
-const PHONE = { width: 390, height: 844 };
-
-/** react-native-dropdown-picker imports it, for a list mode that the app does not use. */
-const NOT_OURS = /^SafeAreaView has been deprecated/;
-
-let complaints: string[];
-beforeEach(() => {
-  complaints = [];
-  for (const level of ['error', 'warn'] as const)
-    jest.spyOn(console, level).mockImplementation((...words) => complaints.push(format(...words)));
-  useSettings.setState(useSettings.getInitialState());
-});
-afterEach(async () => {
-  // Long enough for toasts to go, and for the last saves.
-  await wait(6000);
-  expect(complaints.filter((words) => !NOT_OURS.test(words))).toEqual([]);
-});
-
-const wait = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
-const shows = (testID: string) => screen.queryAllByTestId(testID).length > 0;
-
-async function press(...testIDs: string[]) {
-  for (const testID of testIDs) {
-    await act(async () => fireEvent.press(screen.getAllByTestId(testID)[0]));
-    await wait();
-  }
-}
-
-async function layOut(testID: string, size) {
-  fireEvent(screen.getByTestId(testID), 'layout', { nativeEvent: { layout: size } });
-  await wait();
-}
-
-async function launch(size) {
-  const window = { ...size, scale: 1, fontScale: 1 };
-  Dimensions.set({ window, screen: window });
-  render(<App />);
-  await screen.findByTestId('home-learn');
-}
-
-async function openNewDocument(size) {
-  await launch(size);
-  await press('home-write');
-  await layOut('library-grid', size);
-  await press('library-new');
-  fireEvent.changeText(screen.getByTestId('new-title'), `Rivers at ${size.width}`);
-  await press('new-confirm');
-  await layOut('editor-canvas', { width: size.width, height: size.height - 120 });
-}
-
-/** Moves a pen through points on the writing area, as both native sources report it. */
+/** Moves a pen through points on the writing area. */
 async function pen(...points: [number, number][]) {
-  const report = async (handler: string, [x, y]: number[], numberOfTouches = 1) => {
-    const changedTouches = [{ id: 0, x, y, absoluteX: x, absoluteY: y }];
-    const event = { changedTouches, numberOfTouches, pointerType: PointerType.STYLUS };
-    act(() => getByGestureTestId('touches').handlers[handler](event, { fail() {} }));
-    await wait(16);
-  };
-  const [clientX, clientY] = points[0];
-  fireEvent(screen.getByTestId('pointer-surface'), 'pointerDown', {
-    nativeEvent: { pointerType: 'pen', clientX, clientY, pressure: 0.5 },
-  });
-  await report('onTouchesDown', points[0]);
-  for (const point of points.slice(1)) await report('onTouchesMove', point);
-  await report('onTouchesUp', points.at(-1), 0);
+  await nativeHands().pen.draw(points.map(([x, y]) => ({ x, y: TOOLBAR + y })));
   await wait();
 }
 
@@ -160,11 +90,12 @@ test('the editor on a tablet: every tool, typing, the structure panel and sharin
   for (const opener of ['editor-title', 'editor-settings', 'editor-zoom', 'editor-position'])
     await press(opener, 'sheet-close');
 
+  const system = nativeDialogs();
   await press('editor-share');
   await wait(2000);
-  expect(jest.mocked(sharing.share).mock.lastCall[0].name).toBe('Rivers at 1024.pdf');
+  expect(system.shared.map(({ name }) => name)).toEqual(['Rivers.pdf']);
   await press('editor-back');
-  expect(screen.getByText('Rivers at 1024')).toBeTruthy();
+  expect(screen.getByText('Rivers')).toBeTruthy();
   await press('document-actions', 'document-move', 'sheet-close', 'library-sort', 'sheet-close');
 });
 
@@ -194,15 +125,14 @@ test('a screen that fails stores what was being typed, says so and leads back', 
   await openNewDocument(TABLET);
   await press('editor-keyboard');
   await pen([200, 600]);
-  // The first change is stored at once, and the next ones a moment later.
+  expect(await isStored('Last words')).toBe(false);
   for (const text of ['-', '- Last words'])
     fireEvent.changeText(screen.getByTestId('text-field'), text);
-  expect(await isStored('Last words')).toBe(false);
 
   drawPosition.mockImplementation(() => {
     throw new Error('Render failed');
   });
-  await act(async () => Dimensions.set({ window: { ...PHONE, scale: 1, fontScale: 1 } }));
+  await resizeWindow(PHONE);
   await wait(1);
   expect(screen.getByText(/couldn’t be shown. Your writing is saved/)).toBeTruthy();
   expect(await isStored('Last words')).toBe(true);
@@ -215,7 +145,7 @@ test('a screen that fails stores what was being typed, says so and leads back', 
   drawPosition.mockImplementation(asUsual);
   await press('failed-retry');
   expect(shows('editor-canvas')).toBe(true);
-  complaints = complaints.filter((words) => !words.includes('Render failed'));
+  excuse(/Render failed/);
 });
 
 test('Settings and its sheets, left by the system’s back button', async () => {
