@@ -1,8 +1,7 @@
-import { clamp } from '@/geometry/clamp';
 import type { ScreenPoint, Size } from '@/viewport/camera/camera';
 import type { Touch, TouchEvent } from '@/viewport/camera/state';
 import type { RulerTarget } from '@/viewport/input/pointerRouter';
-import { RULER_BREADTH, RULER_HANDLE, type RulerPose } from './rulerPose';
+import { knobDistance, RULER_HANDLE, withinReach, type RulerPose } from './rulerPose';
 
 /** It settles on a multiple of 45° from this near, in radians. */
 const DETENT = 0.03;
@@ -18,7 +17,7 @@ function partUnder(pose: RulerPose, point: ScreenPoint): 'body' | 'knob' | null 
   const along = x * Math.cos(pose.angle) + y * Math.sin(pose.angle);
   const across = y * Math.cos(pose.angle) - x * Math.sin(pose.angle);
   if (Math.abs(across) > RULER_HANDLE / 2 || Math.abs(along) > pose.length / 2) return null;
-  return Math.abs(along - (pose.length - RULER_BREADTH) / 2) <= RULER_HANDLE / 2 ? 'knob' : 'body';
+  return Math.abs(along - knobDistance(pose.length)) <= RULER_HANDLE / 2 ? 'knob' : 'body';
 }
 
 const bearing = (from: ScreenPoint, to: ScreenPoint) =>
@@ -36,20 +35,16 @@ interface Hold {
   poseBefore: RulerPose;
 }
 
-function dragged(pose: RulerPose, a: Hold, b: Hold | undefined, window: Size): RulerPose {
+function dragged(pose: RulerPose, a: Hold, b: Hold | undefined): RulerPose {
   if (!b && partUnder(pose, a.from) === 'knob')
     return turnedBy(pose, bearing(pose, a.to) - bearing(pose, a.from));
   const other = b ?? a;
-  const moved = (axis: keyof ScreenPoint, limit: number) =>
-    clamp(
-      pose[axis] + (a.to[axis] - a.from[axis] + other.to[axis] - other.from[axis]) / 2,
-      0,
-      limit,
-    );
+  const moved = (axis: keyof ScreenPoint) =>
+    pose[axis] + (a.to[axis] - a.from[axis] + other.to[axis] - other.from[axis]) / 2;
   return {
     ...(b ? turnedBy(pose, bearing(a.to, b.to) - bearing(a.from, b.from)) : pose),
-    screenX: moved('screenX', window.width),
-    screenY: moved('screenY', window.height),
+    screenX: moved('screenX'),
+    screenY: moved('screenY'),
   };
 }
 
@@ -99,7 +94,7 @@ export class RulerDrag implements RulerTarget {
     const [first, second] = this.holds.values();
     if (!this.poses || !first) return;
     if (held) return this.restartFrom(this.poses.current);
-    this.poses.current = dragged(this.poses.start, first, second, this.windowSize());
+    this.poses.current = withinReach(dragged(this.poses.start, first, second), this.windowSize());
     this.movable.moveRuler(this.poses.current);
   }
 }

@@ -3,14 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
-import { RULER_BREADTH, RULER_HANDLE, type RulerPose } from '@/canvas/rulerPose';
+import {
+  RULER_BREADTH,
+  RULER_HANDLE,
+  rulerLength,
+  withinReach,
+  type RulerPose,
+} from '@/canvas/rulerPose';
 import { Icon } from '@/components/common/Icon';
 import { useViewportValue } from '@/gestures/useViewportValue';
 import type { Viewport } from '@/gestures/viewport';
 import { usePalette } from '@/theme/usePalette';
 import { middleOf } from '@/viewport/camera/camera';
 
-const LONGEST = 760;
 const TICK_SPACING = 10;
 
 function ticksAlong(length: number): string {
@@ -30,15 +35,16 @@ export function RulerView({ viewport, pose }: RulerViewProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { state } = viewport;
-  const length = useViewportValue(
-    viewport,
-    ({ layout }) => Math.min(LONGEST, Math.round(layout.window.width) - 48),
-    LONGEST,
-  );
-  useLayoutEffect(
-    () => pose.set({ ...middleOf(state.get().layout.window), angle: 0, length }),
-    [pose, state, length],
-  );
+  const width = useViewportValue(viewport, ({ layout }) => layout.window.width, 0);
+  const height = useViewportValue(viewport, ({ layout }) => layout.window.height, 0);
+  const length = rulerLength({ width, height });
+  useLayoutEffect(() => {
+    if (width === 0) return;
+    const window = { width, height };
+    const last = pose.get();
+    const neverShown = last.length === 0;
+    pose.set(withinReach(neverShown ? { ...last, ...middleOf(window) } : last, window));
+  }, [pose, width, height]);
   const placement = useAnimatedStyle(() => {
     const { screenX, screenY, angle } = pose.get();
     return {
@@ -51,7 +57,9 @@ export function RulerView({ viewport, pose }: RulerViewProps) {
   });
 
   return (
-    <Animated.View style={[styles.ruler, { width: length }, placement]}>
+    <Animated.View
+      style={[styles.ruler, { width: length, opacity: width === 0 ? 0 : 1 }, placement]}
+    >
       <View
         style={[styles.body, { backgroundColor: palette.card, borderColor: palette.strongLine }]}
       >
