@@ -10,6 +10,8 @@ interface PageLook {
   page: string;
   rule: string;
   sheetEdge: string;
+  /** Between the edges of two sheets. */
+  sheetGap: string;
   selection: string;
   /** Each keeps 3:1 contrast on the page. Typed text takes `default`. */
   ink: Record<InkColor, string>;
@@ -23,6 +25,7 @@ export const PAGE_LOOKS: Record<PageColor, PageLook> = {
     page: '#000000',
     rule: '#30353f',
     sheetEdge: '#6b7280',
+    sheetGap: '#4b5563',
     selection: '#7db4fb',
     markerBlend: 'lighten',
     ink: {
@@ -46,6 +49,7 @@ export const PAGE_LOOKS: Record<PageColor, PageLook> = {
     page: '#ffffff',
     rule: '#d9d9d9',
     sheetEdge: '#8a93a1',
+    sheetGap: '#e5e7eb',
     selection: '#2563eb',
     markerBlend: 'darken',
     ink: {

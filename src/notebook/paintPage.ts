@@ -13,6 +13,8 @@ export type PageStyle = Pick<DocumentDetails, 'paper' | 'pageColor'>;
 export type PaintSteps = Generator<number, void>;
 
 const RULE_WIDTH = 0.5;
+/** A break lies at the top of its sheet, above the letters of the first row. */
+const SHEET_BREAK = 6;
 const SHEET_EDGE_WIDTH = 1.5;
 
 function paintPaperLines(painter: PagePainter, region: Box, { paper, pageColor }: PageStyle): void {
@@ -38,8 +40,9 @@ function paintPaperLines(painter: PagePainter, region: Box, { paper, pageColor }
   for (const sheet of sheetsUnder(region)) {
     const top = sheet * SHEET_HEIGHT;
     for (const y of PAPER_LINES[paper].horizontal) across(top + y, RULE_WIDTH, look.rule);
-    if (sheet > 0 && !painter.printsOneSheet)
-      across(top + SHEET_EDGE_WIDTH, SHEET_EDGE_WIDTH, look.sheetEdge);
+    if (sheet === 0 || painter.printsOneSheet) continue;
+    across(top + SHEET_BREAK / 2, SHEET_BREAK, look.sheetEdge);
+    across(top + SHEET_BREAK / 2, SHEET_BREAK - 2 * SHEET_EDGE_WIDTH, look.sheetGap);
   }
 }
 
