@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { handsOn, line } from './support/hands';
 import { editorReady, newDocument } from './support/notebook';
+import { openChapter } from './support/reading';
 import { lookAt, pixelsOf, zoomPercent } from './support/screen';
 
 const isPage = (color) => Math.max(...color) < 8;
@@ -111,9 +112,14 @@ test('the percentage changes in the same frame as the page', async ({ page }) =>
   expect(Math.max(...gaps)).toBeLessThan(1);
 });
 
-test('the zoom lock turns a pinch into a scroll', async ({ page }) => {
+test('the zoom lock is kept with its document, and turns a pinch into a scroll', async ({
+  page,
+}) => {
   await newDocument(page);
   await choose(page, 'lock');
+  await page.getByTestId('editor-back').click();
+  await page.getByTestId('document-card').click();
+  await editorReady(page);
   const { fingers } = await handsOn(page);
   await fingers.sweep(
     line({ x: 400, y: 600 }, { x: 200, y: 600 }),
@@ -184,6 +190,91 @@ test('a document reopens at its zoom and place, and looking is no edit', async (
   await page.getByTestId('sheet-number').fill(' 2 ');
   await page.getByTestId('sheet-go').click();
   await expect(page.getByTestId('editor-position')).toHaveText('Sheet 2 of 3');
+});
+
+test('the overview shows each sheet and jumps to it, and the scroll indicator drags', async ({
+  page,
+}) => {
+  await newDocument(page, 'Long', { paper: 'plain' });
+  await growTo(page, 3);
+  const position = page.getByTestId('editor-position');
+  await position.click();
+  const thumbnails = page.getByTestId('sheet-thumbnail');
+  await expect(thumbnails.locator('img')).toHaveCount(3);
+  await expect(thumbnails.last()).toHaveAttribute('aria-current', 'true');
+  await thumbnails.first().click();
+  await expect(position).toHaveText('Sheet 1 of 3');
+  await lookAt(page);
+
+  const { x, y } = await page.getByTestId('scroll-thumb').boundingBox();
+  const { fingers, wait } = await handsOn(page, { ownClock: true });
+  const down = line({ x, y: y + 28 }, { x, y: 1350 });
+  await fingers.sweep(down.map((spot) => ({ ...spot, size: 100 })));
+  await lookAt(page);
+  await expect(position).toHaveText('Sheet 1 of 3');
+  await wait(2000);
+  await fingers.sweep(down.map((spot) => ({ ...spot, size: 30 })));
+  await expect(position).toHaveText('Sheet 3 of 3');
+});
+
+test('Follow my writing is off at first, and slides a word away from the edge', async ({
+  page,
+}) => {
+  await newDocument(page, 'Follow', { paper: 'plain' });
+  await page.mouse.move(20, 300);
+  await wheelZoom(page, 200);
+  await page.getByTestId('editor-zoom').click();
+  await expect(page.getByTestId('zoom-follow')).not.toBeChecked();
+  await page.getByTestId('zoom-follow').click();
+  await page.keyboard.press('Escape');
+  await lookAt(page);
+  await (await handsOn(page)).pen.draw(line({ x: 750, y: 900 }, { x: 950, y: 900 }));
+  await expect.poll(async () => (await lookAt(page)).inkAt({ x: 200, y: 900 })).toBe(true);
+});
+
+test('the ruler keeps its angle and its knob through the panel and rotation', async ({ page }) => {
+  await newDocument(page);
+  await page.getByTestId('tool-ruler').click();
+  const middle = async (testID: string) => {
+    const { x, y, width, height } = await page.getByTestId(testID).boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  };
+  const angle = async () => {
+    const [from, to] = [await middle('ruler'), await middle('ruler-knob')];
+    return Math.atan2(to.y - from.y, to.x - from.x);
+  };
+  const { pen } = await handsOn(page);
+  const center = await middle('ruler');
+  await pen.draw(line(await middle('ruler-knob'), { x: center.x + 200, y: center.y + 200 }));
+  for (const change of [
+    () => pen.draw(line(center, { x: 1000, y: 1350 })),
+    () => page.getByTestId('editor-structure').click(),
+    () => page.setViewportSize({ width: 1366, height: 700 }),
+  ]) {
+    await change();
+    await expect(page.getByTestId('ruler-knob')).toBeInViewport({ ratio: 0.75 });
+    await expect.poll(angle).toBeCloseTo(Math.PI / 4);
+  }
+});
+
+test('on a phone a figure opens larger from its icon, and Fit keeps it whole and uncovered', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openChapter(page, '/learn/thesis');
+  const inPage = await page.getByTestId('figure-enlarge').first().boundingBox();
+  await page.getByTestId('figure-enlarge-icon').first().click();
+  const picture = page.getByTestId('figure-viewer').locator('svg').first();
+  await expect(picture).toBeInViewport({ ratio: 0.999 });
+  expect((await picture.boundingBox()).width).toBeGreaterThan(1.05 * inPage.width);
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  const zoom = page.getByTestId('figure-viewer-zoom');
+  await zoom.click();
+  await page.getByTestId('zoom-fit').click();
+  await expect(picture).toBeInViewport({ ratio: 0.999 });
+  const pill = await zoom.boundingBox();
+  expect(pill.y + pill.height).toBeLessThanOrEqual((await picture.boundingBox()).y);
 });
 
 test('the desk shows above the first sheet, wherever the zoom was chosen', async ({ page }) => {

@@ -26,7 +26,7 @@ function heard(history, job, toCamera = (_event) => {}) {
   const calls = ['confirmed', 'lifted', 'begin', 'extend', 'finish', 'abandon', 'tap'];
   const router = new PointerRouter(
     { jobOf: () => job, ...Object.fromEntries(calls.map((name) => [name, note(name)])) },
-    { touched() {}, send: toCamera },
+    { touched() {}, grabsThumb: () => false, send: toCamera },
     { isUnder: () => false },
   );
   let time = 0;

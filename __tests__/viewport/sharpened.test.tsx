@@ -19,7 +19,16 @@ async function openFigure(pixelRatio: number) {
   const window = { ...WINDOW, scale: pixelRatio, fontScale: 1 };
   Dimensions.set({ window, screen: window });
   render(
-    <ZoomableView contentWidth={FIGURE.width} testID="viewer">
+    <ZoomableView
+      contentWidth={FIGURE.width}
+      testID="viewer"
+      renderFrame={(view, zoomControl) => (
+        <>
+          {zoomControl}
+          {view}
+        </>
+      )}
+    >
       <View testID="content">
         <Sharpened>
           <View />

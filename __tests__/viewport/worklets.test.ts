@@ -40,6 +40,11 @@ test('the camera needs nothing that the UI thread lacks', () => {
     { type: 'setFocus', focus: { x: 100, y: 200 } },
     { type: 'setLayout', change: { window: { width: 600, height: 300 } } },
     { type: 'unfreeze' },
+    { type: 'slide', from: { left: 0, top: 0, scale: 1 }, by: { x: 50, y: 0 } },
+    { type: 'scrollBy', by: { screenX: 0, screenY: -99_999 } },
+    { type: 'touchDown', touch: { id: 3, screenX: 595, screenY: 30 }, time: 200 },
+    { type: 'touchesMove', touches: [{ id: 3, screenX: 595, screenY: 90 }], time: 216 },
+    { type: 'touchUp', id: 3, time: 232 },
     { type: 'showSheet', sheet: 1 },
     { type: 'reveal', region: { left: 0, top: 900, right: 1, bottom: 924 } },
   ];

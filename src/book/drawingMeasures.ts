@@ -2,6 +2,7 @@
 export const DRAWING_WIDTH = 360;
 /** Under this many points, a silhouette's lettering is too small to read. */
 export const NARROWEST_DRAWING = 270;
+export const WIDEST_DRAWING = 520;
 
 export const LABEL_SIZE = 13;
 export const NUMBER_RADIUS = 9;

@@ -24,9 +24,11 @@ import type { PointerSample, PressedPoint } from '@/viewport/input/pointer';
 import { PointerRouter } from '@/viewport/input/pointerRouter';
 import type { DrawingTarget, PointerJob } from '@/viewport/input/strokeInput';
 import { EdgeScroller } from './edgeScroller';
+import { grabsThumb } from './grabsThumb';
 import type { PageSource } from './pageViewContract';
 import { RulerDrag, type MovableRuler } from './rulerDrag';
 import { rulerOnPage } from './rulerPose';
+import { WritingFollower } from './writingFollower';
 
 const BOTTOM_INSET = 48;
 
@@ -54,6 +56,7 @@ export class InkCanvas implements PageSource {
   readonly editor: Editor;
   readonly viewport: Viewport;
   readonly contacts: ContactTracker;
+  readonly follower: WritingFollower;
   private readonly router: PointerRouter;
   private readonly overlayListeners = new Set<() => void>();
   private fingerDraw: FingerDraw = false;
@@ -63,7 +66,7 @@ export class InkCanvas implements PageSource {
   private lastWritten: { x: number; y: number } | null = null;
 
   constructor(
-    private readonly draft: Draft,
+    readonly draft: Draft,
     place: ViewPlace,
     private readonly delegate: CanvasDelegate,
   ) {
@@ -79,15 +82,21 @@ export class InkCanvas implements PageSource {
       ),
     );
     const { send, state } = this.viewport;
+    this.follower = new WritingFollower(this.viewport);
     this.router = new PointerRouter(
       this.drawingTarget(),
-      { send, touched: () => send({ type: 'pageTouched' }) },
+      {
+        send,
+        touched: () => send({ type: 'pageTouched' }),
+        grabsThumb: (landing) => grabsThumb(state.get(), landing),
+      },
       new RulerDrag(delegate, () => state.get().layout.window),
     );
     this.contacts = this.router.contacts;
     this.editor.status.subscribe(() => this.overlayChanged());
     let { sheetCount } = draft;
     this.onStrokeChanged(() => {
+      this.follower.cancel();
       if (draft.sheetCount === sheetCount) return;
       if (draft.sheetCount > sheetCount) delegate.sheetAdded();
       sheetCount = draft.sheetCount;
@@ -158,6 +167,7 @@ export class InkCanvas implements PageSource {
   /** Ends the stroke in hand, as the app is about to stop. */
   flush(): void {
     this.router.interrupt();
+    this.follower.cancel();
   }
 
   private view(): Box {
@@ -199,12 +209,13 @@ export class InkCanvas implements PageSource {
   }
 
   private drawingTarget(): DrawingTarget {
-    const { editor, viewport, delegate } = this;
+    const { editor, viewport, delegate, follower } = this;
     const camera = () => this.camera ?? viewport.state.get().camera;
-    const inkPoint = (point: PressedPoint) => ({
-      ...(this.lastWritten = toPage(camera(), point)),
-      pressure: point.pressure,
-    });
+    const inkPoint = (point: PressedPoint) => {
+      this.lastWritten = toPage(camera(), point);
+      follower.extend(this.lastWritten);
+      return { ...this.lastWritten, pressure: point.pressure };
+    };
     const extend = (point: PressedPoint) => {
       editor.extend(inkPoint(point), this.view());
       this.overlayChanged();
@@ -221,14 +232,17 @@ export class InkCanvas implements PageSource {
         edgeScroller.stop();
         if (this.camera) viewport.send({ type: 'unfreeze' });
         this.camera = null;
+        follower.lifted();
         delegate.drawing(false);
         this.overlayChanged();
       },
       begin: (point) => {
         delegate.drawing(true);
         const ruler = delegate.ruler();
+        const tool = delegate.tool(point.eraser);
+        follower.begin(tool.name === 'ink' && tool.style.nib === 'pen' && !ruler);
         editor.begin(
-          delegate.tool(point.eraser),
+          tool,
           inkPoint(point),
           1 / camera().scale,
           ruler && rulerOnPage(ruler, camera()),
@@ -248,6 +262,7 @@ export class InkCanvas implements PageSource {
       },
       finish: (kind) => {
         editor.finish();
+        follower.finish(camera());
         if (this.lastWritten) viewport.send({ type: 'setFocus', focus: this.lastWritten });
         delegate.strokeDrawn(kind);
       },

@@ -39,6 +39,8 @@ export function useInkCanvas(document: OpenDocument) {
   const { canvas } = opened;
   const fingerDraw = useSettings(fingerDrawOf);
   useEffect(() => canvas.setFingerDraw(fingerDraw), [canvas, fingerDraw]);
+  const followWriting = useSettings((settings) => settings.followWriting);
+  useEffect(() => canvas.follower.setEnabled(followWriting), [canvas, followWriting]);
 
   useEffect(() => {
     const appState = AppState.addEventListener(
@@ -58,7 +60,7 @@ export function useInkCanvas(document: OpenDocument) {
       canvas.viewport.subscribe(() => {
         const state = canvas.viewport.state.get();
         if (!state.gesture && !state.frozen && state.layout.window.width > 0)
-          document.saveView(restingPlace(state));
+          document.saveView({ ...restingPlace(state), zoomLocked: state.options.zoomLocked });
       }),
     ];
     return () => {

@@ -24,8 +24,8 @@ export const PAGE_LOOKS: Record<PageColor, PageLook> = {
   black: {
     page: '#000000',
     rule: '#30353f',
-    sheetEdge: '#6b7280',
-    sheetGap: '#4b5563',
+    sheetEdge: '#8a93a1',
+    sheetGap: '#6b7280',
     selection: '#7db4fb',
     markerBlend: 'lighten',
     ink: {

@@ -18,6 +18,8 @@ export interface PagePainter {
 
 /** Also draws what only the screen shows. */
 export interface Painter extends PagePainter {
+  /** At an even width and to the nearest pixel, which is far quicker for a small picture. */
+  drawRoughStroke(stroke: Stroke, color: string): void;
   dashLoop(points: readonly PagePoint[], width: number, color: string): void;
 }
 

@@ -12,6 +12,7 @@ export const useSettings = persistedStore(
     /** The writer has used the switch, so the app no longer sets `fingerDraw` itself. */
     fingerDrawChosen: z.catch(z.boolean(), false),
     stylusSeen: z.catch(z.boolean(), false),
+    followWriting: z.catch(z.boolean(), false),
     lastSection: z.catch(z.nullable(z.enum(['learn', 'write'])), null),
     sortBy: z.catch(z.enum(SORT_ORDERS), 'modified'),
     homeScreenAdviceDismissed: z.catch(z.boolean(), false),

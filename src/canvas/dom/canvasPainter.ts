@@ -1,5 +1,7 @@
 import type { Box } from '@/geometry/box';
 import { followOutline, outlinesIn, type CurvePath } from '@/ink/outline';
+import { roughLine } from '@/ink/roughLine';
+import { GRID } from '@/ink/stroke';
 import { pixelsOf, type Painter, type PixelArea } from '@/notebook/painter';
 import { PAGE_FONT } from '@/notebook/text/pageFont';
 import { fitOf } from '@/notebook/text/runs';
@@ -38,6 +40,17 @@ function canvasPainter(context: Context, { origin, density }: PixelArea): Painte
         context.fill();
       }
       if (blend) context.globalCompositeOperation = 'source-over';
+    },
+    drawRoughStroke(stroke, color) {
+      startAt(stroke.x, stroke.y);
+      context.strokeStyle = color;
+      context.lineWidth = stroke.width;
+      context.lineCap = context.lineJoin = 'round';
+      context.beginPath();
+      const line = roughLine(stroke, density);
+      for (let at = 0; at < line.length; at += 2)
+        context.lineTo(line[at]! / GRID, line[at + 1]! / GRID);
+      context.stroke();
     },
     drawRun(run, { x, y }, fontSize, color) {
       context.font = `${fontSize}px ${PAGE_FONT}`;

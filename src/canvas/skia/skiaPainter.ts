@@ -2,6 +2,8 @@ import {
   BlendMode,
   PaintStyle,
   Skia,
+  StrokeCap,
+  StrokeJoin,
   TextAlign,
   TextDirection,
   type SkCanvas,
@@ -9,6 +11,8 @@ import {
 } from '@shopify/react-native-skia';
 import type { PagePoint } from '@/geometry/box';
 import { outlinesIn, type Outline } from '@/ink/outline';
+import { roughLine } from '@/ink/roughLine';
+import { GRID } from '@/ink/stroke';
 import type { Painter, PixelArea } from '@/notebook/painter';
 import { fitOf, inVisualOrder, type TextRun } from '@/notebook/text/runs';
 
@@ -81,6 +85,17 @@ export function skiaPainter(
         path.dispose();
       }
       if (blend) brush.setBlendMode(BlendMode.SrcOver);
+    },
+    drawRoughStroke(stroke, color) {
+      const path = Skia.Path.MakeFromSVGString(`M${roughLine(stroke, density).join(' ')}`)!;
+      const nib = brushOf(color).copy();
+      nib.setStyle(PaintStyle.Stroke);
+      nib.setStrokeWidth(stroke.width * GRID);
+      nib.setStrokeCap(StrokeCap.Round);
+      nib.setStrokeJoin(StrokeJoin.Round);
+      startingAt(stroke, () => canvas.drawPath(path, nib), GRID);
+      path.dispose();
+      nib.dispose();
     },
     drawRun(run, start, fontSize, color) {
       startingAt(start, () => {

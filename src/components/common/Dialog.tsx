@@ -23,7 +23,7 @@ import { withoutSecondTap } from './secondTap';
 import { ToastDock } from './ToastHost';
 import { useDragToClose } from './useDragToClose';
 
-const WIDTHS = { card: 440, popover: 340 };
+const WIDTHS = { card: 440, popover: 340, list: 720 };
 /** The title is never cut and does not scroll, so it must leave room for what does. */
 const TITLE_GROWTH = 1.5;
 
@@ -36,6 +36,8 @@ interface DialogProps {
   holdsTyping?: boolean;
   /** Once given, the sheet leaves and then calls it: iOS presents nothing while a modal is leaving. */
   makeWayFor?: () => void;
+  /** A long list that scrolls by itself, under `children`. The dialog grows large for it. */
+  list?: ReactNode;
   children: ReactNode;
 }
 
@@ -46,6 +48,7 @@ export function Dialog({
   popoverTop,
   holdsTyping,
   makeWayFor,
+  list,
   children,
 }: DialogProps) {
   const { t } = useTranslation();
@@ -60,7 +63,7 @@ export function Dialog({
   );
   const floating = {
     width: Math.min(
-      WIDTHS[popover ? 'popover' : 'card'] * Math.max(1, fontScale),
+      WIDTHS[popover ? 'popover' : list ? 'list' : 'card'] * Math.max(1, fontScale),
       width - insets.left - insets.right - 2 * SPACING,
     ),
     marginBottom: Math.max(insets.bottom, SPACING),
@@ -100,6 +103,7 @@ export function Dialog({
           style={[
             styles.panel,
             wide ? [styles.floating, floating] : docked,
+            !!list && styles.tall,
             popover && { marginRight: insets.right + 12 },
             { backgroundColor: palette.card, borderColor: palette.line },
           ]}
@@ -125,10 +129,12 @@ export function Dialog({
           </View>
           <RevealingScrollView
             keyboardShouldPersistTaps="handled"
+            style={!!list && styles.aboveList}
             contentContainerStyle={styles.contents}
           >
             {children}
           </RevealingScrollView>
+          {list}
         </Animated.View>
       </KeyboardAvoidingView>
       <ToastDock atTop />
@@ -146,6 +152,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 16,
     boxShadow: RAISED_SHADOW,
   },
+  tall: { flex: 1, maxHeight: 880, overflow: 'hidden' },
+  aboveList: { flexGrow: 0 },
   floating: { borderRadius: 16, borderWidth: 1 },
   // A browser would scroll, or select the title.
   handle: { touchAction: 'none', userSelect: 'none' } as ViewStyle,

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { RestingScaleContext } from '@/components/viewport/Sharpened';
 import { usePagePlacement } from '@/components/viewport/usePagePlacement';
@@ -8,21 +8,24 @@ import { useRestingScale } from '@/components/viewport/useRestingScale';
 import { ViewportFrame } from '@/components/viewport/ViewportFrame';
 import { ZoomControl } from '@/components/viewport/ZoomControl';
 import { createViewport } from '@/gestures/viewport';
+import type { ViewportLayout } from '@/viewport/camera/layout';
 import { initialViewportState } from '@/viewport/camera/state';
 import { FITTED_AT_START } from '@/viewport/camera/views';
 
-interface ZoomableViewProps {
+interface ZoomableViewProps extends Pick<ViewportLayout, 'pictureHeight' | 'gutter'> {
   contentWidth: number;
-  /** `sheet` opens on the whole content, and `fit` on its full width. */
-  opening?: 'sheet' | 'fit';
+  /** Lays out the view and its zoom control, which must not cover it. */
+  renderFrame: (view: ReactNode, zoomControl: ReactNode) => ReactNode;
   testID: string;
   children: ReactNode;
 }
 
-/** Fills its parent with content that pinches and scrolls under the editor's own camera. */
+/** Content that pinches and scrolls under the editor's own camera. */
 export function ZoomableView({
   contentWidth,
-  opening = 'sheet',
+  pictureHeight,
+  gutter,
+  renderFrame,
   testID,
   children,
 }: ZoomableViewProps) {
@@ -30,8 +33,13 @@ export function ZoomableView({
   const [viewport] = useState(() =>
     createViewport(
       initialViewportState(
-        { content: { width: contentWidth, height: 100_000 }, bottomInset: 0 },
-        { ...FITTED_AT_START, zoomMode: opening },
+        {
+          content: { width: contentWidth, height: 100_000 },
+          pictureHeight,
+          gutter,
+          bottomInset: 0,
+        },
+        FITTED_AT_START,
       ),
     ),
   );
@@ -44,27 +52,20 @@ export function ZoomableView({
     viewport.send({ type: 'setLayout', change: { content: { width: contentWidth, height } } });
     setMeasured(true);
   };
-  return (
-    <ViewportFrame
-      viewport={viewport}
-      testID={testID}
-      controls={
-        <View style={styles.corner}>
-          <ZoomControl
-            viewport={viewport}
-            testID={`${testID}-zoom`}
-            wholeLabel={t('common.zoom.wholePicture')}
-          />
-        </View>
-      }
-    >
+  return renderFrame(
+    <ViewportFrame viewport={viewport} testID={testID}>
       <Animated.View
         onLayout={measure}
         style={[styles.content, { width: contentWidth, opacity: measured ? 1 : 0 }, placement]}
       >
         <RestingScaleContext value={restingScale}>{children}</RestingScaleContext>
       </Animated.View>
-    </ViewportFrame>
+    </ViewportFrame>,
+    <ZoomControl
+      viewport={viewport}
+      testID={`${testID}-zoom`}
+      wholeLabel={pictureHeight ? t('common.zoom.wholePicture') : undefined}
+    />,
   );
 }
 
@@ -76,5 +77,4 @@ const styles = StyleSheet.create({
     transformOrigin: '0px 0px',
     pointerEvents: 'none',
   },
-  corner: { position: 'absolute', top: 4, right: 16, flexDirection: 'row', alignItems: 'center' },
 });

@@ -10,12 +10,13 @@ import { Dialog } from '@/components/common/Dialog';
 import { Tappable } from '@/components/common/Tappable';
 import { PageStyleFields } from '@/components/library/PageStyleFields';
 import { RenameDialog } from '@/components/library/RenameDialog';
+import { FollowWritingRow } from '@/components/viewport/FollowWritingRow';
 import { ZoomControl } from '@/components/viewport/ZoomControl';
 import type { DocumentInfo } from '@/notebook/document/details';
 import { sendEditableCopy } from '@/store/backup';
 import { changeDocument } from '@/store/library';
 import { HistoryButtons } from './HistoryButtons';
-import { SheetPosition } from './SheetPosition';
+import { SheetPosition } from './overview/SheetPosition';
 
 const ICONS = {
   structure: 'git-network-outline',
@@ -84,13 +85,15 @@ export function DocumentBar({
         </Label>
       </Tappable>
       {roomy && <HistoryButtons canvas={canvas} />}
-      {roomy && <SheetPosition viewport={canvas.viewport} />}
+      {roomy && <SheetPosition canvas={canvas} pageStyle={info} />}
       <ZoomControl
         viewport={canvas.viewport}
         testID="editor-zoom"
         wholeLabel={t('editor.wholeSheet')}
         focus={() => canvas.writingSpot()}
-      />
+      >
+        <FollowWritingRow />
+      </ZoomControl>
       {roomy &&
         LESSER_ACTIONS.map((action) =>
           action === 'structure' ? (

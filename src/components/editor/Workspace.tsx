@@ -16,7 +16,7 @@ import { BlockControls } from './BlockControls';
 import { DocumentBar } from './DocumentBar';
 import { ExportProgress } from './ExportProgress';
 import { HistoryButtons } from './HistoryButtons';
-import { SheetPosition } from './SheetPosition';
+import { SheetPosition } from './overview/SheetPosition';
 import { SidePanel } from './SidePanel';
 import { ToolTray } from './ToolTray';
 import { WritingArea } from './WritingArea';
@@ -94,7 +94,7 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
         {!roomy && (
           <SafeAreaView edges={['bottom']} style={[styles.footer, rule]}>
             <View style={styles.position}>
-              <SheetPosition viewport={canvas.viewport} />
+              <SheetPosition canvas={canvas} pageStyle={info} />
             </View>
             <BlockControls canvas={canvas} />
             <HistoryButtons canvas={canvas} />

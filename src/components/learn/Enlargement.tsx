@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { DRAWING_WIDTH } from '@/book/drawingMeasures';
+import { DRAWING_WIDTH, WIDEST_DRAWING } from '@/book/drawingMeasures';
 import { findArrangement, findFigure } from '@/book/lookups';
 import type { Arrangement, Chapter, Figure, Structure } from '@/book/types';
 import { ZoomableView } from '@/components/common/ZoomableView';
@@ -14,14 +14,22 @@ import { Stepper } from './steps/Stepper';
 
 const MARGIN = 8;
 const FIGURE_WIDTH = 480;
+const FIGURE_GUTTER = 2;
 /** A diagram is laid out narrower than the window, so that fitting it makes it larger. */
 const DIAGRAM_WIDTH = { share: 0.75, least: 288, most: 820 };
 
-function ZoomableFigure({ figure }: { figure: Figure }) {
+type Framed = Pick<ComponentProps<typeof ZoomableView>, 'renderFrame'>;
+
+function ZoomableFigure({ figure, renderFrame }: Framed & { figure: Figure }) {
   const backgroundColor = useBookColors().paper;
   return (
-    <ZoomableView contentWidth={FIGURE_WIDTH + 2 * MARGIN} testID="figure-viewer">
-      <View style={[styles.sheet, { backgroundColor }]}>
+    <ZoomableView
+      contentWidth={FIGURE_WIDTH}
+      gutter={FIGURE_GUTTER}
+      renderFrame={renderFrame}
+      testID="figure-viewer"
+    >
+      <View style={{ backgroundColor }}>
         <View
           accessible
           role="img"
@@ -37,12 +45,22 @@ function ZoomableFigure({ figure }: { figure: Figure }) {
   );
 }
 
-function ZoomableDiagram(diagram: { structure: Structure; arrangement: Arrangement }) {
+function ZoomableDiagram({
+  renderFrame,
+  ...diagram
+}: Framed & { structure: Structure; arrangement: Arrangement }) {
   const backgroundColor = useBookColors().paper;
   const { share, least, most } = DIAGRAM_WIDTH;
   const [width] = useState(clamp(useWindowDimensions().width * share, least, most));
+  const drawingHeight =
+    (Math.min(width, WIDEST_DRAWING) * diagram.arrangement.silhouette.height) / DRAWING_WIDTH;
   return (
-    <ZoomableView opening="fit" contentWidth={width + 2 * MARGIN} testID="diagram-viewer">
+    <ZoomableView
+      contentWidth={width + 2 * MARGIN}
+      pictureHeight={drawingHeight + 3 * MARGIN}
+      renderFrame={renderFrame}
+      testID="diagram-viewer"
+    >
       <View style={[styles.sheet, { backgroundColor }]}>
         <StructureDiagram {...diagram} alone />
       </View>
@@ -61,23 +79,25 @@ interface EnlargementProps {
 
 /** One of a chapter's figures or diagrams, on the whole screen. */
 export function Enlargement({ chapter, name: { view, id }, onClose }: EnlargementProps) {
+  const framed = (title: string): Framed => ({
+    renderFrame: (content, zoomControl) => (
+      <FullScreen title={title} control={zoomControl} onClose={onClose}>
+        {content}
+      </FullScreen>
+    ),
+  });
   if (view === 'figure') {
     const figure = findFigure(chapter.blocks, id)!;
-    return (
-      <FullScreen title={figure.caption} onClose={onClose}>
-        <ZoomableFigure figure={figure} />
-      </FullScreen>
-    );
+    return <ZoomableFigure figure={figure} {...framed(figure.caption)} />;
   }
   const arrangement = findArrangement(chapter, id)!;
-  return (
-    <FullScreen title={`${chapter.title} · ${arrangement.name}`} onClose={onClose}>
-      {view === 'steps' ? (
-        <Stepper chapterId={chapter.id} arrangement={arrangement} />
-      ) : (
-        <ZoomableDiagram structure={chapter.structure!} arrangement={arrangement} />
-      )}
+  const title = `${chapter.title} · ${arrangement.name}`;
+  return view === 'steps' ? (
+    <FullScreen title={title} onClose={onClose}>
+      <Stepper chapterId={chapter.id} arrangement={arrangement} />
     </FullScreen>
+  ) : (
+    <ZoomableDiagram structure={chapter.structure!} arrangement={arrangement} {...framed(title)} />
   );
 }
 

@@ -11,11 +11,13 @@ import { useBookColors } from './page/surface';
 interface FullScreenProps {
   title: string;
   onClose: () => void;
+  /** Stands in the bar, beside Close. */
+  control?: ReactNode;
   children: ReactNode;
 }
 
 /** Covers the reader while it is mounted. */
-export function FullScreen({ title, onClose, children }: FullScreenProps) {
+export function FullScreen({ title, onClose, control, children }: FullScreenProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const frame = {
@@ -30,9 +32,10 @@ export function FullScreen({ title, onClose, children }: FullScreenProps) {
       {/* A modal is a window of its own, which the app's gesture root does not reach. */}
       <GestureHandlerRootView style={[styles.fill, frame]}>
         <View style={styles.bar}>
-          <Label variant="strong" role="heading" numberOfLines={3} style={styles.fill}>
+          <Label variant="strong" role="heading" numberOfLines={5} style={styles.fill}>
             {title}
           </Label>
+          {control && <View style={styles.control}>{control}</View>}
           <IconButton
             outlined
             icon="close"
@@ -49,6 +52,7 @@ export function FullScreen({ title, onClose, children }: FullScreenProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  control: { flexDirection: 'row', alignItems: 'center' },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

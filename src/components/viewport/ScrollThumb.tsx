@@ -1,44 +1,36 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { clamp } from '@/geometry/clamp';
+import { useViewportValue } from '@/gestures/useViewportValue';
 import type { Viewport } from '@/gestures/viewport';
 import { usePalette } from '@/theme/usePalette';
-import { topRange } from '@/viewport/camera/layout';
-
-const LENGTH = 56;
-const INSET = 4;
+import { THUMB_INSET, THUMB_LENGTH, thumbTop } from '@/viewport/camera/scrollThumb';
 
 interface ScrollThumbProps {
   viewport: Viewport;
 }
 
-export function ScrollThumb({ viewport: { state } }: ScrollThumbProps) {
+/** Only shows the scroll indicator. The camera drags it, so that the rule for palms applies. */
+export function ScrollThumb({ viewport }: ScrollThumbProps) {
   const palette = usePalette();
+  const { state } = viewport;
+  const held = useViewportValue(viewport, ({ fingers }) => !!fingers[0]?.holdsThumb, false);
   const place = useAnimatedStyle(() => {
-    const { layout, camera } = state.get();
-    const { from, to } = topRange(layout, camera.scale);
-    const progress = to > from ? clamp((camera.top - from) / (to - from), 0, 1) : 0;
-    return {
-      opacity: to > from ? 1 : 0,
-      transform: [{ translateY: progress * (layout.window.height - LENGTH - 2 * INSET) }],
-    };
+    const top = thumbTop(state.get());
+    return { opacity: top === null ? 0 : 1, transform: [{ translateY: top ?? 0 }] };
   });
-  return (
-    <Animated.View
-      testID="scroll-thumb"
-      style={[styles.thumb, { backgroundColor: palette.strongLine }, place]}
-    />
-  );
+  const look = held
+    ? { width: 10, backgroundColor: palette.accent }
+    : { width: 6, backgroundColor: palette.strongLine };
+  return <Animated.View testID="scroll-thumb" style={[styles.thumb, look, place]} />;
 }
 
 const styles = StyleSheet.create({
   thumb: {
     position: 'absolute',
-    top: INSET,
-    right: INSET,
-    width: 4,
-    height: LENGTH,
-    borderRadius: 2,
+    top: 0,
+    right: THUMB_INSET,
+    height: THUMB_LENGTH,
+    borderRadius: 5,
     pointerEvents: 'none',
   },
 });

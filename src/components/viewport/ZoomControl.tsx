@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common/Label';
@@ -26,9 +26,12 @@ const STEPS = {
 interface ZoomControlProps {
   viewport: Viewport;
   testID: string;
-  wholeLabel: string;
+  /** Left out where Fit shows the whole already. */
+  wholeLabel?: string;
   /** The place to keep still, where the caller knows it better than the camera. */
   focus?: () => ScreenPoint | undefined;
+  /** More rows for the end of the menu. */
+  children?: ReactNode;
 }
 
 function LivePercentage({ viewport }: Pick<ZoomControlProps, 'viewport'>) {
@@ -68,16 +71,16 @@ function StepRow({ way, viewport, focus }: StepRowProps) {
 }
 
 /** The live percentage, and the menu of views that it opens. */
-export function ZoomControl({ viewport, testID, wholeLabel, focus }: ZoomControlProps) {
+export function ZoomControl({ viewport, testID, wholeLabel, focus, children }: ZoomControlProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const [open, setOpen] = useState(false);
-  const [zoomLocked, setZoomLocked] = useState(false);
+  const zoomLocked = useViewportValue(viewport, (state) => state.options.zoomLocked, false);
   const current = useViewportValue(viewport, (state) => state.mode, 'fit');
-  useEffect(
-    () => viewport.send({ type: 'setOptions', change: { zoomLocked } }),
-    [viewport, zoomLocked],
-  );
+  const views = VIEWS.flatMap(({ mode, icon }) => {
+    const label = mode === 'sheet' ? wholeLabel : t(`common.zoom.${mode}`);
+    return label ? [{ mode, icon, label }] : [];
+  });
   return (
     <>
       <Tappable
@@ -99,13 +102,13 @@ export function ZoomControl({ viewport, testID, wholeLabel, focus }: ZoomControl
       {open && (
         <Dialog title={t('common.zoom.title')} popoverTop={60} onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label={t('common.zoom.view')}>
-            {VIEWS.map(({ mode, icon }) => (
+            {views.map(({ mode, icon, label }) => (
               <MenuRow
                 key={mode}
                 testID={`zoom-${mode}`}
                 role="radio"
                 icon={icon}
-                label={mode === 'sheet' ? wholeLabel : t(`common.zoom.${mode}`)}
+                label={label}
                 ticked={mode === current}
                 onPress={() => {
                   viewport.send({ type: 'showView', mode, about: focus?.() });
@@ -123,8 +126,11 @@ export function ZoomControl({ viewport, testID, wholeLabel, focus }: ZoomControl
               icon="lock-closed-outline"
               label={t('common.zoom.lock')}
               ticked={zoomLocked}
-              onPress={() => setZoomLocked(!zoomLocked)}
+              onPress={() =>
+                viewport.send({ type: 'setOptions', change: { zoomLocked: !zoomLocked } })
+              }
             />
+            {children}
           </View>
         </Dialog>
       )}

@@ -1,5 +1,5 @@
 'worklet';
-import type { Box } from '@/geometry/box';
+import type { Box, PagePoint } from '@/geometry/box';
 import { clamp } from '@/geometry/clamp';
 import {
   middleOf,
@@ -157,6 +157,14 @@ function scrollTo(state: ViewportState, goal: Camera): ViewportState {
 export function showSheet(moving: ViewportState, sheet: number): ViewportState {
   const state = stopAnimation(moving);
   return scrollTo(state, sheetCamera(state.layout, sheet, state.camera));
+}
+
+/** A scroll that nobody's hand asked for, so it gives way to anything done since `from`. */
+export function slide(state: ViewportState, from: Camera, by: PagePoint): ViewportState {
+  const busy = state.frozen || state.animation || state.fingers.length > 0;
+  if (busy || !sameCamera(state.camera, from)) return state;
+  const goal = { ...from, left: from.left + by.x, top: from.top + by.y };
+  return scrollTo(state, clampCamera(state.layout, goal));
 }
 
 /** Scrolls as little as will bring a region into view. */

@@ -13,6 +13,10 @@ export interface ViewportLayout {
   content: Size;
   /** What "Whole sheet" fits. Without it the content is one picture, centred when it is short. */
   sheetHeight?: number;
+  /** Of a picture with more below it: what "Whole picture" fits, while Fit fills the width. */
+  pictureHeight?: number;
+  /** The gap at the window's edge, if it is not the usual one. */
+  gutter?: number;
   /** Room after the end of the content, so that it can scroll clear of controls. */
   bottomInset: number;
 }
@@ -22,11 +26,19 @@ export interface Range {
   to: number;
 }
 
+export function gutterOf(layout: ViewportLayout): number {
+  return layout.gutter ?? GUTTER;
+}
+
 export function scaleOfView(layout: ViewportLayout, mode: Exclude<ZoomMode, 'custom'>): number {
   if (mode === 'actual') return 1;
-  const across = (layout.window.width - 2 * GUTTER) / layout.content.width;
-  const down = (layout.window.height - 2 * GUTTER) / (layout.sheetHeight ?? layout.content.height);
-  return clamp(mode === 'fit' ? across : Math.min(across, down), 0.02, MAX_SCALE);
+  const { window, content } = layout;
+  const gutter = gutterOf(layout);
+  const partHeight = layout.sheetHeight ?? layout.pictureHeight;
+  const across = (window.width - 2 * gutter) / content.width;
+  const down = (window.height - 2 * gutter) / (partHeight ?? content.height);
+  const fillsWidth = mode === 'fit' && partHeight !== undefined;
+  return clamp(fillsWidth ? across : Math.min(across, down), 0.02, MAX_SCALE);
 }
 
 /** A fitted view may be under the lowest scale, and zooming then starts from where it is. */
@@ -39,20 +51,21 @@ export function scaleRange(layout: ViewportLayout, restingScale: number): Range 
 
 export function leftRange(layout: ViewportLayout, scale: number): Range {
   const spare = layout.content.width - layout.window.width / scale;
-  const from = Math.min(-GUTTER / scale, spare / 2);
+  const from = Math.min(-gutterOf(layout) / scale, spare / 2);
   return { from, to: spare - from };
 }
 
 export function topRange(layout: ViewportLayout, scale: number): Range {
   const spare = layout.content.height - layout.window.height / scale;
+  const gutter = gutterOf(layout);
   // Sheets hang from the top, so that adding one moves nothing.
-  if (layout.sheetHeight === undefined && spare / 2 <= -GUTTER / scale + 1e-6) {
+  if (layout.sheetHeight === undefined && spare / 2 <= -gutter / scale + 1e-6) {
     return { from: spare / 2, to: spare / 2 };
   }
-  const from = -GUTTER / scale;
+  const from = -gutter / scale;
   const lastSheetAtTop =
     from + layout.content.height - (layout.sheetHeight ?? layout.content.height);
-  return { from, to: Math.max(lastSheetAtTop, spare + (GUTTER + layout.bottomInset) / scale) };
+  return { from, to: Math.max(lastSheetAtTop, spare + (gutter + layout.bottomInset) / scale) };
 }
 
 export function clampToRange(value: number, range: Range): number {

@@ -7,6 +7,7 @@ import {
   scrollBy,
   showSheet,
   showView,
+  slide,
   stopAnimation,
   tick,
   zoomByFactor,
@@ -37,6 +38,7 @@ export type ViewportEvent =
   | { type: 'freeze'; camera: Camera }
   | { type: 'unfreeze' }
   | { type: 'setFocus'; focus: PagePoint }
+  | { type: 'slide'; from: Camera; by: PagePoint }
   | { type: 'tick'; elapsed: number }
   | { type: 'setLayout'; change: Partial<ViewportLayout> }
   | { type: 'setOptions'; change: Partial<ViewportOptions> };
@@ -84,6 +86,8 @@ export function reduceViewport(state: ViewportState, event: ViewportEvent): View
       return unfreeze(state);
     case 'setFocus':
       return { ...state, focus: event.focus };
+    case 'slide':
+      return slide(state, event.from, event.by);
     case 'tick':
       return tick(stepCatchUp(state, event.elapsed), event.elapsed);
     case 'setLayout':

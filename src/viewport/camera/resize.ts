@@ -2,9 +2,15 @@
 import { clamp } from '@/geometry/clamp';
 import { toScreen, type Camera } from './camera';
 import { stopAnimation } from './commands';
-import { clampCamera, MAX_SCALE, scaleOfView, scaleRange, type ViewportLayout } from './layout';
+import {
+  clampCamera,
+  gutterOf,
+  MAX_SCALE,
+  scaleOfView,
+  scaleRange,
+  type ViewportLayout,
+} from './layout';
 import type { ViewportState } from './state';
-import { GUTTER } from './views';
 
 /** In page points: a row of writing on each side of the focus. */
 const FOCUS_MARGIN = 24;
@@ -45,7 +51,7 @@ export function setLayout(state: ViewportState, change: Partial<ViewportLayout>)
     before.width === 0
       ? camera.left
       : camera.left + (before.width / camera.scale - layout.window.width / scale) / 2;
-  const atStart = camera.top * camera.scale < 1e-6 - GUTTER;
+  const atStart = camera.top * camera.scale < 1e-6 - gutterOf(state.layout);
   const top = atStart ? -Infinity : camera.top;
   return {
     ...state,

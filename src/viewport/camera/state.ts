@@ -38,6 +38,8 @@ export interface Finger extends Touch {
   landed: ScreenPoint;
   landedAt: number;
   viewBefore: CameraView;
+  /** It landed on the scroll indicator, and has been alone since. */
+  holdsThumb: boolean;
 }
 
 /** A scroll or pinch, from the first finger that pans until the last lifts. */
@@ -89,7 +91,7 @@ export interface ViewportState extends CameraView {
 
 export function initialViewportState(
   content: Omit<ViewportLayout, 'window'>,
-  place: ViewPlace,
+  place: ViewPlace & { zoomLocked?: boolean },
 ): ViewportState {
   return {
     layout: { ...content, window: { width: 0, height: 0 } },
@@ -98,7 +100,7 @@ export function initialViewportState(
     options: {
       oneFingerScrolls: true,
       doubleTapZooms: true,
-      zoomLocked: false,
+      zoomLocked: place.zoomLocked ?? false,
       reducedMotion: false,
     },
     fingers: [],

@@ -5,11 +5,13 @@ import { screenDistance, type ScreenPoint } from './camera';
 import { catchUpFrom, caughtUp } from './catchUp';
 import { stopAnimation, toggleZoom } from './commands';
 import { beginGesture, endGesture, updateGesture } from './gesture';
+import { dragThumb, fingerReach, isOnThumb } from './scrollThumb';
 import type { Finger, Touch, TouchesJoin, TouchLeaves, ViewportState } from './state';
 
 function restartGesture(state: ViewportState, time: number): ViewportState {
   const { fingers, gesture, options } = state;
   if (fingers.length === 0) return gesture ? endGesture(state, gesture, time) : state;
+  if (fingers[0]?.holdsThumb) return state;
   const pans = gesture || options.oneFingerScrolls || fingers.length > 1;
   return pans ? beginGesture(state, fingers, time) : state;
 }
@@ -25,6 +27,7 @@ export function touchesMove(
   });
   if (fingers.every((finger, index) => finger === state.fingers[index])) return state;
   const moved = { ...state, fingers };
+  if (fingers[0]?.holdsThumb) return dragThumb(moved, fingers[0]);
   return state.gesture ? updateGesture(moved, state.gesture, fingers, time) : moved;
 }
 
@@ -52,7 +55,11 @@ export function touchLeaves(before: ViewportState, event: TouchLeaves): Viewport
   const at = event.at ?? finger;
   const last = movedTo(caughtUp(before), finger, at, time);
   const fingers = last.fingers.filter((other) => other.id !== id);
-  const left = { ...last, ...(type === 'touchUndo' && finger.viewBefore), fingers };
+  const undone = type === 'touchUndo' && {
+    ...finger.viewBefore,
+    animation: finger.holdsThumb ? null : last.animation,
+  };
+  const left = { ...last, ...undone, fingers };
   // Only a touch that was let go leaves momentum.
   const state = catchUpFrom(
     before.camera,
@@ -61,16 +68,19 @@ export function touchLeaves(before: ViewportState, event: TouchLeaves): Viewport
   const alone = fingers.length === 0 && !before.gesture?.pinchedAt;
   const tapped =
     type === 'touchUp' && time - finger.landedAt < TAP_MS && !hasMoved(finger.landed, at);
-  return alone && tapped ? afterTap(state, finger, time) : state;
+  return alone && tapped && !finger.holdsThumb ? afterTap(state, finger, time) : state;
 }
 
 export function touchDown(before: ViewportState, touch: Touch, time: number): ViewportState {
   if (before.frozen) return before;
   // A finger whose lift was never reported must not stay on the page.
-  const state = caughtUp(touchLeaves(before, { type: 'touchCancel', id: touch.id, time }));
+  const cleared = caughtUp(touchLeaves(before, { type: 'touchCancel', id: touch.id, time }));
+  const holdsThumb =
+    cleared.fingers.length === 0 && isOnThumb(cleared, touch, fingerReach(cleared));
+  const state = holdsThumb ? stopAnimation(cleared) : cleared;
   const viewBefore = { camera: state.camera, mode: state.mode };
-  const finger = { ...touch, landed: touch, landedAt: time, viewBefore };
-  const fingers = [...state.fingers, finger];
+  const finger = { ...touch, landed: touch, landedAt: time, viewBefore, holdsThumb };
+  const fingers = [...state.fingers.map((other) => ({ ...other, holdsThumb: false })), finger];
   return catchUpFrom(before.camera, restartGesture({ ...state, fingers }, time));
 }
 

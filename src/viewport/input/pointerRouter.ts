@@ -1,6 +1,6 @@
 import type { ScreenPoint } from '../camera/camera';
 import type { TouchEvent } from '../camera/state';
-import { hasEnded, isHand } from './contact';
+import { hasEnded, isHand, type Contact } from './contact';
 import { ContactTracker } from './contactTracker';
 import { DragInput } from './dragInput';
 import type { Pointer, PointerSample } from './pointer';
@@ -9,6 +9,8 @@ import { StrokeInput, type DrawingTarget } from './strokeInput';
 export interface CameraTarget {
   /** What may be a finger has landed on the page. */
   touched(): void;
+  /** Whether a pointer that lands here drags the scroll indicator, and so draws nothing. */
+  grabsThumb(landing: PointerSample): boolean;
   /** Hears which fingers join and leave. Their moves reach it from the platform, on its thread. */
   send(event: TouchEvent): void;
 }
@@ -23,6 +25,7 @@ export interface RulerTarget {
 export class PointerRouter {
   readonly contacts = new ContactTracker();
   private readonly pointers = new Map<number, Pointer>();
+  private readonly onThumb = new WeakSet<Contact>();
   private readonly strokes: StrokeInput;
   private readonly cameraDrag: DragInput;
   private readonly rulerDrag: DragInput;
@@ -34,7 +37,8 @@ export class PointerRouter {
   ) {
     this.strokes = new StrokeInput(ink);
     this.cameraDrag = new DragInput(
-      ({ role }) => role === 'finger',
+      (contact) =>
+        contact.role === 'finger' || (contact.role === 'pen' && this.onThumb.has(contact)),
       (event) => camera.send(event),
     );
     this.rulerDrag = new DragInput(
@@ -68,7 +72,12 @@ export class PointerRouter {
   private land(sample: PointerSample, neverLifted: Pointer | undefined): void {
     if (neverLifted) this.cancel(neverLifted);
     const contact = this.contacts.land(sample, this.ruler.isUnder(sample) ? 'ruler' : 'page');
-    this.pointers.set(sample.id, { contact, samples: [sample] });
+    const pointer: Pointer = { contact, samples: [sample] };
+    this.pointers.set(sample.id, pointer);
+    if (contact.area === 'page' && this.camera.grabsThumb(sample)) {
+      this.onThumb.add(contact);
+      this.strokes.passOver(pointer);
+    }
     if (contact.area === 'page' && sample.kind === 'touch' && !isHand(contact))
       this.camera.touched();
   }

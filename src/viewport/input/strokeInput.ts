@@ -73,6 +73,11 @@ export class StrokeInput {
     if (this.stroke) this.advance(this.stroke, pointers);
   }
 
+  /** Keeps a pointer that has other work from drawing or tapping. */
+  passOver(pointer: Pointer): void {
+    this.passedOver.add(pointer);
+  }
+
   /** Ends a stroke that was never lifted. Its ink is kept, unless a palm could have left it. */
   interrupt(): void {
     if (this.stroke) this.end(this.stroke, isWorthKeeping(this.stroke.pointer.contact));

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { NARROWEST_DRAWING } from '@/book/drawingMeasures';
+import { NARROWEST_DRAWING, WIDEST_DRAWING } from '@/book/drawingMeasures';
 import { places } from '@/book/places';
 import type { Arrangement } from '@/book/types';
 import { BookText } from '../page/BookText';
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     columnGap: 4,
     marginHorizontal: -8,
   },
-  picture: { alignSelf: 'center', width: '100%', maxWidth: 520 },
+  picture: { alignSelf: 'center', width: '100%', maxWidth: WIDEST_DRAWING },
   // Its share of the spare width keeps the actions to one column while they fit beside it.
   besideRail: { flexGrow: 100, flexShrink: 1, flexBasis: NARROWEST_DRAWING, maxWidth: 400 },
   hint: {

@@ -33,9 +33,6 @@ export function FigureView({ figure }: FigureViewProps) {
           style={frame}
         >
           {picture}
-          <View style={styles.hint}>
-            <Glyph name="enlarge" color="muted" />
-          </View>
         </Tappable>
       ) : (
         <View accessible role="img" aria-label={description} style={frame}>
@@ -45,6 +42,18 @@ export function FigureView({ figure }: FigureViewProps) {
       <BookText variant="small" color="muted" style={styles.caption}>
         {caption}
       </BookText>
+      {enlargeFigure && (
+        // The picture is the same control to a keyboard or a screen reader.
+        <Tappable
+          aria-hidden
+          tabIndex={-1}
+          testID="figure-enlarge-icon"
+          onPress={() => enlargeFigure(figure)}
+          style={styles.icon}
+        >
+          <Glyph name="enlarge" color="muted" />
+        </Tappable>
+      )}
     </View>
   );
 }
@@ -57,6 +66,12 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: 12,
   },
-  hint: { position: 'absolute', right: 0, bottom: -28 },
+  icon: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   caption: { textAlign: 'center', paddingHorizontal: 22 },
 });
