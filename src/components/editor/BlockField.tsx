@@ -66,8 +66,12 @@ export function BlockField({
     const current = editor.status.getState().typing;
     if (!current) return;
     const box = caretBox(current.block, caret.current.end);
-    const region = { ...box, left: box.left - CARET_CONTEXT, right: box.right + CARET_CONTEXT };
-    viewport.send({ type: 'reveal', region });
+    const { camera, layout } = viewport.state.get();
+    // From the start of the line, whenever that fits in the window too.
+    const fits =
+      box.right + 2 * CARET_CONTEXT - current.block.x < layout.window.width / camera.scale;
+    const left = fits ? current.block.x : box.left - CARET_CONTEXT;
+    viewport.send({ type: 'reveal', region: { ...box, left, right: box.right + CARET_CONTEXT } });
   }, [editor, viewport]);
   // Also when a keyboard takes room away, or a new sheet gives more.
   useEffect(showCaret, [showCaret, block.text, room]);
