@@ -176,12 +176,7 @@ export const copyEarlierVersion = (id: string, version: EarlierVersion) =>
   attempt(() => copyVersion(deviceLibrary, id, version, timeSlices()));
 
 export const duplicateDocument = (id: string) =>
-  attempt(async () =>
-    duplicateItem(deviceLibrary, await deviceLibrary.read(id)).catch((error: unknown) => {
-      if (!isOutOfSpace(error)) throw error;
-      showToast(withSpaceHint(i18n.t('library.duplicateFull')));
-    }),
-  );
+  attempt(async () => duplicateItem(deviceLibrary, await deviceLibrary.read(id)));
 
 export const createFolder = async (name: string) =>
   (await attempt(() => createItem(deviceLibrary, { kind: 'folder', name }))) ?? '';
