@@ -16,7 +16,7 @@ test('a thumbnail shows the lines and dots of its own sheet, and no break', asyn
   const draft = new Draft();
   const at = (x, y) => ({ x, y: 999 * 792 + y, pressure: 0.5 });
   const strokes = [[at(90, 180), at(270, 180), at(270, 360)], [at(451, 451)]].map((path) =>
-    strokeThrough(path, { nib: 'pen', color: 'default', width: 6 }, draft.takeStrokeId()),
+    strokeThrough(path, { nib: 'pen', color: 'default', width: 9 }, draft.takeStrokeId()),
   );
   draft.perform(add({ strokes }));
   const png = await sheetDrawer(draft, STYLE)(999, new AbortController().signal);
@@ -29,13 +29,13 @@ test('a thumbnail shows the lines and dots of its own sheet, and no break', asyn
   };
   const red = ([x, y]) => image.readPixels(x, y, pixel)[0];
   for (const inked of [
-    [80, 80],
-    [120, 120],
-    [200, 200],
+    [60, 60],
+    [90, 90],
+    [150, 150],
   ])
     expect(red(inked)).toBeGreaterThan(200);
   for (const blank of [
-    [100, 100],
+    [75, 75],
     [100, 0],
   ])
     expect(red(blank)).toBe(0);

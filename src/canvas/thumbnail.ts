@@ -7,7 +7,7 @@ import { timeSlices } from '@/platform/scheduling/timeSlices';
 import { bitmaps } from './bitmaps';
 
 const LIBRARY_DENSITY = 2 / 3;
-const OVERVIEW_DENSITY = 4 / 9;
+const OVERVIEW_DENSITY = 1 / 3;
 
 function marksOn(draft: Draft, sheet: number) {
   const box = sheetBox(sheet);
