@@ -8,38 +8,26 @@ import { shiftIntoView } from '@/notebook/editor/copies';
 import { Editor, type Tool } from '@/notebook/editor/editor';
 import { pageBox, SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
 import { nextTypingSpot, typingSpotOf } from '@/notebook/editor/textBlocks';
-import {
-  toPage,
-  toScreen,
-  visibleBox,
-  type Camera,
-  type ScreenPoint,
-} from '@/viewport/camera/camera';
-import { clampCamera } from '@/viewport/camera/layout';
+import { toPage, toScreen, type ScreenPoint } from '@/viewport/camera/camera';
 import { initialViewportState } from '@/viewport/camera/state';
 import type { ViewPlace } from '@/viewport/camera/views';
 import type { PointerKind } from '@/viewport/input/contact';
 import type { ContactTracker } from '@/viewport/input/contactTracker';
-import type { PointerSample, PressedPoint } from '@/viewport/input/pointer';
+import type { PointerSample } from '@/viewport/input/pointer';
 import { PointerRouter } from '@/viewport/input/pointerRouter';
-import type { DrawingTarget, PointerJob } from '@/viewport/input/strokeInput';
-import { EdgeScroller } from './edgeScroller';
+import type { PointerJob } from '@/viewport/input/strokeInput';
 import { grabsThumb } from './grabsThumb';
 import type { PageSource } from './pageViewContract';
-import { RulerDrag, type MovableRuler } from './rulerDrag';
-import { rulerOnPage } from './rulerPose';
+import { RulerDrag } from './rulerDrag';
+import { ToolDriver, type ToolDelegate } from './toolDriver';
 import { WritingFollower } from './writingFollower';
 
 const BOTTOM_INSET = 48;
 
 /** What the canvas asks of, and tells, the screen around it. */
-interface CanvasDelegate extends MovableRuler {
+interface CanvasDelegate extends ToolDelegate {
   newBlockId(): string;
-  tool(eraserEnd: boolean): Tool;
   stylusSeen(): void;
-  /** True from a stroke's start to its end. */
-  drawing(active: boolean): void;
-  strokeDrawn(kind: PointerKind): void;
   sheetAdded(): void;
 }
 
@@ -57,13 +45,11 @@ export class InkCanvas implements PageSource {
   readonly viewport: Viewport;
   readonly contacts: ContactTracker;
   readonly follower: WritingFollower;
+  private readonly driver: ToolDriver;
   private readonly router: PointerRouter;
   private readonly overlayListeners = new Set<() => void>();
   private fingerDraw: FingerDraw = false;
   private tapsType = false;
-  /** The camera of the stroke in hand, fixed when its pointer landed. */
-  private camera: Camera | null = null;
-  private lastWritten: { x: number; y: number } | null = null;
 
   constructor(
     readonly draft: Draft,
@@ -83,8 +69,21 @@ export class InkCanvas implements PageSource {
     );
     const { send, state } = this.viewport;
     this.follower = new WritingFollower(this.viewport);
+    this.driver = new ToolDriver(this.editor, this.viewport, this.follower, delegate, () =>
+      this.overlayChanged(),
+    );
+    const { begin, confirmed, extend, finish, abandon, lifted } = this.driver;
     this.router = new PointerRouter(
-      this.drawingTarget(),
+      {
+        begin,
+        confirmed,
+        extend,
+        finish,
+        abandon,
+        lifted,
+        jobOf: (kind) => this.jobOf(kind),
+        tap: (point) => this.tap(point),
+      },
       {
         send,
         touched: () => send({ type: 'pageTouched' }),
@@ -144,7 +143,7 @@ export class InkCanvas implements PageSource {
   /** Where the writer last wrote, if that is in view: the place that a change of zoom keeps. */
   writingSpot(): ScreenPoint | undefined {
     const { camera, layout } = this.viewport.state.get();
-    const spot = this.lastWritten && toScreen(camera, this.lastWritten);
+    const spot = this.driver.lastWritten && toScreen(camera, this.driver.lastWritten);
     const inView =
       spot &&
       spot.screenX > 0 &&
@@ -156,12 +155,12 @@ export class InkCanvas implements PageSource {
 
   /** Opens a text block with no tap to say where. */
   typeInView(): void {
-    const region = commonBox(pageBox(this.draft.sheetCount), this.view());
+    const region = commonBox(pageBox(this.draft.sheetCount), this.driver.view);
     this.editor.typeAt(nextTypingSpot(this.draft.marksIn(region), region));
   }
 
   paste(marks: Marks): void {
-    this.editor.addCopies(marks, shiftIntoView(marks, this.view()));
+    this.editor.addCopies(marks, shiftIntoView(marks, this.driver.view));
   }
 
   /** Ends the stroke in hand, as the app is about to stop. */
@@ -170,14 +169,9 @@ export class InkCanvas implements PageSource {
     this.follower.cancel();
   }
 
-  private view(): Box {
-    const { camera, layout } = this.viewport.state.get();
-    return visibleBox(this.camera ?? camera, layout.window);
-  }
-
   /** Writing must not come or go unseen: shows all of a change, or some if it is too large. */
   private bringIntoView(places: Box[]): void {
-    const view = this.view();
+    const view = this.driver.view;
     const shows = ({ left, top, right, bottom }: Box) =>
       boxHolds(view, { x: (left + right) / 2, y: (top + bottom) / 2 });
     if (places.every(shows)) return;
@@ -208,72 +202,10 @@ export class InkCanvas implements PageSource {
     this.overlayListeners.forEach((listener) => listener());
   }
 
-  private drawingTarget(): DrawingTarget {
-    const { editor, viewport, delegate, follower } = this;
-    const camera = () => this.camera ?? viewport.state.get().camera;
-    const inkPoint = (point: PressedPoint) => {
-      this.lastWritten = toPage(camera(), point);
-      follower.extend(this.lastWritten);
-      return { ...this.lastWritten, pressure: point.pressure };
-    };
-    const extend = (point: PressedPoint) => {
-      editor.extend(inkPoint(point), this.view());
-      this.overlayChanged();
-    };
-    const freezeAt = (frozen: Camera) => {
-      this.camera = frozen;
-      viewport.send({ type: 'freeze', camera: frozen });
-    };
-    const edgeScroller = new EdgeScroller();
-    return {
-      jobOf: (kind) => this.jobOf(kind),
-      confirmed: () => freezeAt(camera()),
-      lifted: () => {
-        edgeScroller.stop();
-        if (this.camera) viewport.send({ type: 'unfreeze' });
-        this.camera = null;
-        follower.lifted();
-        delegate.drawing(false);
-        this.overlayChanged();
-      },
-      begin: (point) => {
-        delegate.drawing(true);
-        const ruler = delegate.ruler();
-        const tool = delegate.tool(point.eraser);
-        follower.begin(tool.name === 'ink' && tool.style.nib === 'pen' && !ruler);
-        editor.begin(
-          tool,
-          inkPoint(point),
-          1 / camera().scale,
-          ruler && rulerOnPage(ruler, camera()),
-          this.view(),
-        );
-        this.overlayChanged();
-      },
-      extend: (point) => {
-        extend(point);
-        if (!editor.scrollsAtEdges || !this.camera) return;
-        const { layout } = viewport.state.get();
-        edgeScroller.dragAt(point, layout.window, (by) => {
-          const { x: left, y: top } = toPage(camera(), by);
-          freezeAt(clampCamera(layout, { ...camera(), left, top }));
-          extend(point);
-        });
-      },
-      finish: (kind) => {
-        editor.finish();
-        follower.finish(camera());
-        if (this.lastWritten) viewport.send({ type: 'setFocus', focus: this.lastWritten });
-        delegate.strokeDrawn(kind);
-      },
-      abandon: () => {
-        this.lastWritten = null;
-        editor.abandon();
-      },
-      tap: (point) => {
-        if (this.tapsType && !viewport.state.get().stoppedFling)
-          editor.typeAt((this.lastWritten = typingSpotOf(toPage(camera(), point), this.draft)));
-      },
-    };
+  private tap(point: ScreenPoint): void {
+    if (!this.tapsType || this.viewport.state.get().stoppedFling) return;
+    const spot = typingSpotOf(toPage(this.driver.camera, point), this.draft);
+    this.driver.lastWritten = spot;
+    this.editor.typeAt(spot);
   }
 }
