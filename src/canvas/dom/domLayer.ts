@@ -14,4 +14,6 @@ export const MOVABLE = 'position:absolute;left:0;top:0;transform-origin:0 0;will
 export function placeLayer({ element, origin, density }: Layer, camera: Camera): void {
   const { screenX, screenY } = pixelAligned(camera, origin, devicePixelRatio);
   element.style.transform = `translate(${screenX}px,${screenY}px) scale(${camera.scale / density})`;
+  // Pixels that lie on the screen's own need no smoothing, which triples the compositor's work.
+  element.style.imageRendering = density === camera.scale * devicePixelRatio ? 'pixelated' : '';
 }
