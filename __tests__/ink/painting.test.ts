@@ -192,6 +192,24 @@ test('the part eraser redraws only the shading around it', () => {
   expect(around).toBeLessThan(whole / 5);
 });
 
+test('space that is shown in hand is kept without painting it again', () => {
+  const { editor, drag, screen } = open();
+  drag(pen(), shading(200, 40));
+  editor.finish();
+  const before = screen();
+  drag({ name: 'space' }, [at(20, 24), at(20, 96)]);
+  const repaint = jest.fn();
+  editor.page.onChange(repaint);
+  editor.finish();
+  expect(repaint).not.toHaveBeenCalled();
+  const kept = screen();
+  expect(differing(kept, before)).toBeGreaterThan(1000);
+  editor.undo();
+  expect(differing(screen(), before)).toBe(0);
+  editor.redo();
+  expect(differing(screen(), kept)).toBe(0);
+});
+
 test('a stroke crosses into Skia as one path', () => {
   const [parse, build] = [
     jest.spyOn(Skia.Path, 'MakeFromSVGString'),

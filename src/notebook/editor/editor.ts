@@ -95,10 +95,7 @@ export class Editor {
     const selection = run.finish();
     const command = run.command?.();
     if (command) page.dropPreview();
-    const { removed, added } = page.takePreview();
-    this.record(
-      command ? page.perform(command).undo : draft.perform(group([remove(removed), add(added)])),
-    );
+    this.record(command ? page.perform(command).undo : page.keepPreview());
     this.publish({ selection: selection && asInDraft(draft, selection) });
   }
 

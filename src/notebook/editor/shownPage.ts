@@ -1,5 +1,6 @@
 import { boxesOverlap, type Box } from '@/geometry/box';
 import { byOrder, type Stroke } from '@/ink/stroke';
+import { add, group, remove } from '../document/commands';
 import { differenceBetween, differenceOf, type Difference } from '../document/difference';
 import type { Command, Draft } from '../document/draft';
 import { isBlank, type Marks, type TextBlock } from '../document/marks';
@@ -27,15 +28,15 @@ class NetChange<Mark extends Stroke | TextBlock> {
 export class ShownPage {
   private strokes = new NetChange<Stroke>();
   private blocks = new NetChange<TextBlock>();
-  /** The draft as a previewed command would leave it. */
-  private previewed: Draft | null = null;
+  /** A previewed command, and the draft as it would leave it. */
+  private previewed: { command: Command; draft: Draft } | null = null;
   private hiddenBlockId: string | null = null;
   private readonly listeners = new Set<(difference: Difference) => void>();
 
   constructor(readonly draft: Draft) {}
 
   marksIn(region: Box): Marks {
-    const { strokes, blocks } = this.withoutHidden((this.previewed ?? this.draft).marksIn(region));
+    const { strokes, blocks } = this.withoutHidden(this.shownDraft.marksIn(region));
     return {
       strokes: this.strokes
         .over(strokes, (stroke) => boxesOverlap(stroke.bounds, region))
@@ -52,27 +53,23 @@ export class ShownPage {
 
   /** Shows what a command would do, in place of the last one that was previewed. */
   previewCommand(command: Command | null): void {
-    const shown = this.previewed ?? this.draft;
-    this.previewed = command && this.draft.snapshot();
-    if (command) this.previewed?.perform(command);
-    this.announce(differenceBetween(shown, this.previewed ?? this.draft));
+    const before = this.shownDraft;
+    this.previewed = command && { command, draft: this.draft.snapshot() };
+    if (command) this.shownDraft.perform(command);
+    this.announce(differenceBetween(before, this.shownDraft));
   }
 
-  /** Ends the preview without repainting, so the caller must make the same change to the draft. */
-  takePreview(): Difference {
-    const side = (name: 'removed' | 'added') => ({
-      strokes: [...this.strokes[name].values()],
-      blocks: [...this.blocks[name].values()],
-    });
-    const difference = { removed: side('removed'), added: side('added') };
-    this.strokes = new NetChange();
-    this.blocks = new NetChange();
-    return difference;
+  /** Makes the preview an edit, with nothing to repaint. Returns the command that undoes it. */
+  keepPreview(): Command | null {
+    const { removed, added } = this.takePreviewedMarks();
+    const command = this.previewed?.command ?? group([remove(removed), add(added)]);
+    this.previewed = null;
+    return this.draft.perform(command);
   }
 
   dropPreview(): void {
     if (this.previewed) this.previewCommand(null);
-    const { removed, added } = this.takePreview();
+    const { removed, added } = this.takePreviewedMarks();
     this.announce({ removed: added, added: removed });
   }
 
@@ -104,6 +101,21 @@ export class ShownPage {
   onChange(listener: (difference: Difference) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
+  }
+
+  private get shownDraft(): Draft {
+    return this.previewed?.draft ?? this.draft;
+  }
+
+  private takePreviewedMarks(): Difference {
+    const side = (name: 'removed' | 'added') => ({
+      strokes: [...this.strokes[name].values()],
+      blocks: [...this.blocks[name].values()],
+    });
+    const difference = { removed: side('removed'), added: side('added') };
+    this.strokes = new NetChange();
+    this.blocks = new NetChange();
+    return difference;
   }
 
   private withoutHidden({ strokes, blocks }: Marks): Marks {

@@ -11,17 +11,15 @@ export function startSpace(
 ): ToolRun {
   const line = Math.max(0, snapToRow(start.y));
   let distance = 0;
-  const command = () => insertSpace(line, distance, newBlockId);
   return {
     scrollsAtEdges: true,
     extend(pointer, view) {
       const wanted = snapToRow(nearestIn(view, pointer).y - start.y);
       if (wanted === distance) return;
       distance = wanted;
-      page.previewCommand(command());
+      page.previewCommand(insertSpace(line, distance, newBlockId));
     },
     finish: () => null,
-    command,
     overlay() {
       const [top, bottom] = [line + Math.min(0, distance), line + Math.max(0, distance)];
       return dashedBox(
