@@ -1,15 +1,13 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
-import { ChapterScreen } from '@/screens/ChapterScreen';
 import { DeletedScreen } from '@/screens/DeletedScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
-import { GlossaryScreen } from '@/screens/GlossaryScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
+import { ChapterScreen, GlossaryScreen, ShelvesScreen } from '@/screens/lazyBook';
 import { LibraryScreen } from '@/screens/LibraryScreen';
 import { MissingPageScreen } from '@/screens/MissingPageScreen';
 import { PreferencesScreen } from '@/screens/PreferencesScreen';
-import { ShelvesScreen } from '@/screens/ShelvesScreen';
 import { VersionsScreen } from '@/screens/VersionsScreen';
 import { useSettings } from '@/store/settings';
 import { usePalette, useScheme } from '@/theme/usePalette';

@@ -1,17 +1,14 @@
 import { useState } from 'react';
 import { DocumentUnavailable } from '@/components/data/DocumentUnavailable';
 import { Workspace } from '@/components/editor/Workspace';
-import {
-  StructurePanel,
-  type PanelPlace,
-  type StructurePanelProps,
-} from '@/components/learn/panel/StructurePanel';
+import type { PanelPlace, StructurePanelProps } from '@/components/learn/panel/StructurePanel';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { usePlan } from '@/hooks/usePlan';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Editor } from '@/notebook/editor/editor';
 import { useLibrary } from '@/store/library';
 import type { OpenDocument } from '@/storage';
+import { StructurePanel } from './lazyBook';
 
 type PanelBesidePageProps = Omit<StructurePanelProps, 'plan'> & { editor: Editor };
 

@@ -1,0 +1,23 @@
+import { expect, test } from '@playwright/test';
+import { newDocument } from './support/notebook';
+
+test('the notebook opens without the book, and outlives a failure to load it', async ({ page }) => {
+  const scripts = [];
+  page.on(
+    'response',
+    (response) => response.url().endsWith('.js') && scripts.push(response.text()),
+  );
+  await newDocument(page);
+  const loaded = (await Promise.all(scripts)).join();
+  expect(['editor-canvas', 'compare-contrast'].map((text) => loaded.includes(text))).toEqual([
+    true,
+    false,
+  ]);
+
+  await page.route('**/bookParts-*.js', (route) => route.abort(), { times: 1 });
+  await page.getByTestId('editor-structure').click();
+  await expect(page.getByTestId('lookup-retry')).toBeVisible();
+  await expect(page.getByTestId('editor-canvas')).toBeVisible();
+  await page.getByTestId('lookup-retry').click();
+  await expect(page.getByTestId('panel-kind-compare-contrast')).toBeVisible();
+});
