@@ -13,14 +13,16 @@ import {
 } from './support/wholeApp';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, Modal, Platform } from 'react-native';
-import { SheetPosition } from '@/components/editor/SheetPosition';
+import { SheetPosition } from '@/components/editor/overview/SheetPosition';
 import { files } from '@/platform/files/files';
 import { showToast } from '@/store/toast';
 import { nativeDialogs } from './support/nativeDialogs';
 import { nativeHands, TOOLBAR } from './support/nativeHands';
 
-jest.mock('@/components/editor/SheetPosition', () => ({
-  SheetPosition: jest.fn(jest.requireActual('@/components/editor/SheetPosition').SheetPosition),
+jest.mock('@/components/editor/overview/SheetPosition', () => ({
+  SheetPosition: jest.fn(
+    jest.requireActual('@/components/editor/overview/SheetPosition').SheetPosition,
+  ),
 }));
 
 /** Moves a pen through points on the writing area. */
