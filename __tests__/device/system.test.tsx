@@ -230,10 +230,25 @@ test('the keyboard never covers the line that is being typed', async () => {
       ['chapter-menu', 'chapter-list'],
       ['figure-enlarge', 'figure-viewer'],
       ['diagram-step', 'stepper-next'],
+      ['term', 'term-meaning'],
+      ['text-size', 'text-percent'],
     ]) {
       await press(opener);
       await expectBackToClose(opened, 'chapter-body');
     }
     await expectBackToClose('chapter-body', 'shelf');
+  });
+
+  test('a chapter that was found, and then the book’s search', async () => {
+    await launch();
+    await press('home-learn');
+    await type('book-search', 'comma splice');
+    await press('book-result');
+    await expectBackToClose('chapter-body', 'book-result');
+    await expectBackToClose('book-result', 'shelf');
+    await press('book-glossary');
+    await type('glossary-search', 'thesis');
+    await expectBackToClose('glossary-search-clear', 'glossary');
+    await expectBackToClose('glossary', 'shelf');
   });
 });

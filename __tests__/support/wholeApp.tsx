@@ -97,7 +97,7 @@ export async function press(...controls) {
   for (const control of controls) {
     const [element] =
       typeof control === 'string' ? await screen.findAllByTestId(control) : [control];
-    await act(async () => fireEvent.press(element));
+    await act(async () => fireEvent.press(element, { nativeEvent: {}, preventDefault() {} }));
     await wait();
     expect([screen.toJSON()].flat().flatMap(stringsOutsideText)).toEqual([]);
   }
