@@ -2,7 +2,7 @@ import { remove } from '@/notebook/document/commands';
 import { hasWords } from '@/notebook/document/marks';
 import type { FileEntry, Files } from '@/platform/files/filesContract';
 import type { Pause } from '@/platform/scheduling/timeSlices';
-import { salvageFrames, type Salvage } from '../format/frames';
+import { salvageFrames, salvageInSlices, type Salvage } from '../format/frames';
 import { isGone, isLive, newItem, type Item } from '../format/item';
 import { NEVER_SYNCED } from '../format/metadata';
 import { isOutdated, replayFiles } from '../format/replay';
@@ -59,7 +59,7 @@ export async function recoverGeneration(
     if (item.details === lastKnown.details) item.trash = lastKnown.trash ?? null;
     return { item, ...outcome };
   };
-  const file = salvageFrames(bytes);
+  const file = await salvageInSlices(bytes, pause);
   const { isWhole, checkpointSize, ...found } = await read(file);
   const end = { generation, size: bytes.length, checkpointSize, nextNumber: file.nextNumber };
   const remembered = lastKnown.savedAs ?? lastKnown.cutFrom;

@@ -23,7 +23,7 @@ interface Held {
 
 interface LibraryOptions {
   clock?: () => number;
-  /** Gives the pause for one migration. */
+  /** Gives the pause for reading or migrating one item. */
   newPause?: () => Pause;
 }
 
