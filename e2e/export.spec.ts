@@ -92,8 +92,9 @@ test('every script is shown and can be copied, even from a block still open', as
   const row = (index) => ({ left: 0, right: 612, top: 96 + index * 24, bottom: 120 + index * 24 });
   lines.forEach((_, index) => {
     const { left, right } = sheet.boxOf((color) => Math.min(...color) < 128, row(index));
-    expect(left).toBeGreaterThan(58);
-    expect(left).toBeLessThan(64);
+    const fromMargin = index === 2 ? 576 - right : left - 36;
+    expect(fromMargin).toBeGreaterThan(-2);
+    expect(fromMargin).toBeLessThan(4);
     expect(right - left).toBeGreaterThan(8);
   });
 });

@@ -1,7 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { isDark, readPdf } from '../../__tests__/support/readPdf';
-import { UPKEEP_DELAY_MS } from '../../src/platform/scheduling/throttled';
 import { line } from '../support/hands';
 import { pixelsOf, type Rgb } from '../support/screen';
 import { linesInField, linesOnPage, PROSE_BLOCKS, SAMPLE_BLOCKS } from '../support/wrapping';
@@ -12,6 +11,7 @@ const at = (x: number, y: number) => ({ x, y });
 const isRed = ([red, green]: Rgb) => red > 150 && red - green > 80;
 const isColored = (color: Rgb) => Math.max(...color) - Math.min(...color) > 60;
 
+const INDEX_DELAY_MS = 2000;
 const TEXT_SPOT = at(150, 330);
 const KERNED = 'AVA’s office staff waived Tyler’s fifty waffle fines. “WAVY Toy AWAY,” We Yelled. ';
 
@@ -125,7 +125,7 @@ inEachEngine(() => {
     await newDocument(tab);
     await drawAt(tab, 500);
     // With nothing else to save, the page starts on the Library's index as it is left.
-    await tab.driver.sleep(UPKEEP_DELAY_MS + 500);
+    await tab.driver.sleep(INDEX_DELAY_MS + 500);
     await tab.goto('/book/');
 
     await openFromLibrary(tab);
@@ -134,10 +134,13 @@ inEachEngine(() => {
     await typeOnLeaving(tab, 'Last words');
 
     // Past the Library and the book, to the first editor.
-    await tab.evaluate(() => void history.go(-3));
+    const loadedAt = () => tab.evaluate(() => performance.timeOrigin);
+    const lastLoad = await loadedAt();
+    await tab.evaluate(() => void setTimeout(() => history.go(-3), 100));
+    // A script fails if its page goes while it runs.
     await expect
-      .poll(() => tab.evaluate(() => document.querySelector('textarea')).catch(String))
-      .toBeNull();
+      .poll(() => loadedAt().catch(() => 0), { timeout: 30_000 })
+      .toBeGreaterThan(lastLoad + 100);
     expect((await tab.lookAtPage()).inkAt(at(500, 600))).toBe(true);
     await drawAt(tab, 700);
     await openBlock(tab);
