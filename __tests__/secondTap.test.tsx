@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { useState } from 'react';
 import { Modal, Platform, processColor, StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { ConfirmDialog } from '@/components/common/dialogs/ConfirmDialog';
 import { noteLanding, useLastTap } from '@/components/common/secondTap';
 import { SecondTapCover } from '@/components/common/SecondTapCover';
 import '@/i18n';

@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useStore } from 'zustand';
 import { InkCanvas } from '@/canvas/inkCanvas';
-import { BlockField } from '@/components/editor/BlockField';
-import { BlockControls } from '@/components/editor/BlockControls';
+import { BlockField } from '@/components/editor/typing/BlockField';
+import { BlockControls } from '@/components/editor/typing/BlockControls';
 import '@/i18n';
 import { FIRST_VIEW } from '@/notebook/document/details';
 import { Draft } from '@/notebook/document/draft';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/common/Button';
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { ConfirmDialog } from '@/components/common/dialogs/ConfirmDialog';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Label } from '@/components/common/Label';
 import { Page } from '@/components/common/Page';

@@ -6,7 +6,7 @@ import { Page } from '@/components/common/Page';
 import { DataJobNotice } from '@/components/data/DataJobNotice';
 import { SavingNotice } from '@/components/data/SavingNotice';
 import { LibraryBrowser } from '@/components/library/LibraryBrowser';
-import { NewFolderButton } from '@/components/library/NewFolderButton';
+import { NewFolderButton } from '@/components/library/folders/NewFolderButton';
 import { DeletedButton } from '@/components/recovery/DeletedButton';
 import type { ScreenProps } from '@/navigation/routes';
 import { loadLibrary, useLibrary } from '@/store/library';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Page } from '@/components/common/Page';
-import { RevealingScrollView } from '@/components/common/RevealingScrollView';
+import { RevealingScrollView } from '@/components/common/dialogs/RevealingScrollView';
 import { EraseEverything } from '@/components/data/EraseEverything';
 import { SavingNotice } from '@/components/data/SavingNotice';
 import { YourData } from '@/components/data/YourData';

@@ -7,7 +7,7 @@ import { loadSearch } from '@/book/search/loadSearch';
 import type { SearchResult } from '@/book/search/result';
 import { Chip } from '@/components/common/Chip';
 import { Page } from '@/components/common/Page';
-import { SearchPill } from '@/components/common/SearchPill';
+import { SearchPill } from '@/components/common/fields/SearchPill';
 import { ContinueCard } from '@/components/learn/ContinueCard';
 import { NotLoaded } from '@/components/learn/lookup/NotLoaded';
 import { SearchResults } from '@/components/learn/lookup/SearchResults';

@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { ModalBackContext } from './ModalWindow';
+import { ModalBackContext } from './dialogs/ModalWindow';
 
 /** While something is open, Android's Back closes it, and not its dialog or its screen. */
 export function useSystemBack(isOpen: boolean, onClose: () => void): void {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
-import { Dialog } from '@/components/common/Dialog';
+import { Dialog } from '@/components/common/dialogs/Dialog';
 import { backUp, homeScreen, restoreBackup } from '@/store/backup';
 import { useLibrary } from '@/store/library';
 import { useSettings } from '@/store/settings';

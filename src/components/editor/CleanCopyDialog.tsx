@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
-import { Dialog } from '@/components/common/Dialog';
+import { Dialog } from '@/components/common/dialogs/Dialog';
 import type { Exporting } from '@/hooks/usePdfExport';
 import { CLEAN_FORMAT } from '@/notebook/cleanCopy/format';
 import { cleanParagraphs } from '@/notebook/cleanCopy/paragraphs';

@@ -6,7 +6,7 @@ import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
 import { MenuRow } from '@/components/common/MenuRow';
-import { Dialog } from '@/components/common/Dialog';
+import { Dialog } from '@/components/common/dialogs/Dialog';
 import { Tappable } from '@/components/common/Tappable';
 import { PageStyleFields } from '@/components/library/PageStyleFields';
 import { RenameDialog } from '@/components/library/RenameDialog';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
-import { Dialog } from '@/components/common/Dialog';
+import { Dialog } from '@/components/common/dialogs/Dialog';
 import type { PageColor } from '@/notebook/pageColors';
 import { chooseFingerDraw } from '@/store/fingerDraw';
 import { useSettings } from '@/store/settings';

@@ -12,7 +12,7 @@ import type { Editor } from '@/notebook/editor/editor';
 import type { OpenDocument } from '@/storage';
 import { usePalette } from '@/theme/usePalette';
 import { CleanCopyDialog } from './CleanCopyDialog';
-import { BlockControls } from './BlockControls';
+import { BlockControls } from './typing/BlockControls';
 import { DocumentBar } from './DocumentBar';
 import { ExportProgress } from './ExportProgress';
 import { HistoryButtons } from './HistoryButtons';

@@ -10,8 +10,8 @@ import { useShortcuts } from '@/gestures/useShortcuts';
 import type { PageStyle } from '@/notebook/paintPage';
 import { switchKeyboard, useActiveTools } from '@/store/tools';
 import { usePalette } from '@/theme/usePalette';
-import { BlockControlsInMargin } from './BlockControls';
-import { BlockField } from './BlockField';
+import { BlockControlsInMargin } from './typing/BlockControls';
+import { BlockField } from './typing/BlockField';
 import { RulerView } from './RulerView';
 import { SelectionControls } from './SelectionControls';
 

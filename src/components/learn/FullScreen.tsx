@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
-import { ModalWindow } from '@/components/common/ModalWindow';
+import { ModalWindow } from '@/components/common/dialogs/ModalWindow';
 import { useBookColors } from './page/surface';
 
 interface FullScreenProps {

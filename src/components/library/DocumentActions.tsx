@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Confirmation } from '@/components/common/ConfirmDialog';
+import { Confirmation } from '@/components/common/dialogs/ConfirmDialog';
 import { Label } from '@/components/common/Label';
 import { MenuRow } from '@/components/common/MenuRow';
-import { Dialog } from '@/components/common/Dialog';
+import { Dialog } from '@/components/common/dialogs/Dialog';
 import type { DocumentInfo } from '@/notebook/document/details';
 import { KEPT_DAYS } from '@/storage';
 import { sendEditableCopy } from '@/store/backup';
@@ -12,7 +12,7 @@ import { changeDocument, duplicateDocument } from '@/store/library';
 import { showToast } from '@/store/toast';
 import { deleteWithUndo } from '@/store/trash';
 import { RenameForm } from './RenameDialog';
-import { useFolderChoices, type FolderChoice } from './useFolderChoices';
+import { useFolderChoices, type FolderChoice } from './folders/useFolderChoices';
 
 interface DocumentActionsProps {
   document: DocumentInfo;

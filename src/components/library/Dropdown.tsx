@@ -5,7 +5,7 @@ import DropDownPicker from 'react-native-dropdown-picker';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Label } from '@/components/common/Label';
 import { MenuRow } from '@/components/common/MenuRow';
-import { useReveal } from '@/components/common/RevealingScrollView';
+import { useReveal } from '@/components/common/dialogs/RevealingScrollView';
 import { withoutSecondTap } from '@/components/common/secondTap';
 import { useSystemBack } from '@/components/common/useSystemBack';
 import { TOUCH_TARGET, typeScale } from '@/theme/metrics';

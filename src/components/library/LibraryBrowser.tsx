@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
-import { SearchPill } from '@/components/common/SearchPill';
+import { SearchPill } from '@/components/common/fields/SearchPill';
 import { useTypedTexts } from '@/hooks/useTypedTexts';
 import { filterDocuments, type FolderScope } from '@/notebook/listing';
 import { useSettings } from '@/store/settings';
@@ -9,8 +9,8 @@ import { SPACING } from '@/theme/metrics';
 import { CardGrid } from './CardGrid';
 import { DocumentActions } from './DocumentActions';
 import { DocumentCard } from './DocumentCard';
-import { FolderActions } from './FolderActions';
-import { FolderStrip } from './FolderStrip';
+import { FolderActions } from './folders/FolderActions';
+import { FolderStrip } from './folders/FolderStrip';
 import { LoadingCards } from './LoadingCards';
 import { QueryContext } from './MatchingLine';
 import { NewButton } from './NewButton';
@@ -18,7 +18,7 @@ import { NewDocumentDialog } from './NewDocumentDialog';
 import { NothingListed } from './NothingListed';
 import { OnlyCopyLine } from './OnlyCopyLine';
 import { SortButton } from './SortButton';
-import { useFolders } from './useFolderChoices';
+import { useFolders } from './folders/useFolderChoices';
 import { useSortedDocuments } from './useSortedDocuments';
 
 interface LibraryBrowserProps {

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
-import { TextField } from '@/components/common/TextField';
+import { TextField } from '@/components/common/fields/TextField';
 import { FOLDER_NAME_LIMIT, nameLength, TITLE_LIMIT } from '@/notebook/names';
 import { useToastStore } from '@/store/toast';
 

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '@/components/common/Dialog';
+import { Dialog } from '@/components/common/dialogs/Dialog';
 import type { PageStyle } from '@/notebook/paintPage';
 import { createDocument } from '@/store/library';
 import { useSettings } from '@/store/settings';
 import { Dropdown } from './Dropdown';
 import { NameForm } from './NameForm';
 import { PageStyleFields } from './PageStyleFields';
-import { UNFILED, useFolderChoices } from './useFolderChoices';
+import { UNFILED, useFolderChoices } from './folders/useFolderChoices';
 
 interface NewDocumentDialogProps {
   /** The folder that starts out chosen. */

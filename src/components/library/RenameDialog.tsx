@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '@/components/common/Dialog';
+import { Dialog } from '@/components/common/dialogs/Dialog';
 import type { DocumentInfo } from '@/notebook/document/details';
 import { changeDocument } from '@/store/library';
 import { NameForm } from './NameForm';

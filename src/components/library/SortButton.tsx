@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { MenuRow } from '@/components/common/MenuRow';
-import { Dialog } from '@/components/common/Dialog';
+import { Dialog } from '@/components/common/dialogs/Dialog';
 import { SORT_ORDERS } from '@/notebook/listing';
 import { useSettings } from '@/store/settings';
 

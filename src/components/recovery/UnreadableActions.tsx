@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { ConfirmDialog } from '@/components/common/dialogs/ConfirmDialog';
 import type { ScreenProps } from '@/navigation/routes';
 import { KEPT_DAYS } from '@/storage';
 import { useLibrary } from '@/store/library';

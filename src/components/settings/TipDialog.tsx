@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Label } from '@/components/common/Label';
-import { Dialog } from '@/components/common/Dialog';
+import { Dialog } from '@/components/common/dialogs/Dialog';
 import { leaveTip, tipStore, useCheckout } from '@/store/tips';
 import type { TipOutcome, TipProduct } from '@/tips/tipStore';
 import { SimulatedCheckout } from './SimulatedCheckout';

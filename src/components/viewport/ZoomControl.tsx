@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common/Label';
 import { MenuRow } from '@/components/common/MenuRow';
-import { Dialog } from '@/components/common/Dialog';
+import { Dialog } from '@/components/common/dialogs/Dialog';
 import { Tappable } from '@/components/common/Tappable';
 import { useViewportValue } from '@/gestures/useViewportValue';
 import type { Viewport } from '@/gestures/viewport';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { Label } from '@/components/common/Label';
-import { TextField } from '@/components/common/TextField';
+import { TextField } from '@/components/common/fields/TextField';
 import { typedNumber } from '@/notebook/text/digits';
 
 interface SheetJumpProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { InkCanvas } from '@/canvas/inkCanvas';
 import { sheetDrawer, type DrawSheet } from '@/canvas/thumbnail';
-import { Dialog } from '@/components/common/Dialog';
+import { Dialog } from '@/components/common/dialogs/Dialog';
 import { Label } from '@/components/common/Label';
 import { Tappable } from '@/components/common/Tappable';
 import { useViewportValue } from '@/gestures/useViewportValue';

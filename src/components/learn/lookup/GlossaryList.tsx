@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { filterGlossary, type GlossaryEntry } from '@/book/glossary';
 import type { Destination } from '@/book/places';
 import { EmptyState } from '@/components/common/EmptyState';
-import { SearchPill } from '@/components/common/SearchPill';
+import { SearchPill } from '@/components/common/fields/SearchPill';
 import { useCardStyle } from '@/components/common/useCardStyle';
 import { SPACING } from '@/theme/metrics';
 import { Definition } from './Definition';

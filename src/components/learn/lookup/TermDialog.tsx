@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { loadGlossary } from '@/book/glossary';
 import type { Destination } from '@/book/places';
-import { Dialog } from '@/components/common/Dialog';
+import { Dialog } from '@/components/common/dialogs/Dialog';
 import { Meaning } from './Definition';
 import { NotLoaded } from './NotLoaded';
 import { useLoaded } from './useLoaded';

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Chip } from '@/components/common/Chip';
-import { Dialog } from '@/components/common/Dialog';
+import { Dialog } from '@/components/common/dialogs/Dialog';
 import { IconButton } from '@/components/common/IconButton';
 import { cleanFolderName } from '@/notebook/names';
 import { createFolder } from '@/store/library';
 import { showToast } from '@/store/toast';
-import { NameForm } from './NameForm';
+import { NameForm } from '../NameForm';
 import { useFolderNameClash } from './useFolderChoices';
 
 /** The header's width, at the usual text size, that holds both its title and this button's name. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from './Button';
-import { Label } from './Label';
+import { Button } from '../Button';
+import { Label } from '../Label';
 import { Dialog } from './Dialog';
 
 interface ConfirmationProps {

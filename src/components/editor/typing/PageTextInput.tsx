@@ -1,4 +1,4 @@
-import { BaseTextInput } from '@/components/common/BaseTextInput';
+import { BaseTextInput } from '@/components/common/fields/BaseTextInput';
 import type { PageTextInputProps } from './pageTextInputContract';
 
 /** The field that a block is typed in. On a device it grows with its text by itself. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
-import { RevealingScrollView, useReveal } from '@/components/common/RevealingScrollView';
+import { RevealingScrollView, useReveal } from '@/components/common/dialogs/RevealingScrollView';
 import type { Folder } from '@/notebook/document/details';
 import type { FolderScope } from '@/notebook/listing';
 import { SPACING } from '@/theme/metrics';

@@ -2,7 +2,7 @@ import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { BaseTextInput } from './BaseTextInput';
-import { Label } from './Label';
+import { Label } from '../Label';
 
 interface TextFieldProps extends TextInputProps {
   label: string;

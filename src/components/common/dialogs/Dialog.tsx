@@ -15,12 +15,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalmGuardedPress } from '@/gestures/usePalmGuard';
 import { RAISED_SHADOW, SPACING, WIDE_WINDOW } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
-import { IconButton } from './IconButton';
-import { Label } from './Label';
+import { IconButton } from '../IconButton';
+import { Label } from '../Label';
 import { ModalWindow } from './ModalWindow';
 import { RevealingScrollView } from './RevealingScrollView';
-import { withoutSecondTap } from './secondTap';
-import { ToastDock } from './ToastHost';
+import { withoutSecondTap } from '../secondTap';
+import { ToastDock } from '../ToastHost';
 import { useDragToClose } from './useDragToClose';
 
 const WIDTHS = { card: 440, popover: 340, list: 720 };

@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import type { TextInput, TextInputChangeEvent, TextStyle } from 'react-native';
-import { BaseTextInput } from '@/components/common/BaseTextInput';
+import { BaseTextInput } from '@/components/common/fields/BaseTextInput';
 import type { PageTextInputProps } from './pageTextInputContract';
 
 /** A textarea that is always as tall as its text. Not every browser has `field-sizing`. */

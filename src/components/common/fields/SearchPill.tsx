@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BaseTextInput } from './BaseTextInput';
-import { Icon } from './Icon';
-import { IconButton } from './IconButton';
-import { useSystemBack } from './useSystemBack';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { useSystemBack } from '../useSystemBack';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Confirmation } from '@/components/common/ConfirmDialog';
+import { Confirmation } from '@/components/common/dialogs/ConfirmDialog';
 import { MenuRow } from '@/components/common/MenuRow';
-import { Dialog } from '@/components/common/Dialog';
+import { Dialog } from '@/components/common/dialogs/Dialog';
 import type { Folder } from '@/notebook/document/details';
 import { deleteFolder, renameFolder } from '@/store/library';
 import { showToast } from '@/store/toast';
-import { NameForm } from './NameForm';
+import { NameForm } from '../NameForm';
 import { useFolderNameClash } from './useFolderChoices';
 
 interface FolderActionsProps {

@@ -1,6 +1,6 @@
 import { createContext, useState } from 'react';
 import { Modal, type ModalProps } from 'react-native';
-import { SecondTapCover } from './SecondTapCover';
+import { SecondTapCover } from '../SecondTapCover';
 
 /** Android gives Back to a modal and never to `BackHandler`, so its contents listen here. */
 export const ModalBackContext = createContext<Set<() => boolean> | null>(null);

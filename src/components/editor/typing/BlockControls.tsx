@@ -11,7 +11,7 @@ import { movedBlock, widenedBlock, withTextBeside } from '@/notebook/editor/text
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { toScreen } from '@/viewport/camera/camera';
 import { BlockHandle } from './BlockHandle';
-import { ControlPill } from './PinnedControls';
+import { ControlPill } from '../PinnedControls';
 
 const GAP = 8;
 const HEIGHT = 3 * TOUCH_TARGET;
