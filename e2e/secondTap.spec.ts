@@ -56,7 +56,8 @@ for (const [pointer, gap] of [
       await page.setViewportSize(PHONE);
       await page.goto('/write');
       await addDocument(page, 'Rome');
-      await addFolder(page, 'History');
+      // Enough for their list to reach as high as Move to folder.
+      for (const name of ['Art', 'Law', 'Math', 'History']) await addFolder(page, name);
       await control('folder-unfiled').click();
       const openActions = () => control('document-actions').click();
 
@@ -66,13 +67,13 @@ for (const [pointer, gap] of [
       await control('sheet-close').click();
       await expect(control('document-title')).toHaveText(['Rome']);
 
-      await control('folder-chip').click();
+      await control('folder-chip').first().click();
       await doubleTapOver(control('folder-delete'), control('confirm-accept'), () =>
         control('folder-actions').click(),
       );
-      await expect(control('folder-chip')).toHaveCount(1);
+      await expect(control('folder-chip')).toHaveCount(4);
       await control('confirm-accept').click();
-      await expect(control('folder-chip')).toHaveCount(0);
+      await expect(control('folder-chip')).toHaveCount(3);
     });
 
     test('creates no document, and works a dropdown and a backdrop once', async ({ page }) => {
