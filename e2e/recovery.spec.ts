@@ -131,6 +131,19 @@ const MISHAPS = {
     const { origin } = new URL(page.url());
     await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
   },
+  async 'clears it in the middle of a write'(page: Page) {
+    // Chromium often never answers such a write. This one is made to go unanswered.
+    await page.evaluate(() => {
+      const { addEventListener } = EventTarget.prototype;
+      IDBTransaction.prototype.addEventListener = function (...given) {
+        if (this.mode === 'readwrite') globalThis.unanswered ??= this;
+        if (this !== globalThis.unanswered) addEventListener.apply(this, given);
+      };
+    });
+    await page.keyboard.type('x');
+    await page.keyboard.press('Backspace');
+    await MISHAPS['clears the site’s storage'](page);
+  },
   'deletes the database': (page: Page) =>
     page.evaluate(
       () =>

@@ -25,6 +25,8 @@ let connection: Promise<IDBPDatabase<Schema>> | undefined;
 const lastSeen = new Map<string, StoredFile>();
 
 const disconnectListeners = new Set<() => void>();
+/** Each fails one piece of work that is under way. */
+const interruptions = new Set<(error: Error) => void>();
 
 /** The next connection may find other files than this one knew, or none. */
 function disconnect(): void {
@@ -36,6 +38,19 @@ function disconnect(): void {
 function reportDisconnection(): void {
   disconnect();
   disconnectListeners.forEach((listener) => listener());
+}
+
+/** Chromium gives no answer to a transaction that was committing when it cleared the site. */
+function reportTermination(): void {
+  interruptions.forEach((interrupt) => interrupt(new Error('The browser closed the database')));
+  reportDisconnection();
+}
+
+function unlessTerminated<Result>(work: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    interruptions.add(reject);
+    void work.then(resolve, reject).then(() => interruptions.delete(reject));
+  });
 }
 
 // An open connection would hold up another page that upgrades or deletes the database.
@@ -65,7 +80,7 @@ async function database() {
       created.createObjectStore('chunks');
     },
     blocking: reportDisconnection,
-    terminated: reportDisconnection,
+    terminated: reportTermination,
   }).catch((error: unknown) => {
     connection = undefined;
     throw error;
@@ -76,7 +91,7 @@ async function database() {
 /** A connection can break with no event, as Safari's does, so a failure is followed by a new one. */
 async function connected<Result>(work: (opened: IDBPDatabase<Schema>) => Promise<Result>) {
   try {
-    return await work(await database());
+    return await unlessTerminated(work(await database()));
   } catch (error) {
     if (!isOutOfSpace(error)) disconnect();
     throw error;
