@@ -131,14 +131,15 @@ test('the eraser stops at the side panel', async ({ page }) => {
   const { pen } = await handsOn(page);
   await page.keyboard.press('Control+=');
   await lookAt(page);
-  for (const x of [600, 950]) await pen.draw(line(at(x, 350), at(x, 450)));
+  // The page keeps the last writing in view, so that is on the left.
+  for (const x of [950, 500]) await pen.draw(line(at(x, 350), at(x, 450)));
   await page.getByTestId('editor-structure').click();
   await page.getByTestId('tool-eraser').click();
   await lookAt(page);
   await pen.draw(line(at(200, 400), at(1000, 400)));
   await page.getByTestId('panel-close').click();
   await expect.poll(() => inkAt(page, at(950, 400))).toBe(true);
-  expect(await inkAt(page, at(600, 400))).toBe(false);
+  expect(await inkAt(page, at(500, 400))).toBe(false);
 });
 
 test('the bin and Delete go to a selection that was scrolled away', async ({ page }) => {
