@@ -16,7 +16,10 @@ import { documentOf, ink, typed } from './documents';
 import { nativeDialogs } from '../support/nativeDialogs';
 
 jest.mock('@/canvas/bitmaps', () => require('../support/paintedRuns'));
-jest.mock('@/store/toast');
+jest.mock('@/store/toast', () => ({
+  ...jest.requireActual('@/store/toast'),
+  showToast: jest.fn(),
+}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
