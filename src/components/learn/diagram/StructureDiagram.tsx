@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { places } from '@/book/places';
@@ -17,6 +17,7 @@ import { SpineEnd } from './spine';
 const DRAWING_COLUMN = 300;
 const ROWS_COLUMN = 380;
 const GUTTER = 24;
+const FIRST_ROWS = 3;
 /** The least width, at the usual text size, at which the drawing stands beside the rows. */
 export const TWO_COLUMNS = DRAWING_COLUMN + GUTTER + ROWS_COLUMN;
 /** The least window height in which a drawing that stays put is whole, with its buttons. */
@@ -56,6 +57,9 @@ export const StructureDiagram = memo(function StructureDiagram({
   const { t } = useTranslation();
   const { compact, stickyDrawing } = useSurface();
   const { id, name, rows } = arrangement;
+  // After a switch, the rows in view come first and the rest a moment later.
+  const shownRows =
+    useDeferredValue(arrangement) === arrangement ? rows : rows.slice(0, FIRST_ROWS);
   const isMain = arrangement === structure.arrangements[0];
   const notes = (
     <DiagramNotes
@@ -77,7 +81,7 @@ export const StructureDiagram = memo(function StructureDiagram({
         </StickyColumn>
       </View>
       <View style={!alone && styles.rows}>
-        {rows.map((row) => (
+        {shownRows.map((row) => (
           <DiagramRow
             key={row.paragraphIndex}
             arrangement={arrangement}
