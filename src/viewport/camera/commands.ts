@@ -26,6 +26,8 @@ import { GUTTER, type ZoomMode } from './views';
 const ZOOM_STOPS = [0.5, 0.75, 1, 1.25, 1.5, 2, 2.5, 3, 4];
 /** A longer way, in windows, is jumped: there would be nothing to see on it. */
 const LONGEST_EASED_JUMP = 2;
+/** In page points: about a word. */
+const NEAR_FOCUS = 48;
 
 export function easeTo(
   state: ViewportState,
@@ -183,5 +185,9 @@ export function reveal(moving: ViewportState, region: Box): ViewportState {
     region.top - GUTTER / scale,
   );
   const focus = { x: (region.left + region.right) / 2, y: (region.top + region.bottom) / 2 };
-  return scrollTo({ ...state, focus }, clampCamera(state.layout, { left, top, scale }));
+  const goal = clampCamera(state.layout, { left, top, scale });
+  // Each key reveals the caret, and any new state would redraw the page.
+  const isNearFocus = state.focus?.y === focus.y && Math.abs(state.focus.x - focus.x) < NEAR_FOCUS;
+  if (isNearFocus && !moving.animation && sameCamera(goal, moving.camera)) return moving;
+  return scrollTo({ ...state, focus }, goal);
 }
