@@ -5,7 +5,7 @@ import { add, group, remove } from '@/notebook/document/commands';
 import type { Draft } from '@/notebook/document/draft';
 import type { Marks } from '@/notebook/document/marks';
 import { shiftIntoView } from '@/notebook/editor/copies';
-import { Editor, type Tool } from '@/notebook/editor/editor';
+import { Editor } from '@/notebook/editor/editor';
 import { pageBox, SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
 import { nextTypingSpot, typingSpotOf } from '@/notebook/editor/textBlocks';
 import { toPage, toScreen, type ScreenPoint } from '@/viewport/camera/camera';

@@ -34,7 +34,6 @@ interface RulerViewProps {
 export function RulerView({ viewport, pose }: RulerViewProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { state } = viewport;
   const width = useViewportValue(viewport, ({ layout }) => layout.window.width, 0);
   const height = useViewportValue(viewport, ({ layout }) => layout.window.height, 0);
   const length = rulerLength({ width, height });
