@@ -94,7 +94,6 @@ export class Editor {
     this.run = null;
     const selection = run.finish();
     const command = run.command?.();
-    if (command) page.dropPreview();
     this.record(command ? page.perform(command).undo : page.keepPreview());
     this.publish({ selection: selection && asInDraft(draft, selection) });
   }

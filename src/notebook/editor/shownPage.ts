@@ -24,6 +24,11 @@ class NetChange<Mark extends Stroke | TextBlock> {
   }
 }
 
+function strokesOnlyIn({ strokes }: Marks, others: Marks): Stroke[] {
+  const ids = new Set(others.strokes.map(({ id }) => id));
+  return strokes.filter(({ id }) => !ids.has(id));
+}
+
 /** The draft as it is painted: with a tool's preview, and without the block in the text field. */
 export class ShownPage {
   private strokes = new NetChange<Stroke>();
@@ -73,16 +78,21 @@ export class ShownPage {
     this.announce({ removed: added, added: removed });
   }
 
-  /** Edits the draft, and repaints what that changed. */
+  /** Edits the draft, in place of any preview of removed marks, and repaints what then differs. */
   perform(command: Command): { undo: Command | null; difference: Difference } {
+    const lifted = this.takePreviewedMarks().removed;
     const before = this.draft.snapshot();
     const undo = this.draft.perform(command);
     const difference = differenceBetween(before, this.draft);
-    const { removed, added } = difference;
+    const removed = this.withoutHidden(difference.removed);
+    const added = this.withoutHidden(difference.added);
     this.announce({
       ...difference,
-      removed: this.withoutHidden(removed),
-      added: this.withoutHidden(added),
+      removed: { ...removed, strokes: strokesOnlyIn(removed, lifted) },
+      added: {
+        strokes: [...added.strokes, ...strokesOnlyIn(lifted, removed)],
+        blocks: [...added.blocks, ...lifted.blocks],
+      },
     });
     return { undo, difference };
   }
