@@ -127,6 +127,25 @@ test('tiles kept up to date through edits match tiles painted afresh', () => {
   );
 });
 
+test('inserted space shows in one frame from moved pixels, and is then painted exactly', () => {
+  const camera = { left: 20, top: 20, scale: 1.37 };
+  const { editor, tiles } = open();
+  for (const y of [60, 156]) use(editor, PEN, [at(50, y), at(250, y)]);
+  paintAll(tiles, camera);
+  editor.begin({ name: 'space' }, at(100, 120), 1);
+  for (const distance of [72, 24, -24]) {
+    editor.extend(at(100, 120 + distance));
+    tiles.advance({ camera, window: WINDOW, pixelRatio: 2, activity: 'writing' });
+    const pixels = shown(tiles, camera);
+    const inked = [60, 132, 156, 180, 228].filter((y) => pixels.at(240, y) > 200);
+    expect(inked).toEqual([60, 156 + distance]);
+  }
+  editor.finish();
+  const fresh = open(editor.draft).tiles;
+  for (const cache of [tiles, fresh]) paintAll(cache, camera);
+  expect(Buffer.compare(shown(tiles, camera).red, shown(fresh, camera).red)).toBe(0);
+});
+
 test('zooming out shows ink at once, from pixels that were already there', () => {
   const { editor, tiles } = open();
   editor.perform(add({ strokes: denseSheet(0) }));

@@ -103,7 +103,7 @@ export class DomScreen {
           left: `${Math.round(x * density)}px`,
           top: `${Math.round(y * density) - anchor}px`,
         });
-        if (!canvas.parentNode) element.append(canvas);
+        if (canvas.parentNode !== element) element.append(canvas);
       }
     }
   }

@@ -1,9 +1,9 @@
-import { boxesOverlap, commonBox, growBox, type Box } from '@/geometry/box';
+import { boxesOverlap, commonBox, growBox, joinBoxes, type Box } from '@/geometry/box';
 import type { Stroke } from '@/ink/stroke';
-import { boundsOfEach, type Difference } from '@/notebook/document/difference';
+import { boundsOfEach, type Difference, type Slide } from '@/notebook/document/difference';
 import { isBlank } from '@/notebook/document/marks';
 import { paintMarks, paintPage, type PageStyle } from '@/notebook/paintPage';
-import { pageBox } from '@/notebook/paper';
+import { ENDLESS_PAGE, pageBox } from '@/notebook/paper';
 import type { ShownPage } from '@/notebook/editor/shownPage';
 import { visibleBox, type Camera, type Size } from '@/viewport/camera/camera';
 import { MIN_SCALE } from '@/viewport/camera/layout';
@@ -40,6 +40,10 @@ export class TileCache<Image> {
   private sharp: TileLevel<Image> | null = null;
   /** The sharp level of the last zoom, shown until the new one covers the window. */
   private outgoing: TileLevel<Image> | null = null;
+  /** Tiles that moved with their rows, shown until the sharp level covers the window again. */
+  private readonly slid: TileLevel<Image>[] = [];
+  /** How far rows have slid since the last frame, and the band that this uncovered. */
+  private uncovered: { band: Box; distance: number } | null = null;
   private readonly trail: Stroke[] = [];
   private readonly paintRegion: PaintRegion = (painter, region) => {
     paintPage(painter, region, this.page.marksIn(growBox(region, SPILL)), this.style);
@@ -63,15 +67,19 @@ export class TileCache<Image> {
 
   /** From the bottom up. */
   get levels(): TileLevel<Image>[] {
-    return [this.overview, this.outgoing, this.sharp].filter((level) => level !== null);
+    return [this.overview, ...this.slid, this.outgoing, this.sharp].filter(
+      (level) => level !== null,
+    );
   }
 
   restyle(style: PageStyle): void {
     this.style = style;
-    for (const level of this.levels) level.outdate(pageBox(this.page.draft.sheetCount + 2));
+    this.outdate([pageBox(this.page.draft.sheetCount + 2)]);
   }
 
-  change({ removed, added, changed, shifted }: Difference): void {
+  change({ removed, added, changed, shifted, slide }: Difference): void {
+    const regions = changed ?? [...boundsOfEach(removed), ...boundsOfEach(added)];
+    if (slide) return this.slide(slide, joinBoxes(shifted ? [shifted, ...regions] : regions));
     if (shifted) this.outdate([shifted]);
     const [stroke, ...others] = added.strokes;
     const onTop =
@@ -80,7 +88,7 @@ export class TileCache<Image> {
       stroke?.nib === 'pen' &&
       stroke.order === this.page.draft.nextStrokeId - 1;
     if (onTop) this.paintOver(stroke);
-    else this.outdate(changed ?? [...boundsOfEach(removed), ...boundsOfEach(added)]);
+    else this.outdate(regions);
   }
 
   /** Takes in the new parts of the stroke in hand, or drops them all once it has ended. */
@@ -104,6 +112,7 @@ export class TileCache<Image> {
         bottom: seen.bottom + down,
       });
     const visible = around(0, 0);
+    if (this.paintUncovered(visible)) return { sharp: false, done: false };
     const density = camera.scale * pixelRatio;
     const sharp =
       activity === 'zooming' && this.sharp ? this.sharp : this.levelFor(density, visible);
@@ -138,7 +147,10 @@ export class TileCache<Image> {
     );
 
     const covered = density === sharp.density && sharp.wantedIn(visible).length === 0;
-    if (covered) this.dropOutgoing();
+    if (covered) {
+      this.dropOutgoing();
+      this.dropSlid();
+    }
     // Only painting takes memory, so a gesture that paints nothing need free nothing.
     if (painted || !moving) {
       this.overview.free(outside(around(Infinity, far + 2 * screenful)));
@@ -151,13 +163,47 @@ export class TileCache<Image> {
     for (const level of this.levels) level.free();
   }
 
+  /** Every sharp tile from the top of `changed` down is dropped, so the slide need not be exact. */
+  private slide({ line, distance }: Slide, changed: Box): void {
+    const { sharp } = this;
+    const top = Math.min(line, changed.top) - SPILL;
+    this.dropOutgoing();
+    this.overview.outdate(ENDLESS_PAGE);
+    if (!sharp) return;
+    this.slid.push(sharp.takeBelow(line));
+    for (const level of this.slid) level.moveDown(distance);
+    sharp.free((tile) => tile.bottom > top);
+    const span = TILE_PIXELS / sharp.density;
+    const band = { ...ENDLESS_PAGE, top: top - span, bottom: line + distance + span };
+    this.uncovered = {
+      band: joinBoxes([band, this.uncovered?.band ?? band]),
+      distance: distance + (this.uncovered?.distance ?? 0),
+    };
+  }
+
+  /** The frame after a slide paints only this, coarsely, so that it shows at once. */
+  private paintUncovered(visible: Box): boolean {
+    if (!this.uncovered) return false;
+    const { band, distance } = this.uncovered;
+    this.uncovered = null;
+    this.overview.repaint({ ...band, top: Math.max(band.top, visible.top) });
+    if (distance < 0) this.overview.repaint({ ...visible, top: visible.bottom + distance });
+    return true;
+  }
+
+  private dropSlid(): void {
+    for (const level of this.slid.splice(0)) level.free();
+  }
+
   private paintOver(stroke: Stroke): void {
     const draw: PaintRegion = (painter, region) =>
       paintMarks(painter, region, { strokes: [stroke], blocks: [] }, this.style.pageColor);
+    this.dropSlid();
     for (const level of this.levels) level.paintOver(growBox(stroke.bounds, SPILL), draw);
   }
 
   private outdate(regions: readonly Box[]): void {
+    this.dropSlid();
     for (const level of this.levels) {
       for (const region of regions) level.outdate(growBox(region, SPILL));
     }

@@ -91,6 +91,35 @@ export class TileLevel<Image> {
     for (const tile of this.tilesIn(region)) this.paint(tile, tile.box, draw);
   }
 
+  /** Paints just this region afresh, whatever else of its tiles is outdated. */
+  repaint(region: Box): void {
+    for (const tile of this.tilesIn(region))
+      this.paint(tile, commonBox(tile.box, region), this.paintRegion);
+  }
+
+  /** Gives up the tiles that lie wholly below a line, as a level that is only shown. */
+  takeBelow(line: number): TileLevel<Image> {
+    const { density, tilePixels, start, maker, paintRegion } = this;
+    const taken = new TileLevel(density, tilePixels, start, maker, paintRegion);
+    for (const tile of this.tiles.values()) {
+      if (tile.box.top < line || tile.outdated) continue;
+      taken.tiles.set(tile.key, tile);
+      this.tiles.delete(tile.key);
+    }
+    this.version++;
+    return taken;
+  }
+
+  /** Its tiles are then off the grid, and can be painted no more. */
+  moveDown(distance: number): void {
+    for (const tile of this.tiles.values()) {
+      tile.box = shiftBox(tile.box, { x: 0, y: distance });
+      const origin = { x: tile.box.left, y: tile.box.top };
+      tile.bitmap = { ...tile.bitmap, area: { ...tile.bitmap.area, origin } };
+    }
+    this.version++;
+  }
+
   outdate(region: Box): void {
     const { density } = this;
     // Out to whole pixels and one more, so that no softened edge is left behind.

@@ -8,6 +8,12 @@ import type { Draft } from './draft';
 import { extentOnPage } from './inkLayer';
 import { NO_MARKS, type Marks, type TextBlock } from './marks';
 
+/** What lay below `line` now lies `distance` lower. */
+export interface Slide {
+  line: number;
+  distance: number;
+}
+
 /** How the page looks different: what must be repainted, and shown to the writer. */
 export interface Difference {
   removed: Marks;
@@ -16,6 +22,8 @@ export interface Difference {
   shifted?: Box;
   /** If given, what is added looks like what is removed, except in these regions. */
   changed?: Box[];
+  /** If given, nearly all of the difference is this. */
+  slide?: Slide;
 }
 
 export function differenceOf(marks: {

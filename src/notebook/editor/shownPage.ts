@@ -1,7 +1,12 @@
 import { boxesOverlap, type Box } from '@/geometry/box';
 import { byOrder, type Stroke } from '@/ink/stroke';
 import { add, group, remove } from '../document/commands';
-import { differenceBetween, differenceOf, type Difference } from '../document/difference';
+import {
+  differenceBetween,
+  differenceOf,
+  type Difference,
+  type Slide,
+} from '../document/difference';
 import type { Command, Draft } from '../document/draft';
 import { isBlank, type Marks, type TextBlock } from '../document/marks';
 import { blockBounds } from '../text/layout';
@@ -56,12 +61,13 @@ export class ShownPage {
     this.announce(difference);
   }
 
-  /** Shows what a command would do, in place of the last one that was previewed. */
-  previewCommand(command: Command | null): void {
-    const before = this.shownDraft;
-    this.previewed = command && { command, draft: this.draft.snapshot() };
-    if (command) this.shownDraft.perform(command);
-    this.announce(differenceBetween(before, this.shownDraft));
+  /** Shows what a command would do, which differs by `slide` from what shows now. */
+  previewCommand(command: Command, slide: Slide): void {
+    const draft = this.draft.snapshot();
+    for (const change of command(draft)) draft.apply(change);
+    const difference = differenceBetween(this.shownDraft, draft);
+    this.previewed = { command, draft };
+    this.announce({ ...difference, slide });
   }
 
   /** Makes the preview an edit, with nothing to repaint. Returns the command that undoes it. */
@@ -73,7 +79,9 @@ export class ShownPage {
   }
 
   dropPreview(): void {
-    if (this.previewed) this.previewCommand(null);
+    const { previewed } = this;
+    this.previewed = null;
+    if (previewed) this.announce(differenceBetween(previewed.draft, this.draft));
     const { removed, added } = this.takePreviewedMarks();
     this.announce({ removed: added, added: removed });
   }

@@ -1,6 +1,6 @@
 import { nearestIn } from '@/geometry/box';
-import { insertSpace } from '../document/commands';
-import { ROW_HEIGHT, SHEET_WIDTH, snapToRow } from '../paper';
+import { insertSpace, possibleSpace } from '../document/commands';
+import { ENDLESS_PAGE, snapToRow } from '../paper';
 import { dashedBox } from './dashedLoop';
 import type { ToolContext, ToolRun } from './toolRun';
 
@@ -11,21 +11,20 @@ export function startSpace(
 ): ToolRun {
   const line = Math.max(0, snapToRow(start.y));
   let distance = 0;
+  const guide = dashedBox({ ...ENDLESS_PAGE, top: line, bottom: line }, screenUnit);
   return {
     scrollsAtEdges: true,
     extend(pointer, view) {
       const wanted = snapToRow(nearestIn(view, pointer).y - start.y);
-      if (wanted === distance) return;
-      distance = wanted;
-      page.previewCommand(insertSpace(line, distance, newBlockId));
+      const slide = {
+        line: line + distance,
+        distance: possibleSpace(page.draft, line, wanted) - distance,
+      };
+      if (slide.distance === 0) return;
+      distance += slide.distance;
+      page.previewCommand(insertSpace(line, distance, newBlockId), slide);
     },
     finish: () => null,
-    overlay() {
-      const [top, bottom] = [line + Math.min(0, distance), line + Math.max(0, distance)];
-      return dashedBox(
-        { left: -ROW_HEIGHT, top, right: SHEET_WIDTH + ROW_HEIGHT, bottom },
-        screenUnit,
-      );
-    },
+    overlay: () => ({ ...guide, shift: { x: 0, y: distance } }),
   };
 }

@@ -1,7 +1,7 @@
 import type { Command } from '../draft';
 
 export { add } from './add';
-export { insertSpace } from './insertSpace';
+export { insertSpace, possibleSpace } from './insertSpace';
 export { keepTextApart } from './keepTextApart';
 export { move, reframe } from './move';
 export { remove } from './remove';

@@ -24,6 +24,10 @@ function emptyHeightAbove(draft: Draft, line: number, height: number): number {
   return Math.max(0, line - end);
 }
 
+/** The distance nearest to `wanted` that what lies below a line can move. */
+export const possibleSpace = (draft: Draft, line: number, wanted: number) =>
+  wanted < 0 ? -emptyHeightAbove(draft, line, -wanted) : wanted;
+
 /** Where in a block's text the row under `line` starts. */
 function offsetOfRow({ text }: Draft, blockId: string, line: number): number {
   let offset = 0;
@@ -78,7 +82,7 @@ function* closeUp(draft: Draft, { id }: TextBlock, line: number) {
  */
 export function insertSpace(line: number, wanted: number, newBlockId: () => string): Command {
   return function* (draft) {
-    const distance = wanted < 0 ? -emptyHeightAbove(draft, line, -wanted) : wanted;
+    const distance = possibleSpace(draft, line, wanted);
     if (distance === 0) return;
     const above = () => draft.blocks.filter(({ y }) => y < line + Math.min(0, distance));
     for (const block of draft.blocks) {
