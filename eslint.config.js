@@ -82,7 +82,16 @@ const onDeviceRules = {
 
 module.exports = defineConfig([
   {
-    ignores: ['**/dist', 'build', 'ios', 'android', '**/node_modules', '**/*.generated.*', '.expo'],
+    ignores: [
+      '**/dist',
+      'public/book',
+      'build',
+      'ios',
+      'android',
+      '**/node_modules',
+      '**/*.generated.*',
+      '.expo',
+    ],
   },
   expo,
   { linterOptions: { reportUnusedDisableDirectives: 'error' } },
