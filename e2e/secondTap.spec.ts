@@ -164,7 +164,8 @@ for (const [pointer, gap] of [
 
       const { fingers, wait } = await handsOn(page, { ownClock: true });
       for (let tap = 0; tap < 2; tap++) {
-        await fingers.sweep([sharedSpot(bin)]);
+        // Its left half: nearer the edge, the first tap would take the scroll indicator.
+        await fingers.sweep([sharedSpot({ ...bin, width: bin.width / 2 })]);
         await expect.poll(() => page.getByTestId('text-delete').boundingBox()).toEqual(bin);
         await wait(gap);
       }
