@@ -4,12 +4,17 @@ import { add } from '../src/notebook/document/commands';
 import { backupOfItems } from '../src/storage/backup/writeBackup';
 import { newItem } from '../src/storage/format/item';
 import { drawRow, expectRows } from './support/inkRows';
-import { addDocument, editorReady, newDocument, submitNewDocument } from './support/notebook';
+import {
+  addDocument,
+  editorReady,
+  newDocument,
+  submitNewDocument,
+  titles,
+} from './support/notebook';
 import { backUp, outcome, restore } from './support/yourData';
 
 const DAY = 24 * 60 * 60 * 1000;
 
-const titles = (page: Page) => page.getByTestId('document-title');
 const card = (page: Page, title: string) =>
   page.getByTestId('document-card').filter({ hasText: title });
 

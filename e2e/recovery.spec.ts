@@ -7,12 +7,12 @@ import {
   editorReady,
   newDocument,
   submitNewDocument,
+  titles,
 } from './support/notebook';
 import { openBlock, retype, spoilWords, storedBytes, tap } from './support/recovery';
 
 const DAY = 86_400_000;
 const DELETE = ['document-actions', 'document-delete', 'confirm-accept'];
-const titles = (page: Page) => page.getByTestId('document-title');
 
 /** Writes a document in one sitting for each text, and ends in the Library. */
 async function writeInSittings(page: Page, title: string, [first, ...later]: string[]) {

@@ -7,11 +7,10 @@ import {
   editorReady,
   newDocument,
   submitNewDocument,
+  titles,
 } from './support/notebook';
 import { backUp, outcome, restore } from './support/yourData';
 import { storedBytes, tap } from './support/recovery';
-
-const titles = (page: Page) => page.getByTestId('document-title');
 
 async function erase(page: Page) {
   await page.getByTestId('data-erase').click();

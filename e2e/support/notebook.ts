@@ -60,3 +60,15 @@ export async function undoAll(page: Page) {
 export async function editorReady(page: Page) {
   await expect(page.getByTestId('editor-canvas').locator('[data-sharp=true]')).toBeAttached();
 }
+
+export const titles = (page: Page) => page.getByTestId('document-title');
+
+export const actionsFor = (page: Page, name: string) =>
+  page.getByRole('button', { name: `Actions for ${name}`, exact: true }).click();
+
+export async function typeAndLeave(page: Page, text: string) {
+  await editorReady(page);
+  await page.keyboard.press('Control+Enter');
+  await page.getByTestId('text-field').fill(text);
+  await page.getByTestId('editor-back').click();
+}
