@@ -85,8 +85,11 @@ test('a card is dated by its writing, and a wrong clock does not keep it on top'
 
 test('a search or a new order starts at the top', async ({ page }) => {
   for (const count of [1, 2, 3, 4, 5]) await addDocument(page, `Draft ${count}`);
-  await page.setViewportSize({ width: 390, height: 500 });
   const grid = page.getByTestId('library-grid');
+  const wideGrid = await grid.elementHandle();
+  await page.setViewportSize({ width: 390, height: 500 });
+  // Fewer columns make a new list, and it is that one which must be scrolled.
+  await wideGrid.waitForElementState('hidden');
   const scrolled = () => grid.evaluate(({ scrollTop }) => scrollTop);
   const search = () => page.getByTestId('library-search').fill('draft');
   const sort = async () => {
