@@ -10,10 +10,8 @@ import {
   pasteEssay,
   typeOnNewSheet,
 } from './support/exporting';
-import { handsOn, line } from './support/hands';
+import { at, handsOn, line } from './support/hands';
 import { newDocument } from './support/notebook';
-
-const at = (x: number, y: number) => ({ x, y });
 
 test('the preview names struck words, and both files hold the typed text alone', async ({
   page,

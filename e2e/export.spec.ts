@@ -8,11 +8,9 @@ import {
   pasteEssay,
   typeOnNewSheet,
 } from './support/exporting';
-import { handsOn, line } from './support/hands';
+import { at, handsOn, line } from './support/hands';
 import { newDocument } from './support/notebook';
 import { lookAt } from './support/screen';
-
-const at = (x: number, y: number) => ({ x, y });
 
 test('check 5: white ink on a black page is dark on a white PDF', async ({ page }) => {
   await newDocument(page, 'Cause/effect: “rain”', { paper: 'ruled' });

@@ -3,11 +3,10 @@ import { playReports, viewFault } from '../__tests__/support/handModel/play';
 import { spellOfWriting } from '../__tests__/support/handModel/writer';
 import { fingertip, palm } from '../__tests__/support/palmScripts';
 import { topRange } from '../src/viewport/camera/layout';
-import { handsOn, line, type Spot } from './support/hands';
+import { at, handsOn, line, type Spot } from './support/hands';
 import { newDocument, undoAll } from './support/notebook';
 import { framesPass, lookAt } from './support/screen';
 
-const at = (x: number, y: number) => ({ x, y });
 const upFrom = (spot: Spot, by: number) => line(spot, at(spot.x, spot.y - by));
 
 async function middleOf(page: Page, testID: string) {

@@ -1,11 +1,10 @@
 import { expect, test, type Page } from '@playwright/test';
 import { cellBoxesOf } from '../src/notebook/text/cellBoxes';
 import { downloadPdf, pasteEssay } from './support/exporting';
-import { handsOn, line } from './support/hands';
+import { at, handsOn, line } from './support/hands';
 import { submitNewDocument } from './support/notebook';
 import { lookAt, type Rgb } from './support/screen';
 
-const at = (x: number, y: number) => ({ x, y });
 const TEXT = `Sundays ${'are when people who work all week can come to read. '.repeat(6)}`;
 const isRed = ([red, green]: Rgb) => red > 200 && green < 150;
 

@@ -1,10 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
-import { handsOn, line } from './support/hands';
+import { at, handsOn, line } from './support/hands';
 import { newDocument } from './support/notebook';
 import { lookAt } from './support/screen';
 import { dragHandle, typeAt } from './support/typing';
 
-const at = (x: number, y: number) => ({ x, y });
 const ESSAY = 'Nobody had expected the queue outside the reading room. '.repeat(100);
 const fieldOf = (page: Page) => page.getByTestId('text-field');
 const inkAt = async (page: Page, spot) => (await lookAt(page)).inkAt(spot);

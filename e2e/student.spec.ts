@@ -1,11 +1,10 @@
 import { expect, test, type Page } from '@playwright/test';
 import { isDark } from '../__tests__/support/readPdf';
 import { around, downloadPdf, locateSheet } from './support/exporting';
-import { handsOn, line } from './support/hands';
+import { at, handsOn, line } from './support/hands';
 import { editorReady, newDocument, submitNewDocument } from './support/notebook';
 import { lookAt, zoomPercent } from './support/screen';
 
-const at = (x: number, y: number) => ({ x, y });
 const panelRows = (page: Page) => page.getByTestId('structure-panel').getByTestId('structure-row');
 
 async function goToSheet(page: Page, sheet: number) {

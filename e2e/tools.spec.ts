@@ -1,9 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
-import { handsOn, line } from './support/hands';
+import { at, handsOn, line } from './support/hands';
 import { newDocument } from './support/notebook';
 import { isWhite, lookAt } from './support/screen';
 
-const at = (x: number, y: number) => ({ x, y });
 const isRed = ([red, green]) => red > 200 && green < 140;
 const loopAround = (left, top, right, bottom) =>
   [at(left, top), at(right, top), at(right, bottom), at(left, bottom), at(left, top)].flatMap(

@@ -1,10 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
-import { handsOn, line } from './support/hands';
+import { at, handsOn, line } from './support/hands';
 import { editorReady, newDocument } from './support/notebook';
 import { isWhite, lookAt } from './support/screen';
 import { dragHandle, typeAt } from './support/typing';
 
-const at = (x: number, y: number) => ({ x, y });
 const PARAGRAPH =
   'The office staff waived every fine, and AVA’s “Sunday” trial filled the reading room by noon. Nobody had expected the queue.';
 /** Up to the right margin, where a block's controls stand. */

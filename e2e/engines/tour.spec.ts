@@ -1,13 +1,12 @@
 import { writeFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { isDark, readPdf } from '../../__tests__/support/readPdf';
-import { line } from '../support/hands';
+import { at, line } from '../support/hands';
 import { pixelsOf, type Rgb } from '../support/screen';
 import { linesInField, linesOnPage, PROSE_BLOCKS, SAMPLE_BLOCKS } from '../support/wrapping';
 import { inEachEngine, test } from './support/inEachEngine';
 import type { Tab } from './support/tab';
 
-const at = (x: number, y: number) => ({ x, y });
 const isRed = ([red, green]: Rgb) => red > 150 && red - green > 80;
 const isColored = (color: Rgb) => Math.max(...color) - Math.min(...color) > 60;
 

@@ -4,6 +4,8 @@ export type Spot = { x: number; y: number; pressure?: number; size?: number };
 type PenEventType = 'mousePressed' | 'mouseMoved' | 'mouseReleased';
 type TouchEventType = 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel';
 
+export const at = (x: number, y: number): Spot => ({ x, y });
+
 export function line(from: Spot, to: Spot, steps = 12): Spot[] {
   return Array.from({ length: steps + 1 }, (_, step) => ({
     x: from.x + ((to.x - from.x) * step) / steps,

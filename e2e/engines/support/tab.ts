@@ -54,13 +54,16 @@ export class Tab {
     );
   }
 
-  /** Waits until the control is enabled and has stopped moving. */
+  /** Waits until the control is enabled, has stopped moving and is not covered. */
   async click(testID: string) {
     const control = await this.find(testID);
     const isReady = async (element) => {
-      const { top } = element.getBoundingClientRect();
+      element.scrollIntoView({ block: 'nearest' });
+      const before = element.getBoundingClientRect();
       await new Promise((resume) => setTimeout(resume, 100));
-      return element.getBoundingClientRect().top === top && element.ariaDisabled !== 'true';
+      const { x, y, width, height } = element.getBoundingClientRect();
+      const topmost = document.elementFromPoint(x + width / 2, y + height / 2);
+      return y === before.y && element.ariaDisabled !== 'true' && element.contains(topmost);
     };
     await this.driver.wait(
       () => this.evaluate(isReady, control),
