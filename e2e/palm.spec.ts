@@ -85,7 +85,9 @@ test('a palm does not scroll the panel, and a finger does, beside a palm or alon
   await fingers.sweep(upFrom(at(1100, 600), 150).map(fingertip));
   expect(await rowTop()).toBeCloseTo(start - 150, 0);
   await fingers.up(5);
-  await fingers.sweep(upFrom(at(1100, 600), 150).map(fingertip));
+  // This scroll is the browser's own, so it needs the browser's clock.
+  const inRealTime = await handsOn(page);
+  await inRealTime.fingers.sweep(upFrom(at(1100, 600), 150).map(fingertip));
   await expect.poll(rowTop).toBeLessThan(start - 200);
 });
 

@@ -16,6 +16,7 @@ export function line(from: Spot, to: Spot, steps = 12): Spot[] {
 /**
  * A real pen and real fingers, through the browser's own input pipeline. With `ownClock`, events
  * are stamped `eventMs` apart and `wait` only moves that clock, however busy the machine is.
+ * Chromium's own scrolling cannot use it: touches stamped seconds ahead throw a scroller to its top.
  */
 export async function handsOn(page: Page, { ownClock = false, eventMs = 16 } = {}) {
   const session = await page.context().newCDPSession(page);
