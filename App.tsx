@@ -1,11 +1,11 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { noteLanding } from '@/components/common/secondTap';
 import { SecondTapCover } from '@/components/common/SecondTapCover';
 import { ToastHost } from '@/components/common/ToastHost';
+import { GestureRoot } from '@/gestures/GestureRoot';
 import { useStartup } from '@/hooks/useStartup';
 import '@/i18n';
 import { AppRoutes } from '@/navigation/AppRoutes';
@@ -17,14 +17,14 @@ export default function App() {
   const ready = useStartup();
   if (!ready) return null;
   return (
-    <GestureHandlerRootView style={styles.app} onPointerDown={noteLanding}>
+    <GestureRoot style={styles.app} onPointerDown={noteLanding}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
         <AppRoutes />
         <ToastHost />
         <SecondTapCover />
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -2,7 +2,7 @@ import { InkCanvas } from '@/canvas/inkCanvas';
 import { FIRST_VIEW } from '@/notebook/document/details';
 import { draftWithSheets } from './writer';
 
-jest.mock('@/gestures/onUiThread', () => require('@/gestures/onUiThread.web'));
+jest.mock('@/gestures/uiThread', () => require('@/gestures/uiThread.web'));
 
 /** A canvas with its camera, and pointers that reach both as a platform's do. */
 export function runningCanvas({ window, view = {}, sheets = 1 }) {

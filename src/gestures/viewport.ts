@@ -1,14 +1,13 @@
-import { makeMutable, type SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { reduceViewport, type ViewportEvent } from '@/viewport/camera/reducer';
 import type { ViewportState } from '@/viewport/camera/state';
-import { onUiThread } from './onUiThread';
+import type { LiveValue } from './contracts';
+import { createLiveValue, onAppThread, onUiThread } from './uiThread';
 
 const ONE_FRAME_MS = 16;
 
 /** A running camera. On a device its state lives on the UI thread. */
 export interface Viewport {
-  state: SharedValue<ViewportState>;
+  state: LiveValue<ViewportState>;
   /** A worklet, for callers that are already on the UI thread. */
   dispatch(event: ViewportEvent): void;
   send(event: ViewportEvent): void;
@@ -17,8 +16,8 @@ export interface Viewport {
 }
 
 export function createViewport(opening: ViewportState): Viewport {
-  const state = makeMutable(opening);
-  const ticking = makeMutable(false);
+  const state = createLiveValue(opening);
+  const ticking = createLiveValue(false);
   const listeners = new Set<() => void>();
   const announce = () => listeners.forEach((listener) => listener());
 
@@ -30,7 +29,7 @@ export function createViewport(opening: ViewportState): Viewport {
       // Each change redraws the canvas, and a resting hand sends events all the time.
       if (after === before) return;
       state.set(after);
-      scheduleOnRN(announce);
+      onAppThread(announce);
     };
     const awaitFrame = (previous: number | null) => {
       const { animation, gesture } = state.get();

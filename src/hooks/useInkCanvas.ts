@@ -2,9 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { makeMutable } from 'react-native-reanimated';
 import { InkCanvas } from '@/canvas/inkCanvas';
 import type { RulerPose } from '@/canvas/rulerPose';
+import { createLiveValue } from '@/gestures/uiThread';
 import { setPenDown } from '@/platform/scheduling/timeSlices';
 import { fingerDrawOf, noticeFingerStroke, noticeStylus } from '@/store/fingerDraw';
 import type { OpenDocument } from '@/storage';
@@ -13,7 +13,7 @@ import { resetActiveTools, activeTool, useActiveTools, useToolChoices } from '@/
 import { restingPlace } from '@/viewport/camera/state';
 
 function openCanvas(document: OpenDocument) {
-  const ruler = makeMutable<RulerPose>({ screenX: 0, screenY: 0, angle: 0, length: 0 });
+  const ruler = createLiveValue<RulerPose>({ screenX: 0, screenY: 0, angle: 0, length: 0 });
   const canvas = new InkCanvas(document.draft, document.view, {
     newBlockId: randomUUID,
     tool: (eraserEnd) =>

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type LayoutChangeEvent } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { RestingScaleContext } from '@/components/viewport/Sharpened';
 import { usePagePlacement } from '@/components/viewport/usePagePlacement';
 import { useRestingScale } from '@/components/viewport/useRestingScale';
 import { ViewportFrame } from '@/components/viewport/ViewportFrame';
 import { ZoomControl } from '@/components/viewport/ZoomControl';
+import { MovingView } from '@/gestures/MovingView';
 import { createViewport } from '@/gestures/viewport';
 import type { ViewportLayout } from '@/viewport/camera/layout';
 import { initialViewportState } from '@/viewport/camera/state';
@@ -44,7 +44,7 @@ export function ZoomableView({
     ),
   );
   const [measured, setMeasured] = useState(false);
-  const placement = usePagePlacement(viewport, 0, 0);
+  const place = usePagePlacement(0, 0);
   const restingScale = useRestingScale(viewport);
   const measure = ({ nativeEvent }: LayoutChangeEvent) => {
     const { height } = nativeEvent.layout;
@@ -54,12 +54,14 @@ export function ZoomableView({
   };
   return renderFrame(
     <ViewportFrame viewport={viewport} testID={testID}>
-      <Animated.View
+      <MovingView
+        follows={viewport.state}
+        place={place}
         onLayout={measure}
-        style={[styles.content, { width: contentWidth, opacity: measured ? 1 : 0 }, placement]}
+        style={[styles.content, { width: contentWidth, opacity: measured ? 1 : 0 }]}
       >
         <RestingScaleContext value={restingScale}>{children}</RestingScaleContext>
-      </Animated.View>
+      </MovingView>
     </ViewportFrame>,
     <ZoomControl
       viewport={viewport}

@@ -1,24 +1,24 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Box } from '@/geometry/box';
 import { clamp } from '@/geometry/clamp';
+import type { MovingViewProps } from '@/gestures/contracts';
+import { MovingView } from '@/gestures/MovingView';
 import type { Viewport } from '@/gestures/viewport';
 import { RAISED_SHADOW, TOUCH_TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { toScreen } from '@/viewport/camera/camera';
+import type { ViewportState } from '@/viewport/camera/state';
 
 const GAP = 12;
 
-interface ControlPillProps {
+interface ControlPillProps extends MovingViewProps<ViewportState> {
   direction: 'row' | 'column';
-  placement: ComponentProps<typeof Animated.View>['style'];
-  children: ReactNode;
 }
 
-export function ControlPill({ direction, placement, children }: ControlPillProps) {
+export function ControlPill({ direction, ...view }: ControlPillProps) {
   const look = { flexDirection: direction, backgroundColor: usePalette().card };
-  return <Animated.View style={[styles.pill, look, placement]}>{children}</Animated.View>;
+  return <MovingView {...view} style={[styles.pill, look]} />;
 }
 
 interface PinnedControlsProps {
@@ -37,22 +37,20 @@ export function PinnedControls({
   children,
 }: PinnedControlsProps) {
   const { top, right, bottom } = beside;
-  const placement = useAnimatedStyle(() => {
-    const { camera, layout } = state.get();
+  const place = ({ camera, layout }: ViewportState) => {
+    'worklet';
     const corner = toScreen(camera, { x: right, y: top });
     const above = corner.screenY - TOUCH_TARGET - GAP;
     const below = toScreen(camera, { x: right, y: bottom }).screenY + GAP;
     const lowest = layout.window.height - TOUCH_TARGET - GAP;
     const width = count * TOUCH_TARGET;
     return {
-      transform: [
-        { translateX: clamp(corner.screenX - width, GAP, layout.window.width - width - GAP) },
-        { translateY: clamp(above < 0 && below < lowest ? below : above, 0, lowest) },
-      ],
+      screenX: clamp(corner.screenX - width, GAP, layout.window.width - width - GAP),
+      screenY: clamp(above < 0 && below < lowest ? below : above, 0, lowest),
     };
-  });
+  };
   return (
-    <ControlPill direction="row" placement={placement}>
+    <ControlPill direction="row" follows={state} place={place}>
       {children}
     </ControlPill>
   );

@@ -1,7 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import {
   RULER_BREADTH,
@@ -11,6 +10,8 @@ import {
   type RulerPose,
 } from '@/canvas/rulerPose';
 import { Icon } from '@/components/common/Icon';
+import type { LiveValue } from '@/gestures/contracts';
+import { MovingView } from '@/gestures/MovingView';
 import { useViewportValue } from '@/gestures/useViewportValue';
 import type { Viewport } from '@/gestures/viewport';
 import { usePalette } from '@/theme/usePalette';
@@ -27,7 +28,7 @@ function ticksAlong(length: number): string {
 
 interface RulerViewProps {
   viewport: Viewport;
-  pose: SharedValue<RulerPose>;
+  pose: LiveValue<RulerPose>;
 }
 
 /** Shows the straightedge. It lies on the pointer surface, whose pointers move it. */
@@ -44,20 +45,16 @@ export function RulerView({ viewport, pose }: RulerViewProps) {
     const neverShown = last.length === 0;
     pose.set(withinReach(neverShown ? { ...last, ...middleOf(window) } : last, window));
   }, [pose, width, height]);
-  const placement = useAnimatedStyle(() => {
-    const { screenX, screenY, angle } = pose.get();
-    return {
-      transform: [
-        { translateX: screenX - length / 2 },
-        { translateY: screenY - RULER_BREADTH / 2 },
-        { rotate: `${angle}rad` },
-      ],
-    };
-  });
+  const place = ({ screenX, screenY, angle }: RulerPose) => {
+    'worklet';
+    return { screenX: screenX - length / 2, screenY: screenY - RULER_BREADTH / 2, angle };
+  };
 
   return (
-    <Animated.View
-      style={[styles.ruler, { width: length, opacity: width === 0 ? 0 : 1 }, placement]}
+    <MovingView
+      follows={pose}
+      place={place}
+      style={[styles.ruler, { width: length, opacity: width === 0 ? 0 : 1 }]}
     >
       <View
         style={[styles.body, { backgroundColor: palette.card, borderColor: palette.strongLine }]}
@@ -80,7 +77,7 @@ export function RulerView({ viewport, pose }: RulerViewProps) {
       >
         <Icon name="sync" color="onAccent" />
       </View>
-    </Animated.View>
+    </MovingView>
   );
 }
 

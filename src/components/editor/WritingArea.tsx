@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import type { SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import type { InkCanvas } from '@/canvas/inkCanvas';
 import { PageView } from '@/canvas/PageView';
 import type { RulerPose } from '@/canvas/rulerPose';
 import { useSystemBack } from '@/components/common/useSystemBack';
 import { ViewportFrame } from '@/components/viewport/ViewportFrame';
+import type { LiveValue } from '@/gestures/contracts';
 import { useShortcuts } from '@/gestures/useShortcuts';
 import type { PageStyle } from '@/notebook/paintPage';
 import { switchKeyboard, useActiveTools } from '@/store/tools';
@@ -17,7 +17,7 @@ import { SelectionControls } from './SelectionControls';
 
 interface WritingAreaProps extends PageStyle {
   canvas: InkCanvas;
-  ruler: SharedValue<RulerPose>;
+  ruler: LiveValue<RulerPose>;
   /** Whether the page's margin has room for a text block's controls. */
   roomy: boolean;
 }

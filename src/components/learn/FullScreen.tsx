@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
 import { ModalWindow } from '@/components/common/dialogs/ModalWindow';
+import { GestureRoot } from '@/gestures/GestureRoot';
 import { useBookColors } from './page/surface';
 
 interface FullScreenProps {
@@ -30,7 +30,7 @@ export function FullScreen({ title, onClose, control, children }: FullScreenProp
   return (
     <ModalWindow aria-label={title} onRequestClose={onClose}>
       {/* A modal is a window of its own, which the app's gesture root does not reach. */}
-      <GestureHandlerRootView style={[styles.fill, frame]}>
+      <GestureRoot style={[styles.fill, frame]}>
         <View style={styles.bar}>
           <Label variant="strong" role="heading" numberOfLines={5} style={styles.fill}>
             {title}
@@ -45,7 +45,7 @@ export function FullScreen({ title, onClose, control, children }: FullScreenProp
           />
         </View>
         <View style={styles.fill}>{children}</View>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </ModalWindow>
   );
 }

@@ -1,9 +1,16 @@
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { MovingView } from '@/gestures/MovingView';
 import { useViewportValue } from '@/gestures/useViewportValue';
 import type { Viewport } from '@/gestures/viewport';
 import { usePalette } from '@/theme/usePalette';
 import { THUMB_INSET, THUMB_LENGTH, thumbTop } from '@/viewport/camera/scrollThumb';
+import type { ViewportState } from '@/viewport/camera/state';
+
+function place(state: ViewportState) {
+  'worklet';
+  const top = thumbTop(state);
+  return { screenX: 0, screenY: top ?? 0, opacity: top === null ? 0 : 1 };
+}
 
 interface ScrollThumbProps {
   viewport: Viewport;
@@ -12,16 +19,18 @@ interface ScrollThumbProps {
 /** Only shows the scroll indicator. The camera drags it, so that the rule for palms applies. */
 export function ScrollThumb({ viewport }: ScrollThumbProps) {
   const palette = usePalette();
-  const { state } = viewport;
   const held = useViewportValue(viewport, ({ fingers }) => !!fingers[0]?.holdsThumb, false);
-  const place = useAnimatedStyle(() => {
-    const top = thumbTop(state.get());
-    return { opacity: top === null ? 0 : 1, transform: [{ translateY: top ?? 0 }] };
-  });
   const look = held
     ? { width: 10, backgroundColor: palette.accent }
     : { width: 6, backgroundColor: palette.strongLine };
-  return <Animated.View testID="scroll-thumb" style={[styles.thumb, look, place]} />;
+  return (
+    <MovingView
+      testID="scroll-thumb"
+      follows={viewport.state}
+      place={place}
+      style={[styles.thumb, look]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import type { PointerSurfaceProps } from '@/gestures/pointerSurfaceContract';
 import { PointerSurface } from '@/gestures/PointerSurface';
+import { useReducedMotion } from '@/gestures/useReducedMotion';
 import { useShortcuts } from '@/gestures/useShortcuts';
 import { ScrollThumb } from './ScrollThumb';
 

@@ -1,14 +1,14 @@
-import { useAnimatedStyle } from 'react-native-reanimated';
-import type { Viewport } from '@/gestures/viewport';
+import { useCallback } from 'react';
 import { toScreen } from '@/viewport/camera/camera';
+import type { ViewportState } from '@/viewport/camera/state';
 
-/** Lays a view, sized in page points and with its origin top left, at a place on the page. */
-export function usePagePlacement({ state }: Viewport, x: number, y: number) {
-  return useAnimatedStyle(() => {
-    const { camera } = state.get();
-    const { screenX, screenY } = toScreen(camera, { x, y });
-    return {
-      transform: [{ translateX: screenX }, { translateY: screenY }, { scale: camera.scale }],
-    };
-  });
+/** Lays a `MovingView`, sized in page points and with its origin top left, on the page. */
+export function usePagePlacement(x: number, y: number) {
+  return useCallback(
+    ({ camera }: ViewportState) => {
+      'worklet';
+      return { ...toScreen(camera, { x, y }), scale: camera.scale };
+    },
+    [x, y],
+  );
 }

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { InkCanvas } from '@/canvas/inkCanvas';
@@ -10,6 +9,7 @@ import { clamp } from '@/geometry/clamp';
 import { movedBlock, widenedBlock, withTextBeside } from '@/notebook/editor/textBlocks';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { toScreen } from '@/viewport/camera/camera';
+import type { ViewportState } from '@/viewport/camera/state';
 import { BlockHandle } from './BlockHandle';
 import { ControlPill } from '../PinnedControls';
 
@@ -56,19 +56,16 @@ export const BlockControls = memo(function BlockControls({ canvas }: BlockContro
 });
 
 function UprightPill({ canvas, top, right }: BlockControlsProps & Box) {
-  const { state } = canvas.viewport;
-  const placement = useAnimatedStyle(() => {
-    const { camera, layout } = state.get();
+  const place = ({ camera, layout }: ViewportState) => {
+    'worklet';
     const corner = toScreen(camera, { x: right, y: top });
     return {
-      transform: [
-        { translateX: corner.screenX + GAP },
-        { translateY: clamp(corner.screenY, GAP, layout.window.height - HEIGHT - GAP) },
-      ],
+      screenX: corner.screenX + GAP,
+      screenY: clamp(corner.screenY, GAP, layout.window.height - HEIGHT - GAP),
     };
-  });
+  };
   return (
-    <ControlPill direction="column" placement={placement}>
+    <ControlPill direction="column" follows={canvas.viewport.state} place={place}>
       <BlockControls canvas={canvas} />
     </ControlPill>
   );

@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useRef, useState, type KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
-import Animated from 'react-native-reanimated';
 import type { InkCanvas } from '@/canvas/inkCanvas';
 import { FieldOnPage } from '@/components/viewport/FieldOnPage';
 import { usePagePlacement } from '@/components/viewport/usePagePlacement';
+import { MovingView } from '@/gestures/MovingView';
 import { useViewportValue } from '@/gestures/useViewportValue';
 import type { EditorStatus } from '@/notebook/editor/editor';
 import { PAGE_LOOKS, type PageColor } from '@/notebook/pageColors';
@@ -37,7 +37,7 @@ export function BlockField({
   pageColor,
 }: BlockFieldProps) {
   const { t } = useTranslation();
-  const placement = usePagePlacement(viewport, block.x, block.y);
+  const place = usePagePlacement(block.x, block.y);
   const field = useRef<TextInput>(null);
   const caret = useRef(placedCaret);
   // Controlled only until it takes hold, since a controlled selection breaks input methods.
@@ -112,7 +112,11 @@ export function BlockField({
   // A system font may wrap other scripts onto more rows than the layout estimates.
   const minHeight = blockBounds(block).bottom - block.y;
   return (
-    <Animated.View style={[styles.frame, { outlineColor: look.selection }, placement]}>
+    <MovingView
+      follows={viewport.state}
+      place={place}
+      style={[styles.frame, { outlineColor: look.selection }]}
+    >
       <FieldOnPage viewport={viewport}>
         <PageTextInput
           ref={field}
@@ -142,7 +146,7 @@ export function BlockField({
           ]}
         />
       </FieldOnPage>
-    </Animated.View>
+    </MovingView>
   );
 }
 

@@ -1,16 +1,10 @@
 import { useMemo } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { SWIPE_DISTANCE, type SwipeAreaProps } from './swipeContract';
 
 const SLOP = 16;
-const SWIPE_DISTANCE = 48;
 
-interface SwipeAreaProps extends ViewProps {
-  testID: string;
-  onStep: (step: number) => void;
-}
-
-/** A swipe to the left steps on, and one to the right steps back. Scrolling is left alone. */
 export function SwipeArea({ onStep, ...view }: SwipeAreaProps) {
   const swipe = useMemo(
     () =>

@@ -1,0 +1,1 @@
+export const useReducedMotion = () => matchMedia('(prefers-reduced-motion: reduce)').matches;
