@@ -6,5 +6,6 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+config.transformer.babelTransformerPath = require.resolve('./scripts/metroTransformer');
 
 module.exports = config;

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { windows } from '@/platform/windows/windows';
 import { persistedStore, persistedStoresLoaded } from '@/store/persistedStore';
 

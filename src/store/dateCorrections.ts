@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { shallow } from 'zustand/shallow';
 import type { DocumentInfo } from '@/notebook/document/details';
 import { correctionsFor } from '@/notebook/listing';

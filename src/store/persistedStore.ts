@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { ZodMiniType } from 'zod/mini';
+import type { ZodMiniType } from '@/schema/zod';
 import { create } from 'zustand';
 import { TaskQueue } from '@/platform/scheduling/taskQueue';
 import { windows } from '@/platform/windows/windows';

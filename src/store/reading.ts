@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { create } from 'zustand';
 import { places, type Bookmark, type Destination } from '@/book/places';
 import type { Marks } from '@/book/search/result';

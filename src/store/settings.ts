@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { SORT_ORDERS } from '@/notebook/listing';
 import { PAPERS } from '@/notebook/paper';
 import { persistedStore } from './persistedStore';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { create } from 'zustand';
 import { createLocalTipStore } from '@/tips/localTipStore';
 import type { TipOutcome, TipProduct } from '@/tips/tipStore';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { create } from 'zustand';
 import { INK_COLORS, type InkColor, type Nib } from '@/ink/stroke';
 import type { Tool } from '@/notebook/editor/editor';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { anchorSchema } from './annotations/anchor';
 import type { InkPatch } from './encodedInk';
 import { textFrameSchema } from './marks';

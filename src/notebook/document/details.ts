@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { FITTED_AT_START, ZOOM_MODES } from '@/viewport/camera/views';
 import { PAGE_COLORS } from '../pageColors';
 import { PAPERS } from '../paper';

@@ -1,5 +1,5 @@
 import { str as checksumOf } from 'crc-32';
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { applySplice, type Splice } from '../text/splice';
 
 const count = z.int().check(z.nonnegative());

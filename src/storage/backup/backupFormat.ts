@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { isId, itemDetailsSchema } from '../format/metadata';
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { StorageError } from '../errors';
 import { cacheFile } from '../library/cacheFile';
 import type { Library } from '../library/library';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { documentDetailsSchema, documentViewSchema, FIRST_VIEW } from '@/notebook/document/details';
 import { cleanFolderName, cleanTitle } from '@/notebook/names';
 

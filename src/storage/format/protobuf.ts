@@ -1,5 +1,5 @@
 import { PbfReader, type PbfWriter } from 'pbf';
-import type { ZodMiniType } from 'zod/mini';
+import type { ZodMiniType } from '@/schema/zod';
 import type { InkPatch } from '@/notebook/document/encodedInk';
 
 const utf8 = new TextDecoder();

@@ -1,4 +1,4 @@
-import type { ZodMiniType } from 'zod/mini';
+import type { ZodMiniType } from '@/schema/zod';
 import type { Files } from '@/platform/files/filesContract';
 import { framed, wholeFrames } from '../format/frames';
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { newItem, type Item } from '../format/item';
 import { damageSchema, itemDetailsSchema, syncMarkSchema, trashSchema } from '../format/metadata';
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { isGone } from '../format/item';
 import { cacheFile } from './cacheFile';
 import { entrySchema, format1EntrySchema, unknownEntry, type Entry } from './entry';

@@ -1,5 +1,5 @@
 import { str as crc32 } from 'crc-32';
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { searchable, type TypedText } from '@/notebook/search';
 import { TaskQueue } from '@/platform/scheduling/taskQueue';
 import type { Pause } from '@/platform/scheduling/timeSlices';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import type { SyncState } from '@/notebook/document/details';
 import { SYNC_CURSOR_PATH } from '../journal/paths';
 import { cacheFile } from './cacheFile';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import type { DocumentDetails } from '@/notebook/document/details';
 import { TRASH_AGES_PATH } from '../journal/paths';
 import { cacheFile } from './cacheFile';

@@ -1,5 +1,5 @@
 import { PbfWriter } from 'pbf';
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { layoutFieldsSchema } from '@/notebook/document/changes';
 import { storedDocumentSchema } from '../format/metadata';
 import { decodeWhole, readJson } from '../format/protobuf';

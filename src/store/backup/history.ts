@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { deviceLibrary } from '@/storage';
 import { persistedStore } from '../persistedStore';
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { clamp } from '@/geometry/clamp';
 import type { Stroke } from '@/ink/stroke';
 import { SHEET_HEIGHT } from '../../paper';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import { textFrameSchema } from '@/notebook/document/marks';
 import { itemDetailsSchema, metadataPatchSchema } from '../metadata';
 import { decodeWhole, readInkPatch, readJson, readList } from '../protobuf';
