@@ -44,9 +44,9 @@ test('a backup brings back folders, ink and thumbnails after everything is erase
   await expect(outcome(page)).toContainText('already in your library');
   await page.goto('/write');
   await page.getByTestId('folder-chip').click();
-  await expect(page.locator('[data-testid=document-card] img')).toHaveAttribute(
-    'src',
-    /^data:image\/png/,
+  await expect(page.locator('[data-testid=document-card] img')).toHaveJSProperty(
+    'naturalWidth',
+    408,
   );
   await page.getByTestId('document-card').click();
   await expectRows(page, [3]);

@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { drawThumbnail } from '@/canvas/thumbnail';
 import type { DocumentInfo } from '@/notebook/document/details';
+import { pngUri } from '@/platform/pictures/pngUri';
 import { useLibrary } from '@/store/library';
 import { deviceLibrary, loadThumbnail } from '@/storage';
 
@@ -10,6 +11,14 @@ export function useThumbnail({
   updatedAt,
 }: Pick<DocumentInfo, 'id' | 'updatedAt'>): string | null {
   const [shown, setShown] = useState<{ id: string; uri: string }>();
+  const held = useRef<{ version: string; release(): void }>(null);
+  useEffect(
+    () => () => {
+      held.current?.release();
+      held.current = null;
+    },
+    [],
+  );
   // The library stays mounted under the editor, where drawing its cards would only slow the pen.
   const hidden = useLibrary((library) => library.editing);
   useEffect(() => {
@@ -20,7 +29,15 @@ export function useThumbnail({
       updatedAt,
       signal: request.signal,
       draw: drawThumbnail,
-      show: (uri) => setShown({ id, uri }),
+      show(thumbnail) {
+        // The same picture under a new URI would blink.
+        const version = `${id} ${thumbnail.updatedAt}`;
+        if (held.current?.version === version) return;
+        const { uri, release } = pngUri(thumbnail.png);
+        held.current?.release();
+        held.current = { version, release };
+        setShown({ id, uri });
+      },
     });
     return () => request.abort();
   }, [id, updatedAt, hidden]);

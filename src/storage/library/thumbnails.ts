@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '@/schema/zod';
 import type { Draft } from '@/notebook/document/draft';
 import type { PageStyle } from '@/notebook/paintPage';
 import { TaskQueue } from '@/platform/scheduling/taskQueue';
@@ -9,6 +9,7 @@ import { cacheFile } from './cacheFile';
 import type { Library } from './library';
 
 const thumbnailSchema = z.object({ updatedAt: z.number(), png: z.string() });
+type Thumbnail = z.infer<typeof thumbnailSchema>;
 
 const drawings = new TaskQueue();
 
@@ -18,7 +19,7 @@ interface ThumbnailRequest {
   signal: AbortSignal;
   /** Gives a PNG, in base64. */
   draw(draft: Draft, style: PageStyle): Promise<string>;
-  show(uri: string): void;
+  show(thumbnail: Thumbnail): void;
 }
 
 /**
@@ -30,7 +31,7 @@ export async function loadThumbnail(
   { id, updatedAt, signal, draw, show }: ThumbnailRequest,
 ): Promise<void> {
   const file = cacheFile(library.files, thumbnailPath(id), thumbnailSchema);
-  const showPng = (png?: string) => png && !signal.aborted && show(`data:image/png;base64,${png}`);
+  const offer = (thumbnail?: Thumbnail | null) => thumbnail && !signal.aborted && show(thumbnail);
   // Under the document's lock, so that no picture is written after its document was deleted.
   const redraw = () =>
     library.use(id, async ({ item }) => {
@@ -41,15 +42,15 @@ export async function loadThumbnail(
         png: await draw(item.draft.snapshot(), details),
       };
       await file.write(drawn);
-      return drawn.png;
+      return drawn;
     });
 
   const stored = await file.read();
-  showPng(stored?.png);
+  offer(stored);
   if (stored?.updatedAt === updatedAt) return;
   const pause = backgroundSlices();
   await drawings.run(async () => {
     await pause();
-    if (!signal.aborted) showPng(await redraw().catch(() => undefined));
+    if (!signal.aborted) offer(await redraw().catch(() => undefined));
   });
 }
