@@ -11,7 +11,8 @@ export const bitmaps: BitmapMaker<HTMLCanvasElement> = {
     const alpha = backing === 'clear';
     const { width, height } = area;
     const canvas = Object.assign(document.createElement('canvas'), { width, height });
-    const shown = canvas.getContext('bitmaprenderer', { alpha })!;
+    // Not marked opaque: without a GPU, Chromium takes twice as long to show such a canvas.
+    const shown = canvas.getContext('bitmaprenderer')!;
     let painted = false;
     return {
       area,
