@@ -23,6 +23,9 @@ const STEPS = {
   out: { direction: -1, icon: 'remove' },
 } as const;
 
+/** As often as a number can be read. Rendering one in every frame slows a pinch. */
+const PERCENTAGE_MS = 100;
+
 interface ZoomControlProps {
   viewport: Viewport;
   testID: string;
@@ -35,7 +38,9 @@ interface ZoomControlProps {
 }
 
 function LivePercentage({ viewport }: Pick<ZoomControlProps, 'viewport'>) {
-  const percent = useViewportValue(viewport, (state) => Math.round(state.camera.scale * 100), 100);
+  const percent = useViewportValue(viewport, (state) => Math.round(state.camera.scale * 100), 100, {
+    delayWhileMoving: PERCENTAGE_MS,
+  });
   return (
     <Label
       variant="small"
