@@ -9,7 +9,7 @@ import { Draft } from '@/notebook/document/draft';
 import { Editor } from '@/notebook/editor/editor';
 import { layOutText } from '@/notebook/text/layout';
 import { denseSheet } from '../support/handwriting';
-import { draftWithSheets } from '../support/writer';
+import { draftWithSheets, type } from '../support/writer';
 
 jest.mock('@shopify/react-native-skia', () => require('../support/skia').skiaWithPageFont());
 
@@ -63,6 +63,15 @@ function use(editor, tool, points) {
   editor.finish();
 }
 
+function expectAsIfFresh({ editor, tiles }, camera) {
+  const fresh = open(editor.draft).tiles;
+  for (const cache of [tiles, fresh]) paintAll(cache, camera);
+  const [kept, repainted] = [shown(tiles, camera).red, shown(fresh, camera).red];
+  // Edges may be softened a little differently where a repaint cut through them.
+  expect(kept.filter((red, index) => Math.abs(red - repainted[index]) > 90)).toHaveLength(0);
+  for (const cache of [tiles, fresh]) cache.dispose();
+}
+
 test('ink, text and the live stroke are drawn in place, even on sheet 1,000', () => {
   const top = 999 * 792;
   const camera = { left: 20, top, scale: 1.37 };
@@ -113,14 +122,7 @@ test('tiles kept up to date through edits match tiles painted afresh', () => {
           if (tool === 'undo') editor.undo();
           else use(editor, tool, points);
         }
-        paintAll(tiles, camera);
-        const fresh = open(editor.draft).tiles;
-        paintAll(fresh, camera);
-        const [kept, repainted] = [shown(tiles, camera).red, shown(fresh, camera).red];
-        // Edges may be softened a little differently where a repaint cut through them.
-        expect(kept.filter((red, index) => Math.abs(red - repainted[index]) > 90)).toHaveLength(0);
-        tiles.dispose();
-        fresh.dispose();
+        expectAsIfFresh({ editor, tiles }, camera);
       },
     ),
     { numRuns: 8 },
@@ -146,6 +148,47 @@ test('inserted space shows in one frame from moved pixels, and is then painted e
   expect(Buffer.compare(shown(tiles, camera).red, shown(fresh, camera).red)).toBe(0);
 });
 
+test('inserted space leaves no trace above its line of the strokes and text that it parts', () => {
+  const camera = { left: 20, top: 20, scale: 1.37 };
+  const height = fc.integer({ min: 30, max: 235 });
+  fc.assert(
+    fc.property(
+      fc.array(fc.tuple(fc.integer({ min: 30, max: 280 }), height, height), { minLength: 3 }),
+      // Below the first row of tiles.
+      fc.constantFrom(192, 216, 264),
+      fc.array(fc.constantFrom(72, 24, 0, -24), { minLength: 1, maxLength: 3 }),
+      fc.boolean(),
+      (strokes, line, drags, typed) => {
+        const { editor, tiles } = open();
+        if (typed) type(editor.draft, 'Rivers run to the sea. '.repeat(40), 'essay');
+        for (const [x, top, length] of strokes) use(editor, PEN, [at(x, top), at(x, top + length)]);
+        editor.begin({ name: 'space' }, at(100, line), 1);
+        for (const distance of drags) {
+          paintAll(tiles, camera);
+          editor.extend(at(100, line + distance));
+        }
+        editor.finish();
+        expectAsIfFresh({ editor, tiles }, camera);
+      },
+    ),
+    { numRuns: 8 },
+  );
+});
+
+test('a page that is skimmed shows its ink, and is sharpened only once it slows', () => {
+  const { editor, tiles } = open(draftWithSheets(9));
+  use(editor, PEN, [at(50, 6030), at(250, 6030)]);
+  paintAll(tiles, { left: 20, top: 0, scale: 1.37 });
+  const look = { camera: { left: 20, top: 6000, scale: 1.37 }, window: WINDOW, pixelRatio: 2 };
+  const sharpWhen = (activity) => {
+    while (!tiles.advance({ ...look, activity }).done);
+    return tiles.advance({ ...look, activity }).sharp;
+  };
+  expect(sharpWhen('skimming')).toBe(false);
+  expect(shown(tiles, look.camera).at(150, 6030)).toBeGreaterThan(200);
+  expect(sharpWhen('moving')).toBe(true);
+});
+
 test('zooming out shows ink at once, from pixels that were already there', () => {
   const { editor, tiles } = open();
   editor.perform(add({ strokes: denseSheet(0) }));
@@ -162,7 +205,7 @@ test('cached pixels stay under 200 MB through any zooming and scrolling of a lon
       top: fc.integer({ min: 0, max: 70_000 }),
       scale: fc.constantFrom(0.5, 0.8, 1.63, 2.4, 4),
     }),
-    activity: fc.constantFrom('idle', 'moving', 'zooming', 'writing'),
+    activity: fc.constantFrom('idle', 'moving', 'skimming', 'zooming', 'writing'),
   });
   fc.assert(
     fc.property(fc.array(looks, { maxLength: 20, size: 'max' }), (history) => {
@@ -198,7 +241,7 @@ test('the fewest tiles make a window sharp, and after a rest half a screenful ne
       const { tiles } = open(draftWithSheets(100), maker);
       const look = { camera, window: { width: 1000, height: 1250 }, pixelRatio: 2 };
       while (!tiles.advance({ ...look, activity: 'writing' }).sharp);
-      expect(paint).toHaveBeenCalledTimes(4 * 5);
+      expect(paint).toHaveBeenCalledTimes(4 * 6);
 
       paintAll(tiles, camera, look.window);
       paint.mockClear();

@@ -2,18 +2,16 @@ import { boxesOverlap, commonBox, type Box } from '@/geometry/box';
 import { boxOf } from '@/notebook/painter';
 import { visibleBox } from '@/viewport/camera/camera';
 import type { ViewportState } from '@/viewport/camera/state';
-import { MOVABLE, placeLayer, type Layer } from './domLayer';
+import { MOVABLE, placeLayer } from './domLayer';
 import { DomOverlay } from './domOverlay';
+import { DomTiles } from './domTiles';
 import type { Frame } from '../pageViewContract';
 import { pageOnScreen } from '../placement';
 import type { TileLevel } from '../tiles/tileLevel';
 
-/** Tiles are placed from a nearby anchor, because the compositor works in single precision. */
-const ANCHOR_PIXELS = 16_384;
-
 /** Shows tiles as canvases that the browser's compositor moves, at no cost to the main thread. */
 export class DomScreen {
-  private readonly layers = new Map<TileLevel<HTMLCanvasElement>, Layer>();
+  private readonly layers = new Map<TileLevel<HTMLCanvasElement>, DomTiles>();
   private readonly page: HTMLElement;
   private readonly desk: Record<keyof Box, HTMLElement>;
   readonly overlay: DomOverlay;
@@ -89,22 +87,11 @@ export class DomScreen {
       this.layers.delete(level);
     }
     for (const level of levels) {
-      const { density } = level;
-      const element =
-        this.layers.get(level)?.element ??
-        this.root.insertBefore(this.append(MOVABLE), this.desk.top);
-      const anchor = Math.floor((camera.top * density) / ANCHOR_PIXELS) * ANCHOR_PIXELS;
-      this.layers.set(level, { element, density, origin: { x: 0, y: anchor / density } });
-      for (const bitmap of level.bitmaps) {
-        const canvas = bitmap.image();
-        const { x, y } = bitmap.area.origin;
-        Object.assign(canvas.style, {
-          position: 'absolute',
-          left: `${Math.round(x * density)}px`,
-          top: `${Math.round(y * density) - anchor}px`,
-        });
-        if (canvas.parentNode !== element) element.append(canvas);
-      }
+      const layer =
+        this.layers.get(level) ??
+        new DomTiles(level, this.root.insertBefore(this.append(MOVABLE), this.desk.top));
+      this.layers.set(level, layer);
+      layer.update(camera);
     }
   }
 }

@@ -3,16 +3,12 @@ import { commonBox } from '@/geometry/box';
 import type { PageStyle } from '@/notebook/paintPage';
 import { pageBox } from '@/notebook/paper';
 import type { Overlay } from '@/notebook/tools/toolRun';
-import { sameCamera, type Camera } from '@/viewport/camera/camera';
-import { isMoving, type ViewportState } from '@/viewport/camera/state';
+import { isMoving } from '@/viewport/camera/state';
 import type { BitmapMaker } from '../bitmapContract';
 import type { Frame, PageSource } from '../pageViewContract';
-import { TileCache, type Look } from './tileCache';
+import { CameraActivity } from './cameraActivity';
+import { TileCache } from './tileCache';
 import type { TileLevel } from './tileLevel';
-
-/** How long the zoom must stay the same before it is worth painting for: by wheel, and by pinch. */
-const STEADY_MS = 70;
-const STEADY_IN_PINCH_MS = 300;
 
 /** Paints in frames, for as long as there is something to paint, and hands each to `show`. */
 export class PageRenderer<Image> {
@@ -21,13 +17,11 @@ export class PageRenderer<Image> {
   private request: number | null = null;
   private running = false;
   private disposed = false;
-  /** The opening zoom counts as the end of an easing, so that nothing waits for it to settle. */
-  private zoom = { scale: 0, since: -Infinity, eased: true };
+  private readonly activity = new CameraActivity();
   private shown = { version: '', levels: [] as TileLevel<Image>[] };
   private overlay: Overlay | null = null;
   private overlayOutdated = true;
-  /** Where the camera stood when a key last moved ink. The next key will move it again. */
-  private typedAt: Camera | null = null;
+  private overlayScale = 0;
 
   constructor(
     private readonly source: PageSource,
@@ -41,7 +35,7 @@ export class PageRenderer<Image> {
       viewport.subscribe(() => this.wake()),
       editor.page.onChange((change) => {
         this.tiles.change(change);
-        this.typedAt = editor.status.getState().typing && viewport.state.get().camera;
+        this.activity.typedAt = editor.status.getState().typing && viewport.state.get().camera;
         this.wake();
       }),
       source.onOverlayChange(() => {
@@ -81,29 +75,13 @@ export class PageRenderer<Image> {
       this.request ??= requestAnimationFrame(() => this.paintFrame());
   }
 
-  private activityOf(state: ViewportState): Look['activity'] {
-    const { camera, gesture, frozen } = state;
-    const now = performance.now();
-    const inMotion = isMoving(state);
-    if (camera.scale !== this.zoom.scale) {
-      this.zoom = { scale: camera.scale, since: now, eased: inMotion || this.zoom.eased };
-      this.overlayOutdated = true;
-    }
-    // The end of a pinch or an easing is known, and a wheel's can only be waited for.
-    if (!inMotion && this.zoom.eased) this.zoom = { ...this.zoom, since: -Infinity, eased: false };
-    if (frozen) return 'writing';
-    if (now - this.zoom.since < (gesture ? STEADY_IN_PINCH_MS : STEADY_MS)) return 'zooming';
-    if (inMotion) return 'moving';
-    return this.typedAt && sameCamera(camera, this.typedAt) ? 'writing' : 'idle';
-  }
-
   private paintFrame(): void {
     this.request = null;
     const state = this.source.viewport.state.get();
     const { camera, layout } = state;
     if (layout.window.width === 0) return;
-    const activity = this.activityOf(state);
-    if (this.overlayOutdated) {
+    const { activity, expires } = this.activity.in(state, performance.now());
+    if (this.overlayOutdated || camera.scale !== this.overlayScale) {
       const overlay = this.source.editor.overlay(1 / camera.scale);
       this.overlay = overlay && {
         ...overlay,
@@ -111,6 +89,7 @@ export class PageRenderer<Image> {
       };
       this.tiles.showTrail(overlay?.trail ?? []);
       this.overlayOutdated = false;
+      this.overlayScale = camera.scale;
     }
     const { sharp, done } = this.tiles.advance({
       camera,
@@ -127,6 +106,6 @@ export class PageRenderer<Image> {
       pageColor: this.style.pageColor,
       sharp: sharp && !isMoving(state),
     });
-    if (!done || activity === 'zooming') this.wake();
+    if (!done || expires) this.wake();
   }
 }

@@ -8,11 +8,14 @@ import type { ShownPage } from '@/notebook/editor/shownPage';
 import { visibleBox, type Camera, type Size } from '@/viewport/camera/camera';
 import { MIN_SCALE } from '@/viewport/camera/layout';
 import type { BitmapMaker } from '../bitmapContract';
+import type { Activity } from './cameraActivity';
+import { SlidTiles } from './slidTiles';
 import { TileLevel, type PaintRegion } from './tileLevel';
 
-const TILE_PIXELS = 512;
+/** Under 960 KiB: Chromium takes three times as long to allocate a larger bitmap. */
+const TILE_PIXELS = { width: 512, height: 448 };
 const OVERVIEW_DENSITY = 1;
-const OVERVIEW_TILE_PIXELS = 306;
+const OVERVIEW_TILE_PIXELS = { width: 306, height: 306 };
 /** Room for the softened edge of ink, and for accents and descenders that leave their row. */
 const SPILL = 6;
 /** The sharp level is still extended while the zoom is within this ratio of it. */
@@ -27,8 +30,7 @@ export interface Look {
   camera: Camera;
   window: Size;
   pixelRatio: number;
-  /** `zooming` keeps the pixels there are; `writing` paints only what shows. */
-  activity: 'zooming' | 'moving' | 'writing' | 'idle';
+  activity: Activity;
 }
 
 /**
@@ -40,10 +42,7 @@ export class TileCache<Image> {
   private sharp: TileLevel<Image> | null = null;
   /** The sharp level of the last zoom, shown until the new one covers the window. */
   private outgoing: TileLevel<Image> | null = null;
-  /** Tiles that moved with their rows, shown until the sharp level covers the window again. */
-  private readonly slid: TileLevel<Image>[] = [];
-  /** How far rows have slid since the last frame, and the band that this uncovered. */
-  private uncovered: { band: Box; distance: number } | null = null;
+  private readonly slid = new SlidTiles<Image>();
   private readonly trail: Stroke[] = [];
   private readonly paintRegion: PaintRegion = (painter, region) => {
     paintPage(painter, region, this.page.marksIn(growBox(region, SPILL)), this.style);
@@ -67,7 +66,7 @@ export class TileCache<Image> {
 
   /** From the bottom up. */
   get levels(): TileLevel<Image>[] {
-    return [this.overview, ...this.slid, this.outgoing, this.sharp].filter(
+    return [this.overview, ...this.slid.levels, this.outgoing, this.sharp].filter(
       (level) => level !== null,
     );
   }
@@ -112,11 +111,14 @@ export class TileCache<Image> {
         bottom: seen.bottom + down,
       });
     const visible = around(0, 0);
-    if (this.paintUncovered(visible)) return { sharp: false, done: false };
+    // The frame after a slide paints only this, coarsely, so that it shows at once.
+    const uncovered = this.slid.takeUncovered(visible);
+    for (const region of uncovered) this.overview.repaint(region);
+    if (uncovered.length > 0) return { sharp: false, done: false };
     const density = camera.scale * pixelRatio;
     const sharp =
       activity === 'zooming' && this.sharp ? this.sharp : this.levelFor(density, visible);
-    const span = TILE_PIXELS / sharp.density;
+    const span = sharp.span.height;
     const useful = Math.abs(Math.log(density / sharp.density)) < Math.log(USEFUL_RATIO);
     // As far as the widest zoom could show, and at least half a window beyond that zoom's own.
     const widest = window.height / MIN_SCALE;
@@ -127,11 +129,11 @@ export class TileCache<Image> {
     this.outgoing?.free((tile) => !boxesOverlap(tile, visible) || sharp.hides(tile, visible));
     this.outgoing?.refresh(visible);
     sharp.refresh(visible);
-    const moving = activity === 'moving' || activity === 'zooming';
-    const showing = useful && sharp.wantedIn(visible).length > 0;
+    const moving = activity !== 'idle' && activity !== 'writing';
+    const showing = useful && activity !== 'skimming' && sharp.wantedIn(visible).length > 0;
     const plan: [TileLevel<Image>, Box][] = [];
     if (moving) plan.push([this.overview, around(Infinity, span)]);
-    if (useful) plan.push([sharp, visible]);
+    if (showing) plan.push([sharp, visible]);
     const resting = activity === 'idle' && !showing;
     if (activity === 'moving' || resting)
       plan.push([this.overview, around(Infinity, far)], [sharp, around(span / 2, span)]);
@@ -149,7 +151,7 @@ export class TileCache<Image> {
     const covered = density === sharp.density && sharp.wantedIn(visible).length === 0;
     if (covered) {
       this.dropOutgoing();
-      this.dropSlid();
+      this.slid.drop();
     }
     // Only painting takes memory, so a gesture that paints nothing need free nothing.
     if (painted || !moving) {
@@ -163,47 +165,21 @@ export class TileCache<Image> {
     for (const level of this.levels) level.free();
   }
 
-  /** Every sharp tile from the top of `changed` down is dropped, so the slide need not be exact. */
-  private slide({ line, distance }: Slide, changed: Box): void {
-    const { sharp } = this;
-    const top = Math.min(line, changed.top) - SPILL;
+  private slide(slide: Slide, changed: Box): void {
     this.dropOutgoing();
     this.overview.outdate(ENDLESS_PAGE);
-    if (!sharp) return;
-    this.slid.push(sharp.takeBelow(line));
-    for (const level of this.slid) level.moveDown(distance);
-    sharp.free((tile) => tile.bottom > top);
-    const span = TILE_PIXELS / sharp.density;
-    const band = { ...ENDLESS_PAGE, top: top - span, bottom: line + distance + span };
-    this.uncovered = {
-      band: joinBoxes([band, this.uncovered?.band ?? band]),
-      distance: distance + (this.uncovered?.distance ?? 0),
-    };
-  }
-
-  /** The frame after a slide paints only this, coarsely, so that it shows at once. */
-  private paintUncovered(visible: Box): boolean {
-    if (!this.uncovered) return false;
-    const { band, distance } = this.uncovered;
-    this.uncovered = null;
-    this.overview.repaint({ ...band, top: Math.max(band.top, visible.top) });
-    if (distance < 0) this.overview.repaint({ ...visible, top: visible.bottom + distance });
-    return true;
-  }
-
-  private dropSlid(): void {
-    for (const level of this.slid.splice(0)) level.free();
+    if (this.sharp) this.slid.take(this.sharp, slide, changed.top - SPILL);
   }
 
   private paintOver(stroke: Stroke): void {
     const draw: PaintRegion = (painter, region) =>
       paintMarks(painter, region, { strokes: [stroke], blocks: [] }, this.style.pageColor);
-    this.dropSlid();
+    this.slid.drop();
     for (const level of this.levels) level.paintOver(growBox(stroke.bounds, SPILL), draw);
   }
 
   private outdate(regions: readonly Box[]): void {
-    this.dropSlid();
+    this.slid.drop();
     for (const level of this.levels) {
       for (const region of regions) level.outdate(growBox(region, SPILL));
     }

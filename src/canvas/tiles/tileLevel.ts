@@ -7,6 +7,7 @@ import {
   type PagePoint,
 } from '@/geometry/box';
 import type { Painter } from '@/notebook/painter';
+import type { Size } from '@/viewport/camera/camera';
 import type { Bitmap, BitmapMaker } from '../bitmapContract';
 
 export type PaintRegion = (painter: Painter, region: Box) => void;
@@ -24,27 +25,31 @@ interface Tile<Image> extends Slot {
 /** More than any row has, so that a row and a column make one number. */
 const KEYS_PER_ROW = 1024;
 
-/** The page at one density, as a sparse grid of square bitmaps, which may overhang the page. */
+/** The page at one density, as a sparse grid of bitmaps, which may overhang the page. */
 export class TileLevel<Image> {
   /** Rises whenever a tile comes, goes or is painted. */
   version = 0;
   private readonly tiles = new Map<number, Tile<Image>>();
   /** The first tile's corner: on a whole pixel, and at or before the page's. */
   private readonly start: PagePoint;
+  /** A tile's size in points. */
+  readonly span: Size;
 
   /** Four tiles meet at `corner`. */
   constructor(
     readonly density: number,
-    private readonly tilePixels: number,
+    private readonly tilePixels: Size,
     corner: PagePoint,
     private readonly maker: BitmapMaker<Image>,
     private readonly paintRegion: PaintRegion,
   ) {
-    const firstEdge = (edge: number) => {
+    const firstEdge = (edge: number, length: number) => {
       const pixel = Math.floor(edge * density);
-      return (pixel - Math.ceil(pixel / tilePixels) * tilePixels) / density;
+      return (pixel - Math.ceil(pixel / length) * length) / density;
     };
-    this.start = { x: firstEdge(corner.x), y: firstEdge(corner.y) };
+    const { width, height } = tilePixels;
+    this.start = { x: firstEdge(corner.x, width), y: firstEdge(corner.y, height) };
+    this.span = { width: width / density, height: height / density };
   }
 
   get bitmaps(): Bitmap<Image>[] {
@@ -53,21 +58,28 @@ export class TileLevel<Image> {
 
   /** The slots in a region that are missing or outdated, nearest its middle first. */
   wantedIn(region: Box): Slot[] {
-    const span = this.tilePixels / this.density;
+    const { width, height } = this.span;
     const { x, y } = this.start;
     const grid = shiftBox(region, { x: -x, y: -y });
     const slots: Slot[] = [];
-    for (let row = Math.floor(grid.top / span); row * span < grid.bottom; row++) {
-      for (let column = Math.floor(grid.left / span); column * span < grid.right; column++) {
+    for (let row = Math.floor(grid.top / height); row * height < grid.bottom; row++) {
+      for (let column = Math.floor(grid.left / width); column * width < grid.right; column++) {
         const key = row * KEYS_PER_ROW + column;
         if (this.tiles.get(key)?.outdated === null) continue;
-        const [left, top] = [x + column * span, y + row * span];
-        slots.push({ key, box: { left, top, right: left + span, bottom: top + span } });
+        const [left, top] = [x + column * width, y + row * height];
+        slots.push({ key, box: { left, top, right: left + width, bottom: top + height } });
       }
     }
     const offCentre = ({ box }: Slot) =>
       Math.abs(box.top + box.bottom - region.top - region.bottom);
     return slots.sort((a, b) => offCentre(a) - offCentre(b));
+  }
+
+  /** The edges of the row of tiles that holds this height. */
+  rowAt(y: number): { top: number; bottom: number } {
+    const { height } = this.span;
+    const top = this.start.y + Math.floor((y - this.start.y) / height) * height;
+    return { top, bottom: top + height };
   }
 
   /** Whether up-to-date tiles hide all of a tile of another level, as far as the window shows it. */
@@ -152,12 +164,7 @@ export class TileLevel<Image> {
 
   private addTile({ key, box }: Slot): Tile<Image> {
     const { density, tilePixels } = this;
-    const area = {
-      origin: { x: box.left, y: box.top },
-      density,
-      width: tilePixels,
-      height: tilePixels,
-    };
+    const area = { origin: { x: box.left, y: box.top }, density, ...tilePixels };
     const tile = { key, box, bitmap: this.maker.create(area, 'opaque'), outdated: box };
     this.tiles.set(key, tile);
     return tile;

@@ -9,6 +9,7 @@ import {
 } from '../document/difference';
 import type { Command, Draft } from '../document/draft';
 import { isBlank, type Marks, type TextBlock } from '../document/marks';
+import { ENDLESS_PAGE } from '../paper';
 import { blockBounds } from '../text/layout';
 
 /** The net change to one sort of mark over several previews. */
@@ -65,9 +66,12 @@ export class ShownPage {
   previewCommand(command: Command, slide: Slide): void {
     const draft = this.draft.snapshot();
     for (const change of command(draft)) draft.apply(change);
-    const difference = differenceBetween(this.shownDraft, draft);
+    const shifted = { ...ENDLESS_PAGE, top: slide.line + Math.min(0, slide.distance) };
+    // Higher up, only what touches the sliding rows can change.
+    const edge = { ...shifted, top: shifted.top - 1, bottom: slide.line };
+    const removed = this.shownDraft.marksIn(edge);
     this.previewed = { command, draft };
-    this.announce({ ...difference, slide });
+    this.announce({ removed, added: draft.marksIn(edge), shifted, slide });
   }
 
   /** Makes the preview an edit, with nothing to repaint. Returns the command that undoes it. */
