@@ -169,6 +169,8 @@ test('on a phone every control fits, and a second tap on a tool gives its option
     expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
     expect(x + width).toBeLessThanOrEqual(320);
   }
+  const twoRowsOfControls = 110;
+  expect((await page.getByTestId('editor-canvas').boundingBox()).y).toBeLessThan(twoRowsOfControls);
   await page.getByTestId('tool-pen').click();
   await page.getByTestId('ink-red').click();
   await page.getByTestId('width-broad').click();

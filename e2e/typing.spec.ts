@@ -195,6 +195,7 @@ for (const [device, viewport] of Object.entries({
       const field = page.getByTestId('text-field');
       await page.getByTestId('editor-keyboard').click();
       await expect(field).toBeFocused();
+      if (device === 'phone') await page.getByTestId('text-on-page').click();
       await lookAt(page);
       await page.touchscreen.tap(viewport.width / 2, viewport.height / 2);
       await expect(field).toHaveCSS('width', '540px');
@@ -212,6 +213,22 @@ for (const [device, viewport] of Object.entries({
     });
   });
 }
+
+test('typing goes on beside the panel, and after a tap on it or on a menu', async ({ page }) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await typeAt(page, 100, 400, 'One');
+  for (const id of ['editor-structure', 'panel-kind-argumentative', 'panel-next'])
+    await page.getByTestId(id).tap();
+  await page.keyboard.type(' two');
+  for (const id of ['editor-zoom', 'zoom-fit']) await page.getByTestId(id).click();
+  const field = page.getByTestId('text-field');
+  await expect(field).toBeFocused();
+  await page.keyboard.type(' three');
+  await expect(field).toHaveValue('One two three');
+  await expect(page.getByTestId('panel-position')).toContainText('2 of');
+  for (const id of ['text-field', 'text-delete', 'text-move', 'text-resize'])
+    await expect(page.getByTestId(id)).toBeInViewport({ ratio: 0.99 });
+});
 
 test('a typed essay reopens in keyboard mode, where a swipe scrolls', async ({ page }) => {
   await typeAt(page, 100, 200, Array(40).fill(PARAGRAPH).join('\n'));

@@ -22,6 +22,7 @@ import {
   DeviceEventEmitter,
   KeyboardAvoidingView,
   Platform,
+  ScrollView,
   StyleSheet,
 } from 'react-native';
 import { line } from '../../e2e/support/hands';
@@ -131,6 +132,25 @@ describe('turning the device', () => {
     await layOutPage();
     expect(fields().map((field, index) => field === before[index])).toEqual([true, true]);
   });
+});
+
+test('a phone wraps typing to its window, scrolls to the caret, and hands it to the page', async () => {
+  await openNewDocument(PHONE);
+  await press('editor-keyboard');
+  const field = () => screen.getByTestId('text-field');
+  const fieldStyle = () => StyleSheet.flatten(field().props.style);
+  const layout = { width: PHONE.width, height: 300 };
+  fireEvent(screen.getByTestId('text-window'), 'layout', { nativeEvent: { layout } });
+  await type('text-field', 'A sentence that is too long for one line of a phone. '.repeat(30));
+  expect(fieldStyle().width).toBeLessThan(PHONE.width);
+  const [{ y }] = jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall;
+  expect(y + layout.height).toBeGreaterThan(fieldStyle().minHeight);
+
+  const selection = { start: 2, end: 10 };
+  fireEvent(field(), 'selectionChange', { nativeEvent: { selection } });
+  await press('text-on-page');
+  expect(fieldStyle().width).toBe(540);
+  expect(field().props.selection).toEqual(selection);
 });
 
 test('the keyboard never covers the line that is being typed', async () => {

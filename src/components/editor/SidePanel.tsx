@@ -9,6 +9,9 @@ import { clamp } from '@/geometry/clamp';
 import { SPACING } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
+export const panelWidthIn = (windowWidth: number) =>
+  Math.round(clamp(windowWidth * 0.35, 320, 400));
+
 interface SidePanelProps {
   title: string;
   roomy: boolean;
@@ -37,11 +40,7 @@ export function SidePanel({ title, roomy, onClose, children }: SidePanelProps) {
       aria-label={title}
       style={[
         styles.panel,
-        {
-          width: Math.round(clamp(width * 0.35, 320, 400)),
-          borderColor: palette.line,
-          paddingBottom,
-        },
+        { width: panelWidthIn(width), borderColor: palette.line, paddingBottom },
       ]}
     >
       {children(

@@ -1,11 +1,11 @@
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { usePalette } from '@/theme/usePalette';
 
 /** Ionicons has none of these, so they are drawn to match its outlines. */
 const DRAWINGS = {
   pen: 'M4 20l1.2-4.6L16.4 4.2a2.2 2.2 0 0 1 3.2 0l.2.2a2.2 2.2 0 0 1 0 3.2L8.6 18.8zM14.6 6l3.4 3.4',
   marker:
-    'M8 11l8.2-7.4 4.4 4.4-7.4 8.2zM8 11l-1.4 4.2 2.4 2.4 4.2-1.4M6.6 15.2L3.5 18.4h4.6l.9-.8M3.5 21.5h17',
+    'M8 11l8.2-7.4 4.4 4.4-7.4 8.2zM8 11l-1.4 4.2 2.4 2.4 4.2-1.4M6.6 15.2L3.5 18.4h4.6l.9-.8M3.5 21.5h10',
   eraser:
     'M8.5 20l-4.4-4.4a1.6 1.6 0 0 1 0-2.2l9.2-9.2a1.6 1.6 0 0 1 2.2 0l4.8 4.8a1.6 1.6 0 0 1 0 2.2L11.5 20M8.5 20H20M8.2 9.3l7 7',
   lasso:
@@ -21,9 +21,11 @@ const DRAWINGS = {
 interface ToolIconProps {
   name: keyof typeof DRAWINGS;
   active: boolean;
+  /** The color that a pen or marker is filled with. */
+  ink?: string;
 }
 
-export function ToolIcon({ name, active }: ToolIconProps) {
+export function ToolIcon({ name, active, ink }: ToolIconProps) {
   const palette = usePalette();
   return (
     <Svg width={24} height={24} viewBox="0 0 24 24">
@@ -35,6 +37,7 @@ export function ToolIcon({ name, active }: ToolIconProps) {
         strokeLinecap="round"
         strokeLinejoin="round"
       />
+      {ink && <Circle cx={20} cy={20} r={3.5} fill={ink} stroke={palette.strongLine} />}
     </Svg>
   );
 }

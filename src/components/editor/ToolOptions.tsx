@@ -3,13 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
-import type { Nib } from '@/ink/stroke';
+import type { InkColor, Nib } from '@/ink/stroke';
 import { PAGE_LOOKS, type PageColor } from '@/notebook/pageColors';
 import { ERASER_MODES } from '@/notebook/tools/eraser';
 import { NIB_COLORS, sizesOf, useActiveTools, useToolChoices } from '@/store/tools';
 import { usePalette } from '@/theme/usePalette';
 
 const SAMPLE_HEIGHTS = { finest: 1, fine: 2, medium: 4, broad: 8 };
+
+/** A marker's tints are too faint to tell apart on a small swatch. */
+export const swatchColor = (nib: Nib, color: InkColor, pageColor: PageColor) =>
+  PAGE_LOOKS[nib === 'marker' ? 'black' : pageColor].ink[color];
 
 interface ToolOptionsProps {
   pageColor: PageColor;
@@ -30,8 +34,7 @@ function NibOptions({ nib, pageColor }: ToolOptionsProps & { nib: Nib }) {
     <View style={styles.groups}>
       <View role="radiogroup" aria-label={t('editor.color')} style={styles.row}>
         {NIB_COLORS[nib].map((color) => {
-          // A marker's tints are too faint to tell apart on a small swatch.
-          const ink = PAGE_LOOKS[nib === 'marker' ? 'black' : pageColor].ink[color];
+          const ink = swatchColor(nib, color, pageColor);
           const rim = color === 'default' ? PAGE_LOOKS[pageColor].sheetEdge : ink;
           return (
             <IconButton

@@ -4,51 +4,32 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { Dialog } from '@/components/common/dialogs/Dialog';
 import type { PageColor } from '@/notebook/pageColors';
-import { chooseFingerDraw } from '@/store/fingerDraw';
-import { useSettings } from '@/store/settings';
-import { switchKeyboard, TOOL_NAMES, useActiveTools } from '@/store/tools';
+import { switchKeyboard, TOOL_NAMES, useActiveTools, useToolChoices } from '@/store/tools';
 import { ToolIcon } from './ToolIcon';
-import { ToolOptions } from './ToolOptions';
+import { swatchColor, ToolOptions } from './ToolOptions';
+import { FingerSwitch, ToolSwitch } from './ToolSwitch';
 
 /** In a narrower window, a second tap on a tool opens its options in a dialog. */
 const ROOM_FOR_OPTIONS = 764;
 
-interface ToolSwitchProps {
-  icon: 'ruler' | 'keyboard' | 'finger';
-  label: string;
-  testID: string;
-  on: boolean;
-  onChange: (on: boolean) => void;
-}
-
-function ToolSwitch({ icon, on, onChange, ...button }: ToolSwitchProps) {
-  return (
-    <IconButton
-      {...button}
-      role="switch"
-      aria-checked={on}
-      highlighted={on}
-      icon={<ToolIcon name={icon} active={on} />}
-      onPress={() => onChange(!on)}
-    />
-  );
-}
-
 interface ToolTrayProps {
   pageColor: PageColor;
+  holdsFingerSwitch: boolean;
 }
 
-export function ToolTray({ pageColor }: ToolTrayProps) {
+export function ToolTray({ pageColor, holdsFingerSwitch }: ToolTrayProps) {
   const { t } = useTranslation();
   const roomy = useWindowDimensions().width >= ROOM_FOR_OPTIONS;
   const tools = useActiveTools();
-  const fingerDraw = useSettings((settings) => settings.fingerDraw);
+  const choices = useToolChoices();
   const [optionsOpen, setOptionsOpen] = useState(false);
   return (
     <View style={styles.tray}>
       <View role="radiogroup" aria-label={t('editor.toolGroup')} style={styles.tools}>
         {TOOL_NAMES.map((tool) => {
           const isActive = tool === tools.tool;
+          const isNib = tool === 'pen' || tool === 'marker';
+          const ink = isNib ? swatchColor(tool, choices[tool].color, pageColor) : undefined;
           return (
             <IconButton
               key={tool}
@@ -58,7 +39,7 @@ export function ToolTray({ pageColor }: ToolTrayProps) {
               highlighted={isActive}
               repeatable={!isActive}
               label={t(`editor.tools.${tool}`)}
-              icon={<ToolIcon name={tool} active={isActive} />}
+              icon={<ToolIcon name={tool} active={isActive} ink={ink} />}
               onPress={() =>
                 isActive && !tools.keyboard
                   ? setOptionsOpen(!roomy)
@@ -83,13 +64,7 @@ export function ToolTray({ pageColor }: ToolTrayProps) {
         onChange={switchKeyboard}
       />
       <View style={styles.options}>{roomy && <ToolOptions pageColor={pageColor} />}</View>
-      <ToolSwitch
-        icon="finger"
-        testID="editor-finger"
-        label={t('editor.fingerDraw')}
-        on={fingerDraw}
-        onChange={chooseFingerDraw}
-      />
+      {holdsFingerSwitch && <FingerSwitch />}
       {optionsOpen && (
         <Dialog title={t(`editor.tools.${tools.tool}`)} onClose={() => setOptionsOpen(false)}>
           <ToolOptions pageColor={pageColor} />

@@ -11,18 +11,19 @@ import type { DocumentInfo } from '@/notebook/document/details';
 import type { Editor } from '@/notebook/editor/editor';
 import type { OpenDocument } from '@/storage';
 import { usePalette } from '@/theme/usePalette';
+import { BottomBar } from './BottomBar';
 import { CleanCopyDialog } from './CleanCopyDialog';
-import { BlockControls } from './typing/BlockControls';
 import { DocumentBar } from './DocumentBar';
 import { ExportProgress } from './ExportProgress';
-import { HistoryButtons } from './HistoryButtons';
-import { SheetPosition } from './overview/SheetPosition';
-import { SidePanel } from './SidePanel';
+import { panelWidthIn, SidePanel } from './SidePanel';
 import { ToolTray } from './ToolTray';
+import { useTypesInWindow } from './typing/useTypesInWindow';
 import { WritingArea } from './WritingArea';
 
 /** From this width every control fits the toolbar, and the panel fits beside the page. */
 const ROOMY_WINDOW = 720;
+/** From this width the finger switch fits on the tools' row. */
+const ROOM_FOR_ALL_TOOLS = 360;
 
 interface WorkspaceProps {
   document: OpenDocument;
@@ -35,7 +36,9 @@ interface WorkspaceProps {
 export function Workspace({ document, info, structure, onBack }: WorkspaceProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const roomy = useWindowDimensions().width >= ROOMY_WINDOW;
+  const { width } = useWindowDimensions();
+  const roomy = width >= ROOMY_WINDOW;
+  const allToolsFit = width >= ROOM_FOR_ALL_TOOLS;
   const { canvas, ruler } = useInkCanvas(document);
   const [structureShown, setStructureShown] = useState(document.view.panelOpen);
   const showStructure = (panelOpen: boolean) => {
@@ -44,7 +47,8 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
   };
   const [cleanCopyOf, setCleanCopyOf] = useState<OpenDocument['draft'] | null>(null);
   const exporting = usePdfExport(() => ({ info, draft: document.draft }));
-  const rule = { borderColor: palette.line };
+  const pageIsRoomy = width - (structureShown ? panelWidthIn(width) : 0) >= ROOMY_WINDOW;
+  const typesInWindow = useTypesInWindow(canvas);
   const workspace = (
     <KeyboardAvoidingView
       behavior="padding"
@@ -64,13 +68,14 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
             export: () => exporting.save(),
           }}
         />
-        <ToolTray pageColor={info.pageColor} />
-        <View style={[styles.desk, rule]}>
+        <ToolTray pageColor={info.pageColor} holdsFingerSwitch={allToolsFit} />
+        <View style={[styles.desk, { borderColor: palette.line }]}>
           <View style={styles.fill}>
             <WritingArea
               canvas={canvas}
               ruler={ruler}
-              roomy={roomy}
+              roomy={pageIsRoomy}
+              typesInWindow={typesInWindow}
               paper={info.paper}
               pageColor={info.pageColor}
             />
@@ -80,6 +85,15 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
               <DamageNotice documentId={info.id} />
               <ExportProgress job={exporting.job} />
             </View>
+            {!pageIsRoomy && (
+              <BottomBar
+                canvas={canvas}
+                pageStyle={info}
+                roomy={roomy}
+                holdsFingerSwitch={!allToolsFit}
+                typesInWindow={typesInWindow}
+              />
+            )}
           </View>
           {structureShown && (
             <SidePanel
@@ -91,15 +105,6 @@ export function Workspace({ document, info, structure, onBack }: WorkspaceProps)
             </SidePanel>
           )}
         </View>
-        {!roomy && (
-          <SafeAreaView edges={['bottom']} style={[styles.footer, rule]}>
-            <View style={styles.position}>
-              <SheetPosition canvas={canvas} pageStyle={info} />
-            </View>
-            <BlockControls canvas={canvas} />
-            <HistoryButtons canvas={canvas} />
-          </SafeAreaView>
-        )}
       </SafeAreaView>
       {cleanCopyOf && (
         <CleanCopyDialog
@@ -117,6 +122,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   desk: { flex: 1, flexDirection: 'row', borderTopWidth: 1 },
   banners: { position: 'absolute', top: 0, left: 0, right: 0 },
-  position: { flex: 1, alignItems: 'flex-start' },
-  footer: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6, borderTopWidth: 1 },
 });

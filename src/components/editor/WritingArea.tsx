@@ -1,4 +1,6 @@
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { InkCanvas } from '@/canvas/inkCanvas';
 import { PageView } from '@/canvas/PageView';
@@ -12,6 +14,8 @@ import { switchKeyboard, useActiveTools } from '@/store/tools';
 import { usePalette } from '@/theme/usePalette';
 import { BlockControlsInMargin } from './typing/BlockControls';
 import { BlockField } from './typing/BlockField';
+import type { OpenBlockProps } from './typing/useBlockInput';
+import { WindowField } from './typing/WindowField';
 import { RulerView } from './RulerView';
 import { SelectionControls } from './SelectionControls';
 
@@ -20,45 +24,61 @@ interface WritingAreaProps extends PageStyle {
   ruler: LiveValue<RulerPose>;
   /** Whether the page's margin has room for a text block's controls. */
   roomy: boolean;
+  typesInWindow: boolean;
 }
 
-function OpenBlock({ canvas, pageColor }: Pick<WritingAreaProps, 'canvas' | 'pageColor'>) {
+interface FieldSlotProps extends Pick<WritingAreaProps, 'canvas' | 'pageColor'> {
+  Field: ComponentType<OpenBlockProps>;
+}
+
+/** A component of its own, so that a key renders nothing but the field. */
+function FieldSlot({ Field, canvas, pageColor }: FieldSlotProps) {
   const typing = useStore(canvas.editor.status, (status) => status.typing);
   useSystemBack(typing !== null, () => canvas.editor.deselect());
+  useShortcuts({ ...(typing && { Escape: () => canvas.editor.deselect() }) });
+  return (
+    typing && <Field key={typing.block.id} canvas={canvas} typing={typing} pageColor={pageColor} />
+  );
+}
+
+export function WritingArea({
+  canvas,
+  ruler,
+  roomy,
+  typesInWindow,
+  paper,
+  pageColor,
+}: WritingAreaProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const rulerShown = useActiveTools((tools) => tools.ruler);
   useShortcuts({
     'mod+Enter': () => {
       switchKeyboard(true);
       canvas.typeInView();
     },
-    ...(typing && { Escape: () => canvas.editor.deselect() }),
   });
   return (
-    typing && (
-      <BlockField key={typing.block.id} canvas={canvas} typing={typing} pageColor={pageColor} />
-    )
+    <View style={styles.area}>
+      <ViewportFrame
+        testID="editor-canvas"
+        label={t('editor.page')}
+        viewport={canvas.viewport}
+        onPointer={canvas.route}
+        controls={
+          <>
+            <SelectionControls canvas={canvas} />
+            {roomy && <BlockControlsInMargin canvas={canvas} />}
+          </>
+        }
+      >
+        <PageView source={canvas} paper={paper} pageColor={pageColor} deskColor={palette.desk} />
+        {!typesInWindow && <FieldSlot Field={BlockField} canvas={canvas} pageColor={pageColor} />}
+        {rulerShown && <RulerView viewport={canvas.viewport} pose={ruler} />}
+      </ViewportFrame>
+      {typesInWindow && <FieldSlot Field={WindowField} canvas={canvas} pageColor={pageColor} />}
+    </View>
   );
 }
 
-export function WritingArea({ canvas, ruler, roomy, paper, pageColor }: WritingAreaProps) {
-  const { t } = useTranslation();
-  const palette = usePalette();
-  const rulerShown = useActiveTools((tools) => tools.ruler);
-  return (
-    <ViewportFrame
-      testID="editor-canvas"
-      label={t('editor.page')}
-      viewport={canvas.viewport}
-      onPointer={canvas.route}
-      controls={
-        <>
-          <SelectionControls canvas={canvas} />
-          {roomy && <BlockControlsInMargin canvas={canvas} />}
-        </>
-      }
-    >
-      <PageView source={canvas} paper={paper} pageColor={pageColor} deskColor={palette.desk} />
-      <OpenBlock canvas={canvas} pageColor={pageColor} />
-      {rulerShown && <RulerView viewport={canvas.viewport} pose={ruler} />}
-    </ViewportFrame>
-  );
-}
+const styles = StyleSheet.create({ area: { flex: 1 } });

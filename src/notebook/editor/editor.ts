@@ -168,6 +168,12 @@ export class Editor {
     });
   }
 
+  /** Does nothing unless that block is the open one. */
+  placeCaret(blockId: string, placedCaret: TextRange): void {
+    const { typing } = this.status.getState();
+    if (typing?.block.id === blockId) this.publish({ typing: { ...typing, placedCaret } });
+  }
+
   /** Ends a move or resize of the block, which is one undo step however long it took. */
   dropBlock(): void {
     const { typing } = this.status.getState();

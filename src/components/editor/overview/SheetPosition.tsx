@@ -16,15 +16,21 @@ import { SheetJump } from './SheetJump';
 interface SheetPositionProps {
   canvas: InkCanvas;
   pageStyle: PageStyle;
+  onJump?: () => void;
 }
 
 /** "Sheet 3 of 12", and the overview that it opens. */
-export function SheetPosition({ canvas: { viewport, draft }, pageStyle }: SheetPositionProps) {
+export function SheetPosition({
+  canvas: { viewport, draft },
+  pageStyle,
+  onJump,
+}: SheetPositionProps) {
   const { t } = useTranslation();
   const [overview, setOverview] = useState<{ draw: DrawSheet } | null>(null);
   const sheet = useViewportValue(viewport, ({ layout, camera }) => sheetInView(layout, camera), 0);
   const count = useViewportValue(viewport, ({ layout }) => layout.content.height / SHEET_HEIGHT, 1);
   const show = (chosen: number) => {
+    onJump?.();
     viewport.send({ type: 'showSheet', sheet: chosen });
     setOverview(null);
   };

@@ -3,6 +3,12 @@ import type { TextInput, TextInputChangeEvent, TextStyle } from 'react-native';
 import { BaseTextInput } from '@/components/common/fields/BaseTextInput';
 import type { PageTextInputProps } from './pageTextInputContract';
 
+/** As on a device. A pressed control would take the focus, and with it the next keys. */
+function leaveFocusAlone(press: MouseEvent): void {
+  const control = press.target instanceof Element && press.target.closest('[role][tabindex]');
+  if (control && !control.closest('[aria-modal=true]')) press.preventDefault();
+}
+
 /** A textarea that is always as tall as its text. Not every browser has `field-sizing`. */
 export function PageTextInput({
   ref,
@@ -18,9 +24,11 @@ export function PageTextInput({
   useImperativeHandle(ref, () => input.current!, []);
   useEffect(() => {
     const field = input.current!;
-    const stop = () => (composing.current = false);
-    field.addEventListener('compositionend', stop);
-    return () => field.removeEventListener('compositionend', stop);
+    const listening = new AbortController();
+    const { signal } = listening;
+    field.addEventListener('compositionend', () => (composing.current = false), { signal });
+    window.addEventListener('mousedown', leaveFocusAlone, { signal, capture: true });
+    return () => listening.abort();
   }, []);
   // React is not given the text, because it would copy all of it into the markup at every key.
   useLayoutEffect(() => {
@@ -54,7 +62,6 @@ const ON_THE_PAGE = {
   // Unhinted advances, as the page's layout assumes.
   textRendering: 'geometricPrecision',
   overflow: 'hidden',
-  touchAction: 'none',
   userSelect: 'text',
   outlineStyle: 'none',
 } as unknown as TextStyle;
