@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/dialogs/ConfirmDialog';
@@ -55,16 +55,6 @@ export function DeletedScreen({ navigation }: ScreenProps<'Deleted'>) {
       title={t('recovery.deleted.title')}
       backTestID="deleted-back"
       onBack={() => navigation.popTo('Library')}
-      actions={
-        documents.length > 0 && (
-          <Button
-            look="destructive"
-            label={t('recovery.deleted.all')}
-            testID="deleted-all"
-            onPress={askAboutAll}
-          />
-        )
-      }
     >
       <SavingNotice />
       {status === 'failed' && (
@@ -81,9 +71,22 @@ export function DeletedScreen({ navigation }: ScreenProps<'Deleted'>) {
           data={documents}
           contentContainerStyle={[styles.list, { paddingBottom: bottom + SPACING }]}
           ListHeaderComponent={
-            <Label variant="small" color="quietText" testID="deleted-summary">
-              {t('recovery.deleted.summary', { days: KEPT_DAYS, size })}
-            </Label>
+            <View style={styles.head}>
+              <Label
+                variant="small"
+                color="quietText"
+                testID="deleted-summary"
+                style={styles.summary}
+              >
+                {t('recovery.deleted.summary', { days: KEPT_DAYS, size })}
+              </Label>
+              <Button
+                look="destructive"
+                label={t('recovery.deleted.all')}
+                testID="deleted-all"
+                onPress={askAboutAll}
+              />
+            </View>
           }
           renderItem={({ item }) => (
             <DeletedRow document={item} onDeleteForGood={() => askAbout(item)} />
@@ -108,4 +111,6 @@ export function DeletedScreen({ navigation }: ScreenProps<'Deleted'>) {
 
 const styles = StyleSheet.create({
   list: { width: '100%', maxWidth: 760, alignSelf: 'center', padding: SPACING, paddingTop: 4 },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  summary: { flexGrow: 1, flexBasis: 160 },
 });

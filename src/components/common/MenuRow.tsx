@@ -19,7 +19,14 @@ export function MenuRow({ icon, label, destructive, ticked, ...tappable }: MenuR
       <Label color={color} style={styles.caption}>
         {label}
       </Label>
-      {ticked && <Icon name="checkmark" color="accentText" />}
+      {tappable.role === 'checkbox' ? (
+        <Icon
+          name={ticked ? 'checkbox' : 'square-outline'}
+          color={ticked ? 'accentText' : 'quietText'}
+        />
+      ) : (
+        ticked && <Icon name="checkmark" color="accentText" />
+      )}
     </Tappable>
   );
 }

@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
   parts: { flexDirection: 'row', flexShrink: 1 },
   wrapping: { flexWrap: 'wrap' },
   part: { flexShrink: 1 },
-  fixedPart: { flexShrink: 0 },
+  fixedPart: { flexShrink: 0, maxWidth: '100%' },
 });

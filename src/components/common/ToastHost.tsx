@@ -29,6 +29,8 @@ export function ToastDock({ atTop }: ToastDockProps) {
   const { message, action } = useToastStore();
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
+  // The border sets it off from a page of its own color.
+  const colors = { backgroundColor: palette.text, borderColor: palette.strongLine };
   const margin = atTop ? { marginTop: top + SPACING } : { marginBottom: bottom + CLEARANCE };
   return (
     <KeyboardAvoidingView
@@ -37,7 +39,7 @@ export function ToastDock({ atTop }: ToastDockProps) {
       style={[styles.dock, atTop ? styles.top : styles.bottom]}
     >
       {inFront && message && (
-        <View testID="toast" style={[styles.bubble, margin, { backgroundColor: palette.text }]}>
+        <View testID="toast" style={[styles.bubble, margin, colors]}>
           <View style={styles.words}>
             <Label variant="small" color="ground">
               {message}
@@ -88,6 +90,7 @@ const styles = StyleSheet.create({
     maxWidth: 560,
     flexDirection: 'row',
     alignItems: 'center',
+    borderWidth: 1,
     borderRadius: RADIUS,
     boxShadow: RAISED_SHADOW,
     pointerEvents: 'box-none',

@@ -54,8 +54,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginTop: SPACING / 2,
     paddingLeft: 12,
-    paddingVertical: 6,
     borderRadius: RADIUS,
   },
-  words: { flexShrink: 1, justifyContent: 'center' },
+  words: { flexShrink: 1, justifyContent: 'center', paddingVertical: 8 },
 });

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { InkCanvas } from '@/canvas/inkCanvas';
 import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
 import { MenuRow } from '@/components/common/MenuRow';
+import { NameLabel } from '@/components/common/NameLabel';
 import { Dialog } from '@/components/common/dialogs/Dialog';
 import { Tappable } from '@/components/common/Tappable';
 import { PageStyleFields } from '@/components/library/PageStyleFields';
@@ -28,6 +29,9 @@ const ICONS = {
 type Action = keyof typeof ICONS;
 /** On a narrow window these move into a menu. */
 const LESSER_ACTIONS: Action[] = ['structure', 'settings', 'clean-copy', 'share'];
+/** From this width Clean copy, which no icon explains, shows its name. */
+const ROOM_FOR_NAMES = 1000;
+const TITLE = { variant: 'strong', numberOfLines: 1, maxFontSizeMultiplier: 1.6 } as const;
 
 interface DocumentBarProps {
   info: DocumentInfo;
@@ -47,6 +51,7 @@ export function DocumentBar({
   actions,
 }: DocumentBarProps) {
   const { t } = useTranslation();
+  const namesFit = useWindowDimensions().width >= ROOM_FOR_NAMES;
   const [sheet, setSheet] = useState<'rename' | 'settings' | 'more' | null>(null);
   const [chosen, setChosen] = useState<keyof typeof actions | 'send'>();
   const close = () => setSheet(null);
@@ -66,6 +71,15 @@ export function DocumentBar({
       else perform(action);
     },
   });
+  const settingsTitle = t(roomy ? 'editor.documentSettings' : 'editor.actions.settings');
+  const sendRow = (
+    <MenuRow
+      icon="paper-plane-outline"
+      label={t('data.sendCopy')}
+      testID="editor-send"
+      onPress={() => setChosen('send')}
+    />
+  );
   return (
     <View style={styles.bar}>
       <IconButton
@@ -80,9 +94,11 @@ export function DocumentBar({
         style={styles.title}
         onPress={() => setSheet('rename')}
       >
-        <Label variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.6}>
-          {info.title}
-        </Label>
+        {roomy ? (
+          <NameLabel {...TITLE} name={info.title} />
+        ) : (
+          <Label {...TITLE}>{info.title}</Label>
+        )}
       </Tappable>
       {roomy && <HistoryButtons canvas={canvas} />}
       {roomy && <SheetPosition canvas={canvas} pageStyle={info} />}
@@ -94,24 +110,27 @@ export function DocumentBar({
       >
         <FollowWritingRow />
       </ZoomControl>
-      {roomy &&
-        LESSER_ACTIONS.map((action) =>
-          action === 'structure' ? (
-            <Chip
-              key={action}
-              role="button"
-              label={t('editor.structure')}
-              aria-label={t('editor.actions.structure')}
-              aria-expanded={structureShown}
-              aria-checked={undefined}
-              chosen={structureShown}
-              testID="editor-structure"
-              onPress={actions.structure}
-            />
+      {roomy && (
+        <>
+          <Chip
+            role="button"
+            label={t('editor.structure')}
+            aria-label={t('editor.actions.structure')}
+            aria-expanded={structureShown}
+            aria-checked={undefined}
+            chosen={structureShown}
+            testID="editor-structure"
+            onPress={actions.structure}
+          />
+          <IconButton {...controlFor('settings')} label={settingsTitle} />
+          {namesFit ? (
+            <Chip {...controlFor('clean-copy')} />
           ) : (
-            <IconButton key={action} {...controlFor(action)} />
-          ),
-        )}
+            <IconButton {...controlFor('clean-copy')} />
+          )}
+          <IconButton {...controlFor('share')} />
+        </>
+      )}
       <IconButton {...controlFor('export')} />
       {!roomy && (
         <IconButton
@@ -126,7 +145,7 @@ export function DocumentBar({
       {(sheet === 'settings' || sheet === 'more') && (
         // One sheet serves both, as iOS cannot present a modal while it dismisses another.
         <Dialog
-          title={sheet === 'more' ? info.title : t('editor.actions.settings')}
+          title={sheet === 'more' ? info.title : settingsTitle}
           popoverTop={60}
           makeWayFor={chosen && (() => perform(chosen))}
           onClose={close}
@@ -136,6 +155,7 @@ export function DocumentBar({
               {LESSER_ACTIONS.map((action) => (
                 <MenuRow key={action} {...controlFor(action)} />
               ))}
+              {sendRow}
             </View>
           ) : (
             <PageStyleFields
@@ -144,14 +164,7 @@ export function DocumentBar({
               onChange={(change) => void changeDocument(info.id, change)}
             />
           )}
-          {(sheet === 'more' || roomy) && (
-            <MenuRow
-              icon="paper-plane-outline"
-              label={t('data.sendCopy')}
-              testID="editor-send"
-              onPress={() => setChosen('send')}
-            />
-          )}
+          {sheet === 'settings' && roomy && sendRow}
         </Dialog>
       )}
     </View>

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { InkCanvas } from '@/canvas/inkCanvas';
 import { Button } from '@/components/common/Button';
-import { IconButton } from '@/components/common/IconButton';
+import { Label } from '@/components/common/Label';
+import { Tappable } from '@/components/common/Tappable';
 import { useSystemBack } from '@/components/common/useSystemBack';
 import { useShortcuts } from '@/gestures/useShortcuts';
 import { shiftBelowThemselves } from '@/notebook/editor/copies';
@@ -14,12 +15,6 @@ import { RAISED_SHADOW, SPACING } from '@/theme/metrics';
 import { PinnedControls } from './PinnedControls';
 
 const ACTIONS = ['cut', 'copy', 'duplicate', 'delete'] as const;
-const ICONS = {
-  cut: 'cut-outline',
-  copy: 'copy-outline',
-  duplicate: 'duplicate-outline',
-  delete: 'trash-outline',
-} as const;
 
 interface SelectionControlsProps {
   canvas: InkCanvas;
@@ -74,19 +69,18 @@ export function SelectionControls({ canvas }: SelectionControlsProps) {
         </View>
       )}
       {selection && actions && (
-        <PinnedControls
-          viewport={viewport}
-          beside={selectionFrame(selection)}
-          count={ACTIONS.length}
-        >
+        <PinnedControls viewport={viewport} beside={selectionFrame(selection)}>
           {ACTIONS.map((action) => (
-            <IconButton
+            <Tappable
               key={action}
-              icon={ICONS[action]}
               testID={`selection-${action}`}
-              label={t(`editor.selection.${action}`)}
+              style={styles.action}
               onPress={actions[action]}
-            />
+            >
+              <Label variant="small" maxFontSizeMultiplier={1.2} style={styles.actionName}>
+                {t(`editor.selection.${action}`)}
+              </Label>
+            </Tappable>
           ))}
         </PinnedControls>
       )}
@@ -96,5 +90,7 @@ export function SelectionControls({ canvas }: SelectionControlsProps) {
 
 const styles = StyleSheet.create({
   corner: { position: 'absolute', right: SPACING + 8, bottom: 2 * SPACING },
+  action: { justifyContent: 'center', paddingHorizontal: 12 },
+  actionName: { fontWeight: '600' },
   paste: { boxShadow: RAISED_SHADOW },
 });

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { Label } from '@/components/common/Label';
 import { matchingLine, type TypedText } from '@/notebook/search';
-import { usePalette } from '@/theme/usePalette';
+import { palettes } from '@/theme/palette';
 
 /** Passed around the cards, so that a key renders only their matching lines again. */
 export const QueryContext = createContext('');
@@ -12,18 +12,13 @@ interface MatchingLineProps {
 }
 
 export function MatchingLine({ typed }: MatchingLineProps) {
-  const { text, cautionTint } = usePalette();
   const parts = matchingLine(typed, useContext(QueryContext));
   if (parts.length === 0) return null;
   return (
     <Label variant="small" color="quietText" numberOfLines={3} testID="document-match">
       {parts.map((part, index) =>
         part.isMatch ? (
-          <Text
-            key={index}
-            testID="matched-words"
-            style={[styles.match, { color: text, backgroundColor: cautionTint }]}
-          >
+          <Text key={index} testID="matched-words" style={styles.match}>
             {part.text}
           </Text>
         ) : (
@@ -35,5 +30,10 @@ export function MatchingLine({ typed }: MatchingLineProps) {
 }
 
 const styles = StyleSheet.create({
-  match: { fontWeight: '600' },
+  // Dark on yellow in both schemes.
+  match: {
+    fontWeight: '600',
+    color: palettes.light.text,
+    backgroundColor: palettes.light.cautionTint,
+  },
 });

@@ -30,38 +30,44 @@ export function DeletedRow({ document, onDeleteForGood }: DeletedRowProps) {
           <Image aria-hidden source={{ uri: thumbnail }} style={styles.picture} />
         ) : null}
       </View>
-      <View style={styles.body}>
-        <View style={styles.words}>
-          <Label variant="strong" testID="deleted-title">
-            {name}
-          </Label>
-          <Label variant="small" color="quietText">
-            {folder?.name ?? t('library.unfiled')} ·{' '}
-            {t('recovery.deleted.daysLeft', { count: daysLeft })}
-          </Label>
-        </View>
-        <View style={styles.actions}>
-          <Button
-            label={t('recovery.deleted.restore')}
-            aria-label={t('recovery.deleted.restoreNamed', { name })}
-            testID="deleted-restore"
-            onPress={() => void restoreDeleted(document)}
-          />
-          <Button
-            look="destructive"
-            label={t('recovery.deleted.forGood')}
-            aria-label={t('recovery.deleted.forGoodNamed', { name })}
-            testID="deleted-for-good"
-            onPress={onDeleteForGood}
-          />
-        </View>
+      <View style={styles.words}>
+        <Label variant="strong" testID="deleted-title">
+          {name}
+        </Label>
+        <Label variant="small" color="quietText">
+          {folder?.name ?? t('library.unfiled')} ·{' '}
+          {t('recovery.deleted.daysLeft', { count: daysLeft })}
+        </Label>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label={t('recovery.deleted.restore')}
+          aria-label={t('recovery.deleted.restoreNamed', { name })}
+          testID="deleted-restore"
+          onPress={() => void restoreDeleted(document)}
+        />
+        <Button
+          look="destructive"
+          label={t('recovery.deleted.forGood')}
+          aria-label={t('recovery.deleted.forGoodNamed', { name })}
+          testID="deleted-for-good"
+          onPress={onDeleteForGood}
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, padding: 12, marginTop: SPACING },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 12,
+    padding: 12,
+    marginTop: SPACING,
+  },
   sheet: {
     width: 56,
     aspectRatio: SHEET_WIDTH / SHEET_HEIGHT,
@@ -70,14 +76,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   picture: { flex: 1 },
-  body: {
-    flex: 1,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 8,
-  },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

@@ -24,6 +24,7 @@ import { ToastDock } from '../ToastHost';
 import { useDragToClose } from './useDragToClose';
 
 const WIDTHS = { card: 440, popover: 340, list: 720 };
+export const TALLEST_DIALOG = 880;
 /** The title is never cut and does not scroll, so it must leave room for what does. */
 const TITLE_GROWTH = 1.5;
 
@@ -36,7 +37,7 @@ interface DialogProps {
   holdsTyping?: boolean;
   /** Once given, the sheet leaves and then calls it: iOS presents nothing while a modal is leaving. */
   makeWayFor?: () => void;
-  /** A long list that scrolls by itself, under `children`. The dialog grows large for it. */
+  /** A list that scrolls by itself, under `children`. The dialog is wider for it. */
   list?: ReactNode;
   children: ReactNode;
 }
@@ -95,7 +96,7 @@ export function Dialog({
           aria-hidden
           tabIndex={-1}
           testID="sheet-backdrop"
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.unringed]}
           {...backdropPress}
         />
         <Animated.View
@@ -146,13 +147,15 @@ const styles = StyleSheet.create({
   stage: { flex: 1, justifyContent: 'flex-end' },
   centredStage: { justifyContent: 'center', alignItems: 'center' },
   cornerStage: { justifyContent: 'flex-start', alignItems: 'flex-end' },
+  // A browser gives the backdrop the focus, and after typing would ring the whole window.
+  unringed: { outlineStyle: 'solid', outlineWidth: 0 },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: 16,
     borderTopRightRadius: 16,
     boxShadow: RAISED_SHADOW,
   },
-  tall: { flex: 1, maxHeight: 880, overflow: 'hidden' },
+  tall: { maxHeight: TALLEST_DIALOG, overflow: 'hidden' },
   aboveList: { flexGrow: 0 },
   floating: { borderRadius: 16, borderWidth: 1 },
   // A browser would scroll, or select the title.

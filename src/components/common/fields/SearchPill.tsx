@@ -36,6 +36,7 @@ export function SearchPill({ label, testID, query, onChange, onFocus }: SearchPi
         returnKeyType="search"
         style={[
           styles.entry,
+          query !== '' && styles.besideClear,
           { color: palette.text, backgroundColor: palette.card, borderColor: palette.line },
         ]}
       />
@@ -60,11 +61,12 @@ const styles = StyleSheet.create({
   entry: {
     minHeight: TOUCH_TARGET,
     paddingLeft: 40,
-    paddingRight: TOUCH_TARGET,
+    paddingRight: 14,
     borderWidth: 1,
     borderRadius: 999,
     fontSize: 16,
   },
+  besideClear: { paddingRight: TOUCH_TARGET },
   lens: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { TALLEST_DIALOG } from '@/components/common/dialogs/Dialog';
 import { clamp } from '@/geometry/clamp';
 import { usePalmGuardedScroll } from '@/gestures/usePalmGuard';
 import { usePalette } from '@/theme/usePalette';
@@ -10,11 +11,15 @@ const USUAL_CELL_WIDTH = 170;
 const FEWEST_COLUMNS = 3;
 const SIDE_PADDING = 10;
 
+function cellsAcross(width: number) {
+  const room = width - 2 * SIDE_PADDING;
+  const columns = Math.max(FEWEST_COLUMNS, Math.round(room / USUAL_CELL_WIDTH));
+  return { columns, height: thumbnailHeight(room / columns) };
+}
+
 function Rows({ size, ...sheets }: OverviewSheets & { size: Size }) {
   const { count, current } = sheets;
-  const room = size.width - 2 * SIDE_PADDING;
-  const columns = Math.max(FEWEST_COLUMNS, Math.round(room / USUAL_CELL_WIDTH));
-  const height = thumbnailHeight(room / columns);
+  const { columns, height } = cellsAcross(size.width);
   const rowStarts = Array.from({ length: Math.ceil(count / columns) }, (_, row) => row * columns);
   const wholeRows = Math.max(1, Math.floor(size.height / height));
   const [openingRow] = useState(() =>
@@ -52,10 +57,16 @@ function Rows({ size, ...sheets }: OverviewSheets & { size: Size }) {
 export function SheetGrid(sheets: OverviewSheets) {
   const palette = usePalette();
   const [size, setSize] = useState<Size>();
+  const app = useWindowDimensions();
+  const cell = cellsAcross((size ?? app).width);
+  const height = Math.min(
+    Math.ceil(sheets.count / cell.columns) * cell.height + SIDE_PADDING,
+    TALLEST_DIALOG,
+  );
   return (
     <View
       testID="sheet-grid"
-      style={[styles.grid, { backgroundColor: palette.ground, borderColor: palette.line }]}
+      style={[styles.grid, { height, backgroundColor: palette.ground, borderColor: palette.line }]}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
       {size && <Rows key={size.width} size={size} {...sheets} />}
@@ -64,7 +75,8 @@ export function SheetGrid(sheets: OverviewSheets) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1, borderTopWidth: 1 },
+  // In a short window it gives way long before the controls above it do.
+  grid: { flexShrink: 1000, borderTopWidth: 1 },
   row: { flexDirection: 'row', paddingHorizontal: SIDE_PADDING },
   cell: { flex: 1 },
 });

@@ -11,7 +11,7 @@ import { NameForm } from '../NameForm';
 import { useFolderNameClash } from './useFolderChoices';
 
 /** The header's width, at the usual text size, that holds both its title and this button's name. */
-const WIDTH_FOR_NAME = 280;
+const WIDTH_FOR_NAME = 350;
 
 export function NewFolderButton() {
   const { t } = useTranslation();
