@@ -183,7 +183,7 @@ describe('thinning', () => {
   });
 });
 
-// SHEETS=100 runs it at the size that docs/formats.md quotes.
+// SHEETS=100 runs it at the size that docs/recovery.md quotes.
 const SHEETS = Number(process.env.SHEETS ?? 10);
 const SITTINGS = (SHEETS * 3) / 10;
 
