@@ -106,7 +106,7 @@ export function Reader({
   }, [arrangement, addressed, onArrange]);
 
   const [paragraph, setParagraph] = useState(1);
-  const { scrollProps, scroll, markPlace, goTo, linkToPlace, holdAt } = usePlaces(
+  const { scrollProps, scroll, markPlace, goTo, linkToPlace, expectChange } = usePlaces(
     openingBookmark,
     (bookmark, spans, scrollTop) => {
       onMove(bookmark);
@@ -133,7 +133,7 @@ export function Reader({
       linkToTerm: (id) => appLink('/learn/glossary', () => setTermId(id)),
       linkToArrangement: (id, place) =>
         appLink(`/learn/${chapter.id}/${id}`, () => {
-          if (place) holdAt(place);
+          expectChange(place);
           onArrange(id);
         }),
       enlargeFigure: ({ id }) => onEnlarge({ view: 'figure', id }),
@@ -151,7 +151,7 @@ export function Reader({
       marks,
       markPlace,
       linkToPlace,
-      holdAt,
+      expectChange,
       onArrange,
       onFollowLink,
       onPlan,

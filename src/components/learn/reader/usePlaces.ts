@@ -41,6 +41,8 @@ export function usePlaces(
   const views = useRef(new Map<string, View>());
   const measured = useRef({ spans: [] as PlaceSpan[], height: 0 });
   const bookmark = useRef(opening);
+  /** Where a link leads that was followed before its place was drawn. */
+  const awaited = useRef<string>(undefined);
   const [scroll] = useState(() => ({ offset: new Animated.Value(0), contentRef }));
 
   const markPlace = useCallback<Required<Surface>['markPlace']>(
@@ -55,7 +57,10 @@ export function usePlaces(
 
   const goTo = useCallback(async (place: string) => {
     const view = views.current.get(place);
+    awaited.current = view ? undefined : place;
     if (!view || !contentRef.current) return;
+    // The page may grow before the scroll is reported.
+    bookmark.current = { place, scrollOffset: 0 };
     const { top } = await measure(view, contentRef.current, place);
     scrollRef.current?.scrollTo({ y: Math.max(top - HEADROOM, 0), animated: false });
     moveFocusTo(view);
@@ -66,9 +71,10 @@ export function usePlaces(
     [goTo],
   );
 
-  /** Names the place to show once the page has changed. */
-  const holdAt = useCallback((place: string) => {
-    bookmark.current = { place, scrollOffset: 0 };
+  /** The page is about to change. It will then show `place`, or stay where it is. */
+  const expectChange = useCallback((place?: string) => {
+    awaited.current = undefined;
+    if (place) bookmark.current = { place, scrollOffset: 0 };
   }, []);
 
   const onContentSizeChange = async (_width: number, height: number) => {
@@ -80,6 +86,7 @@ export function usePlaces(
     measured.current = { spans, height };
     if (bookmark.current)
       scrollRef.current?.scrollTo({ y: scrollTopOf(spans, bookmark.current), animated: false });
+    if (awaited.current) await goTo(awaited.current);
   };
 
   const listener = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
@@ -96,5 +103,5 @@ export function usePlaces(
   });
 
   const scrollProps = { ref: scrollRef, onContentSizeChange, onScroll, scrollEventThrottle: 16 };
-  return { scrollProps, scroll, markPlace, goTo, linkToPlace, holdAt };
+  return { scrollProps, scroll, markPlace, goTo, linkToPlace, expectChange };
 }
