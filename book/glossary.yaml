@@ -7,7 +7,7 @@
   chapter: revising
   section: Ask what help is allowed
 - term: accommodations
-  also: [disability services]
+  also: [disability services, extra time, dyslexia, ADHD]
   meaning: Adjustments to a test for a disability or health condition.
   example: Extra time or a screen reader.
   chapter: placement-purpose
@@ -90,7 +90,7 @@
   chapter: proofreading
   section: Check the marks that change meaning
 - term: argumentative essay
-  also: [persuasive essay, argument essay, position paper]
+  also: [persuasive essay, argument essay, position paper, convince, debate, take a side]
   meaning: An essay that makes a claim, gives a doubter reasons and answers the other side.
   example: The library should open on Sundays.
   chapter: argumentative
@@ -165,7 +165,7 @@
   chapter: definition
   section: The edge is where a meaning is tested
 - term: brainstorming
-  also: [listing]
+  also: [listing, come up with ideas]
   meaning: Listing ideas quickly, without judging them.
   example: Sore feet, the man with the coupons, same four of us every Saturday.
   chapter: finding-ideas
@@ -207,7 +207,7 @@
   chapter: cause-effect
   section: The direction of the question decides the order
 - term: cause
-  also: [causal analysis]
+  also: [causal analysis, why something happened]
   meaning: Something that helps to produce a result.
   example: The paving of a marsh, in an essay on why a street floods.
   chapter: cause-effect
@@ -225,7 +225,7 @@
   chapter: reasoning
   section: Give the claim something else to stand on
 - term: citation
-  also: [cite, cit, documentation]
+  also: [cite, cit, documentation, give credit, referencing]
   everywhere: true
   meaning: A short note that credits a source and lets the reader find the passage.
   example: People go out of their way for shade (Okonjo 12).
@@ -244,6 +244,7 @@
   chapter: argumentative
   section: A wary reader needs agreement first
 - term: classification essay
+  also: [categorize]
   meaning: An essay that sorts many people, things or ideas into groups by one question.
   example: The types of customers in a checkout line.
   chapter: classification-division
@@ -296,7 +297,7 @@
   chapter: sources
   section: Show where each voice begins and ends
 - term: compare and contrast
-  also: [comparison essay]
+  also: [comparison essay, how things are alike]
   meaning: A kind of essay that holds two things to the same tests to find their likenesses and differences.
   example: An online course and a classroom course.
   chapter: compare-contrast
@@ -324,7 +325,7 @@
   chapter: reasoning
   section: Give up what you cannot defend
 - term: conclusion
-  also: [concl, ending, closing paragraph, concluding paragraph]
+  also: [concl, ending, closing paragraph, concluding paragraph, last paragraph, final paragraph, wrap up, finish an essay]
   meaning: The last part of an essay, which says what its findings add up to.
   example: The city can put the bench back before her next appointment.
   chapter: conclusions
@@ -379,14 +380,14 @@
   chapter: words
   section: Use “the” when the reader knows which one
 - term: counterargument
-  also: [objection, counterclaim, opposing view, naysayer]
+  also: [objection, counterclaim, opposing view, naysayer, other side, opposite opinion]
   everywhere: true
   meaning: A reason to reject your claim, stated as its holder would put it.
   example: Opening on Sundays would cost money that the town does not have.
   chapter: argumentative
   section: Answer the person who is really there
 - term: credible source
-  also: [reliable source, evaluating sources, CRAAP test]
+  also: [reliable source, evaluating sources, CRAAP test, trustworthy, trust a website, fake news, biased source, fact-check]
   meaning: A source whose author, method, date and motives give you reason to trust it.
   example: A study that names its author and says how she counted.
   chapter: sources
@@ -410,7 +411,7 @@
   chapter: sentences
   section: Put a modifier beside what it describes
 - term: definition essay
-  also: [extended definition]
+  also: [extended definition, what a word means]
   meaning: An essay that proposes a meaning for a disputed word and tests it on cases.
   example: An essay on what counts as forgiveness.
   chapter: definition
@@ -428,12 +429,12 @@
   chapter: sentences
   section: Put the point in the independent clause
 - term: descriptive essay
-  also: [description]
+  also: [description, describe a place, describe a person]
   meaning: An essay that shows a place, person or thing through details chosen to leave one impression.
   example: A bakery before dawn.
   chapter: descriptive
 - term: develop
-  also: [dev, elaborate, expand, be specific, PEEL, MEAL plan, too vague, too general]
+  also: [dev, elaborate, expand, be specific, PEEL, MEAL plan, too vague, too general, too short, make it longer, add detail, need more words]
   meaning: To take the reader close enough to see a point happen, and then say what it shows.
   example: From “offices close early” to the form that rode in a van for nine days.
   chapter: paragraphs
@@ -494,7 +495,7 @@
   example: “Felt bad” becomes “felt watched.”
   chapter: revising
 - term: effect
-  also: [consequence]
+  also: [consequence, impact]
   meaning: A result that a cause helps to produce.
   example: Flooded basements, after a marsh is paved.
   chapter: cause-effect
@@ -525,7 +526,7 @@
   chapter: reasoning
   section: Earn trust, and let the reader care
 - term: evidence
-  also: [support, proof]
+  also: [support, proof, facts, prove a point]
   meaning: Anything that a reader can examine in deciding whether to believe you.
   example: A taxi receipt, a bus timetable or a line from a book.
   chapter: evidence
@@ -590,7 +591,7 @@
   chapter: narrative
   section: A flashback frame joins two times
 - term: flow
-  also: [coherence, cohesion, coh, choppy]
+  also: [coherence, cohesion, coh, choppy, hard to follow, smooth]
   meaning: The feeling that each sentence follows from the one before.
   example: A pothole begins with a crack. The crack lets in rainwater.
   chapter: flow
@@ -600,7 +601,7 @@
   chapter: placement-readers
   section: Six qualities show on the page
 - term: fragment
-  also: [frag, sentence fragment, incomplete sentence, SF]
+  also: [frag, sentence fragment, incomplete sentence, SF, start with because]
   meaning: Part of a sentence punctuated as if it were whole.
   example: Because the freezer was off.
   chapter: proofreading
@@ -652,13 +653,13 @@
   chapter: revising
   section: Move the walls before you paint
 - term: homophone
-  also: [homonym, commonly confused words]
+  also: [homonym, commonly confused words, then or than, sound alike, mixed-up words]
   meaning: A word that sounds like another and differs in spelling and meaning.
   example: Their, there and they’re.
   chapter: proofreading
   section: Slow your eyes down
 - term: hook
-  also: [attention grabber, attention getter, opener, lead]
+  also: [attention grabber, attention getter, opener, lead, opening sentence, catchy opening, boring opening]
   meaning: The opening lines that catch a reader’s interest and lead toward the thesis.
   example: The pool was full of clean water all summer, and nobody was allowed in.
   chapter: introductions
@@ -707,7 +708,7 @@
   example: The buses are losing money, so fares must go up.
   chapter: reasoning
 - term: introduction
-  also: [intro, opening paragraph, introductory paragraph, start an essay, begin an essay]
+  also: [intro, opening paragraph, introductory paragraph, start an essay, begin an essay, first paragraph, beginning]
   meaning: The opening of an essay, which gives the subject, raises a question and usually answers it.
   example: A locked pool, the reason that everyone assumed, and a thesis about lifeguards.
   chapter: introductions
@@ -775,7 +776,7 @@
   chapter: compare-contrast
   section: More criteria, and other shapes
 - term: limits
-  also: [assignment requirements]
+  also: [assignment requirements, word count, word limit, page limit, due date]
   meaning: The phrases in an assignment that set its subject, length and material.
   example: “In about 800 words” and “use your own observations.”
   chapter: choosing-a-shape
@@ -798,7 +799,7 @@
   chapter: flow
   section: Change tense only when the time changes
 - term: local error
-  also: [minor error, surface error]
+  also: [minor error, surface error, small mistakes, does spelling count]
   meaning: An error that leaves the meaning clear.
   example: A job teach you to speak with people.
   chapter: placement-readers
@@ -810,7 +811,7 @@
   chapter: reasoning
   section: Earn trust, and let the reader care
 - term: mechanics
-  also: [conventions]
+  also: [conventions, punctuation rules]
   meaning: A rubric’s word for punctuation, capitals and spelling.
   example: A missing comma, or “monday” for “Monday.”
   chapter: proofreading
@@ -866,7 +867,7 @@
   chapter: paragraphs-and-moves
   section: Small parts sit inside larger ones
 - term: narrative essay
-  also: [personal narrative, narration, personal essay]
+  also: [personal narrative, narration, personal essay, my life, tell a story, memoir, memory]
   meaning: An essay that tells what happened so that the reader sees a change and why it mattered.
   example: The day a girl stopped softening the news that she interpreted for her father.
   chapter: narrative
@@ -921,13 +922,13 @@
   chapter: placement-purpose
   section: Three formats ask for different things
 - term: order of importance
-  also: [emphatic order, climactic order]
+  also: [emphatic order, climactic order, which point first]
   meaning: An order that climbs from the smallest point to the most serious, or the reverse.
   example: Lost money, lost sleep, a daughter’s only recital.
   chapter: order
   section: Answer the question the reader has now
 - term: organization
-  also: [org]
+  also: [org, jumps around, disorganized, out of order, arrange ideas]
   meaning: What goes together in an essay, what comes first and what gets the most room.
   example: All the notes on money, then those on sleep, then those on family.
   chapter: order
@@ -938,7 +939,7 @@
   chapter: order
   section: Put like with like
 - term: padding
-  also: [wordy, wordiness, redundant, filler, rep, be concise]
+  also: [wordy, wordiness, redundant, filler, rep, be concise, too long, make it shorter, shorten, rambling, fluff, extra words]
   meaning: Wording that can be removed without losing any meaning.
   example: “Due to the fact that” for “because.”
   chapter: words
@@ -961,7 +962,7 @@
   chapter: sentences
   section: Keep a list on one track
 - term: paraphrase
-  also: [in your own words]
+  also: [in your own words, reword]
   everywhere: true
   meaning: One passage restated in your own words and sentences, at about the same length.
   example: Summer sun can make a street unusable on foot (Okonjo 12).
@@ -999,7 +1000,7 @@
   chapter: reasoning
   section: Earn trust, and let the reader care
 - term: peer review
-  also: [peer editing, peer response, workshop]
+  also: [peer editing, peer response, workshop, feedback, classmate’s comments]
   meaning: Classmates’ reading of one another’s drafts.
   example: A classmate says your point back to you and marks where she got lost.
   chapter: revising
@@ -1011,12 +1012,12 @@
   chapter: sentences
   section: Give the action to someone
 - term: placement
-  also: [placement test, placement exam, writing assessment]
+  also: [placement test, placement exam, writing assessment, entrance exam, English test]
   meaning: The way a college decides which writing course you should take first.
   example: School records, an essay or a guided choice.
   chapter: placement-purpose
 - term: plagiarism
-  also: [plag]
+  also: [plag, copying, copy and paste]
   everywhere: true
   meaning: Presenting someone else’s words or ideas as your own.
   example: Copying a sentence without quotation marks, even with a citation after it.
@@ -1065,7 +1066,7 @@
   chapter: sources
   section: Follow the claim back
 - term: process essay
-  also: [process analysis]
+  also: [process analysis, explain how, step by step]
   meaning: An essay that follows a series of steps from a starting point to a result.
   example: How to patch a bicycle tube.
   chapter: process
@@ -1094,7 +1095,7 @@
   chapter: proofreading
   section: Match the verb to its real subject
 - term: proofreading
-  also: [proofread]
+  also: [proofread, check for mistakes, find errors, grammar check]
   meaning: The last check of a piece of writing, for errors.
   example: Reading one line at a time and finding “the the.”
   chapter: proofreading
@@ -1168,7 +1169,7 @@
   chapter: narrative
   section: Two selves speak
 - term: register
-  also: [formality, inf, too informal, slang, academic voice, formal tone, colloquial]
+  also: [formality, inf, too informal, slang, academic voice, formal tone, colloquial, casual, sound professional]
   meaning: The level of formality that suits a reader and an occasion.
   example: “ugh, wet again” to a friend; “The bike rack needs a roof” to a manager.
   chapter: words
@@ -1179,7 +1180,7 @@
   chapter: finding-ideas
   section: Narrow until you can go and look
 - term: response to a reading
-  also: [summary and response, reading response, text-based essay]
+  also: [summary and response, reading response, text-based essay, respond to an article]
   meaning: An essay that gives an author’s point and then agrees, disagrees or judges the reasoning.
   example: Summarize Vance’s view, and explain whether you agree.
   chapter: placement-purpose
@@ -1198,7 +1199,7 @@
   chapter: revising
   section: Outline what you actually wrote
 - term: revise
-  also: [revision, rewrite]
+  also: [revision, rewrite, second draft, final draft, improve a draft]
   meaning: To reconsider what a draft says and how it is built.
   example: Making the last sentence the thesis and rebuilding the paragraphs around it.
   chapter: revising
@@ -1275,7 +1276,7 @@
   chapter: sources
   section: Follow the claim back
 - term: scope
-  also: [too broad, narrow a thesis]
+  also: [too broad, narrow a thesis, topic too big]
   meaning: How much a thesis claims, which has to fit the essay’s length and evidence.
   example: “Work is unfair” is too large for four pages on schedules.
   chapter: thesis
@@ -1310,7 +1311,7 @@
   chapter: descriptive
   section: Senses do what labels cannot
 - term: sentence variety
-  also: [var, sentence fluency, choppy sentences, sentence length]
+  also: [var, sentence fluency, choppy sentences, sentence length, short sentences, long sentences]
   meaning: A mixture of sentence lengths and patterns that follows the meaning.
   example: Two long sentences, and then “He stayed inside nine days.”
   chapter: sentences
@@ -1364,6 +1365,7 @@
   example: What does this customer want from the cashier?
   chapter: classification-division
 - term: source
+  also: [internet, online research]
   meaning: Any work by someone else that you take words, facts or ideas from.
   example: A book, a journal article, a web page or an interview.
   chapter: sources
@@ -1467,7 +1469,7 @@
   chapter: paragraphs
   section: Go down to the detail and come back
 - term: survey
-  also: [poll]
+  also: [poll, statistics, percentages]
   meaning: The answers of a group of people to the same question.
   example: Thirteen of twenty workers say that they pay for a ride home.
   chapter: evidence
@@ -1526,11 +1528,12 @@
   chapter: illustration
   section: Every example needs a string
 - term: timed writing
-  also: [in-class essay, essay exam, impromptu essay, time management, running out of time]
+  also: [in-class essay, essay exam, impromptu essay, time management, running out of time, time limit, write fast]
   meaning: An essay planned, drafted and checked in one sitting.
   example: A placement essay or an exam answer.
   chapter: placement-plan
 - term: title
+  also: [name an essay, call an essay]
   meaning: The name of an essay, which gives its subject and hints at its point.
   example: A Full Pool and No Lifeguards
   chapter: introductions
@@ -1574,7 +1577,7 @@
   chapter: definition
   section: Defining by negation
 - term: transition
-  also: [trans, connector, linking word, signpost, transitional phrase]
+  also: [trans, connector, linking word, signpost, transitional phrase, connect paragraphs, connect ideas, link paragraphs]
   everywhere: true
   meaning: A word or phrase that tells how the coming sentence or paragraph relates to the last.
   example: Patching is cheap. However, it rarely lasts.
@@ -1592,7 +1595,7 @@
   example: Customers who want only speed.
   chapter: classification-division
 - term: unity
-  also: [paragraph focus]
+  also: [paragraph focus, two ideas in a paragraph]
   meaning: The quality of a paragraph whose every sentence serves its one point.
   example: The price of parking is cut from a paragraph on closing times.
   chapter: paragraphs
@@ -1618,7 +1621,7 @@
   chapter: reasoning
   section: Back up the step itself
 - term: word choice
-  also: [diction, wc]
+  also: [diction, wc, vocabulary, big words]
   meaning: The picking of one word over another for its exact meaning and its feeling.
   example: “Saved” in place of “hoarded” or “retained.”
   chapter: words
@@ -1635,7 +1638,7 @@
   chapter: sentences
   section: Put a modifier beside what it describes
 - term: working thesis
-  also: [tentative thesis]
+  also: [tentative thesis, change my mind]
   everywhere: true
   meaning: A best guess at your point that lets you begin, and that the draft may correct.
   example: “It is nicer for workers” later becomes “parents must book childcare.”
@@ -1649,18 +1652,18 @@
   chapter: sources
   section: Cite in MLA style
 - term: writer’s block
-  also: [getting started, stuck, no ideas]
+  also: [getting started, stuck, no ideas, procrastination, blank page]
   meaning: Being unable to begin or go on, often from judging sentences before you have ideas.
   example: Typing a first sentence and deleting it, again and again.
   chapter: finding-ideas
 - term: writing center
-  also: [writing lab, tutoring]
+  also: [writing lab, tutoring, who can help]
   meaning: A college service where a tutor will read and discuss a draft with you.
   example: A tutor reads your draft and shows you where she got lost.
   chapter: revising
   section: Ask a reader where the trouble is
 - term: writing process
-  also: [stages of writing]
+  also: [stages of writing, first draft, rough draft]
   meaning: 'The stages that writers move through and return to: prewriting, drafting, revising, editing and proofreading.'
   example: A gap in the second draft sends you back to your notes.
   chapter: finding-ideas

@@ -79,6 +79,30 @@ test('words under one arrangement lead to that arrangement', () => {
   }
 });
 
+test.each([
+  ['what goes in the first paragraph', 'introductions'],
+  ['teacher says my essay jumps around', 'order'],
+  ['how do I know if a website is trustworthy', 'sources'],
+  ['how to convince the reader', 'argumentative'],
+  ['feedback from my teacher', 'revising'],
+])('“%s” is understood in its everyday words', (query, chapterId) => {
+  const best = search(query).results.slice(0, 3);
+  expect(best.map(({ destination }) => destination.chapterId)).toContain(chapterId);
+});
+
+test('an excerpt is from the text, unless a figure matches better', () => {
+  const { results } = search('testing office');
+  const rules = results.find(({ heading }) => heading.startsWith('Your college’s rules'));
+  expect(textOf(rules.excerpt)).toMatch(/^The testing office or an adviser/);
+});
+
+test('a chapter’s opening gives its title once', () => {
+  expect(first('placement test')).toMatchObject({
+    chapter: 'Chapter 27',
+    heading: 'What Placement Is For',
+  });
+});
+
 test('a caption leads to its figure', () => {
   expect(first('peas are closer').destination.place).toBe('passage-agreement-arc');
 });

@@ -86,7 +86,13 @@ export function sectionsOf({ id, order, title, summary, blocks, structure }: Cha
   };
   const opening = [{ place: places.opening, text: sentences(title, summary) }];
   const sections: Section[] = [
-    { ...inChapter, part: 'opening', heading: title, passages: opening },
+    {
+      ...inChapter,
+      chapter: i18n.t('learn.chapter', { number: order }),
+      part: 'opening',
+      heading: title,
+      passages: opening,
+    },
   ];
   for (const block of blocks) {
     const { place, only: arrangementId } = block;

@@ -9,12 +9,16 @@ const STOP_WORDS = setOf(`a about an and as at be between by for from get how if
   which why with`);
 /** Stop words in “can I,” and the topic in “use I.” */
 const ASKERS = setOf('i you');
-/** Every page is about these, so they do little more than break a tie. */
-const COMMONPLACE = setOf('essay paper write good better make');
+const CLAUSE_OPENERS = setOf('if when after before because but what how');
+/** Any question may have these, whatever its topic, so they do little more than break a tie. */
+const COMMONPLACE = setOf(`essay paper write good better best make teacher professor say says said
+  told know want go goes put keep have has help fix tips way thing something really just always
+  come up out more they them`);
 const COMMONPLACE_WEIGHT = 0.25;
 
 export function isStopWord(stem: string, before?: string): boolean {
-  if (ASKERS.has(stem)) return before === undefined || AUXILIARIES.has(before);
+  if (ASKERS.has(stem))
+    return before === undefined || AUXILIARIES.has(before) || CLAUSE_OPENERS.has(before);
   return STOP_WORDS.has(stem) || AUXILIARIES.has(stem);
 }
 

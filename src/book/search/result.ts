@@ -9,6 +9,8 @@ const EXCERPT = { length: 170, lead: 80 };
 const SCREENFUL = 400;
 /** A favored passage counts as having this many more of the query's words. */
 const FAVOR = 1.5;
+/** A figure's labels make a poor excerpt, so it loses a tie. */
+const FIGURE_HANDICAP = 0.25;
 
 /** The words to mark on a page, and the places in which to mark them. */
 export interface Marks {
@@ -62,7 +64,8 @@ export function resultIn(section: Section, stems: string[], favored?: string): S
         passage,
         runs,
         offset,
-        count: count + (passage.place === favored ? FAVOR : 0),
+        count:
+          count + (passage.place === favored ? FAVOR : 0) - (passage.drawn ? FIGURE_HANDICAP : 0),
       };
     })
     .reduce((best, next) => (next.count > best.count ? next : best));

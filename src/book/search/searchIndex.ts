@@ -14,7 +14,7 @@ export interface Passage {
 /** What one result stands for: a chapter's opening, a `##` section, a diagram or a model essay. */
 export interface Section {
   chapterId: string;
-  /** The chapter's number and title. */
+  /** The chapter's number, and its title unless that is the heading. */
   chapter: string;
   part: 'opening' | 'text' | 'diagram' | 'model';
   heading: string;
