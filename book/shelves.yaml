@@ -1,8 +1,10 @@
 - id: start
   title: Start Here
+  shortTitle: Start
   chapters: [what-an-essay-does, paragraphs-and-moves, choosing-a-shape]
 - id: kinds
   title: The Nine Kinds
+  shortTitle: Kinds
   chapters:
     - argumentative
     - compare-contrast
@@ -15,6 +17,7 @@
     - classification-division
 - id: craft
   title: The Craft Underneath
+  shortTitle: Craft
   chapters:
     - finding-ideas
     - thesis
@@ -32,6 +35,7 @@
     - proofreading
 - id: placement
   title: The Placement Essay
+  shortTitle: Placement
   chapters:
     - placement-purpose
     - placement-readers

@@ -40,6 +40,18 @@ test('check 9: there are 31 chapters on 4 shelves, and one holds the nine kinds'
   await expect(page.getByTestId('continue-reading')).toBeHidden();
 });
 
+for (const edition of ['learn', 'book']) {
+  test(`/${edition}: the placement shelf is one tap away on a phone`, async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 667 });
+    await page.goto(`/${edition}/`);
+    const link = page.getByTestId('shelf-link').filter({ hasText: 'Placement' });
+    await expect(link).toBeInViewport();
+    await link.click();
+    await expect(page.getByRole('heading', { name: 'The Placement Essay' })).toBeInViewport();
+    await expect(page.getByTestId('chapter-card').nth(26)).toBeInViewport({ ratio: 0.99 });
+  });
+}
+
 // Both editions share their colours and components, so each takes one colour scheme.
 for (const [edition, colorScheme] of [
   ['learn', 'light'],

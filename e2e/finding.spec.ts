@@ -185,6 +185,16 @@ for (const width of [320, 1024]) {
   });
 }
 
+test('larger text widens the column, where there is room', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openChapter(page, '/learn/placement-purpose');
+  const heading = page.getByTestId('chapter-body').getByRole('heading', { level: 2 }).first();
+  await expect(heading).toHaveCSS('width', '640px');
+  for (const control of ['text-size', 'text-larger', 'sheet-close'])
+    await page.getByTestId(control).click();
+  await expect(heading).toHaveCSS('width', '736px');
+});
+
 test('a host with one 404 page answers a wrong address in the book through the app', async ({
   page,
 }) => {

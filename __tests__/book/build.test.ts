@@ -11,7 +11,7 @@ jest.mock('@cantoo/fontkit', () => {
   return jest.requireActual('@cantoo/fontkit');
 });
 
-const SHELVES = '- { id: all, title: All, chapters: [plain, kind] }';
+const SHELVES = '- { id: all, title: All, shortTitle: All, chapters: [plain, kind] }';
 const DRAWING = '<svg viewBox="0 0 360 200"><text fill="var(--ink)">Q &amp; A</text></svg>';
 const PLAIN = `---
 title: Plain

@@ -1,35 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import '@/i18n';
-import { ChapterScreen } from '@/screens/ChapterScreen';
-import { ShelvesScreen } from '@/screens/ShelvesScreen';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { keepBookmark, leftOffIn, useReading } from '@/store/reading';
-
-const Stack = createNativeStackNavigator();
-const navigation = createNavigationContainerRef();
-
-function openAt(route) {
-  render(
-    <GestureHandlerRootView>
-      <NavigationContainer ref={navigation} initialState={{ routes: [route] }}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Shelves" component={ShelvesScreen} />
-          <Stack.Screen name="Chapter" component={ChapterScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </GestureHandlerRootView>,
-  );
-}
+import { openAt } from '../support/bookScreens';
 
 const press = (element) => act(async () => fireEvent.press(element, { preventDefault() {} }));
 
 beforeEach(() => useReading.setState(useReading.getInitialState()));
 
 test('a result opens with its words marked, and no route or store holds the query', async () => {
-  openAt({ name: 'Shelves' });
+  const navigation = openAt({ name: 'Shelves' });
   fireEvent.changeText(screen.getByTestId('book-search'), 'Oxford commas');
   await press((await screen.findAllByTestId('book-result', {}, { timeout: 40_000 }))[0]);
   const marks = within(screen.getByTestId('chapter-body')).getAllByTestId('search-mark');

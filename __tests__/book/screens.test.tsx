@@ -1,9 +1,7 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { chapters, findChapter } from '@/book/contents';
 import { Drawing } from '@/components/learn/page/Drawing';
@@ -12,25 +10,8 @@ import { StickyColumn } from '@/components/learn/page/StickyColumn';
 import { ScrollContext } from '@/components/learn/page/stickyContract';
 import { HANGING_INDENT } from '@/components/learn/page/textUnits';
 import { StructurePanel } from '@/components/learn/panel/StructurePanel';
-import '@/i18n';
-import { ChapterScreen } from '@/screens/ChapterScreen';
-import { ShelvesScreen } from '@/screens/ShelvesScreen';
 import { useReading } from '@/store/reading';
-
-const Stack = createNativeStackNavigator();
-
-function openAt(route) {
-  render(
-    <GestureHandlerRootView>
-      <NavigationContainer initialState={{ routes: [route] }}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Shelves" component={ShelvesScreen} />
-          <Stack.Screen name="Chapter" component={ChapterScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </GestureHandlerRootView>,
-  );
-}
+import { openAt } from '../support/bookScreens';
 
 const openChapter = (chapterId) => openAt({ name: 'Chapter', params: { chapterId } });
 const press = (testID) => act(async () => fireEvent.press(screen.getAllByTestId(testID)[0]));

@@ -6,7 +6,12 @@ const words = z.string().check(z.trim(), z.minLength(1));
 const id = z.string().check(z.regex(/^[a-z0-9-]+$/, 'must be lower-case words and hyphens'));
 
 export const shelvesSchema = z.array(
-  z.strictObject({ id, title: words, chapters: z.array(id).check(z.minLength(1)) }),
+  z.strictObject({
+    id,
+    title: words,
+    shortTitle: words,
+    chapters: z.array(id).check(z.minLength(1)),
+  }),
 );
 
 export const glossarySchema = z.array(

@@ -66,12 +66,17 @@ function Contents() {
           {bookSummary}
         </BookText>
         <div className="links">
+          {shelves.map(({ id, shortTitle }) => (
+            <a key={id} href={`#${id}`} data-testid="shelf-link">
+              {shortTitle}
+            </a>
+          ))}
           <a href="glossary/">{i18n.t('lookup.glossary')}</a>
         </div>
       </section>
       <SearchBox />
       {shelves.map((shelf) => (
-        <section key={shelf.id} data-testid="shelf">
+        <section key={shelf.id} id={shelf.id} data-testid="shelf">
           <BookText variant="heading" headingLevel={2}>
             {shelf.title}
           </BookText>

@@ -82,7 +82,7 @@ header a:first-child { margin-right: auto; }
 .links a { padding: 0.9rem 0; color: var(--claim); font: 0.9375rem Inter_600SemiBold, sans-serif; }
 .contents, section { display: grid; gap: 16px; }
 .contents { max-width: 51.25rem; gap: 40px; padding: 40px 0; }
-.cards { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, max(10rem, 30%)), 1fr)); gap: 16px; }
+.cards { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, max(8.5rem, 30%)), 1fr)); gap: 16px; }
 ${diagramStyles}
 ${lookupStyles}
 @media print {

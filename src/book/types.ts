@@ -181,5 +181,7 @@ export interface Shelf {
   id: string;
   order: number;
   title: string;
+  /** One word, for the link that leads to the shelf. */
+  shortTitle: string;
   chapters: Chapter[];
 }

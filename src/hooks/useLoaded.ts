@@ -8,10 +8,12 @@ interface Outcome<Value> {
   hasFailed?: boolean;
 }
 
-/** Runs `load` whenever it changes. Until that ends, the last value stays, marked as stale. */
-export function useLoaded<Value>(load: Load<Value>) {
+/** Runs `load` once `wanted`, and whenever it changes. Meanwhile the last value stays, as stale. */
+export function useLoaded<Value>(load: Load<Value>, wanted = true) {
   const [outcome, setOutcome] = useState<Outcome<Value>>();
+  const [attempt, setAttempt] = useState(0);
   useEffect(() => {
+    if (!wanted) return;
     const request = new AbortController();
     const show = (next: Outcome<Value>) => request.signal.aborted || setOutcome(next);
     load(request.signal).then(
@@ -19,10 +21,14 @@ export function useLoaded<Value>(load: Load<Value>) {
       () => show({ load, hasFailed: true }),
     );
     return () => request.abort();
-  }, [load]);
+  }, [load, wanted, attempt]);
   return {
     value: outcome?.value,
     hasFailed: !!outcome?.hasFailed,
     isStale: outcome?.load !== load,
+    retry() {
+      setOutcome(undefined);
+      setAttempt(attempt + 1);
+    },
   };
 }

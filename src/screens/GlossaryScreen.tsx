@@ -3,13 +3,13 @@ import { loadGlossary } from '@/book/glossary';
 import { Page } from '@/components/common/Page';
 import { GlossaryList } from '@/components/learn/lookup/GlossaryList';
 import { NotLoaded } from '@/components/learn/lookup/NotLoaded';
-import { useLoaded } from '@/components/learn/lookup/useLoaded';
+import { useLoaded } from '@/hooks/useLoaded';
 import type { ScreenProps } from '@/navigation/routes';
 import { prepareVisit } from '@/store/reading';
 
 export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>) {
   const { t } = useTranslation();
-  const [glossary, loading] = useLoaded(loadGlossary);
+  const { value: glossary, ...loading } = useLoaded(loadGlossary);
   return (
     <Page
       title={t('lookup.glossary')}

@@ -1,6 +1,6 @@
 import { createElement, type ComponentType } from 'react';
 import { NotLoaded } from '@/components/learn/lookup/NotLoaded';
-import { useLoaded } from '@/components/learn/lookup/useLoaded';
+import { useLoaded } from '@/hooks/useLoaded';
 
 type BookParts = typeof import('./bookParts');
 
@@ -10,7 +10,7 @@ const load = async () => (loaded = await import('./bookParts'));
 /** Not React's `lazy`, which holds its fallback for 300 ms and never tries a failed load again. */
 function onFirstUse<Props extends object>(pick: (parts: BookParts) => ComponentType<Props>) {
   return function BookPart(props: Props) {
-    const [parts = loaded, loading] = useLoaded(load, !loaded);
+    const { value: parts = loaded, ...loading } = useLoaded(load, !loaded);
     return parts ? createElement(pick(parts), props) : <NotLoaded {...loading} />;
   };
 }

@@ -5,9 +5,9 @@ import type { Chapter } from '@/book/types';
 import { Tappable } from '@/components/common/Tappable';
 import { RADIUS } from '@/theme/metrics';
 import { BookText } from './page/BookText';
-import { readingColumn } from './page/ChapterBody';
 import { useBookColors, type LinkProps } from './page/surface';
 import { textLength } from './page/textUnits';
+import { useReadingColumn } from './page/useReadingColumn';
 
 interface ChapterNeighborsProps {
   chapter: Chapter;
@@ -17,9 +17,10 @@ interface ChapterNeighborsProps {
 export function ChapterNeighbors({ chapter, linkTo }: ChapterNeighborsProps) {
   const { t } = useTranslation();
   const borderColor = useBookColors().faint;
+  const column = useReadingColumn();
   const neighbors = neighborsOf(chapter);
   return (
-    <View style={styles.pair}>
+    <View style={[column, styles.pair]}>
       {(['previous', 'next'] as const).map((side) => {
         const neighbor = neighbors[side];
         return (
@@ -46,7 +47,6 @@ export function ChapterNeighbors({ chapter, linkTo }: ChapterNeighborsProps) {
 
 const styles = StyleSheet.create({
   pair: {
-    ...readingColumn,
     marginHorizontal: 'auto',
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,7 +7,8 @@ import { clamp } from '@/geometry/clamp';
 import { ChapterCard } from './ChapterCard';
 
 const GAP = 16;
-const NARROWEST_CARD = 156;
+/** Two fit across the smallest phone. */
+const NARROWEST_CARD = 136;
 /** Three across shows the nine kinds as a square. */
 const MOST_COLUMNS = 3;
 

@@ -3,12 +3,16 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { usePalette } from '@/theme/usePalette';
-import type { Loading } from './useLoaded';
 
-export function NotLoaded({ failed, retry }: Loading) {
+interface NotLoadedProps {
+  hasFailed: boolean;
+  retry: () => void;
+}
+
+export function NotLoaded({ hasFailed, retry }: NotLoadedProps) {
   const { t } = useTranslation();
   const { accent } = usePalette();
-  return failed ? (
+  return hasFailed ? (
     <EmptyState icon="alert-circle-outline" message={t('lookup.loadFailed')}>
       <Button label={t('lookup.retry')} testID="lookup-retry" onPress={retry} />
     </EmptyState>

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { loadGlossary } from '@/book/glossary';
 import type { Destination } from '@/book/places';
 import { Dialog } from '@/components/common/dialogs/Dialog';
+import { useLoaded } from '@/hooks/useLoaded';
 import { Meaning } from './Definition';
 import { NotLoaded } from './NotLoaded';
-import { useLoaded } from './useLoaded';
 
 interface TermDialogProps {
   termId: string;
@@ -18,7 +18,7 @@ interface TermDialogProps {
 /** A term's meaning, over the page that uses it. */
 export function TermDialog({ termId, chapterId, onGoTo, onClose }: TermDialogProps) {
   const { t } = useTranslation();
-  const [glossary, loading] = useLoaded(loadGlossary);
+  const { value: glossary, ...loading } = useLoaded(loadGlossary);
   const entry = glossary?.find(({ id }) => id === termId);
   const [leaving, setLeaving] = useState(false);
   const goToLesson = () => {

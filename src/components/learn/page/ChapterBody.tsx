@@ -14,6 +14,7 @@ import { Prose } from './Prose';
 import { EssayView, ReferenceList } from './SampleViews';
 import { useSurface } from './surface';
 import { textLength } from './textUnits';
+import { useReadingColumn } from './useReadingColumn';
 import { WorkedExampleView } from './WorkedExampleView';
 
 /** Any block that is the same under every arrangement. */
@@ -35,16 +36,20 @@ const BlockView = memo(function BlockView({ block }: { block: Exclude<Block, { t
 /** A kind's title takes as little height as it can, to leave the first screen to its diagram. */
 function ChapterTitle({ chapter }: { chapter: Chapter }) {
   const { t } = useTranslation();
-  const { compact } = useSurface();
+  const { compact, short } = useSurface();
   const shelf = shelves.find(({ id }) => id === chapter.shelfId)!;
   const brief = compact && chapter.structure;
   return (
     <View>
-      <BookText variant="eyebrow" color="muted">
+      <BookText variant="eyebrow" color="muted" style={brief && short && styles.hidden}>
         {t('learn.chapter', { number: chapter.order })} · {shelf.title}
       </BookText>
       <View style={chapter.structure && styles.oneLine}>
-        <BookText variant={brief ? 'heading' : 'title'} headingLevel={1} style={styles.shrinking}>
+        <BookText
+          variant={!brief ? 'title' : short ? 'subheading' : 'heading'}
+          headingLevel={1}
+          style={[faces.serifStrong, styles.shrinking]}
+        >
           {chapter.title}
         </BookText>
         {!brief && (
@@ -73,10 +78,11 @@ const ChapterText = memo(function ChapterText({
   openingOnly,
 }: ChapterBodyProps) {
   const { structure } = chapter;
+  const column = useReadingColumn();
   const blocks = chapter.blocks.filter(({ only }) => !only || only === arrangement?.id);
   const shown = openingOnly ? blocks.slice(0, structure ? 0 : OPENING_BLOCKS) : blocks;
   return shown.map((block) => (
-    <Place key={block.place} name={block.place} style={styles.column}>
+    <Place key={block.place} name={block.place} style={column}>
       {block.type === 'model' ? (
         arrangement && <ModelEssayView structure={structure!} arrangement={arrangement} />
       ) : (
@@ -92,6 +98,7 @@ export const ChapterBody = memo(function ChapterBody({
   openingOnly,
 }: ChapterBodyProps) {
   const { structure } = chapter;
+  const column = useReadingColumn();
   // The diagram is under the switch, so it changes first and the text a moment later.
   const followed = useDeferredValue(arrangement);
   return (
@@ -105,7 +112,7 @@ export const ChapterBody = memo(function ChapterBody({
           <StructureDiagram structure={structure} arrangement={arrangement} />
         </View>
       ) : (
-        <Place name={places.opening} style={[styles.opening, styles.column]}>
+        <Place name={places.opening} style={[styles.opening, column]}>
           <ChapterTitle chapter={chapter} />
         </Place>
       )}
@@ -114,19 +121,12 @@ export const ChapterBody = memo(function ChapterBody({
   );
 });
 
-/** About seventy characters of the book's prose. Diagrams run wider. */
-export const readingColumn = {
-  alignSelf: 'center',
-  width: '100%',
-  maxWidth: textLength(640),
-} as const;
-
 const styles = StyleSheet.create({
-  body: { ...readingColumn, maxWidth: textLength(1120), gap: 16 },
-  column: readingColumn,
+  body: { alignSelf: 'center', width: '100%', maxWidth: textLength(1120), gap: 16 },
   opening: { paddingTop: 28, paddingBottom: 8 },
   kind: { gap: 6 },
   kindOpening: { gap: 8, paddingTop: 12 },
   oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 16 },
+  hidden: { display: 'none' },
   shrinking: { maxWidth: '100%' },
 });
