@@ -15,6 +15,8 @@ const TABLETS = [LANDSCAPE, { width: 820, height: 1180 }];
 const PHONES = [
   { width: 390, height: 844 },
   { width: 360, height: 740 },
+  { width: 375, height: 667 },
+  { width: 320, height: 667 },
 ];
 
 /** Chooses each arrangement of the open chapter in turn. */
@@ -133,6 +135,19 @@ test('the drawing stays beside the rows and marks the one in view', async ({ pag
   }
 });
 
+test('no row goes missing during a switch', async ({ page }) => {
+  await openChapter(page, '/learn/compare-contrast');
+  const counts = await page.getByTestId('structure-diagram').evaluateHandle((diagram) => {
+    const seen = [];
+    const count = () => seen.push(diagram.querySelectorAll('[data-testid=structure-row]').length);
+    new MutationObserver(count).observe(diagram, { childList: true, subtree: true });
+    return seen;
+  });
+  await page.getByTestId('arrangement-choice').nth(1).click();
+  await expect(page.getByTestId('structure-row').last()).toContainText('Paragraph 5 of 5');
+  expect(Math.min(...(await counts.jsonValue()))).toBe(5);
+});
+
 test('the arrangement has an address, and is remembered', async ({ page }) => {
   const chosen = page.locator('[data-testid=arrangement-choice][aria-current=true]');
   await openChapter(page, '/learn/cause-effect/chain');
@@ -190,6 +205,15 @@ test.describe('the web edition, with no script,', () => {
         const { y, height } = await page.getByTestId('row-mistake').first().boundingBox();
         expect(y + height).toBeLessThan(LANDSCAPE.height);
       });
+    }
+  });
+
+  test('shows the first purpose on a phone', async ({ page }) => {
+    await page.setViewportSize(PHONES[0]);
+    for (const { folder } of ARRANGEMENTS) {
+      await page.goto(`/book/${folder}`);
+      const { y, height } = await page.getByTestId('row-purpose').first().boundingBox();
+      expect(y + height, folder).toBeLessThan(PHONES[0].height);
     }
   });
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { NARROWEST_DRAWING, WIDEST_DRAWING } from '@/book/drawingMeasures';
 import { places } from '@/book/places';
 import type { Arrangement } from '@/book/types';
+import { SPACING } from '@/theme/metrics';
 import { BookText } from '../page/BookText';
 import { Glyph } from '../page/Glyph';
 import { useBookColors, useSurface } from '../page/surface';
@@ -15,10 +16,18 @@ export const ParagraphInViewContext = createContext<number | undefined>(undefine
 /** The whole shape, which leads to each row, and what can be done with it. */
 export function DiagramDrawing({ arrangement }: { arrangement: Arrangement }) {
   const { t } = useTranslation();
-  const { linkToPlace, diagramActions, compact } = useSurface();
+  const { linkToPlace, diagramActions, compact, short, narrow } = useSurface();
   const backgroundColor = useBookColors().paper;
   return (
-    <View style={[styles.stage, compact && styles.withRail, { backgroundColor }]}>
+    <View
+      style={[
+        styles.stage,
+        compact && styles.withRail,
+        short && styles.low,
+        narrow && styles.edgeToEdge,
+        { backgroundColor },
+      ]}
+    >
       <View testID="diagram-overview" style={compact ? styles.besideRail : styles.picture}>
         <SilhouetteMap
           arrangement={arrangement}
@@ -49,6 +58,8 @@ const styles = StyleSheet.create({
     columnGap: 4,
     marginHorizontal: -8,
   },
+  low: { paddingTop: 2, paddingBottom: 4 },
+  edgeToEdge: { columnGap: 0, marginHorizontal: -SPACING },
   picture: { alignSelf: 'center', width: '100%', maxWidth: WIDEST_DRAWING },
   // Its share of the spare width keeps the actions to one column while they fit beside it.
   besideRail: { flexGrow: 100, flexShrink: 1, flexBasis: NARROWEST_DRAWING, maxWidth: 400 },
@@ -58,6 +69,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     marginTop: 4,
+    paddingHorizontal: 8,
   },
   hintWords: { flexShrink: 1 },
 });

@@ -1,46 +1,24 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { places } from '@/book/places';
 import type { Arrangement, Structure } from '@/book/types';
 import { Place } from '../page/Place';
-import { PlaceLink } from '../page/PlaceLink';
 import { StickyColumn } from '../page/StickyColumn';
 import { useSurface } from '../page/surface';
 import { textLength } from '../page/textUnits';
 import { DiagramDrawing } from './DiagramDrawing';
 import { DiagramNotes } from './DiagramNotes';
-import { DiagramRow } from './DiagramRow';
-import { RowLocator } from './RowHeading';
+import { DiagramRows } from './DiagramRows';
 import { SpineEnd } from './spine';
 
 const DRAWING_COLUMN = 300;
 const ROWS_COLUMN = 380;
 const GUTTER = 24;
-const FIRST_ROWS = 3;
 /** The least width, at the usual text size, at which the drawing stands beside the rows. */
 export const TWO_COLUMNS = DRAWING_COLUMN + GUTTER + ROWS_COLUMN;
 /** The least window height in which a drawing that stays put is whole, with its buttons. */
 export const STICKY_HEIGHT = 600;
-
-function ModelLinks({ paragraph }: { paragraph: number }) {
-  return (
-    <>
-      <PlaceLink
-        name="toModel"
-        testID="row-to-model"
-        place={places.model(paragraph)}
-        paragraph={paragraph}
-      />
-      <PlaceLink
-        name="toRepair"
-        testID="row-to-repair"
-        place={places.repair(paragraph)}
-        paragraph={paragraph}
-      />
-    </>
-  );
-}
 
 interface StructureDiagramProps {
   structure: Structure;
@@ -57,9 +35,6 @@ export const StructureDiagram = memo(function StructureDiagram({
   const { t } = useTranslation();
   const { compact, stickyDrawing } = useSurface();
   const { id, name, rows } = arrangement;
-  // After a switch, the rows in view come first and the rest a moment later.
-  const shownRows =
-    useDeferredValue(arrangement) === arrangement ? rows : rows.slice(0, FIRST_ROWS);
   const isMain = arrangement === structure.arrangements[0];
   const notes = (
     <DiagramNotes
@@ -81,18 +56,7 @@ export const StructureDiagram = memo(function StructureDiagram({
         </StickyColumn>
       </View>
       <View style={!alone && styles.rows}>
-        {shownRows.map((row) => (
-          <DiagramRow
-            key={row.paragraphIndex}
-            arrangement={arrangement}
-            row={row}
-            locator={
-              !stickyDrawing &&
-              row.paragraphIndex > 1 && <RowLocator arrangement={arrangement} row={row} />
-            }
-            links={!alone && <ModelLinks paragraph={row.paragraphIndex} />}
-          />
-        ))}
+        <DiagramRows arrangement={arrangement} alone={alone} />
         <SpineEnd job={rows.at(-1)!.job} />
         {compact && <Place name={places.notes}>{notes}</Place>}
       </View>

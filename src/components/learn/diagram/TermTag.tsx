@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Job } from '@/book/types';
 import { BookText } from '../page/BookText';
@@ -11,7 +12,7 @@ interface TermTagProps {
 }
 
 /** The word that an instructor would use, set beside the book's own name for a thing. */
-export function TermTag({ job, solid, testID, children }: TermTagProps) {
+export const TermTag = memo(function TermTag({ job, solid, testID, children }: TermTagProps) {
   const colors = useBookColors();
   return (
     <View style={[styles.tag, { backgroundColor: solid ? colors[job] : colors[`${job}-tint`] }]}>
@@ -20,7 +21,7 @@ export function TermTag({ job, solid, testID, children }: TermTagProps) {
       </BookText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: { flexShrink: 1, paddingHorizontal: 8, borderRadius: 6 },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { REPEAT_ARROW } from '@/book/drawingMeasures';
@@ -58,7 +58,7 @@ export function ParagraphSign({ row }: { row: StructureRow }) {
   );
 }
 
-export function MoveSign({ job, number }: { job: Job; number: number }) {
+export const MoveSign = memo(function MoveSign({ job, number }: { job: Job; number: number }) {
   const colors = useBookColors();
   return (
     <View style={[styles.ring, { borderColor: colors[job], backgroundColor: colors.paper }]}>
@@ -67,10 +67,10 @@ export function MoveSign({ job, number }: { job: Job; number: number }) {
       </BookText>
     </View>
   );
-}
+});
 
 /** A siding that leaves the line and comes to a dead end. */
-export function MistakeSign() {
+export const MistakeSign = memo(function MistakeSign() {
   const colors = useBookColors();
   return (
     <Svg width={64} height={44} style={styles.siding}>
@@ -89,7 +89,7 @@ export function MistakeSign() {
       />
     </Svg>
   );
-}
+});
 
 const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { FigureColor } from '@/book/figureColors';
@@ -24,7 +25,7 @@ interface GlyphProps {
 }
 
 /** The book's few signs. They are drawn, so that the web edition needs no icon font. */
-export function Glyph({ name, color }: GlyphProps) {
+export const Glyph = memo(function Glyph({ name, color }: GlyphProps) {
   const colors = useBookColors();
   return (
     <View aria-hidden>
@@ -40,4 +41,4 @@ export function Glyph({ name, color }: GlyphProps) {
       </Svg>
     </View>
   );
-}
+});

@@ -19,8 +19,10 @@ export interface Surface {
   magnify?: number;
   /** The drawing has no room beside the rows, so all that stands above them is kept brief. */
   compact?: boolean;
-  /** The window is too low for a compact switch to describe every arrangement at once. */
+  /** Compact, and too low for the switch to describe every arrangement at once. */
   short?: boolean;
+  /** The buttons beside the drawing have room for one word each. */
+  narrow?: boolean;
   /** The drawing stays in view beside the rows. */
   stickyDrawing?: boolean;
   /** The words that a search found. */

@@ -7,6 +7,8 @@ import { STICKY_HEIGHT, TWO_COLUMNS } from '../diagram/StructureDiagram';
 
 /** Holds the fullest switch, the drawing and the first purpose, one above another. */
 const TALL_PHONE = 780;
+/** Holds the narrowest drawing beside its buttons' whole names. */
+const WIDE_PHONE = 360;
 
 /** How a diagram fits this window, at the reader's text size. */
 export function useDiagramLayout() {
@@ -15,10 +17,11 @@ export function useDiagramLayout() {
   const magnify = useTextScale();
   const compact =
     width - left - right - 2 * SPACING < TWO_COLUMNS * fontScale * Math.max(magnify, 1);
-  const short = height - top - bottom < TALL_PHONE;
+  const short = compact && height - top - bottom < TALL_PHONE;
+  const narrow = width < WIDE_PHONE;
   const stickyDrawing = !compact && height >= STICKY_HEIGHT;
   return useMemo(
-    () => ({ magnify, compact, short, stickyDrawing }),
-    [magnify, compact, short, stickyDrawing],
+    () => ({ magnify, compact, short, narrow, stickyDrawing }),
+    [magnify, compact, short, narrow, stickyDrawing],
   );
 }
