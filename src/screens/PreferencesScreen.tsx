@@ -46,11 +46,11 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Settings'>) {
         <SettingsGroup title={t('settings.tips.heading')}>
           <TipJar />
         </SettingsGroup>
-        <SettingsGroup title={t('settings.startOver')}>
-          <EraseEverything onStart={() => scroller.current?.scrollTo({ y: 0, animated: false })} />
-        </SettingsGroup>
         <SettingsGroup title={t('settings.about.heading')}>
           <About />
+        </SettingsGroup>
+        <SettingsGroup title={t('settings.startOver')}>
+          <EraseEverything onStart={() => scroller.current?.scrollTo({ y: 0, animated: false })} />
         </SettingsGroup>
       </RevealingScrollView>
     </Page>
