@@ -1,16 +1,28 @@
 import { AppState } from 'react-native';
-import { backgroundSlices, setPenDown } from '@/platform/scheduling/timeSlices';
+import { backgroundSlices, setPenDown, timeSlices } from '@/platform/scheduling/timeSlices';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  AppState.currentState = 'active';
+});
+afterEach(async () => {
+  await jest.runAllTimersAsync();
+  jest.useRealTimers();
+});
+
+const workFor = (ms: number) => jest.setSystemTime(Date.now() + ms);
+
+async function finishTask() {
+  for (let turn = 0; turn < 10; turn++) await Promise.resolve();
+}
 
 /** Whether a pause after 100 ms of work lets that work go on before any timer has run. */
 async function goesStraightOn() {
   const pause = backgroundSlices();
-  jest.setSystemTime(Date.now() + 100);
+  workFor(100);
   const goOn = jest.fn();
   void pause().then(goOn);
-  for (let turn = 0; turn < 10; turn++) await Promise.resolve();
+  await finishTask();
   return goOn.mock.calls.length > 0;
 }
 
@@ -30,4 +42,32 @@ test('long work waits for the pen to lift', async () => {
   setPenDown(false);
   await jest.advanceTimersByTimeAsync(0);
   expect(goOn).toHaveBeenCalled();
+});
+
+test('work that starts inside other work gets only the rest of its slice', async () => {
+  const goOn = jest.fn();
+  timeSlices();
+  workFor(3);
+  const inner = timeSlices();
+  workFor(3);
+  void inner().then(goOn);
+  await finishTask();
+  expect(goOn).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(goOn).toHaveBeenCalled();
+});
+
+test('each piece of waiting work goes on in a task of its own, once the thread is idle', async () => {
+  const [whenIdle, goOn] = [[], jest.fn()];
+  const pauses = [timeSlices()];
+  globalThis.requestIdleCallback = (task) => whenIdle.push(task);
+  pauses.push(timeSlices());
+  workFor(100);
+  for (const pause of pauses) void pause().then(goOn);
+  delete globalThis.requestIdleCallback;
+  for (const count of [1, 2]) {
+    whenIdle.shift()();
+    await finishTask();
+    expect(goOn).toHaveBeenCalledTimes(count);
+  }
 });

@@ -8,19 +8,37 @@ const SLICE_MS = 5;
 /** A hidden browser tab runs one timer a second, and nobody is writing in it. */
 const HIDDEN_SLICE_MS = 500;
 
-const nextTask = () => new Promise((resume) => setTimeout(resume));
+/** All long work shares one slice, or the pen would wait for each piece of it in turn. */
+let sliceStart: number | null = null;
+/** Asked for as a slice starts, so that a timer's least delay has passed by the time it ends. */
+let nextTurn: Promise<void> | null = null;
+
+async function askForTurn(): Promise<void> {
+  await new Promise((resume) => {
+    setTimeout(resume);
+    // React Native runs timers only once a frame, which would leave most of each frame unused.
+    globalThis.requestIdleCallback?.(resume);
+  });
+  sliceStart = null;
+}
+
+function joinSlice(): void {
+  sliceStart ??= Date.now();
+  nextTurn = askForTurn();
+}
 
 /** For one piece of long work. It lets input through, and throws once `signal` cancels the work. */
 export function timeSlices(signal?: AbortSignal): Pause {
-  let sliceStart = Date.now();
-  // Set as a slice starts, so that the timer's least delay has passed by the time it ends.
-  let turn = nextTask();
+  joinSlice();
   return async () => {
     const slice = AppState.currentState === 'background' ? HIDDEN_SLICE_MS : SLICE_MS;
-    if (Math.abs(Date.now() - sliceStart) >= slice) {
+    if (sliceStart === null) joinSlice();
+    else if (Math.abs(Date.now() - sliceStart) >= slice) {
+      // Whatever else is waiting gets a later turn of its own.
+      const turn = nextTurn ?? askForTurn();
+      nextTurn = null;
       await turn;
-      turn = nextTask();
-      sliceStart = Date.now();
+      joinSlice();
     }
     if (signal?.aborted) throw new Error('Canceled');
   };
