@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { decodeStrokes, encodeStrokes } from '../../src/ink/encoding';
 import { INK_COLORS, NIBS, strokeThrough } from '../../src/ink/stroke';
-import { framed, salvageFrames, wholeFrames } from '@/storage/format/frames';
+import { atOnce } from '@/platform/scheduling/steps';
+import { framed, salvaging, wholeFrames } from '@/storage/format/frames';
 import { StorageError } from '@/storage/errors';
 import { checkInk, unpack } from '@/storage/format/unpack';
 import { checkpointOf } from '@/storage/format/checkpoint';
@@ -83,7 +84,7 @@ test('frames survive any run of stopped writes, and none counts as damage', () =
         expected.push(...batch);
       }
       parts.push(framed([new Uint8Array(9)], expected.length).subarray(0, lastStop % 28));
-      const found = salvageFrames(new Uint8Array(Buffer.concat(parts)));
+      const found = atOnce(salvaging(new Uint8Array(Buffer.concat(parts))));
       expect(found).toMatchObject({ nextNumber: expected.length, damaged: false });
       expect(found.frames.map(({ body }) => body)).toEqual(expected);
     }),
@@ -98,7 +99,7 @@ test('one spoilt byte is always noticed, and costs exactly the frame that it is 
       const hit = given.findIndex(
         (_, index) => framed(given.slice(0, index + 1)).length > flaw[0] % bytes.length,
       );
-      const found = salvageFrames(bytes);
+      const found = atOnce(salvaging(bytes));
       expect(found.frames.map(({ body }) => body)).toEqual(
         given.filter((_, index) => index !== hit),
       );

@@ -63,7 +63,8 @@ describe('saving', () => {
   test('a stroke is saved while a compaction waits for the pen', async () => {
     const session = await EditSession.open(library, id);
     fillSheets(session.draft, 2);
-    void session.compactIfDue(() => new Promise(() => {}));
+    const hasBegun = () => disk.paths.includes(`${id}/next.part`);
+    void session.compactIfDue(() => (hasBegun() ? new Promise(() => {}) : noPause()));
     await settled();
     expect(disk.paths).toContain(`${id}/next.part`);
     draw(session.draft);

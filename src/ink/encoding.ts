@@ -2,18 +2,30 @@ import { PbfReader, PbfWriter } from 'pbf';
 import { GRID, INK_COLORS, NIBS, withBounds, type Stroke } from './stroke';
 
 /** Each point is stored as its step from the one before, which mostly fits in three bytes. */
+function writeStroke(writer: PbfWriter, { id, order, nib, color, width, x, y, points }: Stroke) {
+  writer.writeVarint(id);
+  writer.writeSVarint(id - order);
+  writer.writeVarint(NIBS.indexOf(nib));
+  writer.writeVarint(INK_COLORS.indexOf(color));
+  writer.writeVarint(Math.round(width * GRID));
+  writer.writeSVarint(Math.round(x * GRID));
+  writer.writeSVarint(Math.round(y * GRID));
+  writer.writeVarint(points.length / 3);
+  points.forEach((value, at) => writer.writeSVarint(at < 3 ? value : value - points[at - 3]!));
+}
+
 export function encodeStrokes(strokes: readonly Stroke[]): Uint8Array {
   const writer = new PbfWriter();
-  for (const { id, order, nib, color, width, x, y, points } of strokes) {
-    writer.writeVarint(id);
-    writer.writeSVarint(id - order);
-    writer.writeVarint(NIBS.indexOf(nib));
-    writer.writeVarint(INK_COLORS.indexOf(color));
-    writer.writeVarint(Math.round(width * GRID));
-    writer.writeSVarint(Math.round(x * GRID));
-    writer.writeSVarint(Math.round(y * GRID));
-    writer.writeVarint(points.length / 3);
-    points.forEach((value, at) => writer.writeSVarint(at < 3 ? value : value - points[at - 3]!));
+  for (const stroke of strokes) writeStroke(writer, stroke);
+  return writer.finish();
+}
+
+/** Each step gives the number of samples that it encoded. */
+export function* encodeInSteps(strokes: readonly Stroke[]): Generator<number, Uint8Array> {
+  const writer = new PbfWriter();
+  for (const stroke of strokes) {
+    writeStroke(writer, stroke);
+    yield stroke.points.length / 3;
   }
   return writer.finish();
 }

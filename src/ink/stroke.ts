@@ -38,7 +38,7 @@ export interface InkPoint extends PagePoint {
 export const snapToGrid = (length: number) => Math.round(length * GRID) / GRID;
 
 export function withBounds(stroke: Omit<Stroke, 'bounds'>): Stroke {
-  const { x, y, points, width } = stroke;
+  const { id, order, nib, color, width, x, y, points } = stroke;
   let [left, top, right, bottom] = [0, 0, 0, 0];
   for (let at = 0, { length } = points; at < length; at += 3) {
     const across = points[at]!;
@@ -55,7 +55,7 @@ export function withBounds(stroke: Omit<Stroke, 'bounds'>): Stroke {
     right: x + right / GRID + width,
     bottom: y + bottom / GRID + width,
   };
-  return { ...stroke, bounds };
+  return { id, order, nib, color, width, x, y, points, bounds };
 }
 
 /** `path` needs at least one point. */
@@ -95,3 +95,10 @@ export function moveStroke(stroke: Stroke, by: PagePoint): Stroke {
 }
 
 export const byOrder = (a: Stroke, b: Stroke) => a.order - b.order || a.id - b.id;
+
+/** In all that is stored of them. */
+export function sameStroke(a: Stroke, b: Stroke): boolean {
+  const headOf = ({ id, order, nib, color, width, x, y, points }: Stroke) =>
+    [id, order, nib, color, points.length, ...[width, x, y].map(snapToGrid)].join();
+  return headOf(a) === headOf(b) && a.points.every((value, at) => value === b.points[at]);
+}

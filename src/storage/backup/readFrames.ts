@@ -1,3 +1,4 @@
+import { atOnce, inSlices, type Steps } from '@/platform/scheduling/steps';
 import type { IncomingFile } from '@/platform/sharing/pickFileContract';
 import { StorageError } from '../errors';
 import { HEADER_SIZE, isBodyOf, MARKER, readHeader, type Frame } from '../format/frames';
@@ -19,11 +20,12 @@ function bufferedReader(file: IncomingFile) {
   };
 }
 
-function intactFrame(bytes: Uint8Array): Frame | null {
+function* intactFrame(bytes: Uint8Array): Steps<Frame | null> {
   const header = readHeader(bytes);
   if (!header) return null;
   const body = bytes.subarray(HEADER_SIZE, HEADER_SIZE + header.length);
-  return isBodyOf(header, body) ? { format: header.format, number: header.number, body } : null;
+  const { format, number } = header;
+  return (yield* isBodyOf(header, body)) ? { format, number, body } : null;
 }
 
 /** Only its label gives a format 1 item's id, and a label is short enough to try each bit. */
@@ -32,7 +34,7 @@ function repairedFrame(bytes: Uint8Array): Frame | null {
   for (let bit = 0; bit < trial.length * 8; bit++) {
     const [at, mask] = [bit >> 3, 1 << (bit & 7)];
     trial[at]! ^= mask;
-    const frame = intactFrame(trial);
+    const frame = atOnce(intactFrame(trial));
     if (frame) return frame;
     trial[at]! ^= mask;
   }
@@ -52,7 +54,8 @@ export async function* framesIn(
     if (length > longestBody) throw new StorageError('tooLarge');
     const bytes = await bytesFrom(offset, Math.max(HEADER_SIZE + length, LABEL_FRAME_SIZE));
     if (bytes.length === 0) return;
-    const frame: Frame | null = intactFrame(bytes) ?? (isSearching ? null : repairedFrame(bytes));
+    const intact = await inSlices(intactFrame(bytes), pause);
+    const frame: Frame | null = intact ?? (isSearching ? null : repairedFrame(bytes));
     isSearching = !frame;
     if (frame) {
       offset += HEADER_SIZE + frame.body.length;
@@ -62,6 +65,5 @@ export async function* framesIn(
       offset += marker < 0 ? bytes.length : marker;
     }
     report(offset / file.size);
-    await pause();
   }
 }

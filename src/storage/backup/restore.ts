@@ -2,7 +2,7 @@ import type { IncomingFile } from '@/platform/sharing/pickFileContract';
 import { isLive, type Item } from '../format/item';
 import { addIfAbsent, keepCopy } from '../library/copies';
 import type { Library } from '../library/library';
-import { sameWriting } from '../library/sameWriting';
+import { comparingWriting } from '../library/sameWriting';
 import { BACKUP_LIMITS, type Progress } from './backupFormat';
 import { inBatches } from './batches';
 import { itemsIn, type FoundItem, type Survey } from './readBackup';
@@ -46,7 +46,7 @@ async function restoreWhole(
       // Another window has just put it there.
       return restoreWhole(library, id, item);
     }
-    if (sameWriting(here, item)) return null;
+    if (await library.inSlices(comparingWriting(here, item))) return null;
   }
   return isDocument && (await keepCopy(library, id, item, 'restored copy')) ? 'copies' : null;
 }

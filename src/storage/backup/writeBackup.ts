@@ -1,7 +1,8 @@
 import { sizeOf } from '@/platform/bytes';
+import { inSlices } from '@/platform/scheduling/steps';
 import { StorageError } from '../errors';
 import { checkpointOf } from '../format/checkpoint';
-import { framed } from '../format/frames';
+import { framing } from '../format/frames';
 import { isLive } from '../format/item';
 import type { Entry } from '../library/entry';
 import type { Library } from '../library/library';
@@ -44,9 +45,9 @@ export async function* backupOfItems(
   const manifest = JSON.stringify(entries.map(({ id, details }) => ({ id, details })));
   const waiting: Uint8Array[] = [OPENING, utf8(MANIFEST_LABEL + manifest)];
   let [frames, size] = [0, 0];
-  const nextPiece = () => {
+  const nextPiece = async () => {
     const bodies = waiting.splice(0);
-    const bytes = framed(bodies, frames);
+    const bytes = await inSlices(framing(bodies, frames), pause);
     frames += bodies.length;
     size += bytes.length;
     if (size > limits.file) throw new StorageError('tooLarge');

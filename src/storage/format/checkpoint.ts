@@ -1,8 +1,9 @@
 import { layoutChange } from '@/notebook/document/changes';
 import { wholeParagraph } from '@/notebook/document/paragraph';
-import { joinBytes } from '@/platform/bytes';
+import { joiningBytes } from '@/platform/bytes';
+import { inSlices } from '@/platform/scheduling/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
-import { framed } from './frames';
+import { framing } from './frames';
 import { isLive, newItem, type Item } from './item';
 import type { Metadata } from './metadata';
 import { encodeRecord, type Payload } from './records';
@@ -49,9 +50,8 @@ export async function packItem(item: Item, pause: Pause): Promise<Uint8Array> {
   const parts: Uint8Array[] = [];
   let number = 0;
   for (const slice of checkpointOf(isLive(item) ? item : newItem(item.details, item.updatedAt))) {
-    parts.push(framed(slice, number));
+    parts.push(await inSlices(framing(slice, number), pause));
     number += slice.length;
-    await pause();
   }
-  return joinBytes(parts);
+  return inSlices(joiningBytes(parts), pause);
 }

@@ -1,7 +1,8 @@
 import { buf as crc32 } from 'crc-32';
-import { sizeOf } from '@/platform/bytes';
-import type { Pause } from '@/platform/scheduling/timeSlices';
+import { sizeOf, viewOf } from '@/platform/bytes';
+import { atOnce, type Steps } from '@/platform/scheduling/steps';
 import { StorageError } from '../errors';
+import { checksumming } from './checksum';
 
 /** The format that is written. docs/formats.md draws the frame, which no later format may change. */
 export const FORMAT = 2;
@@ -9,25 +10,28 @@ export const FORMAT = 2;
 export const MARKER = [0xf5, 0xe7] as const;
 const AT = { format: 2, number: 3, length: 7, bodyCheck: 11, headerCheck: 15 };
 export const HEADER_SIZE = 19;
-
-const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+/** What a short frame counts for as a step. */
+export const FRAME_WORK = 30;
 
 /** One frame for each body, numbered from `first`. */
-export function framed(bodies: readonly Uint8Array[], first = 0): Uint8Array {
+export function* framing(bodies: readonly Uint8Array[], first = 0): Steps<Uint8Array> {
   const bytes = new Uint8Array(sizeOf(bodies) + bodies.length * HEADER_SIZE);
   const view = viewOf(bytes);
   let start = 0;
-  bodies.forEach((body, index) => {
+  for (const [index, body] of bodies.entries()) {
     bytes.set([...MARKER, FORMAT], start);
     view.setUint32(start + AT.number, first + index);
     view.setUint32(start + AT.length, body.length);
-    view.setInt32(start + AT.bodyCheck, crc32(body));
+    view.setInt32(start + AT.bodyCheck, yield* checksumming(body));
     view.setInt32(start + AT.headerCheck, crc32(bytes.subarray(start, start + AT.headerCheck)));
     bytes.set(body, start + HEADER_SIZE);
     start += HEADER_SIZE + body.length;
-  });
+    yield FRAME_WORK;
+  }
   return bytes;
 }
+
+export const framed = (bodies: readonly Uint8Array[], first = 0) => atOnce(framing(bodies, first));
 
 interface FrameHeader {
   format: number;
@@ -51,8 +55,10 @@ export function readHeader(bytes: Uint8Array): FrameHeader | null {
   };
 }
 
-export const isBodyOf = (header: FrameHeader, body: Uint8Array) =>
-  body.length === header.length && crc32(body) === header.bodyCheck;
+export function* isBodyOf(header: FrameHeader, body: Uint8Array): Steps<boolean> {
+  yield FRAME_WORK;
+  return body.length === header.length && (yield* checksumming(body)) === header.bodyCheck;
+}
 
 const isStartOfHeader = (bytes: Uint8Array) =>
   bytes.length < HEADER_SIZE &&
@@ -77,7 +83,7 @@ export interface Salvage {
  * write uses its number again. So stray bytes are harmless where the numbers run on, or where the
  * file ends inside a frame. Anywhere else they are damage.
  */
-function* salvaging(bytes: Uint8Array): Generator<void, Salvage> {
+export function* salvaging(bytes: Uint8Array): Steps<Salvage> {
   const frames: Frame[] = [];
   let nextNumber = 0;
   let ending: 'clean' | 'stray' | 'stopped' = 'clean';
@@ -85,14 +91,13 @@ function* salvaging(bytes: Uint8Array): Generator<void, Salvage> {
     const rest = bytes.subarray(at);
     const header = readHeader(rest);
     const body = rest.subarray(HEADER_SIZE, HEADER_SIZE + (header?.length ?? 0));
-    if (header && isBodyOf(header, body)) {
+    if (header && (yield* isBodyOf(header, body))) {
       if (header.number >= nextNumber) {
         frames.push({ format: header.format, number: header.number, body });
         nextNumber = header.number + 1;
       }
       ending = 'clean';
       at += HEADER_SIZE + body.length;
-      yield;
     } else {
       if (header ? body.length < header.length : isStartOfHeader(rest)) ending = 'stopped';
       else if (ending === 'clean') ending = 'stray';
@@ -103,31 +108,18 @@ function* salvaging(bytes: Uint8Array): Generator<void, Salvage> {
   return { frames, nextNumber, damaged: endsInDamage || frames.length < nextNumber, endsInDamage };
 }
 
-export function salvageFrames(bytes: Uint8Array): Salvage {
-  for (const steps = salvaging(bytes); ;) {
-    const { done, value } = steps.next();
-    if (done) return value;
-  }
-}
-
-/** For a file that is read while the writer works. */
-export async function salvageInSlices(bytes: Uint8Array, pause: Pause): Promise<Salvage> {
-  for (const steps = salvaging(bytes); ; await pause()) {
-    const { done, value } = steps.next();
-    if (done) return value;
-  }
-}
-
 /** Frames that came from elsewhere, which must be all there is, intact and in order. */
-export function wholeFrames(bytes: Uint8Array): Frame[] {
+export function* readingWhole(bytes: Uint8Array): Steps<Frame[]> {
   const frames: Frame[] = [];
   for (let rest = bytes; rest.length > 0;) {
     const header = readHeader(rest);
     const body = rest.subarray(HEADER_SIZE, HEADER_SIZE + (header?.length ?? 0));
-    if (header?.number !== frames.length || !isBodyOf(header, body))
+    if (header?.number !== frames.length || !(yield* isBodyOf(header, body)))
       throw new StorageError('damagedFile');
     frames.push({ format: header.format, number: header.number, body });
     rest = rest.subarray(HEADER_SIZE + body.length);
   }
   return frames;
 }
+
+export const wholeFrames = (bytes: Uint8Array) => atOnce(readingWhole(bytes));

@@ -1,6 +1,7 @@
+import { inSlices, type Steps } from '@/platform/scheduling/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { migrateFormat1 } from './format1/migrate';
-import { FORMAT, HEADER_SIZE, type Salvage } from './frames';
+import { FORMAT, FRAME_WORK, HEADER_SIZE, type Salvage } from './frames';
 import type { Item } from './item';
 import { decodeRecord, type JournalRecord } from './records';
 
@@ -12,10 +13,11 @@ interface Transaction {
   size: number;
 }
 
-function transactionsIn({ frames }: Salvage): Transaction[] {
+function* transactionsIn({ frames }: Salvage): Steps<Transaction[]> {
   const transactions: Transaction[] = [];
   for (const { number, body } of frames) {
     const record = decodeRecord(body);
+    yield FRAME_WORK;
     if (!record) continue;
     const start = number - record.index;
     if (transactions.at(-1)?.start !== start)
@@ -41,13 +43,17 @@ function applyRecord(item: Item, record: JournalRecord): void {
  * An edit that a kill cut short is left out whole: the next one starts inside its numbers. One that
  * lost a record to damage keeps the rest.
  */
-function replayFile(file: Salvage, item: Item) {
-  const transactions = transactionsIn(file);
+function* replaying(file: Salvage, item: Item) {
+  const transactions = yield* transactionsIn(file);
   const lastEnd = file.endsInDamage ? Infinity : file.nextNumber;
-  transactions.forEach(({ start, end, records }, index) => {
+  for (const [index, { start, end, records }] of transactions.entries()) {
     const wasFinished = start === 0 || end <= (transactions[index + 1]?.start ?? lastEnd);
-    if (wasFinished) for (const record of records) applyRecord(item, record);
-  });
+    if (!wasFinished) continue;
+    for (const record of records) {
+      applyRecord(item, record);
+      yield FRAME_WORK;
+    }
+  }
   const [checkpoint] = transactions;
   const decoded = transactions.reduce((sum, { records }) => sum + records.length, 0);
   return {
@@ -67,7 +73,8 @@ export async function replayFiles(files: readonly Salvage[], item: Item, pause: 
   const older = files.filter(isOutdated).flatMap(({ frames }) => frames.map(({ body }) => body));
   let outcome = { checkpointSize: 0, isWhole: false };
   if (older.length > 0) outcome.isWhole = await migrateFormat1(older, item, pause);
-  for (const file of files) if (!isOutdated(file)) outcome = replayFile(file, item);
+  for (const file of files)
+    if (!isOutdated(file)) outcome = await inSlices(replaying(file, item), pause);
   return outcome;
 }
 

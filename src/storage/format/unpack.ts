@@ -1,9 +1,10 @@
 import { remove } from '@/notebook/document/commands';
 import type { Draft } from '@/notebook/document/draft';
 import { hasWords, type TextFrame } from '@/notebook/document/marks';
+import { inSlices, type Steps } from '@/platform/scheduling/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { StorageError } from '../errors';
-import { wholeFrames, type Frame } from './frames';
+import { readingWhole, type Frame } from './frames';
 import { newItem, type Item } from './item';
 import { NEVER_SYNCED, NO_DAMAGE, withCleanName, type ItemDetails } from './metadata';
 import { replayFiles } from './replay';
@@ -42,25 +43,26 @@ export async function unpack(checkpoint: readonly Frame[], pause: Pause): Promis
   return checked(item);
 }
 
-/** Decodes all the ink once, because the editor trusts whatever a journal holds. */
-export async function checkInk({ ink, text, nextStrokeId }: Draft, pause: Pause): Promise<void> {
+function* checkingInk({ ink, text, nextStrokeId }: Draft): Steps {
   const paragraphs = text.layouts.flatMap(({ frame }) => text.paragraphsOf(frame.id));
-  for (const owner of [...ink.chunks, ...paragraphs]) {
-    try {
-      const strokes = owner.ink.decode();
-      check(
-        strokes.every(({ id, bounds }) => id < nextStrokeId && areInRange(Object.values(bounds))),
-      );
-    } catch {
-      throw new StorageError('damagedFile');
+  try {
+    for (const owner of [...ink.chunks, ...paragraphs]) {
+      for (const { id, bounds } of yield* owner.ink.decodeInSteps()) {
+        check(id < nextStrokeId && areInRange(Object.values(bounds)));
+        yield 1;
+      }
     }
-    await pause();
+  } catch {
+    throw new StorageError('damagedFile');
   }
 }
 
+/** Decodes all the ink once, because the editor trusts whatever a journal holds. */
+export const checkInk = (draft: Draft, pause: Pause) => inSlices(checkingInk(draft), pause);
+
 /** What `packItem` made, with all its ink checked. */
 export async function unpackItem(bytes: Uint8Array, pause: Pause): Promise<Item> {
-  const item = await unpack(wholeFrames(bytes), pause);
+  const item = await unpack(await inSlices(readingWhole(bytes), pause), pause);
   await checkInk(item.draft, pause);
   return item;
 }

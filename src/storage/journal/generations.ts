@@ -1,8 +1,9 @@
 import type { Files } from '@/platform/files/filesContract';
 import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
+import { atOnce, inSlices } from '@/platform/scheduling/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { checkpointOf } from '../format/checkpoint';
-import { framed } from '../format/frames';
+import { framing } from '../format/frames';
 import { documentDetailsOf, isGone, type Item } from '../format/item';
 import { journalPath, leftovers, oldestFirst, partPath } from './paths';
 
@@ -32,15 +33,15 @@ export class Generations {
   }
 
   /** Writes the generation that follows `last`, whole or not at all. */
-  async write(item: Item, last: JournalEnd): Promise<JournalEnd> {
+  async write(item: Item, last: JournalEnd, pause?: Pause): Promise<JournalEnd> {
     try {
-      return await this.writeWhole(item, last);
+      return await this.writeWhole(item, last, pause);
     } catch (error) {
       if (!isGone(item) || !isOutOfSpace(error)) throw error;
       // Deleting for good is how a writer makes room, so it must not need any.
       for (const { path } of oldestFirst(await this.files.list(this.id)))
         await this.files.remove(path);
-      return this.writeWhole(item, last);
+      return this.writeWhole(item, last, pause);
     }
   }
 
@@ -49,7 +50,7 @@ export class Generations {
     const extras = { sync, damage, ...(documentDetailsOf(item) && { view, trash, versionsDue }) };
     let end = { ...NO_FILE, generation: last.generation + 1 };
     for (const slice of checkpointOf(item, extras)) {
-      end = await this.addToPart(end, slice);
+      end = await this.addToPart(end, slice, pause);
       await pause?.();
     }
     return { ...end, checkpointSize: end.size };
@@ -72,17 +73,18 @@ export class Generations {
       await this.files.remove(path);
   }
 
-  private async writeWhole(item: Item, last: JournalEnd): Promise<JournalEnd> {
+  private async writeWhole(item: Item, last: JournalEnd, pause?: Pause): Promise<JournalEnd> {
     try {
-      return await this.commitPart(await this.writePart(item, last));
+      return await this.commitPart(await this.writePart(item, last, pause));
     } catch (error) {
       await this.dropPart();
       throw error;
     }
   }
 
-  private async addToPart(end: JournalEnd, records: Uint8Array[]): Promise<JournalEnd> {
-    const bytes = framed(records, end.nextNumber);
+  private async addToPart(end: JournalEnd, records: Uint8Array[], pause?: Pause) {
+    const steps = framing(records, end.nextNumber);
+    const bytes = pause ? await inSlices(steps, pause) : atOnce(steps);
     const next = advanced(end, bytes, records.length);
     // The first slice replaces whatever a stopped write left.
     if (end.size === 0) await this.files.overwrite(this.part, bytes);

@@ -41,6 +41,7 @@ export class Journal {
     readonly id: string,
     recovered: Recovered | null,
     private readonly dateAfter: (item: Item | null) => number,
+    private readonly newPause: () => Pause,
   ) {
     this.generations = new Generations(files, id);
     this.takeOn(recovered?.item ?? null);
@@ -122,7 +123,7 @@ export class Journal {
   replace(item: Item): Promise<void> {
     return this.writes.run(async () => {
       if (this.item) await this.files.remove(thumbnailPath(this.id));
-      await this.replaceFiles(item);
+      await this.replaceFiles(item, this.newPause());
       this.takeOn(item);
     });
   }
@@ -194,8 +195,8 @@ export class Journal {
   }
 
   /** Writes a new generation, and removes those before it. */
-  private async replaceFiles(item: Item): Promise<void> {
-    this.moveTo(await this.generations.write(item, this.end));
+  private async replaceFiles(item: Item, pause?: Pause): Promise<void> {
+    this.moveTo(await this.generations.write(item, this.end, pause));
     // The first generation leaves nothing behind.
     if (this.end.generation > 1) await this.tidy(item);
   }

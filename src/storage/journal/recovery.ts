@@ -1,8 +1,9 @@
 import { remove } from '@/notebook/document/commands';
 import { hasWords } from '@/notebook/document/marks';
 import type { FileEntry, Files } from '@/platform/files/filesContract';
+import { inSlices } from '@/platform/scheduling/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
-import { salvageFrames, salvageInSlices, type Salvage } from '../format/frames';
+import { salvaging, type Salvage } from '../format/frames';
 import { isGone, isLive, newItem, type Item } from '../format/item';
 import { NEVER_SYNCED } from '../format/metadata';
 import { isOutdated, replayFiles } from '../format/replay';
@@ -59,7 +60,7 @@ export async function recoverGeneration(
     if (item.details === lastKnown.details) item.trash = lastKnown.trash ?? null;
     return { item, ...outcome };
   };
-  const file = await salvageInSlices(bytes, pause);
+  const file = await inSlices(salvaging(bytes), pause);
   const { isWhole, checkpointSize, ...found } = await read(file);
   const end = { generation, size: bytes.length, checkpointSize, nextNumber: file.nextNumber };
   const remembered = lastKnown.savedAs ?? lastKnown.cutFrom;
@@ -69,7 +70,7 @@ export async function recoverGeneration(
   // The generation before ended where this one begins, so it can fill holes in the checkpoint.
   const before =
     damaged && !isGone(found.item) && (await files.read(journalPath(id, generation - 1)));
-  const { item } = before ? await read(salvageFrames(before), file) : found;
+  const { item } = before ? await read(await inSlices(salvaging(before), pause), file) : found;
   if (isLive(item)) item.trash = null;
   if (damaged && !isGone(item)) {
     const { draft } = item;

@@ -5,7 +5,7 @@ import { NEVER_SYNCED, NO_DAMAGE } from '../format/metadata';
 import type { Journal } from '../journal/journal';
 import { moveSegments } from '../versions/segments';
 import type { Library } from './library';
-import { samePages, sameWriting, titleOf } from './sameWriting';
+import { comparingPages, comparingWriting, titleOf } from './sameWriting';
 
 /** Gives a document in Recently deleted another id, along with its earlier versions. */
 async function setAside(library: Library, id: string, deleted: Item): Promise<void> {
@@ -15,7 +15,7 @@ async function setAside(library: Library, id: string, deleted: Item): Promise<vo
     if (isGone(there)) {
       const sync = there?.sync ?? NEVER_SYNCED;
       await journal.replace(copyOf(deleted, { sync, trash, damage: NO_DAMAGE }));
-    } else if (!there?.trash || !sameWriting(there, deleted)) {
+    } else if (!there?.trash || !(await library.inSlices(comparingWriting(there, deleted)))) {
       return false;
     }
     await moveSegments(library.files, id, journal.id);
@@ -28,7 +28,8 @@ async function setAside(library: Library, id: string, deleted: Item): Promise<vo
 /** Stores an item from a backup or the cloud. Other writing that was deleted stays recoverable. */
 export async function replaceItem(library: Library, journal: Journal, item: Item): Promise<void> {
   const old = journal.item;
-  if (old?.trash && !sameWriting(old, item)) await setAside(library, journal.id, old);
+  if (old?.trash && !(await library.inSlices(comparingWriting(old, item))))
+    await setAside(library, journal.id, old);
   await journal.replace(copyOf(item, { trash: null, versionsDue: [] }));
 }
 
@@ -64,7 +65,8 @@ export async function keepCopy(
   // An earlier copy may have been written in since. It is then a document like any other.
   for (let copyId = copyIdOf(id, version); ; copyId = copyIdOf(copyId, version)) {
     const there = await library.read(copyId);
-    if (there && isLive(there) && samePages(there, copy)) return false;
+    if (there && isLive(there) && (await library.inSlices(comparingPages(there, copy))))
+      return false;
     if (!isLive(there) && (await addIfAbsent(library, copyId, copy))) return true;
   }
 }

@@ -1,5 +1,6 @@
 import type { Files, Tail } from '@/platform/files/filesContract';
 import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
+import { inSlices, type Steps } from '@/platform/scheduling/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import type { Unlock, Windows } from '@/platform/windows/windowsContract';
 import { StorageError } from '../errors';
@@ -23,7 +24,7 @@ interface Held {
 
 interface LibraryOptions {
   clock?: () => number;
-  /** Gives the pause for reading or migrating one item. */
+  /** Gives the pause for reading, migrating, comparing or replacing one item. */
   newPause?: () => Pause;
 }
 
@@ -85,6 +86,10 @@ export class Library {
 
   /** Every edit gets a later date than the last, whatever the clock says. */
   readonly dateAfter = (item: Item | null) => Math.max(this.clock(), (item?.updatedAt ?? 0) + 1);
+
+  inSlices<Result>(steps: Steps<Result>): Promise<Result> {
+    return inSlices(steps, this.newPause());
+  }
 
   /** Lets `work` change an item, then saves it. A failed save shows in `failure`, and does not reject. */
   use<Result>(
@@ -197,14 +202,14 @@ export class Library {
     try {
       const recovered = await recover(this.files, id, lastKnown, this.newPause());
       this.unreadable.delete(id);
-      return new Journal(this.files, id, recovered, this.dateAfter);
+      return new Journal(this.files, id, recovered, this.dateAfter, this.newPause);
     } catch (error) {
       this.unreadable.add(id);
       this.notify();
       // A newer format is no damage, and is left as it is.
       if (!evenIfUnreadable || error instanceof StorageError) throw error;
       const standIn = await standInFor(this.files, id, lastKnown);
-      return new Journal(this.files, id, standIn, this.dateAfter);
+      return new Journal(this.files, id, standIn, this.dateAfter, this.newPause);
     }
   }
 

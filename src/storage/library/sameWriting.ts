@@ -1,9 +1,12 @@
-import { encodeStrokes } from '@/ink/encoding';
+import { sameStroke, type Stroke } from '@/ink/stroke';
 import type { Draft } from '@/notebook/document/draft';
-import { extentOnPage } from '@/notebook/document/inkLayer';
-import { sheetsUnder } from '@/notebook/paper';
-import { sameBytes } from '@/platform/bytes';
+import { extentOnPage, type Chunk } from '@/notebook/document/inkLayer';
+import { sheetBox, sheetsUnder } from '@/notebook/paper';
+import { piecesOf, sameBytes } from '@/platform/bytes';
+import { atOnce, WORK_PER_PAUSE, type Steps } from '@/platform/scheduling/steps';
 import { documentDetailsOf, type Item } from '../format/item';
+
+const BYTES_PER_STEP = 8192;
 
 export const titleOf = (item: Item) => documentDetailsOf(item)?.title ?? '';
 
@@ -21,16 +24,28 @@ function pageAndText(item: Item): string {
   return JSON.stringify([page, text]);
 }
 
+function* comparingBytes(a: Uint8Array, b: Uint8Array): Steps<boolean> {
+  if (a.length !== b.length) return false;
+  const others = piecesOf(b, BYTES_PER_STEP);
+  for (const [index, piece] of piecesOf(a, BYTES_PER_STEP).entries()) {
+    if (!sameBytes(piece, others[index]!)) return false;
+    yield WORK_PER_PAUSE;
+  }
+  return true;
+}
+
+function* hasTwinOf(chunk: Chunk, { ink }: Draft): Steps<boolean> {
+  for (const twin of ink.chunksIn(extentOnPage(chunk))) {
+    if (twin.offset === chunk.offset && (yield* comparingBytes(twin.ink.pack(), chunk.ink.pack())))
+      return true;
+  }
+  return false;
+}
+
 /** The sheets where a draft has ink that the other does not store in the very same bytes. */
-function sheetsToCompare({ ink, text }: Draft, other: Draft): number[] {
-  const unmatched = ink.chunks.filter(
-    (chunk) =>
-      !other.ink
-        .chunksIn(extentOnPage(chunk))
-        .some(
-          (twin) => twin.offset === chunk.offset && sameBytes(twin.ink.pack(), chunk.ink.pack()),
-        ),
-  );
+function* sheetsToCompare({ ink, text }: Draft, other: Draft): Steps<number[]> {
+  const unmatched: Chunk[] = [];
+  for (const chunk of ink.chunks) if (!(yield* hasTwinOf(chunk, other))) unmatched.push(chunk);
   return [
     ...unmatched.map(extentOnPage),
     ...text
@@ -39,16 +54,30 @@ function sheetsToCompare({ ink, text }: Draft, other: Draft): number[] {
   ].flatMap(sheetsUnder);
 }
 
+function* inkOn(draft: Draft, sheet: number): Steps<readonly Stroke[]> {
+  yield* draft.ink.decodeInSteps(sheetBox(sheet));
+  return draft.strokesOn(sheet);
+}
+
 /** By what is on the page, however it is divided into chunks and paragraphs. */
-export function samePages(a: Item, b: Item): boolean {
-  if (pageAndText(a) !== pageAndText(b)) return false;
-  const inkOn = ({ draft }: Item, sheet: number) => encodeStrokes(draft.strokesOn(sheet));
-  const sheets = new Set([
-    ...sheetsToCompare(a.draft, b.draft),
-    ...sheetsToCompare(b.draft, a.draft),
-  ]);
-  return [...sheets].every((sheet) => sameBytes(inkOn(a, sheet), inkOn(b, sheet)));
+export function* comparingPages(one: Item, other: Item): Steps<boolean> {
+  if (pageAndText(one) !== pageAndText(other)) return false;
+  const [a, b] = [one.draft, other.draft];
+  const sheets = new Set([...(yield* sheetsToCompare(a, b)), ...(yield* sheetsToCompare(b, a))]);
+  for (const sheet of sheets) {
+    const [strokes, others] = [yield* inkOn(a, sheet), yield* inkOn(b, sheet)];
+    if (strokes.length !== others.length) return false;
+    for (const [index, stroke] of strokes.entries()) {
+      if (!sameStroke(stroke, others[index]!)) return false;
+      yield stroke.points.length / 3;
+    }
+  }
+  return true;
 }
 
 /** Where an item is filed, when it was changed and what a folder is called make no second copy. */
-export const sameWriting = (a: Item, b: Item) => titleOf(a) === titleOf(b) && samePages(a, b);
+export function* comparingWriting(a: Item, b: Item): Steps<boolean> {
+  return titleOf(a) === titleOf(b) && (yield* comparingPages(a, b));
+}
+
+export const sameWriting = (a: Item, b: Item) => atOnce(comparingWriting(a, b));

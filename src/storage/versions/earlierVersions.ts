@@ -1,12 +1,13 @@
 import type { DocumentDetails } from '@/notebook/document/details';
 import type { Draft } from '@/notebook/document/draft';
 import { withSuffix } from '@/notebook/names';
+import { inSlices } from '@/platform/scheduling/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { documentDetailsOf, newItem } from '../format/item';
 import { duplicateItem } from '../library/duplicate';
 import type { Library } from '../library/library';
 import { versionsInLog } from './fromLog';
-import { putTogether } from './pieces';
+import { puttingTogether } from './pieces';
 import { readArchive } from './segments';
 import { thinned } from './thinning';
 
@@ -37,7 +38,7 @@ export async function earlierVersions(library: Library, id: string, pause: Pause
   const versions = thinned(manifests).map((manifest): EarlierVersion => ({
     ...manifest,
     predatesDamage: manifest.damageCount < damageCount,
-    read: (readingPause) => putTogether(manifest, pieces, readingPause),
+    read: (readingPause) => inSlices(puttingTogether(manifest, pieces), readingPause),
   }));
   const due = item?.versionsDue.filter((date) => !manifests.some((one) => one.updatedAt === date));
   for (const version of await versionsInLog(files, id, due ?? [], pause)) {

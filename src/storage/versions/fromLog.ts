@@ -1,6 +1,7 @@
 import type { Files } from '@/platform/files/filesContract';
+import { inSlices } from '@/platform/scheduling/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
-import { salvageInSlices } from '../format/frames';
+import { salvaging } from '../format/frames';
 import { newItem, type Item } from '../format/item';
 import { decodeRecord } from '../format/records';
 import { replayFiles } from '../format/replay';
@@ -11,7 +12,7 @@ export async function versionsInLog(files: Files, id: string, dates: number[], p
   const newest = dates.length > 0 && newestJournal(await files.list(id));
   const bytes = newest && (await files.read(newest.path));
   if (!bytes) return [];
-  const log = (await salvageInSlices(bytes, pause)).frames;
+  const log = (await inSlices(salvaging(bytes), pause)).frames;
   const frameDates = log.map(({ body }) => decodeRecord(body)?.updatedAt);
   const versions: Item[] = [];
   for (const date of dates) {

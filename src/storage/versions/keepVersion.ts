@@ -1,5 +1,6 @@
 import { hasWords } from '@/notebook/document/marks';
 import { sizeOf } from '@/platform/bytes';
+import { inSlices } from '@/platform/scheduling/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { StorageError } from '../errors';
 import { documentDetailsOf, type Item } from '../format/item';
@@ -7,7 +8,7 @@ import type { Journal } from '../journal/journal';
 import type { Library } from '../library/library';
 import { timePassed } from '../library/timePassed';
 import { versionsInLog } from './fromLog';
-import { takeApart } from './pieces';
+import { takingApart } from './pieces';
 import { keysIn, type Manifest, type Piece } from './records';
 import { readArchive, writeSegment, type Archive } from './segments';
 import { thinned } from './thinning';
@@ -35,7 +36,7 @@ async function addTo(archive: Archive, version: Item, keptAt: number, pause: Pau
     damageCount: damage.kept.length,
     keptAt,
     elapsed: last ? last.elapsed + timePassed(last.keptAt, keptAt) : 0,
-    ...(await takeApart(draft, pieces, pause)),
+    ...(await inSlices(takingApart(draft, pieces), pause)),
   };
   // The sitting between the two may have undone all that it did.
   if (!last || lookOf(last) !== lookOf(manifest)) manifests.push(manifest);
@@ -77,14 +78,14 @@ async function archiveDueVersions(library: Library, journal: Journal, before: It
     ...[...archive.pieces.values()].slice(stored.pieces),
     ...archive.manifests.slice(stored.manifests),
   ];
-  if (added.length > 0) await writeSegment(files, id, added, guard);
+  if (added.length > 0) await writeSegment(files, id, added, guard, { pause });
   await guard(() => {
     const versionsDue = item!.versionsDue.filter((date) => date > before.updatedAt);
     journal.changeMetadata({ versionsDue });
   });
 
   const merged = mergedRecords(archive);
-  if (merged) await writeSegment(files, id, merged, guard, { replacesAll: true });
+  if (merged) await writeSegment(files, id, merged, guard, { pause, replacesAll: true });
 }
 
 /**

@@ -1,7 +1,8 @@
 import { sizeOf } from '@/platform/bytes';
 import type { FileEntry, Files } from '@/platform/files/filesContract';
+import { inSlices } from '@/platform/scheduling/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
-import { framed, salvageInSlices } from '../format/frames';
+import { framing, salvaging } from '../format/frames';
 import { segmentOf, segmentPartPath, segmentPath, segmentsIn } from '../journal/paths';
 import {
   decodeVersionRecord,
@@ -30,7 +31,7 @@ export async function readArchive(files: Files, id: string, pause: Pause): Promi
     const bytes = await files.read(path);
     // It was merged into a later one between the two calls.
     if (!bytes) return readArchive(files, id, pause);
-    for (const { body } of (await salvageInSlices(bytes, pause)).frames) {
+    for (const { body } of (await inSlices(salvaging(bytes), pause)).frames) {
       const record = decodeVersionRecord(body);
       if (record?.type === 'manifest') manifests.set(record.updatedAt, record);
       else if (record) pieces.set(record.key, record);
@@ -52,7 +53,12 @@ async function commitPart(files: Files, id: string): Promise<void> {
 type Guard = (write: () => Promise<void>) => Promise<void>;
 
 /** Adds a segment, whole or not at all. A failure gives back the room that it took. */
-async function addSegment(files: Files, id: string, slices: Iterable<Uint8Array>, guard: Guard) {
+async function addSegment(
+  files: Files,
+  id: string,
+  slices: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
+  guard: Guard,
+) {
   const part = segmentPartPath(id);
   const step = (write: () => Promise<void>) =>
     guard(() =>
@@ -62,20 +68,20 @@ async function addSegment(files: Files, id: string, slices: Iterable<Uint8Array>
       }),
     );
   let size = 0;
-  for (const bytes of slices) {
+  for await (const bytes of slices) {
     await step(() => (size === 0 ? files.overwrite(part, bytes) : files.append(part, bytes, size)));
     size += bytes.length;
   }
   await step(() => commitPart(files, id));
 }
 
-function* slicesOf(records: readonly VersionRecord[]): Generator<Uint8Array> {
+async function* slicesOf(records: readonly VersionRecord[], pause: Pause) {
   const waiting: Uint8Array[] = [];
   for (const [index, record] of records.entries()) {
     const first = index - waiting.length;
     waiting.push(encodeVersionRecord(record));
     if (sizeOf(waiting) >= SLICE_SIZE || index === records.length - 1)
-      yield framed(waiting.splice(0), first);
+      yield inSlices(framing(waiting.splice(0), first), pause);
   }
 }
 
@@ -84,14 +90,14 @@ export async function writeSegment(
   id: string,
   records: readonly VersionRecord[],
   guard: Guard,
-  { replacesAll = false } = {},
+  { pause, replacesAll }: { pause: Pause; replacesAll?: boolean },
 ): Promise<void> {
   const replaced = replacesAll ? segmentsIn(await files.list(id)) : [];
   // A version would be lost with its manifest, so each is written twice.
   const doubled = records.flatMap((one): VersionRecord[] =>
     one.type === 'manifest' ? [one, one] : [one],
   );
-  await addSegment(files, id, slicesOf(doubled), guard);
+  await addSegment(files, id, slicesOf(doubled, pause), guard);
   // Newest first, so that whatever a kill leaves still reads in order.
   for (const { path } of replaced.reverse()) await guard(() => files.remove(path));
 }

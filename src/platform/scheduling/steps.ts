@@ -1,0 +1,25 @@
+import type { Pause } from './timeSlices';
+
+/** Work that can stop between its steps. Each says how much it did, in ink samples' worth. */
+export type Steps<Result = void> = Generator<number, Result>;
+
+/** Between two looks at the clock: a fraction of a millisecond without a JIT. */
+export const WORK_PER_PAUSE = 150;
+
+export function atOnce<Result>(steps: Steps<Result>): Result {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** For work that runs while the writer does. */
+export async function inSlices<Result>(steps: Steps<Result>, pause: Pause): Promise<Result> {
+  for (let work = 0; ;) {
+    const step = steps.next();
+    if (!step.done && (work += step.value) < WORK_PER_PAUSE) continue;
+    work = 0;
+    await pause();
+    if (step.done) return step.value;
+  }
+}
