@@ -13,17 +13,46 @@ export type Outline = Float32Array;
 const ARC_STEP = Math.PI / 4;
 /** A stroke with more samples than this is traced only where it is being painted. */
 const LONG_STROKE = 128;
+/** For each triple of a centerline: six pairs on either side. */
+const MOST_NUMBERS = 24;
+
+// The bundle looks an import up at each use, which is too slow for a loop over samples.
+const [UNIT, turnsSharply] = [1 / FINE_GRID, isCorner];
+
+/** Every outline is traced here and copied out, since Hermes is slow to convert a plain array. */
+let edge = new Float32Array();
+let size = 0;
+
+/** In the centerline's units. */
+function addPair(x: number, y: number): void {
+  edge[size] = x * UNIT;
+  edge[size + 1] = y * UNIT;
+  size += 2;
+}
 
 /** Goes clockwise around a center, from `angle` on by `turn`. */
-function addArc(edge: number[], x: number, y: number, radius: number, angle: number, turn: number) {
+function addArc(x: number, y: number, radius: number, angle: number, turn: number): void {
   const steps = Math.ceil(turn / ARC_STEP);
   const reach = radius / Math.cos(turn / steps / 2);
-  edge.push(x + radius * Math.cos(angle), y + radius * Math.sin(angle));
+  addPair(x + radius * Math.cos(angle), y + radius * Math.sin(angle));
   for (let step = 0.5; step < steps; step++) {
     const toward = angle + (turn * step) / steps;
-    edge.push(x + reach * Math.cos(toward), y + reach * Math.sin(toward));
+    addPair(x + reach * Math.cos(toward), y + reach * Math.sin(toward));
   }
-  edge.push(x + radius * Math.cos(angle + turn), y + radius * Math.sin(angle + turn));
+  addPair(x + radius * Math.cos(angle + turn), y + radius * Math.sin(angle + turn));
+}
+
+/** A doubled pair keeps the curve from cutting the corner. */
+function addCorner(x: number, y: number): void {
+  addPair(x, y);
+  addPair(x, y);
+}
+
+/** The inside of a corner, by way of its center. */
+function addPivot(x: number, y: number, radius: number, angle: number, turn: number): void {
+  addCorner(x + radius * Math.cos(angle), y + radius * Math.sin(angle));
+  addPair(x, y);
+  addCorner(x + radius * Math.cos(angle + turn), y + radius * Math.sin(angle + turn));
 }
 
 /**
@@ -31,11 +60,13 @@ function addArc(edge: number[], x: number, y: number, radius: number, angle: num
  * that crosses itself leaves no hole.
  */
 function trace(line: Centerline): Outline {
-  const edge: number[] = [];
+  const room = (line.length / 3) * MOST_NUMBERS;
+  if (edge.length < room) edge = new Float32Array(room);
+  size = 0;
   const last = line.length - 3;
   if (last === 0) {
-    addArc(edge, line[0]! / FINE_GRID, line[1]! / FINE_GRID, line[2]! / FINE_GRID, 0, 2 * Math.PI);
-    return new Float32Array(edge);
+    addArc(line[0]!, line[1]!, line[2]!, 0, 2 * Math.PI);
+    return edge.slice(0, size);
   }
   let inLength = Math.hypot(line[0]! - line[3]!, line[1]! - line[4]!);
   let inX = line[0]! - line[3]!;
@@ -56,38 +87,22 @@ function trace(line: Centerline): Outline {
     const miter = radius / (inLength * outLength + dot);
     // Inside a turn that is tighter than the nib, the edge would run backward.
     const folds = cross < 0 && -2 * cross * miter > (inLength < outLength ? inLength : outLength);
-    if (folds || isCorner(dot, cross)) {
+    if (folds || turnsSharply(dot, cross)) {
       const from = Math.atan2(-inX, inY);
       const turn = cross === 0 ? Math.PI : Math.atan2(cross, dot);
       const add = turn > 0 ? addArc : addPivot;
-      add(edge, x / FINE_GRID, y / FINE_GRID, radius / FINE_GRID, from, turn);
+      add(x, y, radius, from, turn);
     } else {
-      edge.push(
-        (x + (inY * outLength + outY * inLength) * miter) / FINE_GRID,
-        (y - (inX * outLength + outX * inLength) * miter) / FINE_GRID,
+      addPair(
+        x + (inY * outLength + outY * inLength) * miter,
+        y - (inX * outLength + outX * inLength) * miter,
       );
     }
     inX = outX;
     inY = outY;
     inLength = outLength;
   } while (at > 0);
-  return new Float32Array(edge);
-}
-
-/** The inside of a corner, by way of its center. A doubled pair keeps the curve from cutting it. */
-function addPivot(
-  edge: number[],
-  x: number,
-  y: number,
-  radius: number,
-  angle: number,
-  turn: number,
-) {
-  const fromX = x + radius * Math.cos(angle);
-  const fromY = y + radius * Math.sin(angle);
-  const toX = x + radius * Math.cos(angle + turn);
-  const toY = y + radius * Math.sin(angle + turn);
-  edge.push(fromX, fromY, fromX, fromY, x, y, toX, toY, toX, toY);
+  return edge.slice(0, size);
 }
 
 /** Keyed by the points, which a moved stroke shares with its original. */
