@@ -17,6 +17,8 @@ const RARE_LENGTH = 12;
 const FIRST_UNUSED = 144;
 const END_OF_BLOCK = 256;
 const ADLER_MODULUS = 65521;
+/** A remainder is slow, so it is taken only to keep the sums among the engines' small integers. */
+const LARGEST_SUM = 1 << 23;
 /** Numbers below this have tokens of their own. */
 const TABULATED = 1000;
 
@@ -110,8 +112,14 @@ export function openContentStream(): ContentStream {
     for (; length >= 8; length -= 8, bits >>= 8) bytes[size++] = bits;
     pending = bits;
     pendingLength = length;
-    sumOfSums = (sumOfSums + token.characters * sum + token.sumOfSums) % ADLER_MODULUS;
-    sum = (sum + token.sum) % ADLER_MODULUS;
+    sumOfSums += token.characters * sum + token.sumOfSums;
+    sum += token.sum;
+    if (sumOfSums > LARGEST_SUM) reduceSums();
+  }
+
+  function reduceSums(): void {
+    sumOfSums %= ADLER_MODULUS;
+    sum %= ADLER_MODULUS;
   }
 
   function write(operators: string): void {
@@ -141,6 +149,7 @@ export function openContentStream(): ContentStream {
     finish() {
       put(field(CODES[END_OF_BLOCK]!, RARE_LENGTH));
       put(field(0, (8 - pendingLength) % 8));
+      reduceSums();
       for (const byte of [sumOfSums >> 8, sumOfSums, sum >> 8, sum]) put(field(byte & 0xff, 8));
       return bytes.slice(0, size);
     },

@@ -1,20 +1,13 @@
-import {
-  decodeFromBase64,
-  mergeUint8Arrays,
-  PDFString,
-  type PDFContext,
-  type PDFRef,
-} from '@cantoo/pdf-lib';
+import { PDFString, type PDFContext, type PDFRef } from '@cantoo/pdf-lib';
 import { ADVANCES } from '@/notebook/text/advances.generated';
-import type { Pause } from '@/platform/scheduling/timeSlices';
+import type { Steps } from '@/platform/scheduling/steps';
+import { decodingBase64 } from './base64';
 import { DEFLATED_PROGRAM_BASE64, DESCRIPTOR, GLYPH_IDS, PROGRAM_LENGTH } from './font.generated';
 
 const SPACE = 0x20;
 const SERIF_AND_SYMBOLIC = 0b110;
 /** The most entries that one section of a character map may hold. */
 const SECTION_LIMIT = 100;
-/** Characters of base64: a multiple of four. */
-const DECODED_PER_STEP = 8192;
 
 const hex = (twoBytes: number) => twoBytes.toString(16).padStart(4, '0');
 const utf16 = (text: string) => text.split('').map((unit) => hex(unit.charCodeAt(0)));
@@ -36,15 +29,6 @@ function unicodeMap(characters: string[]): string {
     ...sections,
     'endcmap CMapName currentdict /CMap defineresource pop end end',
   ].join('\n');
-}
-
-async function deflatedProgram(pause: Pause): Promise<Uint8Array> {
-  const parts: Uint8Array[] = [];
-  for (let at = 0; at < DEFLATED_PROGRAM_BASE64.length; at += DECODED_PER_STEP) {
-    parts.push(decodeFromBase64(DEFLATED_PROGRAM_BASE64.slice(at, at + DECODED_PER_STEP)));
-    await pause();
-  }
-  return mergeUint8Arrays(parts);
 }
 
 /**
@@ -75,7 +59,7 @@ export class EmbeddedFont {
   }
 
   /** Called after the last `encode`. */
-  async write(pause: Pause): Promise<void> {
+  *writing(): Steps {
     if (!this.reserved) return;
     const { context } = this;
     const characters = [...this.codes.keys()];
@@ -83,7 +67,7 @@ export class EmbeddedFont {
       const id = GLYPH_IDS[character.codePointAt(0)!] ?? GLYPH_IDS[SPACE]!;
       return [id >> 8, id & 0xff];
     });
-    const program = context.stream(await deflatedProgram(pause), {
+    const program = context.stream(yield* decodingBase64(DEFLATED_PROGRAM_BASE64), {
       Filter: 'FlateDecode',
       Length1: PROGRAM_LENGTH,
     });

@@ -8,6 +8,7 @@ import {
   type PdfExporter,
 } from './contract';
 import { fileNameOf } from './fileName';
+import { thinned } from './progress';
 
 export const failureOf = (cause: unknown): ExportFailure =>
   isOutOfSpace(cause) ? 'outOfSpace' : 'failed';
@@ -20,7 +21,7 @@ const exporterOf = (format: FileFormat, load: () => Promise<FileWriter>): PdfExp
     const { extension, mimeType } = FILE_FORMATS[format];
     try {
       const write = await load();
-      const bytes = await write(frozen, timeSlices(signal), onProgress);
+      const bytes = await write(frozen, timeSlices(signal), onProgress && thinned(onProgress));
       return { file: { name: fileNameOf(frozen.info.title, extension), mimeType, bytes } };
     } catch (cause) {
       return { error: signal?.aborted ? 'cancelled' : failureOf(cause) };

@@ -20,6 +20,8 @@ const RADIUS_STEP_BY_WIDTH = FINE_GRID / 12;
 
 /** Triples along the line's curve, whose radii differ from one to the next by `step` at most. */
 function flatten(line: Centerline, step: number): number[] {
+  // The bundle looks an import up at each use, which is too slow for a loop over samples.
+  const turnsSharply = isCorner;
   const flat = line.slice(0, 3);
   let lastRadius = line[2]!;
   const lineTo = (x: number, y: number, radius: number) => {
@@ -40,12 +42,14 @@ function flatten(line: Centerline, step: number): number[] {
     const outX = line[at + 3]! - x;
     const outY = line[at + 4]! - y;
     const cross = inX * outY - inY * outX;
-    if (isCorner(inX * outX + inY * outY, cross)) {
+    if (turnsSharply(inX * outX + inY * outY, cross)) {
       lineTo(x, y, radius);
       continue;
     }
     // The curve bulges from a chord by at most an eighth of `cross` over the shorter step.
-    const lengthSquared = Math.min(inX * inX + inY * inY, outX * outX + outY * outY);
+    const inSquared = inX * inX + inY * inY;
+    const outSquared = outX * outX + outY * outY;
+    const lengthSquared = inSquared < outSquared ? inSquared : outSquared;
     const swell = line[at - 1]! - 2 * radius + line[at + 5]!;
     const isGentle = swell <= GENTLE_SWELL && swell >= -GENTLE_SWELL;
     if (isGentle && cross * cross <= GENTLE_TURN_SQUARED * lengthSquared) {

@@ -6,6 +6,7 @@ import type { PagePainter } from '@/notebook/painter';
 import { SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
 import type { TextRun } from '@/notebook/text/layout';
 import { inVisualOrder } from '@/notebook/text/runs';
+import { channelsOf } from './colors';
 import { openContentStream } from './contentStream';
 import type { EmbeddedFont } from './embeddedFont';
 import { polylinesOf } from './polylines';
@@ -23,7 +24,9 @@ const COARSER = Math.log2(FINE_GRID / GRID);
 const HALF_UNIT = FINE_GRID / GRID / 2;
 
 const channels = (color: string) =>
-  [1, 3, 5].map((at) => (parseInt(color.slice(at, at + 2), 16) / 255).toFixed(3)).join(' ');
+  channelsOf(color)
+    .map((value) => (value / 255).toFixed(3))
+    .join(' ');
 
 /**
  * Pages are drawn downward in whole units of the ink's grid, which keeps numbers short. The sheet
