@@ -75,6 +75,15 @@ test('a tapped word opens in view; a swipe scrolls from it, and Undo goes back',
   await expect(field).toHaveValue(/Here and there 😀/);
 });
 
+test('a double tap leaves the caret where the first tap put it', async ({ page }) => {
+  const field = await typeEssay(page);
+  await page.getByTestId('text-done').click();
+  const { left, top } = await emojiIn(page);
+  await page.mouse.dblclick(left, top + 3);
+  await page.keyboard.type('now ');
+  await expect(field).toHaveValue(/Here now 😀/);
+});
+
 test('a sheet chosen while typing is shown, from an overview no taller than its sheets', async ({
   page,
 }) => {

@@ -20,6 +20,11 @@ export function noteLanding({ nativeEvent: { pageX, pageY }, timeStamp }: Pointe
   landing = { x: pageX, y: pageY, time: timeStamp };
 }
 
+/** For a tap on the page that has put other words under the finger. */
+export function coverLanding(): void {
+  if (landing) useLastTap.setState({ spot: landing });
+}
+
 /** Keeps the second tap of a double tap from pressing what the first put under the finger. */
 export function withoutSecondTap(
   onPress: (event: GestureResponderEvent) => void,

@@ -1,6 +1,7 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { coverLanding } from '@/components/common/secondTap';
 import { clamp } from '@/geometry/clamp';
 import type { TextBlock } from '@/notebook/document/marks';
 import { PAGE_LOOKS } from '@/notebook/pageColors';
@@ -24,6 +25,7 @@ export function WindowField(props: OpenBlockProps) {
   const scroller = useRef<ScrollView>(null);
   const scrolled = useRef(0);
   const width = size.width - 2 * SPACING;
+  useLayoutEffect(coverLanding, []);
 
   const rewrapped = useCallback(
     (block: TextBlock) =>
