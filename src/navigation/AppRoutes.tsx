@@ -1,6 +1,12 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { DeletedScreen } from '@/screens/DeletedScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
@@ -11,7 +17,7 @@ import { PreferencesScreen } from '@/screens/PreferencesScreen';
 import { VersionsScreen } from '@/screens/VersionsScreen';
 import { useSettings } from '@/store/settings';
 import { usePalette, useScheme } from '@/theme/usePalette';
-import { deepLinks, type Routes } from './routes';
+import { deepLinks, type Routes, type ScreenProps } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
 
 const Screens = createNativeStackNavigator<Routes>();
@@ -19,6 +25,11 @@ const Screens = createNativeStackNavigator<Routes>();
 const remember = (lastSection: 'learn' | 'write') => ({
   focus: () => useSettings.setState({ lastSection }),
 });
+
+/** Home lies under every screen, and has no state to keep. Only a device shows it in transitions. */
+function HomeWhileSeen(props: ScreenProps<'Home'>) {
+  return (useIsFocused() || Platform.OS !== 'web') && <HomeScreen {...props} />;
+}
 
 export function AppRoutes() {
   const { t } = useTranslation();
@@ -43,7 +54,7 @@ export function AppRoutes() {
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       >
-        <Screens.Screen name="Home" component={HomeScreen} />
+        <Screens.Screen name="Home" component={HomeWhileSeen} />
         <Screens.Screen name="Shelves" component={ShelvesScreen} listeners={remember('learn')} />
         <Screens.Screen name="Chapter" component={ChapterScreen} listeners={remember('learn')} />
         <Screens.Screen name="Glossary" component={GlossaryScreen} listeners={remember('learn')} />
