@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { reasonOf, type OpenDocument, type StorageErrorReason } from '@/storage';
 import { openDocument } from '@/store/library';
 
@@ -15,11 +16,13 @@ let lastClosed: Promise<unknown> = Promise.resolve();
 /** Opens a document, and closes it on unmount. */
 export function useOpenDocument(id: string): Opening {
   const [attempt, setAttempt] = useState(0);
-  const [outcome, setOutcome] = useState<{ key: string; opening: Opening }>();
+  // A store mounts the editor and runs its effects at once, so its first frame can show the page.
+  const [outcomes] = useState(() => createStore(() => ({ key: '', opening: OPENING })));
+  const outcome = useStore(outcomes);
   const key = `${id} ${attempt}`;
   useEffect(() => {
     let mounted = true;
-    const show = (opening: Opening) => mounted && setOutcome({ key, opening });
+    const show = (opening: Opening) => mounted && outcomes.setState({ key, opening });
     const retry = () => setAttempt((count) => count + 1);
     const opened = lastClosed.then(() => openDocument(id));
     opened.then(
@@ -30,6 +33,6 @@ export function useOpenDocument(id: string): Opening {
       mounted = false;
       lastClosed = opened.then((document) => document.close()).catch(() => {});
     };
-  }, [id, key]);
-  return outcome?.key === key ? outcome.opening : OPENING;
+  }, [id, key, outcomes]);
+  return outcome.key === key ? outcome.opening : OPENING;
 }

@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { PointerSurfaceProps } from '@/gestures/pointerSurfaceContract';
 import { PointerSurface } from '@/gestures/PointerSurface';
 import { useReducedMotion } from '@/gestures/useReducedMotion';
 import { useShortcuts } from '@/gestures/useShortcuts';
 import { ScrollThumb } from './ScrollThumb';
+import { useFrameSize } from './useFrameSize';
 
 const ARROW_STEP = 60;
 
@@ -37,19 +38,14 @@ export function ViewportFrame({ testID, label, controls, ...surface }: ViewportF
     PageUp: () => scroll(-screenful()),
   });
 
-  const resize = ({ nativeEvent }: LayoutChangeEvent) => {
-    const { width, height } = nativeEvent.layout;
-    // A screen that is covered by another has no size, and must not lose its place.
-    if (width > 0 && height > 0)
-      viewport.send({ type: 'setLayout', change: { window: { width, height } } });
-  };
+  const sizing = useFrameSize(viewport);
   return (
     <View
       testID={testID}
       role={label ? 'group' : undefined}
       aria-label={label}
       style={styles.frame}
-      onLayout={resize}
+      {...sizing}
     >
       <PointerSurface
         {...surface}
