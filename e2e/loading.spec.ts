@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, test } from '@playwright/test';
 import { newDocument } from './support/notebook';
 
@@ -20,4 +22,19 @@ test('the notebook opens without the book, and outlives a failure to load it', a
   await expect(page.getByTestId('editor-canvas')).toBeVisible();
   await page.getByTestId('lookup-retry').click();
   await expect(page.getByTestId('panel-kind-compare-contrast')).toBeVisible();
+});
+
+test('no script holds the libraries that only a device needs, or all of Zod', () => {
+  const folder = 'dist/_expo/static/js/web';
+  const code = readdirSync(folder)
+    .map((name) => readFileSync(join(folder, name), 'utf8'))
+    .join();
+  const marks = [
+    'editor-canvas',
+    '[Reanimated]',
+    '[Worklets]',
+    'PanGestureHandler',
+    'toJSONSchema',
+  ];
+  expect(marks.filter((mark) => code.includes(mark))).toEqual(['editor-canvas']);
 });
