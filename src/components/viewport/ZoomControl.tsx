@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Label } from '@/components/common/Label';
 import { MenuRow } from '@/components/common/MenuRow';
 import { Dialog } from '@/components/common/dialogs/Dialog';
@@ -11,6 +11,8 @@ import { usePalette } from '@/theme/usePalette';
 import { Icon } from '@/components/common/Icon';
 import type { ScreenPoint } from '@/viewport/camera/camera';
 import { zoomByStep } from '@/viewport/camera/commands';
+import type { ViewportState } from '@/viewport/camera/state';
+import { LiveText } from './LiveText';
 
 const VIEWS = [
   { mode: 'fit', icon: 'swap-horizontal' },
@@ -23,9 +25,6 @@ const STEPS = {
   out: { direction: -1, icon: 'remove' },
 } as const;
 
-/** As often as a number can be read. Rendering one in every frame slows a pinch. */
-const PERCENTAGE_MS = 100;
-
 interface ZoomControlProps {
   viewport: Viewport;
   testID: string;
@@ -37,19 +36,7 @@ interface ZoomControlProps {
   children?: ReactNode;
 }
 
-function LivePercentage({ viewport }: Pick<ZoomControlProps, 'viewport'>) {
-  const percent = useViewportValue(viewport, (state) => Math.round(state.camera.scale * 100), 100, {
-    delayWhileMoving: PERCENTAGE_MS,
-  });
-  return (
-    <Label
-      variant="small"
-      maxFontSizeMultiplier={1.2}
-      numberOfLines={1}
-      style={styles.percentage}
-    >{`${percent}%`}</Label>
-  );
-}
+const percentageOf = ({ camera }: ViewportState) => `${Math.round(camera.scale * 100)}%`;
 
 interface StepRowProps extends Pick<ZoomControlProps, 'viewport' | 'focus'> {
   way: keyof typeof STEPS;
@@ -96,7 +83,14 @@ export function ZoomControl({ viewport, testID, wholeLabel, focus, children }: Z
         onPress={() => setOpen(true)}
       >
         <View style={[styles.pill, { borderColor: palette.line, backgroundColor: palette.card }]}>
-          <LivePercentage viewport={viewport} />
+          <Label
+            variant="small"
+            maxFontSizeMultiplier={1.2}
+            numberOfLines={1}
+            style={styles.percentage}
+          >
+            <LiveText viewport={viewport} read={percentageOf} />
+          </Label>
         </View>
       </Tappable>
       {zoomLocked && (
@@ -147,7 +141,21 @@ const styles = StyleSheet.create({
   button: { justifyContent: 'center' },
   // A fixed size, so that a changing number lays nothing else out again.
   pill: { width: 60, height: 34, justifyContent: 'center', borderWidth: 1, borderRadius: 17 },
-  percentage: { textAlign: 'center', fontWeight: '600', fontVariant: ['tabular-nums'] },
+  percentage: {
+    textAlign: 'center',
+    fontWeight: '600',
+    fontVariant: ['tabular-nums'],
+    // Kept apart, so that a browser neither lays out nor paints the toolbar again with it.
+    ...Platform.select({
+      web: {
+        position: 'absolute',
+        inset: 0,
+        lineHeight: 32,
+        contain: 'strict',
+        willChange: 'transform',
+      },
+    }),
+  },
   lock: { width: 0, left: -14, top: -14, pointerEvents: 'none' },
   group: { borderTopWidth: 1, paddingTop: 12 },
 });
