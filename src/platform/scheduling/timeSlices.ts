@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 export type Pause = () => Promise<void>;
 
 /** With the step that overruns it, under half a frame. */
-const SLICE_MS = 5;
+const SLICE_MS = 4;
 /** A hidden browser tab runs one timer a second, and nobody is writing in it. */
 const HIDDEN_SLICE_MS = 500;
 
