@@ -51,7 +51,8 @@ export function AppRoutes() {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Screens.Navigator
-        screenOptions={{ headerShown: false }}
+        // Without `header`, a browser loads the default one and its colour library even when hidden.
+        screenOptions={{ headerShown: false, header: () => null }}
         screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       >
         <Screens.Screen name="Home" component={HomeWhileSeen} />
