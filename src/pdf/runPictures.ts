@@ -12,6 +12,8 @@ import { alphaOf } from './pngAlpha';
 import { DENSITY, paintStrip, reachOf, stripsOf, type RunPicture, type Strip } from './runStrips';
 
 const EMOJI = /[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}\u20e3]/u;
+/** Most are clear, and so compress quickly. */
+const PIXELS_PER_STEP = 8192;
 const IMAGE = { Subtype: 'Image', BitsPerComponent: 8 };
 
 type Reserved = RunPicture & { ref: PDFRef };
@@ -60,7 +62,7 @@ export class RunPictures {
       const its = rows
         .slice(0, Height)
         .map((row) => row.subarray(x * DENSITY, x * DENSITY + Width));
-      const letters = yield* passingThrough(new Zlib(QUICKLY), joinBytes(its));
+      const letters = yield* passingThrough(new Zlib(QUICKLY), joinBytes(its), PIXELS_PER_STEP);
       const mask = { ...IMAGE, Width, Height, ColorSpace: 'DeviceGray', Filter: 'FlateDecode' };
       const SMask = context.register(context.stream(letters, mask));
       const ink = { ...IMAGE, Width: 1, Height: 1, ColorSpace: 'DeviceRGB', SMask };

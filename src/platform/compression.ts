@@ -1,7 +1,6 @@
 import { joinBytes, piecesOf } from './bytes';
 import { WORK_PER_PAUSE, type Steps } from './scheduling/steps';
 
-const BYTES_PER_STEP = 2048;
 /** Options for a stream that compresses. By default each would set aside 2 MB. */
 export const QUICKLY = { level: 1, mem: 4 } as const;
 
@@ -13,10 +12,14 @@ interface Stream {
 }
 
 /** Compresses or expands bytes, a few at a time. */
-export function* passingThrough(stream: Stream, bytes: Uint8Array): Steps<Uint8Array> {
+export function* passingThrough(
+  stream: Stream,
+  bytes: Uint8Array,
+  bytesPerStep = 2048,
+): Steps<Uint8Array> {
   const parts: Uint8Array[] = [];
   stream.ondata = (part) => parts.push(part);
-  const pieces = piecesOf(bytes, BYTES_PER_STEP);
+  const pieces = piecesOf(bytes, bytesPerStep);
   const last = pieces.pop() ?? bytes;
   for (const piece of pieces) {
     stream.push(piece);
