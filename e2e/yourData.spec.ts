@@ -17,6 +17,21 @@ async function erase(page: Page) {
   await page.getByTestId('confirm-accept').click();
 }
 
+test('Back up stays in place while the facts above it arrive', async ({ page }) => {
+  await page.addInitScript(() => {
+    const answer = new Promise((resolve) => (window.answer = resolve));
+    navigator.storage.persist = () => answer;
+  });
+  await page.goto('/settings');
+  await page.getByTestId('data-backup').hover();
+  await page.evaluate(() => document.fonts.ready);
+  const before = await page.getByTestId('data-backup').boundingBox();
+  await page.evaluate(() => window.answer(false));
+  await expect(page.getByTestId('data-keeping')).toContainText('has not granted');
+  await expect(page.getByTestId('data-size')).toBeVisible();
+  expect(await page.getByTestId('data-backup').boundingBox()).toEqual(before);
+});
+
 test('a backup brings back folders, ink and thumbnails after everything is erased', async ({
   page,
 }) => {

@@ -21,6 +21,10 @@ const dates = new Intl.DateTimeFormat(undefined, {
   minute: '2-digit',
 });
 
+/** A fact that is not yet known keeps its room, so that no button moves under a finger. */
+const shownWhen = (known: boolean, testID: string) =>
+  known ? { testID } : { 'aria-hidden': true, style: { opacity: 0 } };
+
 /** Where writing is kept, how much of it there is, and when it was last backed up. */
 export function StorageFacts() {
   const { t } = useTranslation();
@@ -44,20 +48,22 @@ export function StorageFacts() {
       <Label testID="data-place">
         {t(Platform.OS === 'web' ? 'data.inBrowser' : 'data.onDevice')}
       </Label>
-      {keeping && keeping !== 'device' && homeScreen() !== 'notAdded' && (
+      {Platform.OS === 'web' && keeping !== 'device' && homeScreen() !== 'notAdded' && (
         <Label
-          testID="data-keeping"
+          {...shownWhen(keeping !== undefined, 'data-keeping')}
           variant="small"
           color={keeping === 'persistent' ? 'quietText' : 'cautionText'}
         >
-          {t(`data.keeping.${keeping}`)}
+          {t(`data.keeping.${keeping ?? 'evictable'}`)}
         </Label>
       )}
-      {ready && bytes !== undefined && (
-        <Label testID="data-size" variant="small" color="quietText">
-          {t('data.size', { count: documents.length, size: sizeInWords(bytes) })}
-        </Label>
-      )}
+      <Label
+        {...shownWhen(ready && bytes !== undefined, 'data-size')}
+        variant="small"
+        color="quietText"
+      >
+        {t('data.size', { count: documents.length, size: sizeInWords(bytes ?? 0) })}
+      </Label>
       <Label testID="data-last-backup" variant="small" color="quietText">
         {lastBackupAt === null
           ? t('data.neverBackedUp')
