@@ -12,7 +12,15 @@ import { duplicateItem } from '@/storage/library/duplicate';
 import { Library } from '@/storage/library/library';
 import { denseSheet } from '../support/handwriting';
 import { MemoryDisk } from '../support/memoryDisk';
-import { backupBytes, fileOf, fillSheets, newDocument, quietly, write } from '../support/writer';
+import {
+  backupBytes,
+  draw,
+  fileOf,
+  fillSheets,
+  newDocument,
+  quietly,
+  write,
+} from '../support/writer';
 
 const ink = encodeStrokes([0, 1, 2].flatMap((sheet) => denseSheet(sheet)));
 const LENGTHS = [0, 1, 2048, 4095, 4096, 4097, 4098, 8192, 8195, 98_304, 200_001];
@@ -77,4 +85,12 @@ test.each([
     await work(library, id, pause, session);
     expect(pause.mock.calls.length).toBeGreaterThanOrEqual(times);
   });
+});
+
+test('a compaction can pause while it encodes an edited sheet again', async () => {
+  const [library, pause] = [await new MemoryDisk().launch(), jest.fn(async () => {})];
+  const id = await newDocument(library);
+  await write(library, id, (draft) => [fillSheets(draft, 1), draw(draft)]);
+  await library.use(id, (journal) => journal.compact(pause));
+  expect(pause.mock.calls.length).toBeGreaterThanOrEqual(200);
 });

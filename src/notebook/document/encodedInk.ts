@@ -1,4 +1,4 @@
-import { decodeStrokes, encodeStrokes, readStrokes } from '@/ink/encoding';
+import { decodeStrokes, encodeInSteps, encodeStrokes, readStrokes } from '@/ink/encoding';
 import { byOrder, type Stroke } from '@/ink/stroke';
 
 /** Removal comes first, and the added strokes stay encoded. */
@@ -65,7 +65,13 @@ export class EncodedInk {
 
   /** Equal ink gives equal bytes. They then replace the patches, which frees what was erased. */
   pack(): Uint8Array {
-    if (this.patches.length > 1) this.patches = [inkPatch(this.decode())];
+    Array.from(this.packInSteps());
     return (this.patches[0] ?? NO_INK).added;
+  }
+
+  /** Leaves `pack` nothing to do. */
+  *packInSteps(): Generator<number, void> {
+    if (this.patches.length < 2) return;
+    this.patches = [{ removedIds: [], added: yield* encodeInSteps(yield* this.decodeInSteps()) }];
   }
 }

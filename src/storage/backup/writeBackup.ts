@@ -1,7 +1,7 @@
 import { sizeOf } from '@/platform/bytes';
 import { inSlices } from '@/platform/scheduling/steps';
 import { StorageError } from '../errors';
-import { checkpointOf } from '../format/checkpoint';
+import { checkpointOf, packingInk } from '../format/checkpoint';
 import { framing } from '../format/frames';
 import { isLive } from '../format/item';
 import type { Entry } from '../library/entry';
@@ -58,6 +58,7 @@ export async function* backupOfItems(
 
   for await (const { id, sheetCount, item } of readAll(library, entries, onFlaw)) {
     if (item && isLive(item)) {
+      await inSlices(packingInk(item), pause);
       waiting.push(utf8(ITEM_LABEL + id));
       let [itemSize, records] = [0, 0];
       for (const slice of checkpointOf(item, { view: item.view })) {

@@ -1,7 +1,7 @@
 import { layoutChange } from '@/notebook/document/changes';
 import { wholeParagraph } from '@/notebook/document/paragraph';
 import { joiningBytes } from '@/platform/bytes';
-import { inSlices } from '@/platform/scheduling/steps';
+import { inSlices, type Steps } from '@/platform/scheduling/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { framing } from './frames';
 import { isLive, newItem, type Item } from './item';
@@ -28,6 +28,11 @@ function* recordsOf(item: Item, metadata: Partial<Metadata>): Generator<Uint8Arr
   for (const payload of ends.reverse()) yield encode(payload);
 }
 
+/** Encoding an edited chunk again outlasts a slice, so work that can pause does this first. */
+export function* packingInk({ draft }: Item): Steps {
+  for (const { ink } of draft.ink.chunks) yield* ink.packInSteps();
+}
+
 /**
  * The transaction that builds an item from nothing, a slice at a time. It has a record for each
  * paragraph and chunk, so that damage costs no more than that, and says the rest at both ends.
@@ -47,6 +52,7 @@ export function* checkpointOf(item: Item, extras: Partial<Metadata> = {}): Gener
 
 /** An item's checkpoint in one piece, without what stays on this device, such as deleted writing. */
 export async function packItem(item: Item, pause: Pause): Promise<Uint8Array> {
+  await inSlices(packingInk(item), pause);
   const parts: Uint8Array[] = [];
   let number = 0;
   for (const slice of checkpointOf(isLive(item) ? item : newItem(item.details, item.updatedAt))) {

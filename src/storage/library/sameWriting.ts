@@ -4,6 +4,7 @@ import { extentOnPage, type Chunk } from '@/notebook/document/inkLayer';
 import { sheetBox, sheetsUnder } from '@/notebook/paper';
 import { piecesOf, sameBytes } from '@/platform/bytes';
 import { atOnce, WORK_PER_PAUSE, type Steps } from '@/platform/scheduling/steps';
+import { packingInk } from '../format/checkpoint';
 import { documentDetailsOf, type Item } from '../format/item';
 
 const BYTES_PER_STEP = 8192;
@@ -62,6 +63,7 @@ function* inkOn(draft: Draft, sheet: number): Steps<readonly Stroke[]> {
 /** By what is on the page, however it is divided into chunks and paragraphs. */
 export function* comparingPages(one: Item, other: Item): Steps<boolean> {
   if (pageAndText(one) !== pageAndText(other)) return false;
+  for (const item of [one, other]) yield* packingInk(item);
   const [a, b] = [one.draft, other.draft];
   const sheets = new Set([...(yield* sheetsToCompare(a, b)), ...(yield* sheetsToCompare(b, a))]);
   for (const sheet of sheets) {

@@ -77,6 +77,7 @@ export function* takingApart({ ink, text }: Draft, pieces: Pieces) {
     yield WORK_PER_PAUSE;
   }
   for (const { ink: strokes, ...place } of ink.chunks.sort((a, b) => a.id - b.id)) {
+    yield* strokes.packInSteps();
     const [owner, bytes] = [`c${place.id}`, strokes.pack()];
     const key = yield* keyOf(owner, bytes);
     if (!pieces.has(key)) pieces.set(key, yield* inkPiece(owner, key, bytes, pieces));
