@@ -1,4 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useStore } from 'zustand';
 import { InkCanvas } from '@/canvas/inkCanvas';
 import { BlockField } from '@/components/editor/typing/BlockField';
@@ -47,6 +49,22 @@ test('Tab is left to the native field, and no key presses the bin', async () => 
   fireEvent(field, 'keyPress', { nativeEvent: { key: 'Tab' } });
   expect(field.props.value).toBe('');
   expect(screen.getByTestId('text-delete').props.focusable).toBe(false);
+});
+
+test('the handle moves its block with the finger, as one undo step', async () => {
+  const { editor, field } = await openField();
+  fireEvent.changeText(field, 'See thing');
+  const [{ y }] = editor.draft.blocks;
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('text-move'), [
+      { state: State.BEGAN, absoluteX: 500, absoluteY: 200 },
+      ...[201, 224, 272].map((absoluteY) => ({ state: State.ACTIVE, absoluteX: 500, absoluteY })),
+      { state: State.END },
+    ]),
+  );
+  expect(editor.draft.blocks).toMatchObject([{ y: y + 72 }]);
+  act(() => editor.undo());
+  expect(editor.draft.blocks).toMatchObject([{ y, text: 'See thing' }]);
 });
 
 test('a refused paste leaves the selection alone', async () => {

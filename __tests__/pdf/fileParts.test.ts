@@ -2,7 +2,7 @@ import { PNG } from 'pngjs';
 import { bitmaps } from '@/canvas/bitmaps';
 import { pdfExporter } from '@/pdf/exporter';
 import { alphaOf } from '@/pdf/pngAlpha';
-import { atOnce } from '@/platform/scheduling/steps';
+import { atOnce } from '@/work/steps';
 import { seededRandom } from '../support/handwriting';
 import { isDark, readPdf } from '../support/readPdf';
 import { across, documentOf, typed } from './documents';

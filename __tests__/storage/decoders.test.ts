@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { decodeStrokes, encodeStrokes } from '../../src/ink/encoding';
 import { INK_COLORS, NIBS, strokeThrough } from '../../src/ink/stroke';
-import { atOnce } from '@/platform/scheduling/steps';
+import { atOnce } from '@/work/steps';
 import { framed, salvaging, wholeFrames } from '@/storage/format/frames';
 import { StorageError } from '@/storage/errors';
 import { checkInk, unpack } from '@/storage/format/unpack';

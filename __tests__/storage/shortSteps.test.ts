@@ -4,7 +4,7 @@ import { Deflate, Inflate } from 'fflate';
 import { encodeStrokes } from '@/ink/encoding';
 import { moveStroke, sameStroke } from '@/ink/stroke';
 import { passingThrough, QUICKLY } from '@/platform/compression';
-import { atOnce } from '@/platform/scheduling/steps';
+import { atOnce } from '@/work/steps';
 import { restore } from '@/storage/backup/restore';
 import { backupOf } from '@/storage/backup/writeBackup';
 import { checksumming } from '@/storage/format/checksum';

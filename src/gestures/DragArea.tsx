@@ -7,6 +7,7 @@ export function DragArea({ drag, ...view }: DragAreaProps) {
   const pan = useMemo(() => {
     const landing = { x: 0, y: 0 };
     return Gesture.Pan()
+      .withTestId(`${view.testID}`)
       .runOnJS(true)
       .minDistance(0)
       .onBegin(({ absoluteX, absoluteY }) => {
@@ -17,7 +18,7 @@ export function DragArea({ drag, ...view }: DragAreaProps) {
         drag.move({ screenX: absoluteX - landing.x, screenY: absoluteY - landing.y }),
       )
       .onFinalize(() => drag.end());
-  }, [drag]);
+  }, [drag, view.testID]);
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false} {...view} />
