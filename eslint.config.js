@@ -2,7 +2,7 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const typescript = require('typescript-eslint');
 
-const PLAIN = ['geometry', 'schema', 'book', 'ink', 'notebook', 'viewport'];
+const PLAIN = ['geometry', 'schema', 'work', 'book', 'ink', 'notebook', 'viewport'];
 const SERVICES = ['canvas', 'storage', 'pdf', 'sync', 'tips'];
 /** Each layer may import only from itself and those after it. */
 const LAYERS = [

@@ -1,4 +1,5 @@
 import { PbfReader, PbfWriter } from 'pbf';
+import { atOnce, type Steps } from '@/work/steps';
 import { GRID, INK_COLORS, NIBS, withBounds, type Stroke } from './stroke';
 
 /** Each point is stored as its step from the one before, which mostly fits in three bytes. */
@@ -14,14 +15,8 @@ function writeStroke(writer: PbfWriter, { id, order, nib, color, width, x, y, po
   points.forEach((value, at) => writer.writeSVarint(at < 3 ? value : value - points[at - 3]!));
 }
 
-export function encodeStrokes(strokes: readonly Stroke[]): Uint8Array {
-  const writer = new PbfWriter();
-  for (const stroke of strokes) writeStroke(writer, stroke);
-  return writer.finish();
-}
-
 /** Each step gives the number of samples that it encoded. */
-export function* encodeInSteps(strokes: readonly Stroke[]): Generator<number, Uint8Array> {
+export function* encodeInSteps(strokes: readonly Stroke[]): Steps<Uint8Array> {
   const writer = new PbfWriter();
   for (const stroke of strokes) {
     writeStroke(writer, stroke);
@@ -29,6 +24,8 @@ export function* encodeInSteps(strokes: readonly Stroke[]): Generator<number, Ui
   }
   return writer.finish();
 }
+
+export const encodeStrokes = (strokes: readonly Stroke[]) => atOnce(encodeInSteps(strokes));
 
 /** Most steps take one byte, and those are read here, as a call for each is slow without a JIT. */
 function readPoints(reader: PbfReader, length: number): Int32Array {

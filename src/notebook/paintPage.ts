@@ -1,5 +1,6 @@
 import type { Box } from '@/geometry/box';
 import type { Nib } from '@/ink/stroke';
+import { atOnce, type Steps } from '@/work/steps';
 import type { DocumentDetails } from './document/details';
 import type { Marks, TextBlock } from './document/marks';
 import { inkColor, PAGE_LOOKS, type Blend, type PageColor } from './pageColors';
@@ -8,9 +9,6 @@ import { PAPER_LINES, ROW_BASELINE, ROW_HEIGHT, SHEET_HEIGHT, sheetsUnder } from
 import { layOutText } from './text/layout';
 
 export type PageStyle = Pick<DocumentDetails, 'paper' | 'pageColor'>;
-
-/** Painting that can be paused. Each step gives how many samples or letters it drew. */
-export type PaintSteps = Generator<number, void>;
 
 const RULE_WIDTH = 0.5;
 /** A break lies at the top of its sheet, above the letters of the first row. */
@@ -46,12 +44,7 @@ function paintPaperLines(painter: PagePainter, region: Box, { paper, pageColor }
   }
 }
 
-function* paintBlock(
-  painter: PagePainter,
-  region: Box,
-  block: TextBlock,
-  color: string,
-): PaintSteps {
+function* paintBlock(painter: PagePainter, region: Box, block: TextBlock, color: string): Steps {
   const lines = layOutText(block);
   // One row more each way, for accents and descenders that leave their own.
   const first = Math.max(0, Math.floor((region.top - block.y) / ROW_HEIGHT) - 1);
@@ -71,9 +64,9 @@ export function* paintInSteps(
   region: Box,
   { strokes, blocks }: Marks,
   { paper, pageColor }: Partial<PageStyle> & { pageColor: PageColor },
-): PaintSteps {
+): Steps {
   const look = PAGE_LOOKS[pageColor];
-  function* paintInk(nib: Nib, blend?: Blend): PaintSteps {
+  function* paintInk(nib: Nib, blend?: Blend): Steps {
     for (const stroke of strokes) {
       if (stroke.nib !== nib) continue;
       painter.drawStroke(stroke, region, inkColor(stroke, pageColor), blend);
@@ -88,7 +81,7 @@ export function* paintInSteps(
 }
 
 export function paintPage(painter: PagePainter, region: Box, marks: Marks, style: PageStyle): void {
-  Array.from(paintInSteps(painter, region, marks, style));
+  atOnce(paintInSteps(painter, region, marks, style));
 }
 
 /** Over a page that is painted already. Its writing shows through the marker. */
@@ -98,5 +91,5 @@ export function paintMarks(
   marks: Marks,
   pageColor: PageColor,
 ): void {
-  Array.from(paintInSteps(painter, region, marks, { pageColor }));
+  atOnce(paintInSteps(painter, region, marks, { pageColor }));
 }

@@ -1,6 +1,6 @@
 import { decodeFromBase64 } from '@cantoo/pdf-lib';
 import { joinBytes } from '@/platform/bytes';
-import { WORK_PER_PAUSE, type Steps } from '@/platform/scheduling/steps';
+import { WORK_PER_PAUSE, type Steps } from '@/work/steps';
 
 /** A multiple of four. */
 const CHARACTERS_PER_STEP = 4096;

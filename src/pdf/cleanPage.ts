@@ -1,7 +1,7 @@
 import { CLEAN_FORMAT } from '@/notebook/cleanCopy/format';
 import { PAGE_LOOKS } from '@/notebook/pageColors';
 import type { PagePainter } from '@/notebook/painter';
-import type { PaintSteps } from '@/notebook/paintPage';
+import type { Steps } from '@/work/steps';
 import { SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
 import { layOutText } from '@/notebook/text/layout';
 
@@ -22,8 +22,8 @@ const layOut = (text: string) =>
 export const cleanLinesOf = (paragraph: string): Lines =>
   layOut(INDENT + paragraph).filter((line) => line.length > 0);
 
-export function* paintCleanPage(painter: PagePainter, lines: Lines, number: number): PaintSteps {
-  function* paintLine(line: Lines[number], left: number, top: number): PaintSteps {
+export function* paintCleanPage(painter: PagePainter, lines: Lines, number: number): Steps {
+  function* paintLine(line: Lines[number], left: number, top: number): Steps {
     for (const run of line) {
       const start = { x: left + run.x, y: top + BASELINE };
       painter.drawRun(run, start, fontSize, PAGE_LOOKS.white.ink.default);

@@ -1,6 +1,6 @@
 import { PDFString, type PDFContext, type PDFRef } from '@cantoo/pdf-lib';
 import { ADVANCES } from '@/notebook/text/advances.generated';
-import type { Steps } from '@/platform/scheduling/steps';
+import type { Steps } from '@/work/steps';
 import { decodingBase64 } from './base64';
 import { DEFLATED_PROGRAM_BASE64, DESCRIPTOR, GLYPH_IDS, PROGRAM_LENGTH } from './font.generated';
 

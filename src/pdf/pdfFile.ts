@@ -1,7 +1,7 @@
 import { PDFRawStream, type PDFContext } from '@cantoo/pdf-lib';
 import { strToU8 } from 'fflate';
 import { joiningBytes } from '@/platform/bytes';
-import { WORK_PER_PAUSE, type Steps } from '@/platform/scheduling/steps';
+import { WORK_PER_PAUSE, type Steps } from '@/work/steps';
 
 /**
  * Writes out objects that are numbered from 1 with no gap. The library's own `save` copies streams

@@ -1,8 +1,7 @@
 import { PDFDocument, PDFHexString, PDFName } from '@cantoo/pdf-lib';
 import type { Box } from '@/geometry/box';
-import type { PaintSteps } from '@/notebook/paintPage';
 import { SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
-import { inSlices } from '@/platform/scheduling/steps';
+import { inSlices, type Steps } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { EmbeddedFont } from './embeddedFont';
 import { writingFile } from './pdfFile';
@@ -18,7 +17,7 @@ export async function startPdf(title: string, pause: Pause) {
   const shared = { font: new EmbeddedFont(context), pictures: new RunPictures(context) };
 
   return {
-    async paintSheet(sheet: Box, scale: number, paint: (painter: SheetPainter) => PaintSteps) {
+    async paintSheet(sheet: Box, scale: number, paint: (painter: SheetPainter) => Steps) {
       const painter = new SheetPainter(sheet, shared, scale);
       await inSlices(paint(painter), pause);
       await shared.pictures.paintReserved(pause);

@@ -1,7 +1,7 @@
 import { strFromU8, Unzlib } from 'fflate';
 import { joinBytes, piecesOf, sameBytes, viewOf } from '@/platform/bytes';
 import { passingThrough } from '@/platform/compression';
-import type { Steps } from '@/platform/scheduling/steps';
+import type { Steps } from '@/work/steps';
 
 const AT = { firstChunk: 8, width: 16, kind: 24 };
 /** Eight bits each of red, green, blue and alpha, not interlaced. */

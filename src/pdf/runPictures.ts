@@ -4,7 +4,7 @@ import { bitmaps } from '@/canvas/bitmaps';
 import type { TextRun } from '@/notebook/text/layout';
 import { joinBytes } from '@/platform/bytes';
 import { passingThrough, QUICKLY } from '@/platform/compression';
-import { inSlices, WORK_PER_PAUSE, type Steps } from '@/platform/scheduling/steps';
+import { inSlices, WORK_PER_PAUSE, type Steps } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { decodingBase64 } from './base64';
 import { channelsOf } from './colors';

@@ -1,4 +1,4 @@
-import { atOnce, type Steps } from './scheduling/steps';
+import { atOnce, type Steps } from '@/work/steps';
 
 /** Bytes that are copied for one unit of a step's work. */
 const COPIED = 1024;

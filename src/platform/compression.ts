@@ -1,5 +1,5 @@
 import { joinBytes, piecesOf } from './bytes';
-import { WORK_PER_PAUSE, type Steps } from './scheduling/steps';
+import { WORK_PER_PAUSE, type Steps } from '@/work/steps';
 
 /** Options for a stream that compresses. By default each would set aside 2 MB. */
 export const QUICKLY = { level: 1, mem: 4 } as const;

@@ -1,5 +1,6 @@
 import { decodeStrokes, encodeInSteps, encodeStrokes, readStrokes } from '@/ink/encoding';
 import { byOrder, type Stroke } from '@/ink/stroke';
+import { atOnce, type Steps } from '@/work/steps';
 
 /** Removal comes first, and the added strokes stay encoded. */
 export interface InkPatch {
@@ -41,15 +42,11 @@ export class EncodedInk {
 
   /** In painting order. Given the strokes of an earlier state, it decodes only what came since. */
   decode(earlier?: DecodedInk): Stroke[] {
-    const steps = this.decodeInSteps(earlier);
-    for (;;) {
-      const step = steps.next();
-      if (step.done) return step.value;
-    }
+    return atOnce(this.decodeInSteps(earlier));
   }
 
   /** Each step gives the number of samples that it decoded. */
-  *decodeInSteps(earlier?: DecodedInk): Generator<number, Stroke[]> {
+  *decodeInSteps(earlier?: DecodedInk): Steps<Stroke[]> {
     const known = earlier?.ink.patches ?? [];
     const continues = earlier && known.every((patch, index) => patch === this.patches[index]);
     const strokes = new Map(continues ? earlier.strokes.map((one) => [one.id, one]) : []);
@@ -65,12 +62,12 @@ export class EncodedInk {
 
   /** Equal ink gives equal bytes. They then replace the patches, which frees what was erased. */
   pack(): Uint8Array {
-    Array.from(this.packInSteps());
+    atOnce(this.packInSteps());
     return (this.patches[0] ?? NO_INK).added;
   }
 
   /** Leaves `pack` nothing to do. */
-  *packInSteps(): Generator<number, void> {
+  *packInSteps(): Steps {
     if (this.patches.length < 2) return;
     this.patches = [{ removedIds: [], added: yield* encodeInSteps(yield* this.decodeInSteps()) }];
   }

@@ -1,5 +1,6 @@
 import { joinBoxes } from '@/geometry/box';
 import { moveStroke, type Stroke } from '@/ink/stroke';
+import type { Steps } from '@/work/steps';
 import type { ChunkPlace, Extent, InkChange } from './changes';
 import type { DecodedCache } from './decodedCache';
 import { EncodedInk, inkPatch, invertInkPatch } from './encodedInk';
@@ -54,7 +55,7 @@ export class InkLayer {
   }
 
   /** Decodes a region's ink a stroke at a time, for work that must not hold up the pen. */
-  *decodeInSteps(region: Extent): Generator<number, void> {
+  *decodeInSteps(region: Extent): Steps {
     for (const chunk of this.chunksIn(region)) {
       if (!this.cache.holds(keyOf(chunk), chunk.ink))
         this.decode(chunk, yield* chunk.ink.decodeInSteps());

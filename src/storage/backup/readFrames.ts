@@ -1,4 +1,4 @@
-import { atOnce, inSlices, type Steps } from '@/platform/scheduling/steps';
+import { atOnce, inSlices, type Steps } from '@/work/steps';
 import type { IncomingFile } from '@/platform/sharing/pickFileContract';
 import { StorageError } from '../errors';
 import { HEADER_SIZE, isBodyOf, MARKER, readHeader, type Frame } from '../format/frames';

@@ -1,5 +1,5 @@
 import { sizeOf } from '@/platform/bytes';
-import { inSlices } from '@/platform/scheduling/steps';
+import { inSlices } from '@/work/steps';
 import { StorageError } from '../errors';
 import { checkpointOf, packingInk } from '../format/checkpoint';
 import { framing } from '../format/frames';

@@ -1,7 +1,7 @@
 import { layoutChange } from '@/notebook/document/changes';
 import { wholeParagraph } from '@/notebook/document/paragraph';
 import { joiningBytes } from '@/platform/bytes';
-import { inSlices, type Steps } from '@/platform/scheduling/steps';
+import { inSlices, type Steps } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { framing } from './frames';
 import { isLive, newItem, type Item } from './item';

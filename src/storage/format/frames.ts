@@ -1,6 +1,6 @@
 import { buf as crc32 } from 'crc-32';
 import { sizeOf, viewOf } from '@/platform/bytes';
-import { atOnce, type Steps } from '@/platform/scheduling/steps';
+import { atOnce, type Steps } from '@/work/steps';
 import { StorageError } from '../errors';
 import { checksumming } from './checksum';
 

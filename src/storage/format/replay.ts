@@ -1,4 +1,4 @@
-import { inSlices, type Steps } from '@/platform/scheduling/steps';
+import { inSlices, type Steps } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { migrateFormat1 } from './format1/migrate';
 import { FORMAT, FRAME_WORK, HEADER_SIZE, type Salvage } from './frames';

@@ -1,7 +1,7 @@
 import { remove } from '@/notebook/document/commands';
 import type { Draft } from '@/notebook/document/draft';
 import { hasWords, type TextFrame } from '@/notebook/document/marks';
-import { inSlices, type Steps } from '@/platform/scheduling/steps';
+import { inSlices, type Steps } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { StorageError } from '../errors';
 import { readingWhole, type Frame } from './frames';

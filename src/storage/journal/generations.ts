@@ -1,6 +1,6 @@
 import type { Files } from '@/platform/files/filesContract';
 import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
-import { atOnce, inSlices } from '@/platform/scheduling/steps';
+import { atOnce, inSlices } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { checkpointOf, packingInk } from '../format/checkpoint';
 import { framing } from '../format/frames';

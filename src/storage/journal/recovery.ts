@@ -1,7 +1,7 @@
 import { remove } from '@/notebook/document/commands';
 import { hasWords } from '@/notebook/document/marks';
 import type { FileEntry, Files } from '@/platform/files/filesContract';
-import { inSlices } from '@/platform/scheduling/steps';
+import { inSlices } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { salvaging, type Salvage } from '../format/frames';
 import { isGone, isLive, newItem, type Item } from '../format/item';

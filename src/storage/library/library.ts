@@ -1,6 +1,6 @@
 import type { Files, Tail } from '@/platform/files/filesContract';
 import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
-import { inSlices, type Steps } from '@/platform/scheduling/steps';
+import { inSlices, type Steps } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import type { Unlock, Windows } from '@/platform/windows/windowsContract';
 import { StorageError } from '../errors';

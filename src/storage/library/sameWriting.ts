@@ -3,7 +3,7 @@ import type { Draft } from '@/notebook/document/draft';
 import { extentOnPage, type Chunk } from '@/notebook/document/inkLayer';
 import { sheetBox, sheetsUnder } from '@/notebook/paper';
 import { piecesOf, sameBytes } from '@/platform/bytes';
-import { atOnce, WORK_PER_PAUSE, type Steps } from '@/platform/scheduling/steps';
+import { atOnce, WORK_PER_PAUSE, type Steps } from '@/work/steps';
 import { packingInk } from '../format/checkpoint';
 import { documentDetailsOf, type Item } from '../format/item';
 

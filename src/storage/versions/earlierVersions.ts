@@ -1,7 +1,7 @@
 import type { DocumentDetails } from '@/notebook/document/details';
 import type { Draft } from '@/notebook/document/draft';
 import { withSuffix } from '@/notebook/names';
-import { inSlices } from '@/platform/scheduling/steps';
+import { inSlices } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { documentDetailsOf, newItem } from '../format/item';
 import { duplicateItem } from '../library/duplicate';

@@ -1,5 +1,5 @@
 import type { Files } from '@/platform/files/filesContract';
-import { inSlices } from '@/platform/scheduling/steps';
+import { inSlices } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { salvaging } from '../format/frames';
 import { newItem, type Item } from '../format/item';

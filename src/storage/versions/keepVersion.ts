@@ -1,6 +1,6 @@
 import { hasWords } from '@/notebook/document/marks';
 import { sizeOf } from '@/platform/bytes';
-import { inSlices } from '@/platform/scheduling/steps';
+import { inSlices } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { StorageError } from '../errors';
 import { documentDetailsOf, type Item } from '../format/item';

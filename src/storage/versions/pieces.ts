@@ -7,7 +7,7 @@ import { Draft } from '@/notebook/document/draft';
 import type { InkPatch } from '@/notebook/document/encodedInk';
 import { wholeParagraph } from '@/notebook/document/paragraph';
 import { passingThrough, QUICKLY } from '@/platform/compression';
-import { WORK_PER_PAUSE, type Steps } from '@/platform/scheduling/steps';
+import { WORK_PER_PAUSE, type Steps } from '@/work/steps';
 import { checksumming } from '../format/checksum';
 import { readInkPatch, readJson, writeInkPatch } from '../format/protobuf';
 import { keysIn, type Manifest, type Piece } from './records';

@@ -1,6 +1,6 @@
 import { sizeOf } from '@/platform/bytes';
 import type { FileEntry, Files } from '@/platform/files/filesContract';
-import { inSlices } from '@/platform/scheduling/steps';
+import { inSlices } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { framing, salvaging } from '../format/frames';
 import { segmentOf, segmentPartPath, segmentPath, segmentsIn } from '../journal/paths';

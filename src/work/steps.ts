@@ -1,5 +1,3 @@
-import type { Pause } from './timeSlices';
-
 /** Work that can stop between its steps. Each says how much it did, in ink samples' worth. */
 export type Steps<Result = void> = Generator<number, Result>;
 
@@ -14,7 +12,10 @@ export function atOnce<Result>(steps: Steps<Result>): Result {
 }
 
 /** For work that runs while the writer does. */
-export async function inSlices<Result>(steps: Steps<Result>, pause: Pause): Promise<Result> {
+export async function inSlices<Result>(
+  steps: Steps<Result>,
+  pause: () => Promise<void>,
+): Promise<Result> {
   for (let work = 0; ;) {
     const step = steps.next();
     if (!step.done && (work += step.value) < WORK_PER_PAUSE) continue;
