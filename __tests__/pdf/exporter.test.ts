@@ -277,12 +277,7 @@ it.each([
   // A Word file is dated.
   jest.useFakeTimers({ doNotFake: ['setTimeout'] });
   const doc = documentOf({ blocks: [typed('Café 文章')], strokes: [across(100)] });
-  // The stand-in for the platform's PNG encoder needs Node, so it runs beforehand.
-  const create = jest.spyOn(bitmaps, 'create');
-  await bytesOf(doc);
   const expected = (await exporter.render(doc)).file.bytes;
-  const png = create.mock.results.at(-1).value.toPngBase64();
-  const painted = { paint() {}, toPngBase64: () => png, dispose() {} };
 
   const hermes = {
     TextDecoder: require('expo/src/winter/TextDecoder').TextDecoder,
@@ -301,12 +296,10 @@ it.each([
     expect(() => new TextDecoder('ascii')).toThrow('Unknown encoding');
     await jest.isolateModulesAsync(async () => {
       const write = load();
-      create.mockReturnValue(painted);
       bytes = await write(doc, async () => {});
     });
   } finally {
     for (const name of Object.keys(hermes)) Object.defineProperty(globalThis, name, saved[name]);
-    create.mockRestore();
     jest.useRealTimers();
   }
   expect(Buffer.from(bytes).equals(expected)).toBe(true);

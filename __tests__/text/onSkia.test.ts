@@ -1,5 +1,4 @@
 /** @jest-environment ./__tests__/support/skiaEnvironment.js */
-import { PNG } from 'pngjs';
 import { bitmaps } from '@/canvas/bitmaps';
 import { cellBoxesOf } from '@/notebook/text/cellBoxes';
 import { layOutParagraph } from '@/notebook/text/layout';
@@ -19,9 +18,16 @@ function inkedPixels(runs) {
     painter.fillBox({ left: 0, top: 0, right: 200, bottom: 24 }, '#ffffff');
     for (const run of runs) painter.drawRun(run, { x: run.x, y: 18 }, 14, '#000000');
   });
-  const { data } = PNG.sync.read(Buffer.from(bitmap.toPngBase64(), 'base64'));
+  const data = bitmap.toRgba();
   return [...Array(WIDTH * HEIGHT).keys()].filter((pixel) => data[4 * pixel] < 128);
 }
+
+test('a device gives a picture’s colors at full strength, however faint it is', () => {
+  const pixel = { left: 0, top: 0, right: 1, bottom: 1 };
+  const bitmap = bitmaps.create({ origin: { x: 0, y: 0 }, density: 1, width: 2, height: 1 });
+  bitmap.paint(pixel, (painter) => painter.fillBox(pixel, '#ff000080'));
+  expect([...bitmap.toRgba()]).toEqual([255, 0, 0, 128, 0, 0, 0, 0]);
+});
 
 test('a device draws each letter of right-to-left text in its own place', () => {
   const text = 'שלחתי (PDF) למורה.';

@@ -9,6 +9,8 @@ export interface Bitmap<Image = unknown> {
   /** What the platform shows. It is valid until the next `paint`. */
   image(): Image;
   toPngBase64(): string;
+  /** Row by row, and not premultiplied. */
+  toRgba(): Uint8Array;
   dispose(): void;
 }
 

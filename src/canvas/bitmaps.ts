@@ -1,4 +1,12 @@
-import { ClipOp, loadData, Skia, type SkFont, type SkImage } from '@shopify/react-native-skia';
+import {
+  AlphaType,
+  ClipOp,
+  ColorType,
+  loadData,
+  Skia,
+  type SkFont,
+  type SkImage,
+} from '@shopify/react-native-skia';
 import { pixelsOf, type Painter, type PixelArea } from '@/notebook/painter';
 import LiterataPage from '@/theme/pageFont.generated.ttf';
 import type { BitmapMaker } from './bitmapContract';
@@ -44,6 +52,12 @@ export const bitmaps: BitmapMaker<SkImage> = {
       },
       image,
       toPngBase64: () => image().encodeToBase64(),
+      toRgba: () =>
+        image().readPixels(0, 0, {
+          ...area,
+          colorType: ColorType.RGBA_8888,
+          alphaType: AlphaType.Unpremul,
+        }) as Uint8Array,
       dispose() {
         dropSnapshot();
         surface.dispose();

@@ -14,18 +14,22 @@ export const bitmaps: BitmapMaker<HTMLCanvasElement> = {
     // Not marked opaque: without a GPU, Chromium takes twice as long to show such a canvas.
     const shown = canvas.getContext('bitmaprenderer')!;
     let painted = false;
+    function copy() {
+      const context = new OffscreenCanvas(width, height).getContext('2d', { alpha })!;
+      if (painted) context.drawImage(canvas, 0, 0);
+      return context;
+    }
     return {
       area,
       paint(clip, draw) {
-        const easel = new OffscreenCanvas(width, height);
-        const context = easel.getContext('2d', { alpha })!;
-        if (painted) context.drawImage(canvas, 0, 0);
+        const context = copy();
         paintOnCanvas(context, area, clip, draw);
-        shown.transferFromImageBitmap(easel.transferToImageBitmap());
+        shown.transferFromImageBitmap(context.canvas.transferToImageBitmap());
         painted = true;
       },
       image: () => canvas,
       toPngBase64: () => canvas.toDataURL().replace('data:image/png;base64,', ''),
+      toRgba: () => new Uint8Array(copy().getImageData(0, 0, width, height).data.buffer),
       dispose() {
         canvas.remove();
         // Frees the pixels now, without waiting for the garbage collector.

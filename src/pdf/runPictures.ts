@@ -1,74 +1,60 @@
-import { PngEmbedder, type PDFContext, type PDFRef } from '@cantoo/pdf-lib';
-import { Zlib } from 'fflate';
+import type { PDFContext, PDFRef } from '@cantoo/pdf-lib';
 import { bitmaps } from '@/canvas/bitmaps';
+import type { Box } from '@/geometry/box';
 import type { TextRun } from '@/notebook/text/layout';
-import { joinBytes } from '@/platform/bytes';
-import { passingThrough, QUICKLY } from '@/platform/compression';
-import { inSlices, WORK_PER_PAUSE, type Steps } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
-import { decodingBase64 } from './base64';
-import { channelsOf } from './colors';
-import { alphaOf } from './pngAlpha';
-import { DENSITY, paintStrip, reachOf, stripsOf, type RunPicture, type Strip } from './runStrips';
+import { inSlices } from '@/work/steps';
+import { imageOf, type Pixels } from './images';
 
+/** Pixels to a point, which makes 216 dpi. */
+const DENSITY = 3;
 const EMOJI = /[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}\u20e3]/u;
-/** Most are clear, and so compress quickly. */
-const PIXELS_PER_STEP = 8192;
-const IMAGE = { Subtype: 'Image', BitsPerComponent: 8 };
 
-type Reserved = RunPicture & { ref: PDFRef };
+/** The whole points that a run's glyphs may reach, from the start of its baseline. */
+const reachOf = (run: TextRun, fontSize: number): Box => ({
+  left: -Math.ceil(fontSize * 0.2),
+  top: -Math.ceil(fontSize * 1.3),
+  right: Math.ceil(run.width + fontSize * 0.2),
+  bottom: Math.ceil(fontSize * 0.6),
+});
 
-const hasOwnColors = ({ run }: RunPicture) => EMOJI.test(run.text);
+function paintRun(run: TextRun, fontSize: number, color: string): Pixels {
+  const box = reachOf(run, fontSize);
+  const size = {
+    width: (box.right - box.left) * DENSITY,
+    height: (box.bottom - box.top) * DENSITY,
+  };
+  const origin = { x: box.left, y: box.top };
+  const bitmap = bitmaps.create({ origin, density: DENSITY, ...size }, 'clear');
+  try {
+    bitmap.paint(box, (painter) => painter.drawRun(run, { x: 0, y: 0 }, fontSize, color));
+    return { ...size, rgba: bitmap.toRgba(), color: EMOJI.test(run.text) ? undefined : color };
+  } finally {
+    bitmap.dispose();
+  }
+}
 
-/** Pictures of the runs that the page font lacks, each only once. */
+/** Pictures of the runs that the page font lacks, painted as on the canvas, each only once. */
 export class RunPictures {
   private readonly refs = new Map<string, PDFRef>();
-  private readonly unpainted: Reserved[] = [];
+  private readonly unpainted: { ref: PDFRef; paint: () => Pixels }[] = [];
 
   constructor(private readonly context: PDFContext) {}
 
-  reserve(run: TextRun, fontSize: number, color: string): Reserved {
+  reserve(run: TextRun, fontSize: number, color: string): { ref: PDFRef; box: Box } {
     const key = `${fontSize} ${color} ${run.rightToLeft} ${run.text}`;
-    const ref = this.refs.get(key) ?? this.context.nextRef();
-    const picture = { ref, run, fontSize, color, box: reachOf(run, fontSize) };
-    if (!this.refs.has(key)) this.unpainted.push(picture);
-    this.refs.set(key, ref);
-    return picture;
+    let ref = this.refs.get(key);
+    if (!ref) {
+      this.refs.set(key, (ref = this.context.nextRef()));
+      this.unpainted.push({ ref, paint: () => paintRun(run, fontSize, color) });
+    }
+    return { ref, box: reachOf(run, fontSize) };
   }
 
   async paintReserved(pause: Pause): Promise<void> {
-    const pictures = this.unpainted.splice(0);
-    if (pictures.length > 0) await bitmaps.loadFont();
-    const inFullColor = pictures.filter(hasOwnColors);
-    for (const strip of stripsOf(pictures.filter((one) => !hasOwnColors(one)))) {
-      if (!(await inSlices(this.embeddingAsMasks(strip), pause))) inFullColor.push(...strip);
+    for (const { ref, paint } of this.unpainted.splice(0)) {
+      await bitmaps.loadFont();
+      this.context.assign(ref, await inSlices(imageOf(paint(), this.context), pause));
     }
-    for (const picture of inFullColor) {
-      const png = await inSlices(decodingBase64(paintStrip([{ ...picture, x: 0 }])), pause);
-      const decoded = await PngEmbedder.for(png);
-      await pause();
-      await decoded.embedIntoContext(this.context, picture.ref);
-      await pause();
-    }
-  }
-
-  /** Each picture is one pixel of ink, seen through its letters. False if that cannot be done. */
-  private *embeddingAsMasks(strip: Strip<Reserved>): Steps<boolean> {
-    const { context } = this;
-    const rows = yield* alphaOf(yield* decodingBase64(paintStrip(strip)));
-    if (!rows) return false;
-    for (const { ref, color, box, x } of strip) {
-      const [Width, Height] = [(box.right - box.left) * DENSITY, (box.bottom - box.top) * DENSITY];
-      const its = rows
-        .slice(0, Height)
-        .map((row) => row.subarray(x * DENSITY, x * DENSITY + Width));
-      const letters = yield* passingThrough(new Zlib(QUICKLY), joinBytes(its), PIXELS_PER_STEP);
-      const mask = { ...IMAGE, Width, Height, ColorSpace: 'DeviceGray', Filter: 'FlateDecode' };
-      const SMask = context.register(context.stream(letters, mask));
-      const ink = { ...IMAGE, Width: 1, Height: 1, ColorSpace: 'DeviceRGB', SMask };
-      context.assign(ref, context.stream(Uint8Array.from(channelsOf(color)), ink));
-      yield WORK_PER_PAUSE;
-    }
-    return true;
   }
 }

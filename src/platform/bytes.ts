@@ -3,9 +3,6 @@ import { atOnce, type Steps } from '@/work/steps';
 /** Bytes that are copied for one unit of a step's work. */
 const COPIED = 1024;
 
-export const viewOf = (bytes: Uint8Array) =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-
 export const sizeOf = (parts: readonly Uint8Array[]) =>
   parts.reduce((sum, part) => sum + part.length, 0);
 

@@ -1,5 +1,5 @@
 import { buf as crc32 } from 'crc-32';
-import { sizeOf, viewOf } from '@/platform/bytes';
+import { sizeOf } from '@/platform/bytes';
 import { atOnce, type Steps } from '@/work/steps';
 import { StorageError } from '../errors';
 import { checksumming } from './checksum';
@@ -12,6 +12,8 @@ const AT = { format: 2, number: 3, length: 7, bodyCheck: 11, headerCheck: 15 };
 export const HEADER_SIZE = 19;
 /** What a short frame counts for as a step. */
 export const FRAME_WORK = 30;
+
+const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 /** One frame for each body, numbered from `first`. */
 export function* framing(bodies: readonly Uint8Array[], first = 0): Steps<Uint8Array> {
