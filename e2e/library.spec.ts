@@ -1,6 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
-import { PNG } from 'pngjs';
 import { handsOn, line } from './support/hands';
 import {
   actionsFor,
@@ -55,11 +54,17 @@ test('a card shows what was just written, and comes first', async ({ page }) => 
   await addDocument(page, 'Older', { paper: 'plain', pageColor: 'white' });
   await addDocument(page, 'Newer');
   const card = page.getByTestId('document-card').filter({ hasText: 'Older' });
-  const darkPixels = async () => {
-    const source = await card.locator('img').getAttribute('src');
-    const { data } = PNG.sync.read(Buffer.from(source.split(',')[1], 'base64'));
-    return data.filter((channel, at) => at % 4 === 0 && channel < 160).length;
-  };
+  const darkPixels = () =>
+    card.locator('img').evaluate(async (image) => {
+      // One that is replaced meanwhile has no pixels.
+      await image.decode().catch(() => {});
+      const { naturalWidth: width, naturalHeight: height } = image;
+      if (width === 0) return NaN;
+      const context = new OffscreenCanvas(width, height).getContext('2d');
+      context.drawImage(image, 0, 0);
+      const { data } = context.getImageData(0, 0, width, height);
+      return data.filter((channel, at) => at % 4 === 0 && channel < 160).length;
+    });
   expect(await darkPixels()).toBe(0);
 
   await card.click();
@@ -261,8 +266,9 @@ test('on a phone, an opened list and the chosen folder come wholly into view', a
 });
 
 test('a long press opens a card’s sheet, and its handle drags it shut', async ({ page }) => {
-  await addDocument(page, 'Draft');
   await page.setViewportSize(PHONE);
+  await addDocument(page, 'Draft');
+  await page.getByTestId('document-card').hover();
   const { session } = await handsOn(page);
   const touch = (type, ...touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
