@@ -11,7 +11,7 @@ import { randomCommand } from '../support/randomCommands';
 import { storedLibrary } from '../support/storedLibrary';
 import { noPause, pagesOf } from '../support/writer';
 
-const SEEDS = 150;
+const SEEDS = 250;
 const LIVES = 10;
 
 const GONE = 'null';
@@ -259,4 +259,4 @@ test(`${SEEDS * LIVES} kills, with torn writes and full disks, lose nothing that
   ]) {
     expect(killedIn.get(place)).toBeGreaterThan(20);
   }
-});
+}, 600_000);
