@@ -2,6 +2,7 @@
 import * as fc from 'fast-check';
 import { Skia } from '@shopify/react-native-skia';
 import { bitmaps } from '@/canvas/bitmaps';
+import { bitmaps as webBitmaps } from '@/canvas/bitmaps.web';
 import { overlayPicture, tilesPicture } from '@/canvas/skia/skiaPictures';
 import { TileCache } from '@/canvas/tiles/tileCache';
 import { add } from '@/notebook/document/commands';
@@ -18,6 +19,7 @@ const WINDOW = { width: 360, height: 300 };
 const TABLET = { width: 1024, height: 1366 };
 const PEN = { name: 'ink', style: { nib: 'pen', color: 'default', width: 3 } };
 const at = (x: number, y: number) => ({ x, y, pressure: 0.5 });
+const largestTiles = fc.constantFrom(bitmaps.largestTile, webBitmaps.largestTile);
 
 beforeAll(() => bitmaps.loadFont());
 
@@ -208,40 +210,48 @@ test('cached pixels stay under 200 MB through any zooming and scrolling of a lon
     activity: fc.constantFrom('idle', 'moving', 'skimming', 'zooming', 'writing'),
   });
   fc.assert(
-    fc.property(fc.array(looks, { maxLength: 20, size: 'max' }), (history) => {
-      let bytes = 0;
-      const counting = {
-        create(area) {
-          bytes += 4 * area.width * area.height;
-          expect(bytes).toBeLessThan(200e6);
-          return { area, paint() {}, dispose: () => (bytes -= 4 * area.width * area.height) };
-        },
-      };
-      const { tiles } = open(draftWithSheets(100), counting);
-      // Twice, since the second frame paints ahead of what the first covered.
-      for (const look of history.flatMap((look) => [look, look]))
-        tiles.advance({ ...look, window: TABLET, pixelRatio: 2 });
-      tiles.dispose();
-      expect(bytes).toBe(0);
-    }),
+    fc.property(
+      fc.array(looks, { maxLength: 20, size: 'max' }),
+      largestTiles,
+      (history, largestTile) => {
+        let bytes = 0;
+        const counting = {
+          largestTile,
+          create(area) {
+            bytes += 4 * area.width * area.height;
+            expect(bytes).toBeLessThan(200e6);
+            return { area, paint() {}, dispose: () => (bytes -= 4 * area.width * area.height) };
+          },
+        };
+        const { tiles } = open(draftWithSheets(100), counting);
+        // Twice, since the second frame paints ahead of what the first covered.
+        for (const look of history.flatMap((look) => [look, look]))
+          tiles.advance({ ...look, window: TABLET, pixelRatio: 2 });
+        tiles.dispose();
+        expect(bytes).toBe(0);
+      },
+    ),
     { numRuns: 30 },
   );
 });
 
-test('the fewest tiles make a window sharp, and after a rest half a screenful needs no more', () => {
+test('the fewest tiles and pixels make a window sharp, and after a rest half a screenful needs no more', () => {
   const cameras = fc.record({
     left: fc.double({ min: 0, max: 50, noNaN: true }),
     top: fc.double({ min: 0, max: 70_000, noNaN: true }),
     scale: fc.double({ min: 2, max: 4, noNaN: true }),
   });
   fc.assert(
-    fc.property(cameras, fc.constantFrom(-1, 1), (camera, direction) => {
+    fc.property(cameras, fc.constantFrom(-1, 1), largestTiles, (camera, direction, largestTile) => {
       const paint = jest.fn();
-      const maker = { create: (area) => ({ area, paint, dispose() {} }) };
+      const maker = { largestTile, create: (area) => ({ area, paint, dispose() {} }) };
       const { tiles } = open(draftWithSheets(100), maker);
       const look = { camera, window: { width: 1000, height: 1250 }, pixelRatio: 2 };
       while (!tiles.advance({ ...look, activity: 'writing' }).sharp);
-      expect(paint).toHaveBeenCalledTimes(4 * 6);
+      expect(paint).toHaveBeenCalledTimes(Math.ceil(2000 / largestTile.width) * 6);
+      const { width, height } = tiles.levels.at(-1).bitmaps[0].area;
+      const needed = Math.min(1000, (612 - camera.left) * camera.scale) * 1250 * 4;
+      expect((paint.mock.calls.length * width * height) / needed).toBeLessThan(1.01);
 
       paintAll(tiles, camera, look.window);
       paint.mockClear();

@@ -1,5 +1,6 @@
 import type { Box } from '@/geometry/box';
 import type { Painter, PixelArea } from '@/notebook/painter';
+import type { Size } from '@/viewport/camera/camera';
 
 /** Pixels in main memory that cover one area of the page. */
 export interface Bitmap<Image = unknown> {
@@ -16,6 +17,8 @@ export interface Bitmap<Image = unknown> {
 
 /** Met by Skia on a device, and by the browser's own canvas on the web. */
 export interface BitmapMaker<Image> {
+  /** In pixels. */
+  largestTile: Size;
   /** Resolves once typed text can be painted. */
   loadFont(): Promise<void>;
   create(area: PixelArea, backing: 'opaque' | 'clear'): Bitmap<Image>;

@@ -18,6 +18,8 @@ export const pagePainter = (canvas: Parameters<typeof skiaPainter>[0], area: Pix
   skiaPainter(canvas, area, pageFont);
 
 export const bitmaps: BitmapMaker<SkImage> = {
+  // A tile is painted in one go, for which the pen may have to wait.
+  largestTile: { width: 512, height: 448 },
   async loadFont() {
     if (pageFont) return;
     const typeface = await loadData(LiterataPage, (data) =>

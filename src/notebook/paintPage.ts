@@ -1,4 +1,4 @@
-import type { Box } from '@/geometry/box';
+import { boxesOverlap, type Box } from '@/geometry/box';
 import type { Nib } from '@/ink/stroke';
 import { atOnce, type Steps } from '@/work/steps';
 import type { DocumentDetails } from './document/details';
@@ -68,7 +68,7 @@ export function* paintInSteps(
   const look = PAGE_LOOKS[pageColor];
   function* paintInk(nib: Nib, blend?: Blend): Steps {
     for (const stroke of strokes) {
-      if (stroke.nib !== nib) continue;
+      if (stroke.nib !== nib || !boxesOverlap(stroke.bounds, region)) continue;
       painter.drawStroke(stroke, region, inkColor(stroke, pageColor), blend);
       yield stroke.points.length / 3;
     }

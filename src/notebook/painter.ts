@@ -35,12 +35,8 @@ export interface PixelArea {
 /** The whole pixels of `area` that a region of the page covers. */
 export function pixelsOf({ left, top, right, bottom }: Box, { origin, density }: PixelArea) {
   const toPixels = (length: number) => Math.round(length * density);
-  return {
-    x: toPixels(left - origin.x),
-    y: toPixels(top - origin.y),
-    width: toPixels(right - left),
-    height: toPixels(bottom - top),
-  };
+  const [x, y] = [toPixels(left - origin.x), toPixels(top - origin.y)];
+  return { x, y, width: toPixels(right - origin.x) - x, height: toPixels(bottom - origin.y) - y };
 }
 
 export function boxOf({ origin, density, width, height }: PixelArea): Box {

@@ -8,9 +8,9 @@ import { paintOnCanvas } from './canvasPainter';
 import { MOVABLE, placeLayer } from './domLayer';
 
 /** Spare pixels around an overlay, so that a growing stroke seldom outgrows the canvas. */
-const SLACK = 128;
+const SLACK = 64;
 /** The canvas comes in few sizes, because each change of size allocates its pixels again. */
-const SIZE_STEP = 512;
+const SIZE_STEP = 256;
 const UNSHIFTED = { x: 0, y: 0 };
 
 function areaAround({ left, top, right, bottom }: Box, density: number): PixelArea {

@@ -2,6 +2,7 @@ import { boxesOverlap, commonBox, type Box } from '@/geometry/box';
 import { boxOf } from '@/notebook/painter';
 import { visibleBox } from '@/viewport/camera/camera';
 import type { ViewportState } from '@/viewport/camera/state';
+import type { CanvasPart } from './canvasPart';
 import { MOVABLE, placeLayer } from './domLayer';
 import { DomOverlay } from './domOverlay';
 import { DomTiles } from './domTiles';
@@ -11,11 +12,11 @@ import type { TileLevel } from '../tiles/tileLevel';
 
 /** Shows tiles as canvases that the browser's compositor moves, at no cost to the main thread. */
 export class DomScreen {
-  private readonly layers = new Map<TileLevel<HTMLCanvasElement>, DomTiles>();
+  private readonly layers = new Map<TileLevel<CanvasPart[]>, DomTiles>();
   private readonly page: HTMLElement;
   private readonly desk: Record<keyof Box, HTMLElement>;
   readonly overlay: DomOverlay;
-  private levels: Frame<HTMLCanvasElement>['levels'] = [];
+  private levels: Frame<CanvasPart[]>['levels'] = [];
   /** The topmost level fills the window, and every tile of the others is hidden. */
   private covered = false;
 
@@ -32,13 +33,18 @@ export class DomScreen {
     this.overlay = new DomOverlay(root);
   }
 
-  show(frame: Frame<HTMLCanvasElement>, state: ViewportState): void {
-    if (frame.levels !== this.levels) this.showLevels(frame.levels, state);
+  show(frame: Frame<CanvasPart[]>, state: ViewportState): void {
     this.overlay.show(frame.overlay, frame.pageColor, state);
-    this.follow(state);
+    if (frame.levels === this.levels) this.overlay.follow(state.camera);
+    else {
+      this.showLevels(frame.levels, state);
+      this.follow(state);
+    }
     if (frame.sharp) this.root.dataset.sharp = 'true';
+    else delete this.root.dataset.sharp;
   }
 
+  /** Must be called whenever the camera changes. */
   follow(state: ViewportState): void {
     for (const layer of this.layers.values()) placeLayer(layer, state.camera);
     this.hideCoveredTiles(state);
@@ -74,11 +80,11 @@ export class DomScreen {
     for (const bitmap of this.levels.slice(0, -1).flatMap((level) => level.bitmaps)) {
       const tile = boxOf(bitmap.area);
       const seen = boxesOverlap(tile, visible) && !topmost.hides(tile, visible);
-      bitmap.image().style.display = seen ? '' : 'none';
+      for (const { canvas } of bitmap.image()) canvas.style.display = seen ? '' : 'none';
     }
   }
 
-  private showLevels(levels: Frame<HTMLCanvasElement>['levels'], { camera }: ViewportState): void {
+  private showLevels(levels: Frame<CanvasPart[]>['levels'], { camera }: ViewportState): void {
     this.levels = levels;
     this.covered = false;
     for (const [level, { element }] of this.layers) {

@@ -1,6 +1,7 @@
 import type { Camera } from '@/viewport/camera/camera';
 import type { Bitmap } from '../bitmapContract';
 import type { TileLevel } from '../tiles/tileLevel';
+import type { CanvasPart } from './canvasPart';
 import type { Layer } from './domLayer';
 
 /** Tiles are placed from a nearby anchor, because the compositor works in single precision. */
@@ -10,10 +11,10 @@ const ANCHOR_PIXELS = 16_384;
 export class DomTiles implements Layer {
   readonly density: number;
   private anchor = 0;
-  private placed = new WeakSet<Bitmap>();
+  private placed = new WeakMap<Bitmap, CanvasPart[]>();
 
   constructor(
-    private readonly level: TileLevel<HTMLCanvasElement>,
+    private readonly level: TileLevel<CanvasPart[]>,
     readonly element: HTMLElement,
   ) {
     this.density = level.density;
@@ -23,23 +24,25 @@ export class DomTiles implements Layer {
     return { x: 0, y: this.anchor / this.density };
   }
 
-  /** Places the tiles that are new or have moved. */
+  /** Places the tiles that are new, patched or moved. */
   update(camera: Camera): void {
     const { density, element } = this;
     const anchor = Math.floor((camera.top * density) / ANCHOR_PIXELS) * ANCHOR_PIXELS;
-    if (anchor !== this.anchor) this.placed = new WeakSet();
+    if (anchor !== this.anchor) this.placed = new WeakMap();
     this.anchor = anchor;
     for (const bitmap of this.level.bitmaps) {
-      if (this.placed.has(bitmap)) continue;
-      this.placed.add(bitmap);
-      const canvas = bitmap.image();
+      const parts = bitmap.image();
+      if (this.placed.get(bitmap) === parts) continue;
+      this.placed.set(bitmap, parts);
       const { x, y } = bitmap.area.origin;
-      Object.assign(canvas.style, {
-        position: 'absolute',
-        left: `${Math.round(x * density)}px`,
-        top: `${Math.round(y * density) - anchor}px`,
-      });
-      if (canvas.parentNode !== element) element.append(canvas);
+      for (const { canvas, box } of parts) {
+        Object.assign(canvas.style, {
+          position: 'absolute',
+          left: `${Math.round(x * density) + box.left}px`,
+          top: `${Math.round(y * density) + box.top - anchor}px`,
+        });
+        if (canvas.parentNode !== element) element.append(canvas);
+      }
     }
   }
 }

@@ -10,10 +10,8 @@ import { MIN_SCALE } from '@/viewport/camera/layout';
 import type { BitmapMaker } from '../bitmapContract';
 import type { Activity } from './cameraActivity';
 import { SlidTiles } from './slidTiles';
-import { TileLevel, type PaintRegion } from './tileLevel';
+import { TileLevel, tileSizeFor, type PaintRegion } from './tileLevel';
 
-/** Under 960 KiB: Chromium takes three times as long to allocate a larger bitmap. */
-const TILE_PIXELS = { width: 512, height: 448 };
 const OVERVIEW_DENSITY = 1;
 const OVERVIEW_TILE_PIXELS = { width: 306, height: 306 };
 /** Room for the softened edge of ink, and for accents and descenders that leave their row. */
@@ -22,7 +20,7 @@ const SPILL = 6;
 const USEFUL_RATIO = 1.3;
 
 /** Painting time in a frame, in ms. At least one tile is always painted. */
-const BUDGETS = { sharpening: 30, moving: 3, idle: 5 };
+const BUDGETS = { opening: 120, sharpening: 30, moving: 3, idle: 5 };
 
 const outside = (region: Box) => (tile: Box) => !boxesOverlap(tile, region);
 
@@ -116,6 +114,7 @@ export class TileCache<Image> {
     for (const region of uncovered) this.overview.repaint(region);
     if (uncovered.length > 0) return { sharp: false, done: false };
     const density = camera.scale * pixelRatio;
+    const sharpening = this.sharp ? BUDGETS.sharpening : BUDGETS.opening;
     const sharp =
       activity === 'zooming' && this.sharp ? this.sharp : this.levelFor(density, visible);
     const span = sharp.span.height;
@@ -145,7 +144,7 @@ export class TileCache<Image> {
       );
     const { done, painted } = this.follow(
       plan,
-      moving ? BUDGETS.moving : showing ? BUDGETS.sharpening : BUDGETS.idle,
+      moving ? BUDGETS.moving : showing ? sharpening : BUDGETS.idle,
     );
 
     const covered = density === sharp.density && sharp.wantedIn(visible).length === 0;
@@ -192,7 +191,8 @@ export class TileCache<Image> {
     else this.outgoing = this.sharp;
     // Laid from the window's corner, a third fewer tiles cover it.
     const corner = { x: visible.left, y: visible.top };
-    return (this.sharp = new TileLevel(density, TILE_PIXELS, corner, this.maker, this.paintRegion));
+    const size = tileSizeFor(visible, density, this.maker.largestTile);
+    return (this.sharp = new TileLevel(density, size, corner, this.maker, this.paintRegion));
   }
 
   private dropOutgoing(): void {

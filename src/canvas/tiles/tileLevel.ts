@@ -25,6 +25,19 @@ interface Tile<Image> extends Slot {
 /** More than any row has, so that a row and a column make one number. */
 const KEYS_PER_ROW = 1024;
 
+/** The size in pixels at which tiles laid from a region's corner cover it with the least to spare. */
+export function tileSizeFor(
+  { left, top, right, bottom }: Box,
+  density: number,
+  largest: Size,
+): Size {
+  const divide = (from: number, to: number, most: number) => {
+    const pixels = Math.max(most / 2, Math.floor(to * density) + 1 - Math.floor(from * density));
+    return Math.ceil(pixels / Math.ceil(pixels / most));
+  };
+  return { width: divide(left, right, largest.width), height: divide(top, bottom, largest.height) };
+}
+
 /** The page at one density, as a sparse grid of bitmaps, which may overhang the page. */
 export class TileLevel<Image> {
   /** Rises whenever a tile comes, goes or is painted. */
@@ -100,13 +113,12 @@ export class TileLevel<Image> {
   }
 
   paintOver(region: Box, draw: PaintRegion): void {
-    for (const tile of this.tilesIn(region)) this.paint(tile, tile.box, draw);
+    for (const tile of this.tilesIn(region)) this.paint(tile, commonBox(tile.box, region), draw);
   }
 
   /** Paints just this region afresh, whatever else of its tiles is outdated. */
   repaint(region: Box): void {
-    for (const tile of this.tilesIn(region))
-      this.paint(tile, commonBox(tile.box, region), this.paintRegion);
+    this.paintOver(region, this.paintRegion);
   }
 
   /** Gives up the tiles that lie wholly below a line, as a level that is only shown. */
