@@ -38,3 +38,23 @@ test('no script holds the libraries that only a device needs, or all of Zod', ()
   ];
   expect(marks.filter((mark) => code.includes(mark))).toEqual(['editor-canvas']);
 });
+
+test('the editor’s code runs while the Library rests, and puts nothing on the page', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const { setAttribute } = Element.prototype;
+    window.pagesMade = [];
+    Element.prototype.setAttribute = function (name, value) {
+      if (value === 'editor-canvas') window.pagesMade.push(this);
+      setAttribute.call(this, name, value);
+    };
+    new MutationObserver(() => {
+      window.pageShown ||= window.pagesMade.some((made) => made.isConnected);
+    }).observe(document, { childList: true, subtree: true });
+  });
+  await page.goto('/write');
+  await page.waitForFunction(() => window.pagesMade.length > 0);
+  await page.getByTestId('library-search').fill('rivers');
+  expect(await page.evaluate(() => window.pageShown)).toBe(false);
+});

@@ -86,15 +86,15 @@ test('the entry follows a steady writer within 2 s, and compaction waits for the
 test('the hook opens once under StrictMode, and keeps the view and a last edit on unmount', async () => {
   const first = renderHook(() => useOpenDocument(id), { wrapper: StrictMode });
   await pass(0);
-  const { document } = first.result.current;
+  const { document } = first.result.current.outcome;
   document.saveView({ top: 300 });
   first.unmount();
   draw(document.draft);
 
   const second = renderHook(() => useOpenDocument(id));
   await pass(0);
-  expect(second.result.current.document.view.top).toBe(300);
-  expect(second.result.current.document.draft.strokesOn(0)).toHaveLength(1);
+  expect(second.result.current.outcome.document.view.top).toBe(300);
+  expect(second.result.current.outcome.document.draft.strokesOn(0)).toHaveLength(1);
 });
 
 test('a thumbnail is drawn once for each version, and never under an open editor', async () => {

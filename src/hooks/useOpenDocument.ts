@@ -1,38 +1,22 @@
 import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
-import { reasonOf, type OpenDocument, type StorageErrorReason } from '@/storage';
-import { openDocument } from '@/store/library';
+import { openingFor, outcomeAhead, type Outcome } from '@/store/opening';
 
-type Opening =
-  | { status: 'opening' }
-  | { status: 'unavailable'; reason: StorageErrorReason; retry: () => void }
-  | { status: 'open'; document: OpenDocument };
-
-const OPENING: Opening = { status: 'opening' };
-
-/** The editor that is leaving, which must let go of its document before the next can open it. */
-let lastClosed: Promise<unknown> = Promise.resolve();
-
-/** Opens a document, and closes it on unmount. */
-export function useOpenDocument(id: string): Opening {
+/** Opens a document, and closes it on unmount. `outcome` is null until it is known. */
+export function useOpenDocument(id: string): { outcome: Outcome | null; retry: () => void } {
   const [attempt, setAttempt] = useState(0);
-  // A store mounts the editor and runs its effects at once, so its first frame can show the page.
-  const [outcomes] = useState(() => createStore(() => ({ key: '', opening: OPENING })));
-  const outcome = useStore(outcomes);
   const key = `${id} ${attempt}`;
+  // A store mounts the editor and runs its effects at once, so its first frame can show the page.
+  const [latest] = useState(() => createStore(() => ({ key, outcome: outcomeAhead(id) })));
   useEffect(() => {
     let mounted = true;
-    const show = (opening: Opening) => mounted && outcomes.setState({ key, opening });
-    const retry = () => setAttempt((count) => count + 1);
-    const opened = lastClosed.then(() => openDocument(id));
-    opened.then(
-      (document) => show({ status: 'open', document }),
-      (error: unknown) => show({ status: 'unavailable', reason: reasonOf(error), retry }),
-    );
+    const opening = openingFor(id);
+    void opening.settled.then((outcome) => mounted && latest.setState({ key, outcome }));
     return () => {
       mounted = false;
-      lastClosed = opened.then((document) => document.close()).catch(() => {});
+      opening.close();
     };
-  }, [id, key, outcomes]);
-  return outcome.key === key ? outcome.opening : OPENING;
+  }, [id, key, latest]);
+  const outcome = useStore(latest, (known) => (known.key === key ? known.outcome : null));
+  return { outcome, retry: () => setAttempt(attempt + 1) };
 }

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { DocumentUnavailable } from '@/components/data/DocumentUnavailable';
 import { Workspace } from '@/components/editor/Workspace';
 import type { PanelPlace, StructurePanelProps } from '@/components/learn/panel/StructurePanel';
+import { useDocumentDetails } from '@/hooks/useDocumentDetails';
 import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { usePlan } from '@/hooks/usePlan';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Editor } from '@/notebook/editor/editor';
-import { useLibrary } from '@/store/library';
 import type { OpenDocument } from '@/storage';
 import { StructurePanel } from './lazyBook';
 
@@ -23,7 +23,7 @@ interface OpenEditorProps {
 }
 
 function OpenEditor({ documentId, document, onBack }: OpenEditorProps) {
-  const info = useLibrary((library) => library.documents.find(({ id }) => id === documentId));
+  const info = useDocumentDetails(documentId);
   const [place, setPlace] = useState<PanelPlace>(document.view);
   if (!info) return <DocumentUnavailable reason="missing" onBack={onBack} />;
   const movePanel = (change: Partial<PanelPlace>) => {
@@ -42,16 +42,16 @@ function OpenEditor({ documentId, document, onBack }: OpenEditorProps) {
 
 export function EditorScreen({ route, navigation }: ScreenProps<'Editor'>) {
   const { documentId } = route.params;
-  const opening = useOpenDocument(documentId);
+  const { outcome, retry } = useOpenDocument(documentId);
   const back = () => navigation.popTo('Library');
-  if (opening.status === 'opening') return null;
-  if (opening.status === 'unavailable')
-    return <DocumentUnavailable reason={opening.reason} onBack={back} onRetry={opening.retry} />;
+  if (!outcome) return null;
+  if ('reason' in outcome)
+    return <DocumentUnavailable reason={outcome.reason} onBack={back} onRetry={retry} />;
   return (
     <OpenEditor
       key={documentId}
       documentId={documentId}
-      document={opening.document}
+      document={outcome.document}
       onBack={back}
     />
   );

@@ -5,11 +5,13 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Page } from '@/components/common/Page';
 import { DataJobNotice } from '@/components/data/DataJobNotice';
 import { SavingNotice } from '@/components/data/SavingNotice';
+import { EditorPreload } from '@/components/editor/EditorPreload';
 import { LibraryBrowser } from '@/components/library/LibraryBrowser';
 import { NewFolderButton } from '@/components/library/folders/NewFolderButton';
 import { DeletedButton } from '@/components/recovery/DeletedButton';
 import type { ScreenProps } from '@/navigation/routes';
 import { loadLibrary, useLibrary } from '@/store/library';
+import { dropOpeningAhead, openAhead } from '@/store/opening';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { t } = useTranslation();
@@ -18,9 +20,16 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
     void loadLibrary();
   }, []);
   const open = useCallback(
-    (documentId: string) => navigation.navigate('Editor', { documentId }),
+    async (documentId: string) => {
+      if (!(await openAhead(documentId))) return;
+      if (navigation.isFocused()) navigation.navigate('Editor', { documentId });
+      else dropOpeningAhead();
+    },
     [navigation],
   );
+  // An editor that failed to render never took its document over.
+  useEffect(() => navigation.addListener('focus', dropOpeningAhead), [navigation]);
+  useEffect(() => dropOpeningAhead, []);
   return (
     <Page
       title={t('common.write')}
@@ -53,6 +62,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
           onBackUp={() => navigation.navigate('Settings')}
         />
       )}
+      {status === 'ready' && <EditorPreload />}
     </Page>
   );
 }

@@ -39,6 +39,8 @@ const BURST_MS = 100;
 interface LibraryState {
   status: 'loading' | 'ready' | 'failed';
   documents: DocumentInfo[];
+  /** `documents`, held still under an editor, where sorting at each save would slow the pen. */
+  listed: DocumentInfo[];
   folders: Folder[];
   /** The documents whose damage the writer has yet to acknowledge. */
   damagedIds: string[];
@@ -52,6 +54,7 @@ interface LibraryState {
 export const useLibrary = create<LibraryState>(() => ({
   status: 'loading',
   documents: [],
+  listed: [],
   folders: [],
   damagedIds: [],
   deletedIds: [],
@@ -72,15 +75,19 @@ function reusing<Item extends { id: string }>(old: Item[], fresh: Item[]): Item[
 
 export function showLibrary(): void {
   const { entries } = deviceLibrary;
-  const { documents, folders } = listingOf(entries, useSettings.getState().syncEnabled);
+  const listing = listingOf(entries, useSettings.getState().syncEnabled);
   const deletedIds = deletedIdsIn(deviceLibrary);
-  useLibrary.setState((shown) => ({
-    documents: reusing(shown.documents, documents),
-    folders: reusing(shown.folders, folders),
+  const shown = useLibrary.getState();
+  const documents = reusing(shown.documents, listing.documents);
+  const editing = deviceLibrary.opened.size > 0;
+  useLibrary.setState({
+    documents,
+    listed: editing ? shown.listed : documents,
+    folders: reusing(shown.folders, listing.folders),
     deletedIds: shallow(shown.deletedIds, deletedIds) ? shown.deletedIds : deletedIds,
-    editing: deviceLibrary.opened.size > 0,
+    editing,
     damagedIds: documents.map(({ id }) => id).filter((id) => entries.get(id)?.damage.untold),
-  }));
+  });
 }
 
 const scans = new TaskQueue();

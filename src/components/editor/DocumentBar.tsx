@@ -13,7 +13,7 @@ import { PageStyleFields } from '@/components/library/PageStyleFields';
 import { RenameDialog } from '@/components/library/RenameDialog';
 import { FollowWritingRow } from '@/components/viewport/FollowWritingRow';
 import { ZoomControl } from '@/components/viewport/ZoomControl';
-import type { DocumentInfo } from '@/notebook/document/details';
+import type { IdentifiedDetails } from '@/notebook/document/details';
 import { sendEditableCopy } from '@/store/backup';
 import { changeDocument } from '@/store/library';
 import { HistoryButtons } from './HistoryButtons';
@@ -34,7 +34,7 @@ const ROOM_FOR_NAMES = 1000;
 const TITLE = { variant: 'strong', numberOfLines: 1, maxFontSizeMultiplier: 1.6 } as const;
 
 interface DocumentBarProps {
-  info: DocumentInfo;
+  info: IdentifiedDetails;
   canvas: InkCanvas;
   roomy: boolean;
   structureShown: boolean;

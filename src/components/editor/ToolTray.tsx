@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 import { IconButton } from '@/components/common/IconButton';
 import { Dialog } from '@/components/common/dialogs/Dialog';
 import type { PageColor } from '@/notebook/pageColors';
@@ -20,7 +21,7 @@ interface ToolTrayProps {
 export function ToolTray({ pageColor, holdsFingerSwitch }: ToolTrayProps) {
   const { t } = useTranslation();
   const roomy = useWindowDimensions().width >= ROOM_FOR_OPTIONS;
-  const tools = useActiveTools();
+  const tools = useActiveTools(useShallow((all) => all));
   const choices = useToolChoices();
   const [optionsOpen, setOptionsOpen] = useState(false);
   return (

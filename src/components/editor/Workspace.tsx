@@ -7,7 +7,7 @@ import { SavingNotice } from '@/components/data/SavingNotice';
 import { PalmGuard } from '@/gestures/PalmGuard';
 import { useInkCanvas } from '@/hooks/useInkCanvas';
 import { usePdfExport } from '@/hooks/usePdfExport';
-import type { DocumentInfo } from '@/notebook/document/details';
+import type { IdentifiedDetails } from '@/notebook/document/details';
 import type { Editor } from '@/notebook/editor/editor';
 import type { OpenDocument } from '@/storage';
 import { usePalette } from '@/theme/usePalette';
@@ -27,7 +27,7 @@ const ROOM_FOR_ALL_TOOLS = 360;
 
 interface WorkspaceProps {
   document: OpenDocument;
-  info: DocumentInfo;
+  info: IdentifiedDetails;
   /** The book's diagram, which the notebook knows nothing about. */
   structure: (around: { editor: Editor; closeButton?: ReactNode }) => ReactNode;
   onBack: () => void;

@@ -1,18 +1,18 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { Label } from '@/components/common/Label';
 import { NameLabel } from '@/components/common/NameLabel';
 import { Tappable } from '@/components/common/Tappable';
 import { useCardStyle } from '@/components/common/useCardStyle';
-import { useThumbnail } from '@/hooks/useThumbnail';
 import type { DocumentInfo } from '@/notebook/document/details';
 import { PAGE_LOOKS } from '@/notebook/pageColors';
 import { SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
 import type { TypedText } from '@/notebook/search';
 import { RADIUS, TOUCH_TARGET } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
+import { DocumentThumbnail } from './DocumentThumbnail';
 import { MatchingLine } from './MatchingLine';
 
 /** A card shows the top of the first sheet, where writing starts. */
@@ -41,7 +41,6 @@ export const DocumentCard = memo(function DocumentCard({
   const { t } = useTranslation();
   const palette = usePalette();
   const card = useCardStyle();
-  const thumbnail = useThumbnail(document);
   const { id, title, pageColor } = document;
   const date = dates.format(document.writtenAt);
   return (
@@ -59,14 +58,7 @@ export const DocumentCard = memo(function DocumentCard({
             { backgroundColor: PAGE_LOOKS[pageColor].page, borderColor: palette.line },
           ]}
         >
-          {thumbnail ? (
-            <Image
-              aria-hidden
-              testID="document-thumbnail"
-              source={{ uri: thumbnail }}
-              style={styles.sheet}
-            />
-          ) : null}
+          <DocumentThumbnail document={document} testID="document-thumbnail" style={styles.sheet} />
         </View>
         <View style={styles.words}>
           <NameLabel variant="strong" numberOfLines={2} testID="document-title" name={title} />

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/common/dialogs/Dialog';
-import type { DocumentInfo } from '@/notebook/document/details';
+import type { IdentifiedDetails } from '@/notebook/document/details';
 import { changeDocument } from '@/store/library';
 import { NameForm } from './NameForm';
 
 interface RenameProps {
-  document: DocumentInfo;
+  document: IdentifiedDetails;
   onClose: () => void;
 }
 

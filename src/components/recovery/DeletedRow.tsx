@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Label } from '@/components/common/Label';
 import { useCardStyle } from '@/components/common/useCardStyle';
-import { useThumbnail } from '@/hooks/useThumbnail';
+import { DocumentThumbnail } from '@/components/library/DocumentThumbnail';
 import { PAGE_LOOKS } from '@/notebook/pageColors';
 import { SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
 import type { DeletedDocument } from '@/storage';
@@ -19,16 +19,13 @@ interface DeletedRowProps {
 export function DeletedRow({ document, onDeleteForGood }: DeletedRowProps) {
   const { t } = useTranslation();
   const card = useCardStyle();
-  const thumbnail = useThumbnail(document);
   const { title: name, folderId, pageColor, daysLeft } = document;
   const folder = useLibrary((library) => library.folders.find(({ id }) => id === folderId));
   const page = { backgroundColor: PAGE_LOOKS[pageColor].page, borderColor: card.borderColor };
   return (
     <View testID="deleted-item" style={[card, styles.row]}>
       <View style={[styles.sheet, page]}>
-        {thumbnail ? (
-          <Image aria-hidden source={{ uri: thumbnail }} style={styles.picture} />
-        ) : null}
+        <DocumentThumbnail document={document} style={styles.picture} />
       </View>
       <View style={styles.words}>
         <Label variant="strong" testID="deleted-title">

@@ -23,9 +23,12 @@ export const documentDetailsSchema = z.object({
 /** What the writer chooses about a document. */
 export type DocumentDetails = z.infer<typeof documentDetailsSchema>;
 
-/** A document without its ink and text, which are its `Draft`. */
-export interface DocumentInfo extends DocumentDetails {
+export interface IdentifiedDetails extends DocumentDetails {
   id: string;
+}
+
+/** A document without its ink and text, which are its `Draft`. */
+export interface DocumentInfo extends IdentifiedDetails {
   sheetCount: number;
   createdAt: number;
   updatedAt: number;
