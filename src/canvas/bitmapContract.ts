@@ -5,8 +5,8 @@ import type { Size } from '@/viewport/camera/camera';
 /** Pixels in main memory that cover one area of the page. */
 export interface Bitmap<Image = unknown> {
   readonly area: PixelArea;
-  /** Paints over what is there, inside `clip`. */
-  paint(clip: Box, draw: (painter: Painter) => void): void;
+  /** Paints over what is there, inside `clip`. `onlyAdds` promises that it takes no ink away. */
+  paint(clip: Box, draw: (painter: Painter) => void, options?: { onlyAdds: boolean }): void;
   /** What the platform shows. It is valid until the next `paint`. */
   image(): Image;
   toPngBase64(): string;

@@ -10,6 +10,9 @@ const LEAST_SAVING = 200_000;
 
 const pixelCount = ({ left, top, right, bottom }: Box) => (right - left) * (bottom - top);
 
+const reachesEdge = (part: Box, whole: Box) =>
+  (['left', 'top', 'right', 'bottom'] as const).some((side) => part[side] === whole[side]);
+
 function partOf({ origin, density }: PixelArea, { left, top, right, bottom }: Box): PixelArea {
   const corner = { x: origin.x + left / density, y: origin.y + top / density };
   return { origin: corner, density, width: right - left, height: bottom - top };
@@ -43,13 +46,16 @@ export const bitmaps: BitmapMaker<CanvasPart[]> = {
     }
     return {
       area,
-      paint(clip, draw) {
+      paint(clip, draw, options) {
         const { x, y, width, height } = pixelsOf(commonBox(clip, boxOf(area)), area);
         if (width <= 0 || height <= 0) return;
         const [base, lastPatch] = parts;
         const painted = { left: x, top: y, right: x + width, bottom: y + height };
         const changed = joinBoxes([painted, lastPatch?.box ?? painted]);
-        const patches = base && !alpha && pixelCount(whole) - pixelCount(changed) >= LEAST_SAVING;
+        const saving = pixelCount(whole) - pixelCount(changed);
+        // Where the two share an edge, a little of the old shows through while they are scaled.
+        const leavesTrace = !options?.onlyAdds && reachesEdge(painted, whole);
+        const patches = base && !alpha && !leavesTrace && saving >= LEAST_SAVING;
         const box = patches ? changed : whole;
         const context = copy(box);
         paintOnCanvas(context, partOf(area, box), clip, draw);

@@ -6,7 +6,7 @@ import {
   type Box,
   type PagePoint,
 } from '@/geometry/box';
-import type { Painter } from '@/notebook/painter';
+import { boxOf, type Painter } from '@/notebook/painter';
 import type { Size } from '@/viewport/camera/camera';
 import type { Bitmap, BitmapMaker } from '../bitmapContract';
 
@@ -24,6 +24,8 @@ interface Tile<Image> extends Slot {
 
 /** More than any row has, so that a row and a column make one number. */
 const KEYS_PER_ROW = 1024;
+/** Pixels that a tile shares with the next, or their softened edges would show a seam in a pinch. */
+const OVERLAP = 2;
 
 /** The size in pixels at which tiles laid from a region's corner cover it with the least to spare. */
 export function tileSizeFor(
@@ -174,16 +176,20 @@ export class TileLevel<Image> {
     return [...this.tiles.values()].filter((tile) => boxesOverlap(tile.box, region));
   }
 
-  private addTile({ key, box }: Slot): Tile<Image> {
+  private addTile({ key, box: { left, top } }: Slot): Tile<Image> {
     const { density, tilePixels } = this;
-    const area = { origin: { x: box.left, y: box.top }, density, ...tilePixels };
+    const [width, height] = [tilePixels.width + OVERLAP, tilePixels.height + OVERLAP];
+    const area = { origin: { x: left, y: top }, density, width, height };
+    const box = boxOf(area);
     const tile = { key, box, bitmap: this.maker.create(area, 'opaque'), outdated: box };
     this.tiles.set(key, tile);
     return tile;
   }
 
   private paint(tile: Tile<Image>, region: Box, draw: PaintRegion): void {
-    tile.bitmap.paint(region, (painter) => draw(painter, region));
+    tile.bitmap.paint(region, (painter) => draw(painter, region), {
+      onlyAdds: draw !== this.paintRegion,
+    });
     this.version++;
   }
 }
