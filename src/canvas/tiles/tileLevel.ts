@@ -106,7 +106,7 @@ export class TileLevel<Image> {
     const tile = this.tiles.get(slot.key) ?? this.addTile(slot);
     const region = tile.outdated;
     tile.outdated = null;
-    if (region) this.paint(tile, region, this.paintRegion);
+    if (region) this.paint(tile, region);
   }
 
   /** Repaints what is outdated in a region, and adds no tiles. */
@@ -115,12 +115,12 @@ export class TileLevel<Image> {
   }
 
   paintOver(region: Box, draw: PaintRegion): void {
-    for (const tile of this.tilesIn(region)) this.paint(tile, commonBox(tile.box, region), draw);
+    for (const tile of this.tilesIn(region)) this.paint(tile, region, draw);
   }
 
   /** Paints just this region afresh, whatever else of its tiles is outdated. */
   repaint(region: Box): void {
-    this.paintOver(region, this.paintRegion);
+    for (const tile of this.tilesIn(region)) this.paint(tile, region);
   }
 
   /** Gives up the tiles that lie wholly below a line, as a level that is only shown. */
@@ -186,10 +186,11 @@ export class TileLevel<Image> {
     return tile;
   }
 
-  private paint(tile: Tile<Image>, region: Box, draw: PaintRegion): void {
-    tile.bitmap.paint(region, (painter) => draw(painter, region), {
-      onlyAdds: draw !== this.paintRegion,
-    });
+  /** Paints the region afresh, unless there is only an `addition` to paint over it. */
+  private paint(tile: Tile<Image>, region: Box, addition?: PaintRegion): void {
+    const part = commonBox(tile.box, region);
+    const draw = addition ?? this.paintRegion;
+    tile.bitmap.paint(part, (painter) => draw(painter, part), { onlyAdds: !!addition });
     this.version++;
   }
 }
