@@ -52,8 +52,8 @@ export class RunPictures {
   }
 
   async paintReserved(pause: Pause): Promise<void> {
+    if (this.unpainted.length > 0) await bitmaps.loadFont();
     for (const { ref, paint } of this.unpainted.splice(0)) {
-      await bitmaps.loadFont();
       this.context.assign(ref, await inSlices(imageOf(paint(), this.context), pause));
     }
   }
