@@ -128,3 +128,13 @@ describe.each([
     expect(await list()).toEqual([]);
   });
 });
+
+test('a device lets input through while it lists the folders of a library', async () => {
+  for (const folder of 'abcdef') await deviceFiles.overwrite(`${folder}/log`, bytes(1));
+  let [now, hadTurn] = [Date.now(), false];
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 1000));
+  setTimeout(() => (hadTurn = true));
+  const { length } = await deviceFiles.list();
+  clock.mockRestore();
+  expect([length, hadTurn]).toEqual([6, true]);
+});

@@ -145,7 +145,9 @@ describe('a real document', () => {
   });
 
   test('from outside, with good checksums over bad records, is refused or fully readable', async () => {
-    const records = [...checkpointOf(await (await disk.launch()).read(id))].flat();
+    const records = [];
+    for await (const some of checkpointOf(await (await disk.launch()).read(id)))
+      records.push(...some);
     let refused = 0;
     await fc.assert(
       fc.asyncProperty(fc.nat(records.length - 1), flaws, async (which, changes) => {

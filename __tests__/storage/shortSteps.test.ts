@@ -7,7 +7,7 @@ import { passingThrough, QUICKLY } from '@/platform/compression';
 import { atOnce } from '@/work/steps';
 import { restore } from '@/storage/backup/restore';
 import { backupOf } from '@/storage/backup/writeBackup';
-import { checksumming } from '@/storage/format/checksum';
+import { checksumming } from '@/platform/checksum';
 import { duplicateItem } from '@/storage/library/duplicate';
 import { Library } from '@/storage/library/library';
 import { denseSheet } from '../support/handwriting';

@@ -64,10 +64,20 @@ test('each piece of waiting work goes on in a task of its own, once the thread i
   pauses.push(timeSlices());
   workFor(100);
   for (const pause of pauses) void pause().then(goOn);
-  delete globalThis.requestIdleCallback;
   for (const count of [1, 2]) {
-    whenIdle.shift()();
+    for (const task of whenIdle.splice(0)) task();
     await finishTask();
     expect(goOn).toHaveBeenCalledTimes(count);
   }
+  delete globalThis.requestIdleCallback;
+});
+
+test('the pen waits for one piece of waiting work, however many there are', async () => {
+  const order = [];
+  const pauses = [timeSlices(), timeSlices(), timeSlices()];
+  workFor(100);
+  for (const pause of pauses) void pause().then(() => order.push('work'));
+  setTimeout(() => order.push('pen'));
+  await jest.runAllTimersAsync();
+  expect(order).toEqual(['work', 'pen', 'work', 'work']);
 });

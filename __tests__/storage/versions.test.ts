@@ -4,7 +4,7 @@ import { ROW_HEIGHT, SHEET_HEIGHT } from '@/notebook/paper';
 import { EditSession } from '@/storage/autosave/editSession';
 import { packItem } from '@/storage/format/checkpoint';
 import { changeItem, deleteItem } from '@/storage/library/organize';
-import { sameWriting } from '@/storage/library/sameWriting';
+import { comparingWriting } from '@/storage/library/sameWriting';
 import { DAY } from '@/storage/library/timePassed';
 import { copyVersion, earlierVersions } from '@/storage/versions/earlierVersions';
 import { seededRandom } from '../support/handwriting';
@@ -205,7 +205,8 @@ test(`${SHEETS} dense sheets and the versions of ${SITTINGS} sittings take under
   }
   const versions = await earlierVersions(library, id, noPause);
   expect(versions).toHaveLength(SITTINGS);
-  expect(sameWriting(last, { ...last, ...(await versions[0].read(noPause)) })).toBe(true);
+  const newest = { ...last, ...(await versions[0].read(noPause)) };
+  expect(await library.inSlices(comparingWriting(last, newest))).toBe(true);
   const size = (await packItem(await library.read(id), noPause)).length;
   expect(disk.used / size).toBeLessThan(2);
 });

@@ -3,7 +3,7 @@ import { PAGE_LOOKS } from '@/notebook/pageColors';
 import type { PagePainter } from '@/notebook/painter';
 import type { Steps } from '@/work/steps';
 import { SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
-import { layOutText } from '@/notebook/text/layout';
+import { layingOut, layOutText } from '@/notebook/text/layout';
 
 type Lines = ReturnType<typeof layOutText>;
 
@@ -15,12 +15,19 @@ const INDENT = '\t\t';
 
 export const LINES_PER_PAGE = Math.floor((SHEET_HEIGHT - 2 * margin) / LINE_HEIGHT);
 
-const layOut = (text: string) =>
-  layOutText({ id: '', x: 0, y: 0, width: SHEET_WIDTH - 2 * margin, fontSize, text });
+const blockOf = (text: string) => ({
+  id: '',
+  x: 0,
+  y: 0,
+  width: SHEET_WIDTH - 2 * margin,
+  fontSize,
+  text,
+});
 
 /** A first word too long to follow the indent starts at the margin, with no empty line above. */
-export const cleanLinesOf = (paragraph: string): Lines =>
-  layOut(INDENT + paragraph).filter((line) => line.length > 0);
+export function* settingParagraph(paragraph: string): Steps<Lines> {
+  return (yield* layingOut(blockOf(INDENT + paragraph))).flat().filter((line) => line.length > 0);
+}
 
 export function* paintCleanPage(painter: PagePainter, lines: Lines, number: number): Steps {
   function* paintLine(line: Lines[number], left: number, top: number): Steps {
@@ -30,7 +37,7 @@ export function* paintCleanPage(painter: PagePainter, lines: Lines, number: numb
       yield run.text.length;
     }
   }
-  const numeral = layOut(String(number))[0]!;
+  const numeral = layOutText(blockOf(String(number)))[0]!;
   yield* paintLine(numeral, SHEET_WIDTH - margin - numeral[0]!.width, header);
   for (const [row, line] of lines.entries())
     yield* paintLine(line, margin, margin + row * LINE_HEIGHT);

@@ -1,6 +1,7 @@
 import type { TextBlock } from '@/notebook/document/marks';
 import { ROW_HEIGHT, SHEET_HEIGHT, SHEET_WIDTH } from '@/notebook/paper';
-import { layOutText } from '@/notebook/text/layout';
+import { layingOut, layOutText } from '@/notebook/text/layout';
+import type { Steps } from '@/work/steps';
 
 /** Half an inch. Printers cut off what is nearer to the edge. */
 const MARGIN = 36;
@@ -14,9 +15,10 @@ function limit(place: number, length: number): number {
 }
 
 /** The largest scale, up to 1, at which every sheet keeps a block's text inside the margins. */
-export function printScaleOf(block: TextBlock): number {
+export function* findingPrintScale(block: TextBlock): Steps<number> {
+  yield* layingOut(block);
   let scale = 1;
-  layOutText(block).forEach((line, row) => {
+  for (const [row, line] of layOutText(block).entries()) {
     const top = (block.y + row * ROW_HEIGHT) % SHEET_HEIGHT;
     for (const { x, width } of line) {
       scale = Math.min(
@@ -27,6 +29,7 @@ export function printScaleOf(block: TextBlock): number {
         limit(block.x + x + width, SHEET_WIDTH),
       );
     }
-  });
+    yield 1 + line.length;
+  }
   return scale;
 }

@@ -1,10 +1,14 @@
-import { cleanParagraphs } from '@/notebook/cleanCopy/paragraphs';
+// Metro would otherwise load these where they are first used, while the writer goes on.
+import '@cantoo/pdf-lib';
+import 'fflate';
+import { cleaningParagraphs } from '@/notebook/cleanCopy/paragraphs';
 import { paintInSteps } from '@/notebook/paintPage';
 import { sheetBox } from '@/notebook/paper';
-import { cleanLinesOf, LINES_PER_PAGE, paintCleanPage } from './cleanPage';
+import { inSlices } from '@/work/steps';
+import { LINES_PER_PAGE, paintCleanPage, settingParagraph } from './cleanPage';
 import type { FileWriter } from './contract';
 import { startPdf } from './pdfPages';
-import { printScaleOf } from './printScale';
+import { findingPrintScale } from './printScale';
 import type { SheetPainter } from './sheetPainter';
 
 /** The sheets as they were written, on white. */
@@ -12,17 +16,15 @@ export const writePdf: FileWriter = async ({ info, draft }, pause, onProgress) =
   const pdf = await startPdf(info.title, pause);
   const style = { paper: info.paper, pageColor: 'white' } as const;
   let scale = 1;
-  for (const block of draft.blocks) {
-    scale = Math.min(scale, printScaleOf(block));
-    await pause();
-  }
+  for (const block of draft.blocks)
+    scale = Math.min(scale, await inSlices(findingPrintScale(block), pause));
 
   // An empty sheet gets its page only once writing is found after it.
   const waiting: SheetPainter[] = [];
   for (let sheet = 0; sheet < draft.sheetCount; sheet++) {
     const box = sheetBox(sheet);
     const page = await pdf.paintSheet(box, scale, function* (painter) {
-      yield* draft.ink.decodeInSteps(box);
+      yield* draft.prepareInSteps(box);
       yield* paintInSteps(painter, box, draft.marksIn(box), style);
     });
     waiting.push(page);
@@ -41,10 +43,8 @@ export const writePdf: FileWriter = async ({ info, draft }, pause, onProgress) =
 export const writeCleanPdf: FileWriter = async ({ info, draft }, pause, onProgress) => {
   const pdf = await startPdf(info.title, pause);
   const paragraphs = [];
-  for (const paragraph of cleanParagraphs(draft.blocks)) {
-    paragraphs.push(cleanLinesOf(paragraph));
-    await pause();
-  }
+  for (const paragraph of await inSlices(cleaningParagraphs(draft.blocks), pause))
+    paragraphs.push(await inSlices(settingParagraph(paragraph), pause));
   const lines = paragraphs.flat();
   const pageCount = Math.max(1, Math.ceil(lines.length / LINES_PER_PAGE));
   for (let number = 1; number <= pageCount; number++) {

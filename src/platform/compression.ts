@@ -16,7 +16,7 @@ export function* passingThrough(
   stream: Stream,
   bytes: Uint8Array,
   bytesPerStep = 2048,
-): Steps<Uint8Array> {
+): Steps<Uint8Array<ArrayBuffer>> {
   const parts: Uint8Array[] = [];
   stream.ondata = (part) => parts.push(part);
   const pieces = piecesOf(bytes, bytesPerStep);

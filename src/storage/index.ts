@@ -49,5 +49,5 @@ export type { SyncMark } from './format/metadata';
 export { unpackItem } from './format/unpack';
 export type { Journal } from './journal/journal';
 export { keepCopy, replaceItem } from './library/copies';
-export { sameWriting } from './library/sameWriting';
+export { comparingWriting } from './library/sameWriting';
 export { syncCursorOf, syncStateOf } from './library/syncState';

@@ -1,10 +1,10 @@
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import {
+  comparingWriting,
   copyOf,
   isLive,
   keepCopy,
   replaceItem,
-  sameWriting,
   StorageError,
   trashOf,
   unpackItem,
@@ -48,7 +48,7 @@ async function reconcile(library: Library, journal: Journal, record: StoredRecor
   const bothLive = isLive(ours) && isLive(theirs);
   // An edit beats a delete, whatever their dates.
   const oursWins = changedHere && (bothLive ? ours.updatedAt > theirs.updatedAt : isLive(ours));
-  if (changedHere && bothLive && !sameWriting(ours, theirs)) {
+  if (changedHere && bothLive && !(await library.inSlices(comparingWriting(ours, theirs)))) {
     await keepCopy(library, record.id, oursWins ? theirs : ours, 'conflict copy');
   }
   if (oursWins) return journal.changeMetadata({ sync: markAt(record.revision, null) });

@@ -11,6 +11,20 @@ export function atOnce<Result>(steps: Steps<Result>): Result {
   }
 }
 
+/** Like `map`, with a step for each member. */
+export function* mapping<Member, Result>(
+  members: Iterable<Member>,
+  change: (member: Member, index: number) => Result,
+  workOfEach = WORK_PER_PAUSE,
+): Steps<Result[]> {
+  const results: Result[] = [];
+  for (const member of members) {
+    results.push(change(member, results.length));
+    yield workOfEach;
+  }
+  return results;
+}
+
 /** For work that runs while the writer does. */
 export async function inSlices<Result>(
   steps: Steps<Result>,

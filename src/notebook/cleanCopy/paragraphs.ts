@@ -1,3 +1,4 @@
+import { atOnce, mapping, type Steps } from '@/work/steps';
 import { hasWords, type TextBlock } from '../document/marks';
 import { withoutPlanLabel } from '../document/planLabels';
 import { splitParagraphs } from '../text/layout';
@@ -26,9 +27,12 @@ function rejoinedTexts(blocks: readonly TextBlock[]): string[] {
 }
 
 /** Empty lines and typed indents go, since a clean copy spaces and indents every paragraph alike. */
-export function cleanParagraphs(blocks: readonly TextBlock[]): string[] {
-  return rejoinedTexts(essayBlocks(blocks).map(withoutPlanLabel))
-    .flatMap(splitParagraphs)
-    .filter((paragraph) => VISIBLE.test(paragraph))
-    .map((paragraph) => withPlainMarks(paragraph).trim());
+export function* cleaningParagraphs(blocks: readonly TextBlock[]): Steps<string[]> {
+  const texts = rejoinedTexts(essayBlocks(blocks).map(withoutPlanLabel));
+  const typed = (yield* mapping(texts, splitParagraphs)).flat();
+  const clean = (paragraph: string) =>
+    VISIBLE.test(paragraph) ? withPlainMarks(paragraph).trim() : [];
+  return (yield* mapping(typed, clean)).flat();
 }
+
+export const cleanParagraphs = (blocks: readonly TextBlock[]) => atOnce(cleaningParagraphs(blocks));

@@ -1,5 +1,6 @@
 import { boxesOverlap, type Box } from '@/geometry/box';
 import { byOrder, type Stroke } from '@/ink/stroke';
+import type { Steps } from '@/work/steps';
 import { sheetAt, sheetBox } from '../paper';
 import { blockBounds } from '../text/layout';
 import { layoutChange, type Change, type Extent } from './changes';
@@ -50,6 +51,13 @@ export class Draft {
         (block) => block.y < region.bottom && boxesOverlap(blockBounds(block), region),
       ),
     };
+  }
+
+  /** Does the decoding and layout that `marksIn` needs, for work that must not hold up the pen. */
+  *prepareInSteps(region: Extent): Steps {
+    yield* this.text.layOutInSteps(region.bottom);
+    yield* this.text.annotationsInSteps(region);
+    yield* this.ink.decodeInSteps(region);
   }
 
   strokesOn(sheet: number): readonly Stroke[] {

@@ -1,4 +1,4 @@
-import { decodeStrokes, encodeInSteps, encodeStrokes, readStrokes } from '@/ink/encoding';
+import { decodeStrokes, encodeInSteps, readStrokes } from '@/ink/encoding';
 import { byOrder, type Stroke } from '@/ink/stroke';
 import { atOnce, type Steps } from '@/work/steps';
 
@@ -8,10 +8,15 @@ export interface InkPatch {
   added: Uint8Array;
 }
 
-export const inkPatch = (added: readonly Stroke[], removedIds: number[] = []): InkPatch => ({
-  removedIds,
-  added: encodeStrokes([...added].sort(byOrder)),
-});
+export function* encodingPatch(
+  added: readonly Stroke[],
+  removedIds: number[] = [],
+): Steps<InkPatch> {
+  return { removedIds, added: yield* encodeInSteps([...added].sort(byOrder)) };
+}
+
+export const inkPatch = (added: readonly Stroke[], removedIds?: number[]) =>
+  atOnce(encodingPatch(added, removedIds));
 
 export const NO_INK: InkPatch = { removedIds: [], added: new Uint8Array() };
 

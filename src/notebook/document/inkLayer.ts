@@ -3,7 +3,7 @@ import { moveStroke, type Stroke } from '@/ink/stroke';
 import type { Steps } from '@/work/steps';
 import type { ChunkPlace, Extent, InkChange } from './changes';
 import type { DecodedCache } from './decodedCache';
-import { EncodedInk, inkPatch, invertInkPatch } from './encodedInk';
+import { EncodedInk, encodingPatch, inkPatch, invertInkPatch } from './encodedInk';
 
 /** About a sheet of ink at most, in coordinates of its own, so that moving it rewrites no stroke. */
 export interface Chunk extends ChunkPlace, Extent {
@@ -66,9 +66,9 @@ export class InkLayer {
     return { id: ++this.lastId, offset: 0 };
   }
 
-  addition(place: ChunkPlace, strokes: readonly Stroke[]): InkChange {
+  *additionInSteps(place: ChunkPlace, strokes: readonly Stroke[]): Steps<InkChange> {
     const { id, offset } = place;
-    const patch = inkPatch(movedDown(strokes, -offset));
+    const patch = yield* encodingPatch(movedDown(strokes, -offset));
     return { type: 'ink', id, offset, ...extentIn(place, strokes), ...patch };
   }
 

@@ -1,6 +1,8 @@
 import type { Stroke } from '@/ink/stroke';
+import { WORK_PER_PAUSE, type Steps } from '@/work/steps';
 import { ROW_HEIGHT } from '../paper';
-import { joinParagraphs, layOutParagraph } from '../text/layout';
+import { placingCells } from '../text/cellBoxes';
+import { joinParagraphs, layingOut, layOutParagraph } from '../text/layout';
 import { ANNOTATION_REACH } from './annotations/anchor';
 import { placeAnnotations } from './annotations/place';
 import type { BlockLayout, Extent, LayoutChange, ParagraphChange } from './changes';
@@ -19,6 +21,11 @@ interface Derived {
   placed?: PlacedParagraph[];
   annotated?: PlacedParagraph[];
 }
+
+const EVERYWHERE: Extent = { top: -Infinity, bottom: Infinity };
+
+const isAnnotated = ({ anchors }: Paragraph) => anchors.length > 0;
+const keyOf = ({ id }: Paragraph) => `paragraph ${id}`;
 
 const lastPlaced = new WeakMap<Paragraph, PlacedParagraph>();
 
@@ -71,6 +78,10 @@ export class TextLayer {
     return this.layoutOf(blockId)?.paragraphIds.map((id) => this.paragraph(id, blockId)) ?? [];
   }
 
+  allParagraphs(): Paragraph[] {
+    return this.layouts.flatMap(({ frame }) => this.paragraphsOf(frame.id));
+  }
+
   newParagraph(blockId: string): Paragraph {
     return emptyParagraph(++this.lastId, blockId);
   }
@@ -86,8 +97,7 @@ export class TextLayer {
   }
 
   /** The paragraphs that have annotations; given a region, those whose annotations may reach it. */
-  annotatedParagraphs({ top, bottom }: Extent = { top: -Infinity, bottom: Infinity }) {
-    const isAnnotated = ({ anchors }: Paragraph) => anchors.length > 0;
+  annotatedParagraphs({ top, bottom }: Extent = EVERYWHERE) {
     const annotatedIn = (blockId: string) =>
       (this.derivedFrom(blockId).annotated ??= this.paragraphsOf(blockId).some(isAnnotated)
         ? this.placedParagraphsOf(blockId).filter(isAnnotated)
@@ -100,7 +110,27 @@ export class TextLayer {
   /** On the page, where their words are now. */
   annotationsOf(paragraph: PlacedParagraph): readonly Stroke[] {
     const place = (strokes: readonly Stroke[]) => placeAnnotations(strokes, paragraph);
-    return this.cache.read(`paragraph ${paragraph.id}`, paragraph, place).onPage;
+    return this.cache.read(keyOf(paragraph), paragraph, place).onPage;
+  }
+
+  /** Lays out the blocks that start above a height, for work that must not hold up the pen. */
+  *layOutInSteps(bottom = Infinity): Steps {
+    for (const block of this.blocks) if (block.y < bottom) yield* layingOut(block);
+  }
+
+  /** The annotations of `annotatedParagraphs`, for work that must not hold up the pen. */
+  *annotationsInSteps(region = EVERYWHERE): Steps<Stroke[]> {
+    for (const block of this.blocks)
+      if (this.paragraphsOf(block.id).some(isAnnotated)) yield* layingOut(block);
+    const annotations: (readonly Stroke[])[] = [];
+    for (const paragraph of this.annotatedParagraphs(region)) {
+      yield WORK_PER_PAUSE;
+      // The cells that were placed last are remembered.
+      if (!this.cache.holds(keyOf(paragraph), paragraph.ink))
+        yield* placingCells(paragraph.text, paragraph.frame);
+      annotations.push(this.annotationsOf(paragraph));
+    }
+    return annotations.flat();
   }
 
   annotationsIn(blocks: readonly { id: string }[]): Stroke[] {

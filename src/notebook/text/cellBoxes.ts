@@ -1,6 +1,7 @@
+import { atOnce, mapping, type Steps } from '@/work/steps';
 import type { TextFrame } from '../document/marks';
 import { directionsOf, type Directions } from './bidi';
-import { cellsOf, endOf, isSpace, type Cell } from './cells';
+import { endOf, isSpace, measuringCells, type Cell } from './cells';
 import { wrap } from './wrap';
 
 export type TextMeasure = Pick<TextFrame, 'width' | 'fontSize'>;
@@ -23,19 +24,21 @@ export interface CellBox extends Span {
 
 /** A browser lets a line overrun by this many points. */
 const SLACK = 1 / 64;
+/** What one pass over a line counts for as a step. */
+export const LINE_WORK = 30;
 
-export const wrapCells = (cells: readonly Cell[], { width, fontSize }: TextMeasure) =>
-  wrap(cells, (width + SLACK) / fontSize);
+export const wrappingCells = (cells: readonly Cell[], { width, fontSize }: TextMeasure) =>
+  mapping(wrap(cells, (width + SLACK) / fontSize), (line) => line, LINE_WORK);
 
 /** Each row is in the order of the text. A right-to-left paragraph starts at the right. */
-export function placeLines(
+export function placingLines(
   lines: readonly Cell[][],
   { width, fontSize }: TextMeasure,
   directions: Directions | null,
-): CellBox[][] {
+): Steps<CellBox[][]> {
   const rightToLeft = directions?.rightToLeft ?? false;
   let offset = 0;
-  return lines.map((line, row) => {
+  const placeLine = (line: Cell[], row: number) => {
     const { levels, order } = directions?.lines[row] ?? {};
     const boxes = line.map((cell, index): CellBox => ({
       cell,
@@ -55,7 +58,8 @@ export function placeLines(
       box.right = rightToLeft ? width - from : to;
     }
     return boxes;
-  });
+  };
+  return mapping(lines, placeLine, LINE_WORK);
 }
 
 interface PlacedCells extends TextMeasure {
@@ -67,20 +71,27 @@ interface PlacedCells extends TextMeasure {
 /** A key needs its paragraph's cells for the lines, for the marks and for the caret. */
 let latest: PlacedCells | undefined;
 
-export function placeCells(paragraph: string, measure: TextMeasure): PlacedCells {
+export function* placingCells(paragraph: string, measure: TextMeasure): Steps<PlacedCells> {
   const { width, fontSize } = measure;
   if (latest?.paragraph === paragraph && latest.width === width && latest.fontSize === fontSize)
     return latest;
-  const lines = wrapCells(cellsOf(paragraph), measure);
+  const lines = yield* wrappingCells(yield* measuringCells(paragraph), measure);
   const directions = directionsOf(paragraph, lines);
-  const rows = placeLines(lines, measure, directions);
+  const rows = yield* placingLines(lines, measure, directions);
   latest = { paragraph, width, fontSize, rows, rightToLeft: directions?.rightToLeft ?? false };
   return latest;
 }
 
+export const placeCells = (paragraph: string, measure: TextMeasure) =>
+  atOnce(placingCells(paragraph, measure));
+
 /** In the order of the text. */
-export const cellBoxesOf = (paragraph: string, measure: TextMeasure): CellBox[] =>
-  placeCells(paragraph, measure).rows.flat();
+export function* findingCellBoxes(paragraph: string, measure: TextMeasure): Steps<CellBox[]> {
+  return (yield* placingCells(paragraph, measure)).rows.flat();
+}
+
+export const cellBoxesOf = (paragraph: string, measure: TextMeasure) =>
+  atOnce(findingCellBoxes(paragraph, measure));
 
 const adjoin = (a: Span, b: Span) => a.row === b.row && a.left <= b.right && b.left <= a.right;
 

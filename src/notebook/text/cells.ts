@@ -1,4 +1,5 @@
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
+import { mapping, type Steps } from '@/work/steps';
 import { ADVANCES } from './advances.generated';
 import { WORD_SYMBOLS } from './wordSymbols';
 
@@ -89,10 +90,14 @@ function withTail(cell: Cell, next: Cell | undefined): Cell {
   return tail ? { ...cell, width: cell.width + tail[1] } : cell;
 }
 
-export function cellsOf(paragraph: string): Cell[] {
-  const cells = Array.from(graphemeSegments(paragraph), ({ segment }) => cellOf(segment));
+const CELLS_PER_STEP = 150;
+
+export function* measuringCells(paragraph: string): Steps<Cell[]> {
+  const cells: Cell[] = [];
+  for (const { segment } of graphemeSegments(paragraph))
+    if (cells.push(cellOf(segment)) % CELLS_PER_STEP === 0) yield CELLS_PER_STEP;
   if (!ARABIC_LETTER.test(paragraph)) return cells;
-  return cells.map((cell, index) => withTail(cell, cells[index + 1]));
+  return yield* mapping(cells, (cell, index) => withTail(cell, cells[index + 1]), 1);
 }
 
 export const isSpace = ({ typed }: Cell) => typed === ' ' || typed === '\t' || typed === '\u3000';

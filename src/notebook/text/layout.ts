@@ -1,7 +1,8 @@
 import type { Box } from '@/geometry/box';
+import { atOnce, mapping, type Steps } from '@/work/steps';
 import type { TextBlock, TextFrame } from '../document/marks';
 import { ROW_HEIGHT } from '../paper';
-import { placeCells, type TextMeasure } from './cellBoxes';
+import { LINE_WORK, placingCells, type TextMeasure } from './cellBoxes';
 import { runsOf, type TextRun } from './runs';
 
 export type { TextRun };
@@ -21,26 +22,33 @@ const REMEMBERED = 2_000_000;
 const laidOut = new Map<string, Map<string, TextLine[]>>();
 let remembered = 0;
 
-function layOutParagraphs(paragraphs: readonly string[], measure: TextMeasure): TextLine[][] {
+function laidOutTo(measure: TextMeasure): Map<string, TextLine[]> {
   if (remembered > REMEMBERED) {
     laidOut.clear();
     remembered = 0;
   }
   const key = `${measure.width} ${measure.fontSize}`;
   if (!laidOut.has(key)) laidOut.set(key, new Map());
-  const known = laidOut.get(key)!;
-  return paragraphs.map((paragraph) => {
-    let lines = known.get(paragraph);
-    if (!lines) {
-      known.set(paragraph, (lines = placeCells(paragraph, measure).rows.map(runsOf)));
-      remembered += paragraph.length + 1;
-    }
-    return lines;
-  });
+  return laidOut.get(key)!;
+}
+
+function* layingOutParagraph(paragraph: string, measure: TextMeasure): Steps<TextLine[]> {
+  const lines = yield* mapping((yield* placingCells(paragraph, measure)).rows, runsOf, LINE_WORK);
+  laidOutTo(measure).set(paragraph, lines);
+  remembered += paragraph.length + 1;
+  return lines;
+}
+
+function* layingOutParagraphs(paragraphs: readonly string[], measure: TextMeasure) {
+  const known = laidOutTo(measure);
+  const linesOfEach: TextLine[][] = [];
+  for (const paragraph of paragraphs)
+    linesOfEach.push(known.get(paragraph) ?? (yield* layingOutParagraph(paragraph, measure)));
+  return linesOfEach;
 }
 
 export const layOutParagraph = (paragraph: string, measure: TextMeasure) =>
-  layOutParagraphs([paragraph], measure)[0]!;
+  laidOutTo(measure).get(paragraph) ?? atOnce(layingOutParagraph(paragraph, measure));
 
 /** What follows from a block's text, worked out when it is first needed. */
 interface Derived {
@@ -66,8 +74,14 @@ export function joinParagraphs(frame: TextFrame, paragraphs: readonly string[]):
 
 export const paragraphsOf = (block: TextBlock) => derivedFrom(block).paragraphs;
 
+/** Leaves the functions below nothing slow to do. */
+export function* layingOut(block: TextBlock): Steps<readonly TextLine[][]> {
+  const its = derivedFrom(block);
+  return (its.linesOfEach ??= yield* layingOutParagraphs(its.paragraphs, block));
+}
+
 export const linesByParagraph = (block: TextBlock): readonly TextLine[][] =>
-  (derivedFrom(block).linesOfEach ??= layOutParagraphs(paragraphsOf(block), block));
+  derivedFrom(block).linesOfEach ?? atOnce(layingOut(block));
 
 /** The one layout of typed text, for the canvas and the PDF alike. It has at least one line. */
 export const layOutText = (block: TextBlock): readonly TextLine[] =>

@@ -9,26 +9,28 @@ const ASCII_PAIR = /^[!-~]{2}$/;
 const ASCII_BREAK = /-[^!$),./\d:;?\]}]|\?[^!"'),./:;?\]}]|[!"#%&)*+,.:;=>\\\]|}~][(<[{]/;
 const HYPHEN_INSIDE_NUMBER = /[a-z\d]-\d/i;
 
-/** The indexes of the cells before which Unicode allows a break. */
-function unicodeBreaks(cells: readonly Cell[]): Set<number> {
+/** Tells whether Unicode allows a break before a cell. It reads only as far as it is asked. */
+function unicodeBreakTest(cells: readonly Cell[]): (index: number) => boolean {
   const breaker = new LineBreaker(cells.map((cell) => cell.typed).join(''));
   const breaks = new Set<number>();
-  let [index, offset] = [0, 0];
-  for (let found = breaker.nextBreak(); found; found = breaker.nextBreak()) {
-    while (offset < found.position) offset += cells[index++]!.typed.length;
-    if (offset === found.position) breaks.add(index);
-  }
-  return breaks;
+  let [reached, offset] = [0, 0];
+  return (index) => {
+    for (let found; reached < index && (found = breaker.nextBreak());) {
+      while (offset < found.position) offset += cells[reached++]!.typed.length;
+      if (offset === found.position) breaks.add(reached);
+    }
+    return breaks.has(index);
+  };
 }
 
 function breakTest(cells: readonly Cell[]): (index: number) => boolean {
-  let byUnicode: Set<number> | undefined;
+  let byUnicode: ((index: number) => boolean) | undefined;
   return (index) => {
     const [before, after] = [cells[index - 1]!, cells[index]!];
     if (isSpace(after)) return false;
     if (isSpace(before)) return true;
     const pair = before.typed + after.typed;
-    if (!ASCII_PAIR.test(pair)) return (byUnicode ??= unicodeBreaks(cells)).has(index);
+    if (!ASCII_PAIR.test(pair)) return (byUnicode ??= unicodeBreakTest(cells))(index);
     return ASCII_BREAK.test(pair) || HYPHEN_INSIDE_NUMBER.test(cells[index - 2]?.typed + pair);
   };
 }
@@ -37,9 +39,8 @@ function breakTest(cells: readonly Cell[]): (index: number) => boolean {
  * Breaks a paragraph into lines of `width` ems as a browser's textarea does: spaces hang past the
  * edge, and a word is split only when it is longer than a whole line.
  */
-export function wrap(cells: readonly Cell[], width: number): Cell[][] {
+export function* wrap(cells: readonly Cell[], width: number): Generator<Cell[]> {
   const mayBreakBefore = breakTest(cells);
-  const lines: Cell[][] = [];
   let start = 0;
   do {
     const ends: number[] = [];
@@ -56,9 +57,8 @@ export function wrap(cells: readonly Cell[], width: number): Cell[][] {
 
     let end = overflow;
     if (overflow < cells.length) while (end > start && !mayEndAt(end)) end--;
-    if (end === start) lines.push(cells.slice(start, (end = overflow)));
-    else lines.push(cells.slice(start, end).concat(hyphenated(end) ? HYPHEN : []));
+    if (end === start) yield cells.slice(start, (end = overflow));
+    else yield cells.slice(start, end).concat(hyphenated(end) ? HYPHEN : []);
     start = end;
   } while (start < cells.length);
-  return lines;
 }

@@ -1,4 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { atOnce, inSlices, WORK_PER_PAUSE, type Steps } from '@/work/steps';
+import { timeSlices } from '../scheduling/timeSlices';
 import { appendToFile } from './appendToFile';
 import { FileCutShort, type FileEntry, type Files } from './filesContract';
 
@@ -7,20 +9,25 @@ const ROOT = 'library';
 
 const fileAt = (path: string) => new File(Paths.document, ROOT, path);
 
-function entriesUnder(prefix: string): FileEntry[] {
+function* listing(prefix: string): Steps<FileEntry[]> {
   const folder = new Directory(Paths.document, ROOT, prefix);
-  if (!folder.exists) return [];
-  return folder
-    .list()
-    .flatMap((child) =>
-      child instanceof File
-        ? { path: prefix + child.name, size: child.size }
-        : entriesUnder(`${prefix}${child.name}/`),
-    );
+  const children = folder.exists ? folder.list() : [];
+  // Before any pause, in which one of them could be removed.
+  const found = children.flatMap((child) =>
+    child instanceof File ? { path: prefix + child.name, size: child.size } : [],
+  );
+  for (const child of children) {
+    if (child instanceof File) continue;
+    yield WORK_PER_PAUSE;
+    found.push(...(yield* listing(`${prefix}${child.name}/`)));
+  }
+  return found;
 }
 
 export const files: Files = {
-  list: async (folder) => entriesUnder(folder ? `${folder}/` : ''),
+  // Each folder takes several calls that hold the thread. A save lists only its own, and never waits.
+  list: async (folder) =>
+    folder ? atOnce(listing(`${folder}/`)) : inSlices(listing(''), timeSlices()),
   async read(path) {
     const file = fileAt(path);
     return file.exists ? file.bytes() : null;

@@ -9,37 +9,32 @@ const SLICE_MS = 4;
 const HIDDEN_SLICE_MS = 500;
 
 /** All long work shares one slice, or the pen would wait for each piece of it in turn. */
-let sliceStart: number | null = null;
-/** Asked for as a slice starts, so that a timer's least delay has passed by the time it ends. */
-let nextTurn: Promise<void> | null = null;
-
-async function askForTurn(): Promise<void> {
-  await new Promise((resume) => {
-    setTimeout(resume);
-    // React Native runs timers only once a frame, which would leave most of each frame unused.
-    globalThis.requestIdleCallback?.(resume);
-  });
-  sliceStart = null;
-}
+let slice: { start: number } | null = null;
+/** Work that found the slice used up. Each gets a later one, after whatever else is due by then. */
+const waiting: (() => void)[] = [];
 
 function joinSlice(): void {
-  sliceStart ??= Date.now();
-  nextTurn = askForTurn();
+  const joined = (slice ??= { start: Date.now() });
+  const takeNextTurn = () => {
+    if (slice !== joined) return;
+    slice = null;
+    if (waiting.length > 0) joinSlice();
+    waiting.shift()?.();
+  };
+  // Asked for as the slice starts, so that a timer's least delay has passed by the time it ends.
+  setTimeout(takeNextTurn);
+  // React Native runs timers only once a frame, which would leave most of each frame unused.
+  globalThis.requestIdleCallback?.(takeNextTurn);
 }
 
 /** For one piece of long work. It lets input through, and throws once `signal` cancels the work. */
 export function timeSlices(signal?: AbortSignal): Pause {
   joinSlice();
   return async () => {
-    const slice = AppState.currentState === 'background' ? HIDDEN_SLICE_MS : SLICE_MS;
-    if (sliceStart === null) joinSlice();
-    else if (Math.abs(Date.now() - sliceStart) >= slice) {
-      // Whatever else is waiting gets a later turn of its own.
-      const turn = nextTurn ?? askForTurn();
-      nextTurn = null;
-      await turn;
-      joinSlice();
-    }
+    const length = AppState.currentState === 'background' ? HIDDEN_SLICE_MS : SLICE_MS;
+    if (!slice) joinSlice();
+    else if (Math.abs(Date.now() - slice.start) >= length)
+      await new Promise<void>((resume) => waiting.push(resume));
     if (signal?.aborted) throw new Error('Canceled');
   };
 }
@@ -56,8 +51,10 @@ export function setPenDown(penDown: boolean): void {
   }
 }
 
+export const penLifted = () => penUp;
+
 /** Time slices that also wait while the pen is down, since devices write on the JS thread. */
 export function backgroundSlices(): Pause {
   const pause = timeSlices();
-  return () => pause().then(() => penUp);
+  return () => pause().then(penLifted);
 }

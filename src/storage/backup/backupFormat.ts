@@ -1,11 +1,10 @@
 import * as z from '@/schema/zod';
 import type { Pause } from '@/platform/scheduling/timeSlices';
+import { jsonList, utf8 } from '../format/json';
 import { isId, itemDetailsSchema } from '../format/metadata';
 
 /** In bytes. Nothing is compressed, so a file is as large as it is unpacked. */
 export const BACKUP_LIMITS = { file: 8e9, item: 5e8 };
-
-export const utf8 = (text: string) => new TextEncoder().encode(text);
 
 export const OPENING = utf8('Essay Notebook backup');
 export const ENDING = utf8('End of backup');
@@ -15,7 +14,7 @@ export const MANIFEST_LABEL = 'Items ';
 export const ITEM_LABEL = 'Item ';
 export const LABEL_SIZE = ITEM_LABEL.length + 36;
 
-export const manifestSchema = z.array(
+export const manifestJson = jsonList(
   z.object({ id: z.string().check(z.refine(isId)), details: itemDetailsSchema }),
 );
 

@@ -2,9 +2,11 @@ import { str as crc32 } from 'crc-32';
 import { sameBytes } from '@/platform/bytes';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import type { IncomingFile } from '@/platform/sharing/pickFileContract';
+import { inSlices, mapping, type Steps } from '@/work/steps';
 import { StorageError } from '../errors';
 import { framed, HEADER_SIZE, readHeader } from '../format/frames';
 import { newItem, type Item } from '../format/item';
+import { utf8 } from '../format/json';
 import { isId, withCleanName, type ItemDetails } from '../format/metadata';
 import { unpackRemains } from '../format/unpack';
 import { unknownEntry } from '../library/entry';
@@ -13,13 +15,12 @@ import {
   ENDING,
   ITEM_LABEL,
   MANIFEST_LABEL,
-  manifestSchema,
+  manifestJson,
   OPENING,
-  utf8,
   type Progress,
 } from './backupFormat';
 import { framesIn } from './readFrames';
-import { areOfOneItem, FEWEST_FRAMES, isUnderLabel, lacksNothing, type Section } from './sections';
+import { areOfOneItem, checkingWhole, FEWEST_FRAMES, isUnderLabel, type Section } from './sections';
 
 /** An item of a backup. `item` is null if none of its writing could be read. */
 export interface FoundItem {
@@ -52,15 +53,15 @@ export async function checkBackup(file: IncomingFile, limits = BACKUP_LIMITS): P
   if (file.size > limits.file) throw new StorageError('tooLarge');
 }
 
-function textAfter(label: string, body: Uint8Array): string | null {
-  if (!sameBytes(body.subarray(0, label.length), utf8(label))) return null;
-  return new TextDecoder().decode(body.subarray(label.length));
-}
+const bytesAfter = (label: string, body: Uint8Array) =>
+  sameBytes(body.subarray(0, label.length), utf8(label)) ? body.subarray(label.length) : null;
 
-function parseManifest(json: string): Map<string, ItemDetails> | null {
+function* readingManifest(json: Uint8Array): Steps<Map<string, ItemDetails> | null> {
   try {
-    const list = manifestSchema.parse(JSON.parse(json));
-    return new Map(list.map(({ id, details }) => [id, withCleanName(details)]));
+    const list = yield* manifestJson.decoding(json);
+    return new Map(
+      yield* mapping(list, ({ id, details }) => [id, withCleanName(details)] as const),
+    );
   } catch {
     return null;
   }
@@ -86,7 +87,7 @@ async function readSection(
 ): Promise<FoundItem> {
   const labeledId = section.label?.id;
   const presumed = awaited.get(labeledId ?? '') ?? unknownEntry('', 0).details;
-  const isWhole = lacksNothing(section);
+  const isWhole = await inSlices(checkingWhole(section), pause);
   const item = await unpackRemains(section.frames, presumed, isWhole, pause);
   const details = item?.details ?? presumed;
   const id = labeledId ?? idByDetails(details, awaited);
@@ -129,13 +130,14 @@ export async function* itemsIn(
     mayHaveLostItem ||= number - lastNumber > FEWEST_FRAMES;
     lastNumber = number;
     hasEnded = sameBytes(body, ENDING);
-    const [id, manifest] = [textAfter(ITEM_LABEL, body), textAfter(MANIFEST_LABEL, body)];
+    const [label, manifest] = [bytesAfter(ITEM_LABEL, body), bytesAfter(MANIFEST_LABEL, body)];
+    const id = label && new TextDecoder().decode(label);
     if (hasEnded || id !== null) {
       yield* finishSection(number);
       if (id === null) break;
       if (isId(id)) section.label = { id, number };
     } else if (manifest !== null) {
-      const listed = parseManifest(manifest);
+      const listed = await inSlices(readingManifest(manifest), progress.pause);
       if (!listed) continue;
       awaited = listed;
       survey.documentCount = [...listed.values()].filter(({ kind }) => kind === 'document').length;

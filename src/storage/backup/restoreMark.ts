@@ -1,5 +1,6 @@
 import * as z from '@/schema/zod';
 import { StorageError } from '../errors';
+import { jsonValue } from '../format/json';
 import { cacheFile } from '../library/cacheFile';
 import type { Library } from '../library/library';
 
@@ -9,7 +10,7 @@ const NAME = 'restoring';
 const LOCK_WAIT_MS = 1000;
 
 // Among the library's files, because a killed browser loses its last writes to localStorage.
-const markOf = ({ files }: Library) => cacheFile(files, NAME, z.literal(true));
+const markOf = (library: Library) => cacheFile(library, NAME, jsonValue(z.literal(true)));
 
 export const forgetUnfinishedRestore = ({ files }: Library) => files.remove(NAME);
 

@@ -1,3 +1,4 @@
+import { mapping, type Steps } from '@/work/steps';
 import { decodeFormat1Record } from '../format/format1/records';
 import type { Frame } from '../format/frames';
 import { decodeRecord } from '../format/records';
@@ -36,9 +37,9 @@ export function areOfOneItem(before: Frame, after: Frame): boolean {
   );
 }
 
-function lacksNothingInFormat1({ label, frames, nextLabel }: Section): boolean {
+function* checkingFormat1({ label, frames, nextLabel }: Section): Steps<boolean> {
   const [first, last] = [frames[0]!, frames.at(-1)!];
-  const records = frames.map(({ body }) => decodeFormat1Record(body)?.fields);
+  const records = yield* mapping(frames, ({ body }) => decodeFormat1Record(body)?.fields);
   const [opening, closing] = [records[0], records.at(-1)];
   const isOpened = !!opening?.subject && !opening.sealed;
   if (last.number - first.number !== frames.length - 1 || records.includes(undefined)) return false;
@@ -48,13 +49,12 @@ function lacksNothingInFormat1({ label, frames, nextLabel }: Section): boolean {
 }
 
 /** A checkpoint says the same at both ends, so losing a record there need not cost anything. */
-export function lacksNothing(section: Section): boolean {
+export function* checkingWhole(section: Section): Steps<boolean> {
   const { frames } = section;
-  if (frames[0]?.format === 1) return lacksNothingInFormat1(section);
+  if (frames[0]?.format === 1) return yield* checkingFormat1(section);
   const known = new Set<number>();
   let total = NaN;
-  for (const { body } of frames) {
-    const record = decodeRecord(body);
+  for (const record of yield* mapping(frames, ({ body }) => decodeRecord(body))) {
     if (!record || record.index >= record.count) return false;
     const { index, count, payload } = record;
     known.add(index);

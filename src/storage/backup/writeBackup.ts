@@ -1,9 +1,11 @@
-import { sizeOf } from '@/platform/bytes';
+import { joinBytes, sizeOf } from '@/platform/bytes';
 import { inSlices } from '@/work/steps';
 import { StorageError } from '../errors';
-import { checkpointOf, packingInk } from '../format/checkpoint';
+import { checkpointOf } from '../format/checkpoint';
 import { framing } from '../format/frames';
 import { isLive } from '../format/item';
+import { utf8 } from '../format/json';
+import { WRITE_SIZE } from '../format/writes';
 import type { Entry } from '../library/entry';
 import type { Library } from '../library/library';
 import {
@@ -11,14 +13,11 @@ import {
   ENDING,
   ITEM_LABEL,
   MANIFEST_LABEL,
+  manifestJson,
   OPENING,
-  utf8,
   type Progress,
 } from './backupFormat';
 import { inBatches } from './batches';
-
-/** Small items go out together, since each piece costs a write of its own. */
-const SMALLEST_PIECE = 1 << 18;
 
 /** Told of each item that could not be read and is left out, or that has lost writing to damage. */
 type OnFlaw = (id: string, flaw: 'leftOut' | 'damaged') => void;
@@ -42,8 +41,9 @@ export async function* backupOfItems(
   onFlaw: OnFlaw,
   limits = BACKUP_LIMITS,
 ): AsyncGenerator<Uint8Array> {
-  const manifest = JSON.stringify(entries.map(({ id, details }) => ({ id, details })));
-  const waiting: Uint8Array[] = [OPENING, utf8(MANIFEST_LABEL + manifest)];
+  const listed = entries.map(({ id, details }) => ({ id, details }));
+  const manifest = await inSlices(manifestJson.encoding(listed), pause);
+  const waiting: Uint8Array[] = [OPENING, joinBytes([utf8(MANIFEST_LABEL), manifest])];
   let [frames, size] = [0, 0];
   const nextPiece = async () => {
     const bodies = waiting.splice(0);
@@ -58,14 +58,14 @@ export async function* backupOfItems(
 
   for await (const { id, sheetCount, item } of readAll(library, entries, onFlaw)) {
     if (item && isLive(item)) {
-      await inSlices(packingInk(item), pause);
       waiting.push(utf8(ITEM_LABEL + id));
       let [itemSize, records] = [0, 0];
-      for (const slice of checkpointOf(item, { view: item.view })) {
+      for await (const slice of checkpointOf(item, { view: item.view }, pause)) {
         itemSize += sizeOf(slice);
         if (itemSize > limits.item) throw new StorageError('tooLarge');
         waiting.push(...slice);
-        if (sizeOf(waiting) >= SMALLEST_PIECE) yield nextPiece();
+        // Small items go out together.
+        if (sizeOf(waiting) >= WRITE_SIZE) yield nextPiece();
         records += slice.length;
         report((doneSheets + Math.min(records, sheetCount)) / allSheets);
         await pause();

@@ -7,17 +7,14 @@ import { framing } from './frames';
 import { isLive, newItem, type Item } from './item';
 import type { Metadata } from './metadata';
 import { encodeRecord, type Payload } from './records';
-
-const SLICE_SIZE = 1 << 18;
+import { inWrites } from './writes';
 
 function* recordsOf(item: Item, metadata: Partial<Metadata>): Generator<Uint8Array> {
   const { ink, text } = item.draft;
   const { layouts } = text;
   const ends: Payload[] = [{ type: 'metadata', metadata }];
   if (layouts.length > 0) ends.push(layoutChange({ blocks: layouts }));
-  const paragraphs = layouts
-    .flatMap(({ frame }) => text.paragraphsOf(frame.id))
-    .flatMap(wholeParagraph);
+  const paragraphs = text.allParagraphs().flatMap(wholeParagraph);
 
   const count = 2 * ends.length + paragraphs.length + ink.chunks.length;
   let index = 0;
@@ -30,32 +27,25 @@ function* recordsOf(item: Item, metadata: Partial<Metadata>): Generator<Uint8Arr
 
 /** Encoding an edited chunk again outlasts a slice, so work that can pause does this first. */
 export function* packingInk({ draft }: Item): Steps {
-  for (const { ink } of draft.ink.chunks) yield* ink.packInSteps();
+  for (const { ink } of [...draft.ink.chunks, ...draft.text.allParagraphs()])
+    yield* ink.packInSteps();
 }
 
 /**
  * The transaction that builds an item from nothing, a slice at a time. It has a record for each
  * paragraph and chunk, so that damage costs no more than that, and says the rest at both ends.
  */
-export function* checkpointOf(item: Item, extras: Partial<Metadata> = {}): Generator<Uint8Array[]> {
-  let slice: Uint8Array[] = [];
-  let size = 0;
-  for (const record of recordsOf(item, { details: item.details, ...extras })) {
-    slice.push(record);
-    size += record.length;
-    if (size < SLICE_SIZE) continue;
-    yield slice;
-    [slice, size] = [[], 0];
-  }
-  if (slice.length > 0) yield slice;
+export async function* checkpointOf(item: Item, extras: Partial<Metadata> = {}, pause?: Pause) {
+  if (pause) await inSlices(packingInk(item), pause);
+  yield* inWrites(recordsOf(item, { details: item.details, ...extras }), pause);
 }
 
 /** An item's checkpoint in one piece, without what stays on this device, such as deleted writing. */
 export async function packItem(item: Item, pause: Pause): Promise<Uint8Array> {
-  await inSlices(packingInk(item), pause);
+  const shared = isLive(item) ? item : newItem(item.details, item.updatedAt);
   const parts: Uint8Array[] = [];
   let number = 0;
-  for (const slice of checkpointOf(isLive(item) ? item : newItem(item.details, item.updatedAt))) {
+  for await (const slice of checkpointOf(shared, {}, pause)) {
     parts.push(await inSlices(framing(slice, number), pause));
     number += slice.length;
   }

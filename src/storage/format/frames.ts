@@ -1,8 +1,8 @@
 import { buf as crc32 } from 'crc-32';
 import { sizeOf } from '@/platform/bytes';
+import { checksumming } from '@/platform/checksum';
 import { atOnce, type Steps } from '@/work/steps';
 import { StorageError } from '../errors';
-import { checksumming } from './checksum';
 
 /** The format that is written. docs/formats.md draws the frame, which no later format may change. */
 export const FORMAT = 2;
@@ -104,6 +104,7 @@ export function* salvaging(bytes: Uint8Array): Steps<Salvage> {
       if (header ? body.length < header.length : isStartOfHeader(rest)) ending = 'stopped';
       else if (ending === 'clean') ending = 'stray';
       at = bytes.indexOf(MARKER[0], at + 1);
+      yield FRAME_WORK;
     }
   }
   const endsInDamage = ending === 'stray';

@@ -1,6 +1,6 @@
 import { inSlices, type Steps } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
-import { migrateFormat1 } from './format1/migrate';
+import { migratingFormat1 } from './format1/migrate';
 import { FORMAT, FRAME_WORK, HEADER_SIZE, type Salvage } from './frames';
 import type { Item } from './item';
 import { decodeRecord, type JournalRecord } from './records';
@@ -72,7 +72,7 @@ function* replaying(file: Salvage, item: Item) {
 export async function replayFiles(files: readonly Salvage[], item: Item, pause: Pause) {
   const older = files.filter(isOutdated).flatMap(({ frames }) => frames.map(({ body }) => body));
   let outcome = { checkpointSize: 0, isWhole: false };
-  if (older.length > 0) outcome.isWhole = await migrateFormat1(older, item, pause);
+  if (older.length > 0) outcome.isWhole = await inSlices(migratingFormat1(older, item), pause);
   for (const file of files)
     if (!isOutdated(file)) outcome = await inSlices(replaying(file, item), pause);
   return outcome;

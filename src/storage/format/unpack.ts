@@ -1,11 +1,11 @@
-import { remove } from '@/notebook/document/commands';
 import type { Draft } from '@/notebook/document/draft';
-import { hasWords, type TextFrame } from '@/notebook/document/marks';
+import type { TextFrame } from '@/notebook/document/marks';
 import { inSlices, type Steps } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { StorageError } from '../errors';
 import { readingWhole, type Frame } from './frames';
 import { newItem, type Item } from './item';
+import { mending } from './mend';
 import { NEVER_SYNCED, NO_DAMAGE, withCleanName, type ItemDetails } from './metadata';
 import { replayFiles } from './replay';
 
@@ -44,9 +44,8 @@ export async function unpack(checkpoint: readonly Frame[], pause: Pause): Promis
 }
 
 function* checkingInk({ ink, text, nextStrokeId }: Draft): Steps {
-  const paragraphs = text.layouts.flatMap(({ frame }) => text.paragraphsOf(frame.id));
   try {
-    for (const owner of [...ink.chunks, ...paragraphs]) {
+    for (const owner of [...ink.chunks, ...text.allParagraphs()]) {
       for (const { id, bounds } of yield* owner.ink.decodeInSteps()) {
         check(id < nextStrokeId && areInRange(Object.values(bounds)));
         yield 1;
@@ -83,10 +82,7 @@ export async function unpackRemains(
     await replayFiles([file], remains, pause);
     const { draft } = checked(remains);
     await checkInk(draft, pause);
-    if (!isWhole) {
-      draft.perform(remove({ blocks: draft.blocks.filter((block) => !hasWords(block)) }));
-      draft.countSheets();
-    }
+    if (!isWhole) await inSlices(mending(draft), pause);
     return checked(remains);
   } catch {
     return null;

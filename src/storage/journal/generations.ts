@@ -2,7 +2,7 @@ import type { Files } from '@/platform/files/filesContract';
 import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
 import { atOnce, inSlices } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
-import { checkpointOf, packingInk } from '../format/checkpoint';
+import { checkpointOf } from '../format/checkpoint';
 import { framing } from '../format/frames';
 import { documentDetailsOf, isGone, type Item } from '../format/item';
 import { journalPath, leftovers, oldestFirst, partPath } from './paths';
@@ -49,8 +49,7 @@ export class Generations {
     const { view, sync, damage, trash, versionsDue } = item;
     const extras = { sync, damage, ...(documentDetailsOf(item) && { view, trash, versionsDue }) };
     let end = { ...NO_FILE, generation: last.generation + 1 };
-    if (pause) await inSlices(packingInk(item), pause);
-    for (const slice of checkpointOf(item, extras)) {
+    for await (const slice of checkpointOf(item, extras, pause)) {
       end = await this.addToPart(end, slice, pause);
       await pause?.();
     }

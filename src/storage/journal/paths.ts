@@ -1,5 +1,9 @@
 import type { FileEntry } from '@/platform/files/filesContract';
+import type { Steps } from '@/work/steps';
 import { isId } from '../format/metadata';
+
+/** What sorting out one file counts for as a step. */
+const FILE_WORK = 5;
 
 export const INDEX_PATH = 'index';
 export const SYNC_CURSOR_PATH = 'sync-cursor';
@@ -42,11 +46,12 @@ export function leftovers(
   return oldestFirst(found).filter((file) => !journals.includes(file.path) && !isKept(file));
 }
 
-export function groupByItem(found: readonly FileEntry[]): Map<string, FileEntry[]> {
+export function* groupingByItem(found: readonly FileEntry[]): Steps<Map<string, FileEntry[]>> {
   const items = new Map<string, FileEntry[]>();
   for (const file of found) {
     const [id = ''] = file.path.split('/');
     if (isId(id)) items.set(id, [...(items.get(id) ?? []), file]);
+    yield FILE_WORK;
   }
   return items;
 }

@@ -1,10 +1,9 @@
-import { remove } from '@/notebook/document/commands';
-import { hasWords } from '@/notebook/document/marks';
 import type { FileEntry, Files } from '@/platform/files/filesContract';
 import { inSlices } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { salvaging, type Salvage } from '../format/frames';
 import { isGone, isLive, newItem, type Item } from '../format/item';
+import { mending } from '../format/mend';
 import { NEVER_SYNCED } from '../format/metadata';
 import { isOutdated, replayFiles } from '../format/replay';
 import { NO_FILE, type JournalEnd } from './generations';
@@ -73,9 +72,7 @@ export async function recoverGeneration(
   const { item } = before ? await read(await inSlices(salvaging(before), pause), file) : found;
   if (isLive(item)) item.trash = null;
   if (damaged && !isGone(item)) {
-    const { draft } = item;
-    draft.perform(remove({ blocks: draft.blocks.filter((block) => !hasWords(block)) }));
-    draft.countSheets();
+    await inSlices(mending(item.draft), pause);
     item.damage = { kept: [...item.damage.kept, generation], untold: true };
     // Sync then keeps both, rather than letting this copy replace a whole one in the cloud.
     item.sync = NEVER_SYNCED;

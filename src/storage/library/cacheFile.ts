@@ -1,23 +1,32 @@
-import type { ZodMiniType } from '@/schema/zod';
-import type { Files } from '@/platform/files/filesContract';
-import { framed, wholeFrames } from '../format/frames';
+import type { Steps } from '@/work/steps';
+import { framing, readingWhole } from '../format/frames';
+import type { JsonCodec } from '../format/json';
+import type { Library } from './library';
 
 /** A JSON value that can be worked out again, so that losing it costs only time. */
-export function cacheFile<Value>(files: Files, path: string, schema: ZodMiniType<Value>) {
+export function cacheFile<Value>(library: Library, path: string, json: JsonCodec<Value>) {
+  const { files } = library;
+  function* reading(bytes: Uint8Array): Steps<Value | null> {
+    const [frame] = yield* readingWhole(bytes);
+    return frame ? yield* json.decoding(frame.body) : null;
+  }
+  function* writing(value: Value): Steps<Uint8Array> {
+    return yield* framing([yield* json.encoding(value)]);
+  }
   return {
     async read(): Promise<Value | null> {
       try {
         const bytes = await files.read(path);
-        return (
-          bytes && schema.parse(JSON.parse(new TextDecoder().decode(wholeFrames(bytes)[0]?.body)))
-        );
+        return bytes && (await library.inSlices(reading(bytes)));
       } catch {
         return null;
       }
     },
-    async write(value: Value): Promise<void> {
+    /** Other work goes on while the value is encoded, so `isStillFit` has the last word. */
+    async write(value: Value, isStillFit = () => true): Promise<void> {
       try {
-        await files.overwrite(path, framed([new TextEncoder().encode(JSON.stringify(value))]));
+        const bytes = await library.inSlices(writing(value));
+        if (isStillFit()) await files.overwrite(path, bytes);
       } catch {
         // The old value may name something that has been deleted since.
         await files.remove(path).catch(() => {});

@@ -18,7 +18,7 @@ async function setAside(library: Library, id: string, deleted: Item): Promise<vo
     } else if (!there?.trash || !(await library.inSlices(comparingWriting(there, deleted)))) {
       return false;
     }
-    await moveSegments(library.files, id, journal.id);
+    await moveSegments(library.files, id, journal.id, library.newPause());
     return true;
   };
   let newId = copyIdOf(id, deleted);

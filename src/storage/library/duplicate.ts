@@ -3,7 +3,6 @@ import { cleanTitle, titleForCopy } from '@/notebook/names';
 import { StorageError } from '../errors';
 import { newItem, type Item } from '../format/item';
 import type { Library } from './library';
-import { listingOf } from './listing';
 
 /**
  * Makes a new document, dated now, with the writing, page and folder of `source`. It is called
@@ -11,7 +10,9 @@ import { listingOf } from './listing';
  */
 export async function duplicateItem(library: Library, source: Item | null, chosenTitle?: string) {
   if (source?.details.kind !== 'document') throw new StorageError('missing');
-  const taken = listingOf(library.entries, false).documents.map(({ title }) => title);
+  const taken = [...library.entries.values()].flatMap(({ details }) =>
+    details.kind === 'document' ? details.title : [],
+  );
   const title = cleanTitle(chosenTitle ?? titleForCopy(source.details.title, taken));
   const id = randomUUID();
   const createdAt = library.dateAfter(null);

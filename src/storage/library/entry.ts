@@ -2,6 +2,9 @@ import * as z from '@/schema/zod';
 import { newItem, type Item } from '../format/item';
 import { damageSchema, itemDetailsSchema, syncMarkSchema, trashSchema } from '../format/metadata';
 
+/** What looking at one entry counts for as a step. */
+export const ENTRY_WORK = 15;
+
 const fileSchema = z.object({ path: z.string(), size: z.number() });
 
 export const entrySchema = z.object({

@@ -1,4 +1,4 @@
-import type { Files, Tail } from '@/platform/files/filesContract';
+import type { FileEntry, Files, Tail } from '@/platform/files/filesContract';
 import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
 import { inSlices, type Steps } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
@@ -6,7 +6,7 @@ import type { Unlock, Windows } from '@/platform/windows/windowsContract';
 import { StorageError } from '../errors';
 import { copyOf, type Item } from '../format/item';
 import { Journal } from '../journal/journal';
-import { groupByItem, oldestFirst } from '../journal/paths';
+import { groupingByItem, oldestFirst } from '../journal/paths';
 import { recover, standInFor } from '../journal/recovery';
 import { entryOf, unknownEntry, type Entry } from './entry';
 import { ItemQueues } from './itemQueues';
@@ -91,6 +91,10 @@ export class Library {
     return inSlices(steps, this.newPause());
   }
 
+  async filesByItem(): Promise<Map<string, FileEntry[]>> {
+    return this.inSlices(groupingByItem(await this.files.list()));
+  }
+
   /** Lets `work` change an item, then saves it. A failed save shows in `failure`, and does not reject. */
   use<Result>(
     id: string,
@@ -157,7 +161,7 @@ export class Library {
 
   /** Removes every file, unless another window is using one. */
   async erase(): Promise<void> {
-    const ids = new Set([...groupByItem(await this.files.list()).keys(), ...this.entries.keys()]);
+    const ids = new Set([...(await this.filesByItem()).keys(), ...this.entries.keys()]);
     const lock = async (id: string) =>
       this.held.has(id) ? () => {} : this.windows.lock(id, LOCK_WAIT_MS);
     const removeAll = async () => {

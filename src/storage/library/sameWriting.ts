@@ -3,7 +3,7 @@ import type { Draft } from '@/notebook/document/draft';
 import { extentOnPage, type Chunk } from '@/notebook/document/inkLayer';
 import { sheetBox, sheetsUnder } from '@/notebook/paper';
 import { piecesOf, sameBytes } from '@/platform/bytes';
-import { atOnce, WORK_PER_PAUSE, type Steps } from '@/work/steps';
+import { WORK_PER_PAUSE, type Steps } from '@/work/steps';
 import { packingInk } from '../format/checkpoint';
 import { documentDetailsOf, type Item } from '../format/item';
 
@@ -11,10 +11,9 @@ const BYTES_PER_STEP = 8192;
 
 export const titleOf = (item: Item) => documentDetailsOf(item)?.title ?? '';
 
-function pageAndText(item: Item): string {
+function pageAndText(item: Item) {
   const details = documentDetailsOf(item);
-  const page = [details?.paper, details?.pageColor];
-  const text = item.draft.blocks.map(({ id, x, y, width, fontSize, text }) => [
+  const blocks = item.draft.blocks.flatMap(({ id, x, y, width, fontSize, text }) => [
     id,
     x,
     y,
@@ -22,8 +21,11 @@ function pageAndText(item: Item): string {
     fontSize,
     text,
   ]);
-  return JSON.stringify([page, text]);
+  return [details?.paper, details?.pageColor, ...blocks];
 }
+
+const sameValues = (a: unknown[], b: unknown[]) =>
+  a.length === b.length && a.every((value, index) => value === b[index]);
 
 function* comparingBytes(a: Uint8Array, b: Uint8Array): Steps<boolean> {
   if (a.length !== b.length) return false;
@@ -47,22 +49,20 @@ function* hasTwinOf(chunk: Chunk, { ink }: Draft): Steps<boolean> {
 function* sheetsToCompare({ ink, text }: Draft, other: Draft): Steps<number[]> {
   const unmatched: Chunk[] = [];
   for (const chunk of ink.chunks) if (!(yield* hasTwinOf(chunk, other))) unmatched.push(chunk);
-  return [
-    ...unmatched.map(extentOnPage),
-    ...text
-      .annotatedParagraphs()
-      .flatMap((one) => text.annotationsOf(one).map(({ bounds }) => bounds)),
-  ].flatMap(sheetsUnder);
+  const annotations = yield* text.annotationsInSteps();
+  return [...unmatched.map(extentOnPage), ...annotations.map(({ bounds }) => bounds)].flatMap(
+    sheetsUnder,
+  );
 }
 
 function* inkOn(draft: Draft, sheet: number): Steps<readonly Stroke[]> {
-  yield* draft.ink.decodeInSteps(sheetBox(sheet));
+  yield* draft.prepareInSteps(sheetBox(sheet));
   return draft.strokesOn(sheet);
 }
 
 /** By what is on the page, however it is divided into chunks and paragraphs. */
 export function* comparingPages(one: Item, other: Item): Steps<boolean> {
-  if (pageAndText(one) !== pageAndText(other)) return false;
+  if (!sameValues(pageAndText(one), pageAndText(other))) return false;
   for (const item of [one, other]) yield* packingInk(item);
   const [a, b] = [one.draft, other.draft];
   const sheets = new Set([...(yield* sheetsToCompare(a, b)), ...(yield* sheetsToCompare(b, a))]);
@@ -81,5 +81,3 @@ export function* comparingPages(one: Item, other: Item): Steps<boolean> {
 export function* comparingWriting(a: Item, b: Item): Steps<boolean> {
   return titleOf(a) === titleOf(b) && (yield* comparingPages(a, b));
 }
-
-export const sameWriting = (a: Item, b: Item) => atOnce(comparingWriting(a, b));

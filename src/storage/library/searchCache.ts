@@ -3,6 +3,7 @@ import * as z from '@/schema/zod';
 import { searchable, type TypedText } from '@/notebook/search';
 import { TaskQueue } from '@/platform/scheduling/taskQueue';
 import type { Pause } from '@/platform/scheduling/timeSlices';
+import { jsonList } from '../format/json';
 import { cacheFile } from './cacheFile';
 import type { Library } from './library';
 
@@ -10,8 +11,9 @@ const FOLDER = 'search';
 /** Documents share a file by the first digit of their id: few files to read, and little to rewrite. */
 const SHARDS = Array.from('0123456789abcdef');
 
-const shardSchema = z.array(z.object({ id: z.string(), version: z.string(), text: z.string() }));
-type CachedText = z.infer<typeof shardSchema>[number];
+const cachedTextSchema = z.object({ id: z.string(), version: z.string(), text: z.string() });
+type CachedText = z.infer<typeof cachedTextSchema>;
+const shardJson = jsonList(cachedTextSchema);
 
 /** A file's name says which versions it holds, so an outdated one is known without reading it. */
 function pathOf(shard: string, held: readonly Omit<CachedText, 'text'>[]): string | null {
@@ -45,16 +47,15 @@ export class SearchCache {
   /** The text of each document as it is now, by id. */
   async read(pause: Pause): Promise<Map<string, TypedText>> {
     const paths = await this.paths().catch(() => []);
-    const shards = await Promise.all(SHARDS.map((shard) => this.gather(shard, paths, pause)));
     const found = new Map<string, TypedText>();
-    for (const shard of shards) {
-      for (const cached of shard) {
+    for (const shard of SHARDS) {
+      for (const cached of await this.gather(shard, paths, pause)) {
         const { id, text } = cached;
         const typed = this.searchables.get(cached) ?? { text, searchable: searchable(text) };
         this.searchables.set(cached, typed);
         found.set(id, typed);
+        await pause();
       }
-      await pause();
     }
     return found;
   }
@@ -62,13 +63,15 @@ export class SearchCache {
   /** Removes every file that may hold text that is gone. It needs no room, and reads no journal. */
   prune(): Promise<void> {
     return this.changes.run(async () => {
-      const current = SHARDS.map((shard) => pathOf(shard, this.listedIn(shard)));
+      const pause = this.library.newPause();
       for (const path of await this.paths()) {
-        if (current.includes(path)) continue;
+        await pause();
+        const shard = path.charAt(FOLDER.length + 1);
+        if (path === pathOf(shard, this.listedIn(shard))) continue;
         await this.takeFrom(path);
         await this.library.files.remove(path);
       }
-      for (const id of this.texts.keys()) if (!this.versionOf(id)) this.texts.delete(id);
+      for (const id of this.texts.keys()) if (!this.isListed(id)) this.texts.delete(id);
     });
   }
 
@@ -76,18 +79,23 @@ export class SearchCache {
   async save(pause: Pause): Promise<void> {
     const paths = await this.paths();
     for (const shard of SHARDS) {
-      const wanted = pathOf(shard, this.listedIn(shard));
-      if (inShard(paths, shard).join() === (wanted ?? '')) continue;
+      const [listed, stored] = [this.listedIn(shard), inShard(paths, shard)];
+      if (listed.length + stored.length === 0) continue;
       await pause();
+      if (stored.join() === pathOf(shard, listed)) continue;
       await this.gather(shard, paths, pause);
       await this.changes.run(() => this.write(shard));
     }
   }
 
+  private isListed(id: string): boolean {
+    return this.library.entries.get(id)?.details.kind === 'document';
+  }
+
   /** An edit changes the date. A restore, sync or repair may keep that, but starts a new journal. */
   private versionOf(id: string): string | null {
     const entry = this.library.entries.get(id);
-    if (entry?.details.kind !== 'document') return null;
+    if (!entry || !this.isListed(id)) return null;
     return `${entry.updatedAt} ${entry.savedAs?.path.slice(id.length) ?? 'unsaved'}`;
   }
 
@@ -128,7 +136,7 @@ export class SearchCache {
 
   private async takeFrom(path: string): Promise<void> {
     const { files } = this.library;
-    const stored = await cacheFile(files, path, shardSchema).read();
+    const stored = await cacheFile(this.library, path, shardJson).read();
     // Left there, a torn file's name would pass it off as current.
     if (!stored) return files.remove(path).catch(() => {});
     for (const cached of stored) {
@@ -143,7 +151,9 @@ export class SearchCache {
     const known = this.knownIn(shard);
     const path = pathOf(shard, known);
     // Writing that waits for room comes first.
-    if (path && !library.failure) await cacheFile(library.files, path, shardSchema).write(known);
+    if (!path || library.failure) return;
+    const areStillListed = () => known.every(({ id }) => this.isListed(id));
+    await cacheFile(library, path, shardJson).write(known, areStillListed);
   }
 }
 

@@ -1,5 +1,6 @@
 import * as z from '@/schema/zod';
 import type { SyncState } from '@/notebook/document/details';
+import { jsonValue } from '../format/json';
 import { SYNC_CURSOR_PATH } from '../journal/paths';
 import { cacheFile } from './cacheFile';
 import type { Entry } from './entry';
@@ -12,4 +13,5 @@ export function syncStateOf({ sync, updatedAt }: Entry, syncEnabled: boolean): S
 }
 
 /** How far sync has pulled, on the store's clock. */
-export const syncCursorOf = ({ files }: Library) => cacheFile(files, SYNC_CURSOR_PATH, z.number());
+export const syncCursorOf = (library: Library) =>
+  cacheFile(library, SYNC_CURSOR_PATH, jsonValue(z.number()));

@@ -1,7 +1,7 @@
 import type { Files } from '@/platform/files/filesContract';
-import { inSlices } from '@/work/steps';
+import { inSlices, mapping } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
-import { salvaging } from '../format/frames';
+import { FRAME_WORK, salvaging } from '../format/frames';
 import { newItem, type Item } from '../format/item';
 import { decodeRecord } from '../format/records';
 import { replayFiles } from '../format/replay';
@@ -13,7 +13,8 @@ export async function versionsInLog(files: Files, id: string, dates: number[], p
   const bytes = newest && (await files.read(newest.path));
   if (!bytes) return [];
   const log = (await inSlices(salvaging(bytes), pause)).frames;
-  const frameDates = log.map(({ body }) => decodeRecord(body)?.updatedAt);
+  const dating = mapping(log, ({ body }) => decodeRecord(body)?.updatedAt, FRAME_WORK);
+  const frameDates = await inSlices(dating, pause);
   const versions: Item[] = [];
   for (const date of dates) {
     const nextNumber = frameDates.lastIndexOf(date) + 1;

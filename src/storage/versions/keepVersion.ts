@@ -1,6 +1,6 @@
 import { hasWords } from '@/notebook/document/marks';
 import { sizeOf } from '@/platform/bytes';
-import { inSlices } from '@/work/steps';
+import { inSlices, WORK_PER_PAUSE } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { StorageError } from '../errors';
 import { documentDetailsOf, type Item } from '../format/item';
@@ -43,9 +43,13 @@ async function addTo(archive: Archive, version: Item, keptAt: number, pause: Pau
 }
 
 /** What is left after thinning, if that is worth writing in the place of all the segments. */
-function mergedRecords({ segments, manifests, pieces }: Archive) {
+function* mergingRecords({ segments, manifests, pieces }: Archive) {
   const kept = thinned(manifests);
-  const keys = new Set(kept.flatMap(keysIn).flatMap((key) => [key, pieces.get(key)?.base]));
+  const keys = new Set<string | undefined>();
+  for (const manifest of kept) {
+    for (const key of keysIn(manifest)) keys.add(key).add(pieces.get(key)?.base);
+    yield WORK_PER_PAUSE;
+  }
   const all = [...pieces.values()];
   const needed = all.filter(({ key }) => keys.has(key));
   const bytesIn = (some: Piece[]) => sizeOf(some.map(({ data }) => data));
@@ -84,7 +88,7 @@ async function archiveDueVersions(library: Library, journal: Journal, before: It
     journal.changeMetadata({ versionsDue });
   });
 
-  const merged = mergedRecords(archive);
+  const merged = await inSlices(mergingRecords(archive), pause);
   if (merged) await writeSegment(files, id, merged, guard, { pause, replacesAll: true });
 }
 

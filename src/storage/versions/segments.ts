@@ -1,8 +1,9 @@
-import { sizeOf } from '@/platform/bytes';
+import { piecesOf } from '@/platform/bytes';
 import type { FileEntry, Files } from '@/platform/files/filesContract';
 import { inSlices } from '@/work/steps';
 import type { Pause } from '@/platform/scheduling/timeSlices';
 import { framing, salvaging } from '../format/frames';
+import { inWrites, WRITE_SIZE } from '../format/writes';
 import { segmentOf, segmentPartPath, segmentPath, segmentsIn } from '../journal/paths';
 import {
   decodeVersionRecord,
@@ -11,8 +12,6 @@ import {
   type Piece,
   type VersionRecord,
 } from './records';
-
-const SLICE_SIZE = 1 << 18;
 
 /** All that a document's segments hold. */
 export interface Archive {
@@ -75,13 +74,15 @@ async function addSegment(
   await step(() => commitPart(files, id));
 }
 
+function* encoded(records: readonly VersionRecord[]) {
+  for (const record of records) yield encodeVersionRecord(record);
+}
+
 async function* slicesOf(records: readonly VersionRecord[], pause: Pause) {
-  const waiting: Uint8Array[] = [];
-  for (const [index, record] of records.entries()) {
-    const first = index - waiting.length;
-    waiting.push(encodeVersionRecord(record));
-    if (sizeOf(waiting) >= SLICE_SIZE || index === records.length - 1)
-      yield inSlices(framing(waiting.splice(0), first), pause);
+  let number = 0;
+  for await (const bodies of inWrites(encoded(records), pause)) {
+    yield inSlices(framing(bodies, number), pause);
+    number += bodies.length;
   }
 }
 
@@ -103,10 +104,11 @@ export async function writeSegment(
 }
 
 /** The caller holds the locks of both items. */
-export async function moveSegments(files: Files, from: string, to: string): Promise<void> {
+export async function moveSegments(files: Files, from: string, to: string, pause: Pause) {
   for (const { path } of segmentsIn(await files.list(from))) {
     const bytes = await files.read(path);
-    if (bytes) await addSegment(files, to, [bytes], (write) => write());
+    if (!bytes?.length) continue;
+    await addSegment(files, to, piecesOf(bytes, WRITE_SIZE), (write) => pause().then(write));
   }
   for (const { path } of segmentsIn(await files.list(from))) await files.remove(path);
 }

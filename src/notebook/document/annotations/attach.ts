@@ -1,7 +1,8 @@
 import { boxesOverlap, joinBoxes, type Box } from '@/geometry/box';
 import { byOrder, moveStroke, type Stroke } from '@/ink/stroke';
+import { mapping, WORK_PER_PAUSE, type Steps } from '@/work/steps';
 import { ROW_HEIGHT } from '../../paper';
-import { rowAt, type CellBox, type cellBoxesOf } from '../../text/cellBoxes';
+import { rowAt, type CellBox, type findingCellBoxes } from '../../text/cellBoxes';
 import { blockBounds } from '../../text/layout';
 import { inkPatch } from '../encodedInk';
 import { middleOf } from '../marks';
@@ -64,31 +65,34 @@ function isPartOf(note: NoteStroke, stroke: Stroke): boolean {
 }
 
 /** Ties each stroke that lies on or beside typed text to its words or its line. */
-export function attachToText(
+export function* attachingToText(
   text: TextLayer,
   strokes: readonly Stroke[],
-  layOut: typeof cellBoxesOf,
+  layOut: typeof findingCellBoxes,
 ) {
   const layouts = new Map<PlacedParagraph, CellBox[]>();
-  const cellsOf = (paragraph: PlacedParagraph) => {
-    if (!layouts.has(paragraph)) layouts.set(paragraph, layOut(paragraph.text, paragraph.frame));
+  function* cellsOf(paragraph: PlacedParagraph): Steps<CellBox[]> {
+    if (!layouts.has(paragraph))
+      layouts.set(paragraph, yield* layOut(paragraph.text, paragraph.frame));
     return layouts.get(paragraph)!;
-  };
-  const notesOn = (paragraph: PlacedParagraph) => {
+  }
+  const notes: NoteStroke[] = [];
+  for (const paragraph of text.annotatedParagraphs(
+    joinBoxes(strokes.map(({ bounds }) => bounds)),
+  )) {
     const anchors = new Map(paragraph.anchors.map((anchor) => [anchor.id, anchor]));
-    return text.annotationsOf(paragraph).flatMap(({ id, bounds }): NoteStroke[] => {
+    for (const { id, bounds } of text.annotationsOf(paragraph)) {
       const anchor = anchors.get(id);
-      if (!anchor || !('at' in anchor)) return [];
-      return [{ paragraph, row: rowAt(cellsOf(paragraph), anchor.at), at: anchor.at, bounds }];
-    });
-  };
-  const notes = text
-    .annotatedParagraphs(joinBoxes(strokes.map(({ bounds }) => bounds)))
-    .flatMap(notesOn);
+      if (!anchor || !('at' in anchor)) continue;
+      const { at } = anchor;
+      notes.push({ paragraph, row: rowAt(yield* cellsOf(paragraph), at), at, bounds });
+    }
+    yield WORK_PER_PAUSE;
+  }
 
-  function tie(stroke: Stroke, line: Line): [Line, Anchor] {
+  function tie(stroke: Stroke, line: Line, allCells: CellBox[]): [Line, Anchor] {
     const { id, bounds } = stroke;
-    const cells = cellsOf(line.paragraph).filter(({ row }) => row === line.row);
+    const cells = allCells.filter(({ row }) => row === line.row);
     const words = wordsMarkedBy(fromLine(stroke, line), cells);
     const neighbor = notes.find((note) => isPartOf(note, stroke));
     if (words.length > 0 && !(neighbor && bounds.right - bounds.left < LETTER_WIDTH))
@@ -103,17 +107,18 @@ export function attachToText(
   const attached = new Map<PlacedParagraph, { strokes: Stroke[]; anchors: Anchor[] }>();
   const unattached: Stroke[] = [];
   for (const stroke of [...strokes].sort(byOrder)) {
+    yield stroke.points.length / 3;
     const under = lineUnder(text, stroke);
     if (!under) {
       unattached.push(stroke);
       continue;
     }
-    const [line, anchor] = tie(stroke, under);
+    const [line, anchor] = tie(stroke, under, yield* cellsOf(under.paragraph));
     if (!attached.has(line.paragraph)) attached.set(line.paragraph, { strokes: [], anchors: [] });
     attached.get(line.paragraph)!.strokes.push(fromLine(stroke, line));
     attached.get(line.paragraph)!.anchors.push(anchor);
   }
-  const changes = [...attached].map(([paragraph, own]) =>
+  const changes = yield* mapping(attached, ([paragraph, own]) =>
     paragraphChange(paragraph, { ...inkPatch(own.strokes), anchors: own.anchors }),
   );
   return { changes, unattached };

@@ -1,9 +1,10 @@
 import type { Stroke } from '@/ink/stroke';
+import { atOnce, type Steps } from '@/work/steps';
 import { ROW_HEIGHT, SHEET_HEIGHT, sheetAt } from '../../paper';
-import { cellBoxesOf } from '../../text/cellBoxes';
+import { findingCellBoxes } from '../../text/cellBoxes';
 import { splitParagraphs } from '../../text/layout';
-import { attachToText } from '../annotations/attach';
-import { layoutChange, type ChunkPlace, type Extent } from '../changes';
+import { attachingToText } from '../annotations/attach';
+import { layoutChange, type Change, type ChunkPlace, type Extent } from '../changes';
 import type { Command, Draft } from '../draft';
 import { extentOnPage, joinExtents } from '../inkLayer';
 import { middleOf, type Marks, type TextBlock } from '../marks';
@@ -11,6 +12,8 @@ import { wholeParagraph } from '../paragraph';
 
 /** A sheet, and the strokes that cross its edges. */
 const TALLEST_CHUNK = SHEET_HEIGHT + 2 * ROW_HEIGHT;
+/** What finding a stroke's chunk counts for as a step. */
+const STROKE_WORK = 10;
 
 interface Target {
   place: ChunkPlace;
@@ -19,7 +22,7 @@ interface Target {
   strokes: Stroke[];
 }
 
-function* addToChunks({ ink }: Draft, strokes: readonly Stroke[]) {
+function* addingToChunks({ ink }: Draft, strokes: readonly Stroke[]): Steps<Change[]> {
   const targetAt = (place: ChunkPlace, extent: Extent): Target => {
     return { place, extent, sheet: sheetAt((extent.top + extent.bottom) / 2), strokes: [] };
   };
@@ -34,10 +37,12 @@ function* addToChunks({ ink }: Draft, strokes: readonly Stroke[]) {
     if (!target) targets.push((target = targetAt(ink.newChunk(), stroke.bounds)));
     target.extent = joinExtents(target.extent, stroke.bounds);
     target.strokes.push(stroke);
+    yield STROKE_WORK;
   }
-  for (const target of targets) {
-    if (target.strokes.length > 0) yield ink.addition(target.place, target.strokes);
-  }
+  const changes: Change[] = [];
+  for (const { place, strokes: own } of targets)
+    if (own.length > 0) changes.push(yield* ink.additionInSteps(place, own));
+  return changes;
 }
 
 function* addBlock(draft: Draft, { text, ...frame }: TextBlock) {
@@ -50,19 +55,27 @@ function* addBlock(draft: Draft, { text, ...frame }: TextBlock) {
 }
 
 /**
- * Adds text blocks, then strokes. A stroke over typed text is tied to it, by where `layOut` says
- * that the letters stood when it was drawn.
+ * The changes that add strokes. One over typed text is tied to it, by where `layOut` says that the
+ * letters stood when it was drawn.
  */
-export function add({ strokes = [], blocks = [] }: Partial<Marks>, layOut = cellBoxesOf): Command {
+export function* addingStrokes(
+  draft: Draft,
+  strokes: readonly Stroke[],
+  layOut = findingCellBoxes,
+): Steps<Change[]> {
+  // A piece of a split annotation becomes a stroke of its own.
+  const whole = strokes.map((stroke) =>
+    Number.isInteger(stroke.id) ? stroke : { ...stroke, id: draft.takeStrokeId() },
+  );
+  for (const { id } of whole) draft.nextStrokeId = Math.max(draft.nextStrokeId, id + 1);
+  const { changes, unattached } = yield* attachingToText(draft.text, whole, layOut);
+  return [...changes, ...(yield* addingToChunks(draft, unattached))];
+}
+
+/** Adds text blocks, then strokes. */
+export function add({ strokes = [], blocks = [] }: Partial<Marks>): Command {
   return function* (draft) {
     for (const block of blocks) yield* addBlock(draft, block);
-    // A piece of a split annotation becomes a stroke of its own.
-    const whole = strokes.map((stroke) =>
-      Number.isInteger(stroke.id) ? stroke : { ...stroke, id: draft.takeStrokeId() },
-    );
-    for (const { id } of whole) draft.nextStrokeId = Math.max(draft.nextStrokeId, id + 1);
-    const { changes, unattached } = attachToText(draft.text, whole, layOut);
-    yield* changes;
-    yield* addToChunks(draft, unattached);
+    yield* atOnce(addingStrokes(draft, strokes));
   };
 }

@@ -1,3 +1,4 @@
+import { atOnce } from '@/work/steps';
 import { layoutChange, type ChunkPlace } from '../changes';
 import type { Command } from '../draft';
 import { extentOnPage } from '../inkLayer';
@@ -21,7 +22,7 @@ export function shiftBelow(line: number, distance: number, exceptBlockId?: strin
       const parted = ink.newChunk();
       if (smaller === below) moving.push(parted);
       yield ink.removal(chunk, new Set(smaller.map(({ id }) => id)));
-      yield ink.addition(parted, smaller);
+      yield atOnce(ink.additionInSteps(parted, smaller));
     }
     const chunks = moving.map(({ id, offset }) => ({ id, offset: offset + distance }));
     const blocks = text.layouts

@@ -1,7 +1,13 @@
 // Where letters stood when format 1 was written. It records only what has changed since.
 import { BORROWED } from '@/notebook/text/advances.generated';
-import { placeLines, wrapCells, type CellBox, type TextMeasure } from '@/notebook/text/cellBoxes';
-import { cellsOf, EMOJI, type Cell } from '@/notebook/text/cells';
+import {
+  placingLines,
+  wrappingCells,
+  type CellBox,
+  type TextMeasure,
+} from '@/notebook/text/cellBoxes';
+import { EMOJI, measuringCells, type Cell } from '@/notebook/text/cells';
+import { mapping, type Steps } from '@/work/steps';
 
 const REMEASURED = /[\u02bb\u2460-\u24ff\uf020-\uf0ff\p{Script=Arabic}،؛]/u;
 const ESTIMATES: [RegExp, number][] = [
@@ -46,14 +52,15 @@ function turnPhrases(row: CellBox[], trueWidthOf: (box: CellBox) => number): voi
 }
 
 /** Every line started at the left. */
-export function format1CellBoxes(paragraph: string, measure: TextMeasure): CellBox[] {
+export function* findingFormat1Boxes(paragraph: string, measure: TextMeasure): Steps<CellBox[]> {
   const trueWidths = new Map<Cell, number>();
-  const cells = cellsOf(paragraph).map((cell) => {
+  const asItWas = (cell: Cell) => {
     const old = withOldWidth(cell);
     trueWidths.set(old, cell.width);
     return old;
-  });
-  const rows = placeLines(wrapCells(cells, measure), measure, null);
-  for (const row of rows) turnPhrases(row, ({ cell }) => trueWidths.get(cell)!);
+  };
+  const cells = yield* mapping(yield* measuringCells(paragraph), asItWas, 1);
+  const rows = yield* placingLines(yield* wrappingCells(cells, measure), measure, null);
+  yield* mapping(rows, (row) => turnPhrases(row, ({ cell }) => trueWidths.get(cell)!));
   return rows.flat();
 }

@@ -1,10 +1,11 @@
-import { add } from '@/notebook/document/commands';
+import { add, addingStrokes } from '@/notebook/document/commands/add';
 import { EncodedInk } from '@/notebook/document/encodedInk';
-import { inReadingOrder, type Marks, type TextBlock } from '@/notebook/document/marks';
+import { inReadingOrder, type TextBlock } from '@/notebook/document/marks';
 import { applySplice } from '@/notebook/text/splice';
-import type { Pause } from '@/platform/scheduling/timeSlices';
+import { mapping, type Steps } from '@/work/steps';
+import { FRAME_WORK } from '../frames';
 import type { Item } from '../item';
-import { format1CellBoxes } from './layout';
+import { findingFormat1Boxes } from './layout';
 import { decodeFormat1Record, type BlockPatch } from './records';
 
 /** Format 1 kept whole text blocks, and each stroke on every sheet that it touches. */
@@ -27,12 +28,13 @@ class Format1Writing {
 
 /**
  * Reads records of format 1 into a new item. The same writing always gives the same draft, from a
- * journal or from a backup. Resolves to whether they were all readable, with a whole checkpoint.
+ * journal or from a backup. Tells whether they were all readable, with a whole checkpoint.
  */
-export async function migrateFormat1(bodies: readonly Uint8Array[], item: Item, pause: Pause) {
+export function* migratingFormat1(bodies: readonly Uint8Array[], item: Item): Steps<boolean> {
   const { draft } = item;
   const writing = new Format1Writing();
-  const records = bodies.map(decodeFormat1Record).filter((record) => record !== null);
+  const decoded = yield* mapping(bodies, decodeFormat1Record);
+  const records = decoded.filter((record) => record !== null);
   for (const { updatedAt, nextStrokeId, sheets, fields } of records) {
     const { subject: details = item.details, view = item.view, sync = item.sync } = fields;
     const damage = fields.damage ?? item.damage;
@@ -42,18 +44,20 @@ export async function migrateFormat1(bodies: readonly Uint8Array[], item: Item, 
       writing.sheets.set(sheet, (writing.sheets.get(sheet) ?? EncodedInk.EMPTY).with(patch));
     for (const id of fields.removedBlocks ?? []) writing.blocks.delete(id);
     for (const patch of fields.blocks ?? []) writing.patchBlock(patch);
+    yield FRAME_WORK;
   }
 
-  const addToDraft = (marks: Partial<Marks>) => {
-    for (const change of add(marks, format1CellBoxes)(draft)) draft.apply(change);
-  };
-  addToDraft({ blocks: [...writing.blocks.values()].sort(inReadingOrder) });
+  for (const change of add({ blocks: [...writing.blocks.values()].sort(inReadingOrder) })(draft)) {
+    draft.apply(change);
+    yield FRAME_WORK;
+  }
+  yield* draft.text.layOutInSteps();
   const seen = new Set<number>();
   for (const [, ink] of [...writing.sheets].sort(([a], [b]) => a - b)) {
-    const strokes = ink.decode().filter(({ id }) => !seen.has(id));
+    const strokes = (yield* ink.decodeInSteps()).filter(({ id }) => !seen.has(id));
     for (const { id } of strokes) seen.add(id);
-    addToDraft({ strokes });
-    await pause();
+    for (const change of yield* addingStrokes(draft, strokes, findingFormat1Boxes))
+      draft.apply(change);
   }
   draft.countSheets();
   return records.length === bodies.length && records.some(({ fields }) => fields.sealed);

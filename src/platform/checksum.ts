@@ -1,5 +1,5 @@
 import { buf as crc32 } from 'crc-32';
-import { piecesOf } from '@/platform/bytes';
+import { piecesOf } from './bytes';
 import { WORK_PER_PAUSE, type Steps } from '@/work/steps';
 
 const BYTES_PER_STEP = 4096;
