@@ -60,7 +60,7 @@ test('with no typed text it says so, and offers no file', async ({ page }) => {
   await expect(page.getByTestId('clean-pdf')).toBeHidden();
 });
 
-test('on a phone, the Word library loads on first use, and a failure names the file', async ({
+test('on a phone, the Word writer loads on first use, and a failure names the file', async ({
   page,
 }) => {
   await page.route('**/writeWord-*.js', (route) => route.abort(), { times: 1 });

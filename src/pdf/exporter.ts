@@ -1,5 +1,5 @@
 import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
-import { timeSlices } from '@/platform/scheduling/timeSlices';
+import { penLifted, timeSlices } from '@/platform/scheduling/timeSlices';
 import {
   FILE_FORMATS,
   type ExportFailure,
@@ -20,6 +20,8 @@ const exporterOf = (format: FileFormat, load: () => Promise<FileWriter>): PdfExp
     const frozen = { info: { ...info }, draft: draft.snapshot() };
     const { extension, mimeType } = FILE_FORMATS[format];
     try {
+      // Loading cannot pause, so it is done in the tap, and never under the pen.
+      await penLifted();
       const write = await load();
       const bytes = await write(frozen, timeSlices(signal), onProgress && thinned(onProgress));
       return { file: { name: fileNameOf(frozen.info.title, extension), mimeType, bytes } };
