@@ -3,7 +3,6 @@
  * library's search for repeats saves little, and without a JIT takes longer than all the rest of an
  * export. This writes one zlib block (RFC 1950 and 1951) with a code that is fixed beforehand.
  */
-import { codesOf, END_OF_BLOCK, writeBlockHeader } from '@/platform/huffman';
 
 /** The characters with a code of each length. With 128 rare ones, they use up every code. */
 const COMMON: Record<number, string> = {
@@ -16,6 +15,7 @@ const COMMON: Record<number, string> = {
 };
 const RARE_LENGTH = 12;
 const FIRST_UNUSED = 144;
+const END_OF_BLOCK = 256;
 const ADLER_MODULUS = 65521;
 /** A remainder is slow, so it is taken only to keep the sums among the engines' small integers. */
 const LARGEST_SUM = 1 << 23;
@@ -46,7 +46,19 @@ const field = (bits: number, length: number): Token => ({
   sumOfSums: 0,
 });
 
-const CODES = codesOf(CODE_LENGTHS);
+/** Codes are written from their highest bit, and all else from the lowest. */
+function reversed(code: number, length: number): number {
+  let bits = 0;
+  for (let bit = 0; bit < length; bit++) bits = (bits << 1) | ((code >> bit) & 1);
+  return bits;
+}
+
+const CODES: number[] = [];
+for (let length = 1, code = 0; length <= RARE_LENGTH; length++, code *= 2) {
+  CODE_LENGTHS.forEach((its, symbol) => {
+    if (its === length) CODES[symbol] = reversed(code++, length);
+  });
+}
 
 function tokenOf(text: string): Token {
   const token = field(0, 0);
@@ -59,8 +71,14 @@ function tokenOf(text: string): Token {
   return token;
 }
 
-const HEADER = [field(0x0178, 16)];
-writeBlockHeader(CODE_LENGTHS, (bits, length) => HEADER.push(field(bits, length)));
+const HEADER = [
+  field(0x0178, 16),
+  // The last block, with codes of its own: 257 for literals, 2 for distances and 19 for lengths.
+  ...[field(0b101, 3), field(0, 5), field(1, 5), field(15, 4)],
+  // No length is given as a repeat, and each takes four bits.
+  ...Array.from({ length: 19 }, (_, index) => field(index < 3 ? 0 : 4, 3)),
+  ...[...CODE_LENGTHS, 1, 1].map((length) => field(reversed(length, 4), 4)),
+];
 
 const characterTokens = Array.from({ length: 128 }, (_, code) =>
   tokenOf(String.fromCharCode(code)),

@@ -58,7 +58,7 @@ const bytesAfter = (label: string, body: Uint8Array) =>
 
 function* readingManifest(json: Uint8Array): Steps<Map<string, ItemDetails> | null> {
   try {
-    const list = yield* manifestJson.decoding(json);
+    const list = yield* manifestJson(json);
     return new Map(
       yield* mapping(list, ({ id, details }) => [id, withCleanName(details)] as const),
     );

@@ -4,7 +4,7 @@ import { StorageError } from '../errors';
 import { checkpointOf } from '../format/checkpoint';
 import { framing } from '../format/frames';
 import { isLive } from '../format/item';
-import { utf8 } from '../format/json';
+import { encodingJson, utf8 } from '../format/json';
 import { WRITE_SIZE } from '../format/writes';
 import type { Entry } from '../library/entry';
 import type { Library } from '../library/library';
@@ -13,7 +13,6 @@ import {
   ENDING,
   ITEM_LABEL,
   MANIFEST_LABEL,
-  manifestJson,
   OPENING,
   type Progress,
 } from './backupFormat';
@@ -42,7 +41,7 @@ export async function* backupOfItems(
   limits = BACKUP_LIMITS,
 ): AsyncGenerator<Uint8Array> {
   const listed = entries.map(({ id, details }) => ({ id, details }));
-  const manifest = await inSlices(manifestJson.encoding(listed), pause);
+  const manifest = await inSlices(encodingJson(listed), pause);
   const waiting: Uint8Array[] = [OPENING, joinBytes([utf8(MANIFEST_LABEL), manifest])];
   let [frames, size] = [0, 0];
   const nextPiece = async () => {

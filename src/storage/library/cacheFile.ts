@@ -1,17 +1,17 @@
 import type { Steps } from '@/work/steps';
 import { framing, readingWhole } from '../format/frames';
-import type { JsonCodec } from '../format/json';
+import { encodingJson, type JsonReader } from '../format/json';
 import type { Library } from './library';
 
 /** A JSON value that can be worked out again, so that losing it costs only time. */
-export function cacheFile<Value>(library: Library, path: string, json: JsonCodec<Value>) {
+export function cacheFile<Value>(library: Library, path: string, decoding: JsonReader<Value>) {
   const { files } = library;
   function* reading(bytes: Uint8Array): Steps<Value | null> {
     const [frame] = yield* readingWhole(bytes);
-    return frame ? yield* json.decoding(frame.body) : null;
+    return frame ? yield* decoding(frame.body) : null;
   }
   function* writing(value: Value): Steps<Uint8Array> {
-    return yield* framing([yield* json.encoding(value)]);
+    return yield* framing([yield* encodingJson(value)]);
   }
   return {
     async read(): Promise<Value | null> {

@@ -1,4 +1,4 @@
-import { Inflate } from 'fflate';
+import { Deflate, Inflate } from 'fflate';
 import { PbfReader, PbfWriter } from 'pbf';
 import { encodeInSteps, readStrokes } from '@/ink/encoding';
 import { sameStroke, type Stroke } from '@/ink/stroke';
@@ -7,10 +7,9 @@ import { Draft } from '@/notebook/document/draft';
 import type { InkPatch } from '@/notebook/document/encodedInk';
 import { wholeParagraph } from '@/notebook/document/paragraph';
 import { checksumming } from '@/platform/checksum';
-import { passingThrough } from '@/platform/compression';
+import { passingThrough, QUICKLY } from '@/platform/compression';
 import { WORK_PER_PAUSE, type Steps } from '@/work/steps';
 import { readInkPatch, readJson, writeInkPatch } from '../format/protobuf';
-import { deflating } from './deflate';
 import { keysIn, type Manifest, type Piece } from './records';
 
 type Pieces = Map<string, Piece>;
@@ -25,6 +24,11 @@ function encodePatch(patch: InkPatch, fields?: object): Uint8Array {
   if (fields) writer.writeString(JSON.stringify(fields));
   writeInkPatch(writer, patch);
   return writer.finish();
+}
+
+function* pieceOf(key: string, bytes: Uint8Array, base?: string): Steps<Piece> {
+  const data = yield* passingThrough(new Deflate(QUICKLY), bytes);
+  return { type: 'piece', key, base, data };
 }
 
 function* readerOf({ data }: Piece): Steps<PbfReader> {
@@ -53,9 +57,9 @@ function* inkPiece(owner: string, key: string, ink: Uint8Array, pieces: Pieces):
     .filter((one) => !one.base && one.key.startsWith(`${owner}:`))
     .pop();
   const patch = base && (yield* patchBetween(readInkPatch(yield* readerOf(base)).added, ink));
-  const isPatch = patch && patch.added.length < ink.length / 2;
-  const data = yield* deflating(encodePatch(isPatch ? patch : { removedIds: [], added: ink }));
-  return { type: 'piece', key, base: isPatch ? base.key : undefined, data };
+  return yield* patch && patch.added.length < ink.length / 2
+    ? pieceOf(key, encodePatch(patch), base.key)
+    : pieceOf(key, encodePatch({ removedIds: [], added: ink }));
 }
 
 /** Says which pieces make up a draft, and adds to `pieces` those that it lacks. */
@@ -68,7 +72,7 @@ export function* takingApart({ ink, text }: Draft, pieces: Pieces) {
     for (const change of wholeParagraph(paragraph)) {
       const bytes = encodePatch(change, paragraphFieldsSchema.parse(change));
       const key = yield* keyOf(`p${change.id}`, bytes);
-      if (!pieces.has(key)) pieces.set(key, { type: 'piece', key, data: yield* deflating(bytes) });
+      if (!pieces.has(key)) pieces.set(key, yield* pieceOf(key, bytes));
       paragraphs.push(key);
     }
     yield WORK_PER_PAUSE;
