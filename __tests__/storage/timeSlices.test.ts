@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { backgroundSlices, setPenDown, timeSlices } from '@/platform/scheduling/timeSlices';
+import { inSlices, LONG_STEP_NEXT, WORK_PER_PAUSE } from '@/work/steps';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -80,4 +81,20 @@ test('the pen waits for one piece of waiting work, however many there are', asyn
   setTimeout(() => order.push('pen'));
   await jest.runAllTimersAsync();
   expect(order).toEqual(['work', 'pen', 'work', 'work']);
+});
+
+test('a step that is known to be long waits for a slice of its own', async () => {
+  const done = [];
+  function* steps() {
+    workFor(2);
+    yield WORK_PER_PAUSE;
+    done.push('short');
+    yield LONG_STEP_NEXT;
+    done.push('long');
+  }
+  void inSlices(steps(), backgroundSlices());
+  for (let turn = 0; turn < 3; turn++) await finishTask();
+  expect(done).toEqual(['short']);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(done).toEqual(['short', 'long']);
 });

@@ -3,6 +3,8 @@ export type Steps<Result = void> = Generator<number, Result>;
 
 /** Between two looks at the clock: a fraction of a millisecond without a JIT. */
 export const WORK_PER_PAUSE = 150;
+/** Yielded before a step that cannot be divided, and may take a whole slice. */
+export const LONG_STEP_NEXT = Infinity;
 
 export function atOnce<Result>(steps: Steps<Result>): Result {
   for (;;) {
@@ -28,13 +30,13 @@ export function* mapping<Member, Result>(
 /** For work that runs while the writer does. */
 export async function inSlices<Result>(
   steps: Steps<Result>,
-  pause: () => Promise<void>,
+  pause: (next: { isLong: boolean }) => Promise<void>,
 ): Promise<Result> {
   for (let work = 0; ;) {
     const step = steps.next();
     if (!step.done && (work += step.value) < WORK_PER_PAUSE) continue;
     work = 0;
-    await pause();
+    await pause({ isLong: step.value === LONG_STEP_NEXT });
     if (step.done) return step.value;
   }
 }

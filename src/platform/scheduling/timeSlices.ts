@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
 /** Long work awaits this between its steps, to let the pen and the screen through. */
-export type Pause = () => Promise<void>;
+export type Pause = (next?: { isLong: boolean }) => Promise<void>;
 
 /** With the step that overruns it, under half a frame. */
 const SLICE_MS = 4;
@@ -30,8 +30,10 @@ function joinSlice(): void {
 /** For one piece of long work. It lets input through, and throws once `signal` cancels the work. */
 export function timeSlices(signal?: AbortSignal): Pause {
   joinSlice();
-  return async () => {
-    const length = AppState.currentState === 'background' ? HIDDEN_SLICE_MS : SLICE_MS;
+  return async (next) => {
+    // A long step gets a slice to itself.
+    const whileSeen = next?.isLong ? 1 : SLICE_MS;
+    const length = AppState.currentState === 'background' ? HIDDEN_SLICE_MS : whileSeen;
     if (!slice) joinSlice();
     else if (Math.abs(Date.now() - slice.start) >= length)
       await new Promise<void>((resume) => waiting.push(resume));
@@ -56,5 +58,5 @@ export const penLifted = () => penUp;
 /** Time slices that also wait while the pen is down, since devices write on the JS thread. */
 export function backgroundSlices(): Pause {
   const pause = timeSlices();
-  return () => pause().then(penLifted);
+  return (next) => pause(next).then(penLifted);
 }

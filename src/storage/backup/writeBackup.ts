@@ -1,4 +1,5 @@
 import { joinBytes, sizeOf } from '@/platform/bytes';
+import type { Pause } from '@/platform/scheduling/timeSlices';
 import { inSlices } from '@/work/steps';
 import { StorageError } from '../errors';
 import { checkpointOf } from '../format/checkpoint';
@@ -21,14 +22,20 @@ import { inBatches } from './batches';
 /** Told of each item that could not be read and is left out, or that has lost writing to damage. */
 type OnFlaw = (id: string, flaw: 'leftOut' | 'damaged') => void;
 
-async function* readAll(library: Library, entries: Entry[], onFlaw: OnFlaw) {
+async function* readAll(library: Library, entries: Entry[], onFlaw: OnFlaw, pause: Pause) {
   const read = async ({ id, sheetCount }: Entry) => {
     const item = await library.read(id).catch(() => void onFlaw(id, 'leftOut'));
     if (item?.damage.untold) onFlaw(id, 'damaged');
     return { id, sheetCount, item };
   };
   for await (const batch of inBatches(entries, ({ sheetCount }) => sheetCount)) {
-    yield* await Promise.all(batch.map(read));
+    const reads = [];
+    // Begun together, their first steps would outlast a slice.
+    for (const entry of batch) {
+      await pause();
+      reads.push(read(entry));
+    }
+    yield* await Promise.all(reads);
   }
 }
 
@@ -55,7 +62,7 @@ export async function* backupOfItems(
   const allSheets = entries.reduce((sum, { sheetCount }) => sum + sheetCount, 0);
   let doneSheets = 0;
 
-  for await (const { id, sheetCount, item } of readAll(library, entries, onFlaw)) {
+  for await (const { id, sheetCount, item } of readAll(library, entries, onFlaw, pause)) {
     if (item && isLive(item)) {
       waiting.push(utf8(ITEM_LABEL + id));
       let [itemSize, records] = [0, 0];

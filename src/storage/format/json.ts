@@ -1,6 +1,6 @@
 import * as z from '@/schema/zod';
 import { piecesOf } from '@/platform/bytes';
-import { mapping, WORK_PER_PAUSE, type Steps } from '@/work/steps';
+import { LONG_STEP_NEXT, mapping, type Steps } from '@/work/steps';
 
 const BYTES_PER_STEP = 2048;
 
@@ -10,9 +10,9 @@ export type JsonReader<Value> = (bytes: Uint8Array) => Steps<Value>;
 export const utf8 = (text: string) => new TextEncoder().encode(text);
 
 export function* encodingJson(value: unknown): Steps<Uint8Array> {
-  yield WORK_PER_PAUSE;
+  yield LONG_STEP_NEXT;
   const text = JSON.stringify(value);
-  yield WORK_PER_PAUSE;
+  yield LONG_STEP_NEXT;
   return utf8(text);
 }
 

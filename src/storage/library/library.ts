@@ -1,3 +1,5 @@
+// Metro would otherwise load this for the first earlier version, while the writer goes on.
+import 'fflate';
 import type { FileEntry, Files, Tail } from '@/platform/files/filesContract';
 import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
 import { inSlices, type Steps } from '@/work/steps';
