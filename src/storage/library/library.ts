@@ -1,5 +1,4 @@
-// Metro would otherwise load this for the first earlier version, while the writer goes on.
-import 'fflate';
+import '@/platform/scheduling/loadAhead';
 import type { FileEntry, Files, Tail } from '@/platform/files/filesContract';
 import { isOutOfSpace } from '@/platform/files/isOutOfSpace';
 import { inSlices, type Steps } from '@/work/steps';

@@ -1,0 +1,2 @@
+// A browser loads them quickly enough on first use.
+export {};
