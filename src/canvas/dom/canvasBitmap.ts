@@ -4,6 +4,8 @@ import type { Bitmap } from '../bitmapContract';
 import { paintOnCanvas } from './canvasPainter';
 import { CanvasPart } from './canvasPart';
 
+type Context = OffscreenCanvasRenderingContext2D;
+
 /** A patch is one more layer to show, so it must spare the copying of this many pixels. */
 const LEAST_SAVING = 200_000;
 
@@ -23,27 +25,22 @@ export function canvasBitmap(area: PixelArea, backing: 'opaque' | 'clear'): Bitm
   const whole: Box = { left: 0, top: 0, right: area.width, bottom: area.height };
   /** The whole, and then its patch if it has one. */
   let shown: CanvasPart[] = [];
-  /** Painted since `image` was last called, to take the place of the whole or of the patch. */
-  let pending: { canvas: OffscreenCanvas; box: Box } | null = null;
+  /** A clear bitmap is made to be read, so it stays on the canvas where it was painted. */
+  let unshown: Context | null = null;
 
-  /** `box` must hold what is pending. */
-  function contextFor(box: Box): OffscreenCanvasRenderingContext2D {
-    if (pending?.box === box) return pending.canvas.getContext('2d')!;
-    const canvas = new OffscreenCanvas(box.right - box.left, box.bottom - box.top);
-    const context = canvas.getContext('2d', { alpha })!;
-    for (const part of pending ? [...shown, pending] : shown)
-      context.drawImage(part.canvas, part.box.left - box.left, part.box.top - box.top);
-    pending = { canvas, box };
+  function contextFor({ left, top, right, bottom }: Box): Context {
+    if (unshown) return unshown;
+    const context = new OffscreenCanvas(right - left, bottom - top).getContext('2d', { alpha })!;
+    for (const { canvas, box } of shown) context.drawImage(canvas, box.left - left, box.top - top);
     return context;
   }
 
-  function image(): CanvasPart[] {
-    if (!pending) return shown;
+  function show({ canvas }: Context, box: Box): CanvasPart[] {
     const [base = new CanvasPart(), patch] = shown;
-    if (pending.box === whole) patch?.dispose();
-    shown = pending.box === whole ? [base] : [base, patch ?? new CanvasPart()];
-    shown.at(-1)!.show(pending.canvas, pending.box);
-    pending = null;
+    if (box === whole) patch?.dispose();
+    shown = box === whole ? [base] : [base, patch ?? new CanvasPart()];
+    shown.at(-1)!.show(canvas, box);
+    unshown = null;
     return shown;
   }
 
@@ -53,25 +50,26 @@ export function canvasBitmap(area: PixelArea, backing: 'opaque' | 'clear'): Bitm
       const { x, y, width, height } = pixelsOf(commonBox(clip, boxOf(area)), area);
       if (width <= 0 || height <= 0) return;
       const painted = { left: x, top: y, right: x + width, bottom: y + height };
-      const changed = joinBoxes([painted, (pending ?? shown[1])?.box ?? painted]);
+      const changed = joinBoxes([painted, shown[1]?.box ?? painted]);
       const saving = pixelCount(whole) - pixelCount(changed);
       // Where the two share an edge, a little of the old shows through while they are scaled.
       const leavesTrace = !options?.onlyAdds && reachesEdge(painted, whole);
       const patches = shown.length > 0 && !alpha && !leavesTrace && saving >= LEAST_SAVING;
       const box = patches ? changed : whole;
-      paintOnCanvas(contextFor(box), partOf(area, box), clip, draw);
+      const context = contextFor(box);
+      paintOnCanvas(context, partOf(area, box), clip, draw);
+      // A canvas draws only as its pixels are taken, and a tile's time is measured around this call.
+      if (alpha) unshown = context;
+      else show(context, box);
     },
-    image,
-    toPngBase64() {
-      contextFor(whole);
-      return image()[0]!.canvas.toDataURL().replace('data:image/png;base64,', '');
-    },
+    image: () => (unshown ? show(unshown, whole) : shown),
+    toPngBase64: () =>
+      show(contextFor(whole), whole)[0]!.canvas.toDataURL().replace('data:image/png;base64,', ''),
     toRgba: () =>
       new Uint8Array(contextFor(whole).getImageData(0, 0, area.width, area.height).data.buffer),
     dispose() {
       for (const part of shown) part.dispose();
-      if (pending) pending.canvas.width = 0;
-      pending = null;
+      if (unshown) unshown.canvas.width = 0;
     },
   };
 }
