@@ -10,6 +10,7 @@ import { createDocument, createFolder, deleteDocument, useLibrary } from '@/stor
 import { useSettings } from '@/store/settings';
 import { followSyncSetting } from '@/store/sync';
 import { useToastStore } from '@/store/toast';
+import { navigation } from '../support/navigation';
 
 jest.mock('@/platform/files/files', () => ({
   files: new (require('../support/memoryDisk').MemoryDisk)().files(),
@@ -19,7 +20,6 @@ jest.mock('expo-haptics', () => ({ ImpactFeedbackStyle: {}, impactAsync: jest.fn
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
 jest.useFakeTimers();
 
-const navigation = { navigate: jest.fn(), popTo: jest.fn(), goBack: jest.fn() };
 const props = { navigation, route: {} } as any;
 const DRAFT = { title: 'Draft', folderId: null, paper: 'plain', pageColor: 'black' } as const;
 
@@ -105,11 +105,11 @@ describe('the loaded Library', () => {
       title: `Essay ${index}`,
       writtenAt: -index,
     }));
-    act(() => useLibrary.setState({ documents }));
+    act(() => useLibrary.setState({ listed: documents }));
     expect(screen.getAllByTestId('document-card').length).toBeLessThan(50);
     fireEvent.changeText(screen.getByTestId('library-search'), 'essay 999');
     expect(screen.getByTestId('document-title')).toHaveTextContent('Essay 999');
-    act(() => useLibrary.setState({ documents: [model!] }));
+    act(() => useLibrary.setState({ listed: [model!] }));
   });
 });
 

@@ -11,6 +11,7 @@ import '@/i18n';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { LibraryScreen } from '@/screens/LibraryScreen';
 import { createDocument, createFolder, useLibrary } from '@/store/library';
+import { navigation } from '../support/navigation';
 
 jest.mock('@/platform/files/files', () => ({
   files: new (require('../support/memoryDisk').MemoryDisk)().files(),
@@ -18,7 +19,6 @@ jest.mock('@/platform/files/files', () => ({
 jest.mock('@/canvas/thumbnail', () => ({ drawThumbnail: async () => 'cGljdHVyZQ==' }));
 jest.useFakeTimers();
 
-const navigation = { navigate: jest.fn(), popTo: jest.fn() };
 const props = { navigation, route: {} } as any;
 const TITLE = `${'The decline and fall of the Roman Empire '.repeat(2)}(restored copy)`;
 const PHONE = { width: 390, height: 844 };
