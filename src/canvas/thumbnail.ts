@@ -4,7 +4,6 @@ import { paintPage, type PageStyle } from '@/notebook/paintPage';
 import { SHEET_HEIGHT, SHEET_WIDTH, sheetBox } from '@/notebook/paper';
 import { TaskQueue } from '@/platform/scheduling/taskQueue';
 import { timeSlices } from '@/platform/scheduling/timeSlices';
-import { inSlices } from '@/work/steps';
 import { bitmaps } from './bitmaps';
 
 const LIBRARY_DENSITY = 2 / 3;
@@ -62,7 +61,6 @@ export function sheetDrawer(open: Draft, style: PageStyle): DrawSheet {
     queue.run(async () => {
       await pause();
       if (signal.aborted) return null;
-      await inSlices(draft.prepareInSteps(sheetBox(sheet)), pause);
       const marks = marksOn(draft, sheet);
       await pause();
       return sheetAsPng(sheet, OVERVIEW_DENSITY, (painter) => {
