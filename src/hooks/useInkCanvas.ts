@@ -47,8 +47,10 @@ export function useInkCanvas(document: OpenDocument) {
       'change',
       (status) => status !== 'active' && canvas.flush(),
     );
-    useActiveTools.setState({ keyboard: document.view.keyboardMode });
-    canvas.setKeyboardMode(document.view.keyboardMode);
+    const keyboard = document.view.keyboardMode;
+    // Setting it unchanged would render the tools again.
+    if (keyboard !== useActiveTools.getState().keyboard) useActiveTools.setState({ keyboard });
+    canvas.setKeyboardMode(keyboard);
     const subscriptions = [
       useActiveTools.subscribe((tools, before) => {
         canvas.setKeyboardMode(tools.keyboard);

@@ -74,8 +74,7 @@ function NibOptions({ nib, pageColor }: ToolOptionsProps & { nib: Nib }) {
 /** The choices of the tool in hand, or a word on how to use it. */
 export function ToolOptions({ pageColor }: ToolOptionsProps) {
   const { t } = useTranslation();
-  const tool = useActiveTools((tools) => tools.tool);
-  const keyboard = useActiveTools((tools) => tools.keyboard);
+  const { tool, keyboard } = useActiveTools();
   const eraser = useToolChoices((choices) => choices.eraser);
   if (keyboard || tool === 'lasso' || tool === 'space') {
     const hint = keyboard ? 'keyboard' : tool === 'space' ? tool : 'lasso';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useShallow } from 'zustand/shallow';
 import { IconButton } from '@/components/common/IconButton';
 import { Dialog } from '@/components/common/dialogs/Dialog';
 import type { PageColor } from '@/notebook/pageColors';
@@ -21,7 +20,7 @@ interface ToolTrayProps {
 export function ToolTray({ pageColor, holdsFingerSwitch }: ToolTrayProps) {
   const { t } = useTranslation();
   const roomy = useWindowDimensions().width >= ROOM_FOR_OPTIONS;
-  const tools = useActiveTools(useShallow((all) => all));
+  const tools = useActiveTools();
   const choices = useToolChoices();
   const [optionsOpen, setOptionsOpen] = useState(false);
   return (
